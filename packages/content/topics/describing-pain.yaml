@@ -384,7 +384,7 @@ terms:
 
   - id: gnawing
     term: gnawing
-    ipa: ˈnɔɪŋ
+    ipa: ˈnɑɪŋ
     partOfSpeech: adjective
     definition: Describes a deep, lasting pain that feels like something chewing inside you.
     examples:
