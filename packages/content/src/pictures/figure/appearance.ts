@@ -1,0 +1,99 @@
+import { createHash } from 'node:crypto';
+import { getByName } from '../nameLookup';
+import { SKIN_TONES } from '../palette';
+import { getLayer } from './artLayers';
+import { CLOTHING_TONES, getSkinTone, HAIR_TONES, SKIN_TINTS, type Tones } from './colours';
+import type { Role } from './data';
+import type { FigureOptions } from './options';
+
+/** Every property of a figure that is independent of its pose. */
+export interface Appearance {
+  role: Role;
+  age: string;
+  sex: string;
+  build: string;
+  face: string;
+  hair: string;
+  outfit: string;
+  feet: string;
+  beards: string[];
+  complexions: string[];
+  accessories: string[];
+  hasLongSleeves: boolean;
+  hasGloves: boolean;
+  tones: Required<Tones>;
+}
+
+const DEFAULT_HAIR_STYLES: Record<string, string[]> = {
+  'female child': ['pigtails', 'ponytail'],
+  'female adult': ['bob', 'long', 'bun', 'ponytail', 'afro', 'headscarf', 'bob', 'long', 'bun'],
+  'female older': ['bun', 'bob'],
+  'male child': ['short', 'curly'],
+  'male adult': ['short', 'side-parting', 'buzz', 'curly'],
+  'male older': ['balding', 'side-parting'],
+};
+
+/** Selects an entry of `values` by hashing `seed` with `trait`, so traits vary independently. */
+function selectBySeed(seed: number, trait: string, values: readonly string[]): string {
+  const hash = createHash('sha256').update(`${seed} ${trait}`).digest().readUInt32BE();
+  const value = values[hash % values.length];
+  if (value === undefined) throw new Error(`Trait "${trait}" has no values.`);
+  return value;
+}
+
+function listHairColours(age: string, skin: string, hair: string): string[] {
+  if (age === 'older') return ['grey'];
+  if (skin === 'dark') return ['black'];
+  if (skin === 'medium' || hair === 'afro') return ['black', 'brown'];
+  return ['black', 'brown', 'ginger', 'blond'];
+}
+
+function listAccessories(role: Role, { wear, alsoWear }: FigureOptions): string[] {
+  const names = wear === 'none' ? [alsoWear] : [...role.wear, wear, alsoWear];
+  return [...new Set(names)].filter((name) => name !== undefined);
+}
+
+export function resolveAppearance(role: Role, options: FigureOptions, seed: number): Appearance {
+  const resolveTrait = (trait: string, values: readonly string[]) =>
+    options[trait] ?? selectBySeed(seed, trait, values);
+  const { age = 'adult', build = 'average', beard = 'none', complexion } = options;
+
+  const impliesFemale = build === 'pregnant' || options.hair === 'headscarf';
+  const impliesMale = beard !== 'none' || ['balding', 'turban'].includes(options.hair ?? '');
+  const impliedSex = impliesFemale ? 'female' : impliesMale ? 'male' : role.sex;
+  const sex = resolveTrait('sex', impliedSex ? [impliedSex] : ['female', 'male']);
+  const skin = resolveTrait('skin', Object.keys(SKIN_TONES));
+  const hairStyles = getByName('sex and age', `${sex} ${age}`, DEFAULT_HAIR_STYLES);
+  const hair = resolveTrait('hair', role.hair ? [role.hair] : hairStyles);
+  const hairColour = resolveTrait('hairColour', listHairColours(age, skin, hair));
+  const isAdultMale = sex === 'male' && age !== 'child';
+  const beardStyle = resolveTrait(
+    'beard',
+    isAdultMale ? ['none', 'none', 'none', 'full'] : ['none'],
+  );
+  const accessories = listAccessories(role, options);
+  const hasArmAccessory = ['upper-arm', 'forearm'].some((layerId) =>
+    getLayer('accessories', accessories, layerId),
+  );
+
+  return {
+    role,
+    age,
+    sex,
+    build,
+    hair,
+    accessories,
+    face: options.face ?? role.face,
+    feet: options.feet ?? role.feet,
+    outfit: selectBySeed(seed, 'outfit', role.outfits),
+    beards: beardStyle === 'none' ? [] : [beardStyle],
+    complexions: complexion && !(complexion in SKIN_TINTS) ? [complexion] : [],
+    hasLongSleeves: resolveTrait('sleeves', hasArmAccessory ? ['short'] : role.sleeves) === 'long',
+    hasGloves: options.gloves ? options.gloves === 'yes' : role.gloves,
+    tones: {
+      skin: getSkinTone(skin, complexion),
+      hair: getByName('hairColour', hairColour, HAIR_TONES),
+      top: getByName('clothes', resolveTrait('clothes', role.colours), CLOTHING_TONES),
+    },
+  };
+}
