@@ -1,0 +1,3 @@
+export { composePicture } from './composePicture';
+export { rasterizePicture } from './rasterize';
+export { getPictureSignature } from './signature';

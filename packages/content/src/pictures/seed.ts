@@ -1,0 +1,12 @@
+import { createHash } from 'node:crypto';
+
+/** Returns an unsigned 32-bit hash of `key`. */
+export function createSeed(key: string): number {
+  return createHash('sha256').update(key).digest().readUInt32BE();
+}
+
+export function selectBySeed<Value>(values: readonly Value[], seed: number): Value {
+  const value = values[seed % values.length];
+  if (value === undefined) throw new Error('selectBySeed requires a non-empty values array.');
+  return value;
+}
