@@ -1,0 +1,64 @@
+import re
+from typing import Annotated
+
+from fastapi import APIRouter, HTTPException, Query, Request, Response, status
+from fastapi.responses import FileResponse, JSONResponse
+
+from app.dependencies import LiveReleaseDependency, ServicesDependency
+from app.schemas import Catalog, CatalogVersion
+
+router = APIRouter()
+
+REVALIDATION_HEADERS = {"Cache-Control": "public, no-cache"}
+
+
+class CatalogFileResponse(FileResponse):
+    # Each chunk costs a thread switch, and each connection buffers about one chunk.
+    chunk_size = 256 * 1024
+
+
+def accepts_gzip(accept_encoding: str) -> bool:
+    codings = accept_encoding.lower().replace(" ", "").split(",")
+    return any(re.fullmatch(r"gzip(;q=[0.]*[1-9][\d.]*)?", coding) for coding in codings)
+
+
+def matches_etag(if_none_match: str, etag: str) -> bool:
+    candidates = {candidate.strip().removeprefix("W/") for candidate in if_none_match.split(",")}
+    return "*" in candidates or etag.removeprefix("W/") in candidates
+
+
+@router.head("/catalog", include_in_schema=False)
+@router.get(
+    "/catalog",
+    response_model=Catalog | CatalogVersion,
+    responses={304: {"description": "If-None-Match equals the live release's ETag."}},
+)
+def get_catalog(
+    request: Request,
+    services: ServicesDependency,
+    release: LiveReleaseDependency,
+    version: Annotated[
+        str | None, Query(description="If present, with any value, only the version is returned.")
+    ] = None,
+) -> Response:
+    """Return the live catalog, or only its version."""
+    if version is not None:
+        document = CatalogVersion(version=release.version).to_document()
+        return JSONResponse(document, headers=REVALIDATION_HEADERS)
+
+    # The ETag is weak because the gzip and identity encodings share it.
+    etag = f'W/"{release.version}-{release.content_hash}"'
+    headers = {**REVALIDATION_HEADERS, "ETag": etag, "Vary": "Accept-Encoding"}
+    if matches_etag(request.headers.get("If-None-Match", ""), etag):
+        return Response(status_code=status.HTTP_304_NOT_MODIFIED, headers=headers)
+
+    compressed = accepts_gzip(request.headers.get("Accept-Encoding", ""))
+    path = services.media_store.get_catalog_path(release, compressed=compressed)
+    if not path.is_file():
+        raise HTTPException(
+            status.HTTP_503_SERVICE_UNAVAILABLE,
+            f"Catalog version {release.version} is missing from MEDIA_DIRECTORY; publish it again.",
+        )
+    if compressed:
+        headers["Content-Encoding"] = "gzip"
+    return CatalogFileResponse(path, media_type="application/json", headers=headers)

@@ -1,0 +1,131 @@
+"""The catalog format and the API's response bodies."""
+
+import unicodedata
+from datetime import datetime
+from typing import Annotated, Any, Literal
+
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field
+from pydantic.alias_generators import to_camel
+from pydantic.json_schema import SkipJsonSchema
+
+from app.limits import MAX_ID_LENGTH, MAX_TEXT_LENGTH
+
+JAVASCRIPT_MAX_SAFE_INTEGER = 2**53 - 1
+
+
+def normalize_text(text: str) -> str:
+    if not text.strip():
+        raise ValueError("must not be blank")
+    if "\0" in text:
+        raise ValueError("must not contain U+0000")
+    return unicodedata.normalize("NFC", text)
+
+
+def validate_iso_date(text: str) -> str:
+    datetime.fromisoformat(text)
+    return text
+
+
+Id = Annotated[str, Field(max_length=MAX_ID_LENGTH), AfterValidator(normalize_text)]
+Text = Annotated[str, Field(max_length=MAX_TEXT_LENGTH), AfterValidator(normalize_text)]
+IsoDate = Annotated[
+    str, Field(pattern=r"^\d{4}-\d{2}-\d{2}(T.+)?$"), AfterValidator(validate_iso_date)
+]
+SafeInteger = Annotated[int, Field(strict=True, ge=0, le=JAVASCRIPT_MAX_SAFE_INTEGER)]
+Language = Literal[
+    "en", "es", "pt", "fr", "de", "ru", "it", "tr", "pl", "hi", "ko", "vi", "id", "ar"
+]
+MediaKind = Literal["image", "audio"]
+# An optional field may be null in a catalog file. Responses omit it, so OpenAPI has no null.
+Omitted = SkipJsonSchema[None]
+
+
+class Schema(BaseModel):
+    model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, extra="forbid")
+
+    def to_document(self) -> dict[str, Any]:
+        return self.model_dump(by_alias=True, exclude_none=True)
+
+
+class Variant(Schema):
+    kind: Literal["us", "abbreviation", "fullForm"]
+    text: Text
+
+
+class WordPart(Schema):
+    text: Text
+    meaning: Text
+
+
+class ExampleDetail(Schema):
+    """An example's speaker and the term's span in UTF-16 code units; endIndex is exclusive."""
+
+    speaker: Literal["fromPatient", "toPatient", "toColleague", "inNotes"] | Omitted = None
+    start_index: SafeInteger | Omitted = None
+    end_index: SafeInteger | Omitted = None
+
+
+class Term(Schema):
+    id: Id
+    topic_id: Id
+    term: Text
+    ipa: Text | Omitted = None
+    part_of_speech: (
+        Literal["noun", "verb", "adjective", "adverb", "phrase", "abbreviation"] | Omitted
+    ) = None
+    definition: Text
+    variants: list[Variant] | Omitted = None
+    lay_term: Text | Omitted = None
+    word_parts: list[WordPart] | Omitted = None
+    synonym_ids: list[Id] | Omitted = None
+    translations: dict[Language, Text]
+    examples: Annotated[list[Text], Field(min_length=3, max_length=3)]
+    example_details: Annotated[list[ExampleDetail], Field(min_length=3, max_length=3)] | Omitted = (
+        None
+    )
+    image_path: Text
+    audio_path: Text
+    frequency_rank: SafeInteger
+
+
+class Topic(Schema):
+    id: Id
+    group: Id
+    titles: dict[Language, Text]
+    order: SafeInteger
+    term_ids: list[Id]
+    roles: list[Literal["doctor", "nurse", "student", "other"]] | Omitted = None
+    exams: list[Literal["OET", "NCLEX", "USMLE", "PLAB", "IELTS"]] | Omitted = None
+    cover_term_id: Id | Omitted = None
+
+
+class Catalog(Schema):
+    version: SafeInteger
+    published_at: IsoDate
+    topics: list[Topic]
+    terms: list[Term]
+
+
+class CatalogVersion(Schema):
+    version: int
+
+
+class MediaFile(Schema):
+    term_id: str
+    kind: MediaKind
+    path: str = Field(description="Equals the term's imagePath or audioPath in the catalog.")
+    url: str = Field(description="Absolute URL of the file.")
+    size_bytes: int
+
+
+class TopicMedia(Schema):
+    topic_id: str
+    files: list[MediaFile]
+
+
+class Health(Schema):
+    status: Literal["ok"]
+
+
+class ErrorResponse(Schema):
+    detail: str
