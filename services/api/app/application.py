@@ -8,7 +8,7 @@ from fastapi.responses import JSONResponse
 from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.orm import sessionmaker
 
-from app.database import create_database_engine, describe_database_error
+from app.database import describe_database_error, open_engine
 from app.dependencies import Services, get_live_release
 from app.media_store import MEDIA_URL_PREFIX, MediaStore
 from app.routes import catalog, health, media
@@ -24,9 +24,8 @@ def create_app(settings: Settings) -> FastAPI:
     @asynccontextmanager
     async def provide_services(_app: FastAPI) -> AsyncIterator[dict[str, Services]]:
         media_store.topics_directory.mkdir(parents=True, exist_ok=True)
-        engine = create_database_engine(settings.database_url)
-        yield {"services": Services(settings, sessionmaker(engine), media_store)}
-        engine.dispose()
+        with open_engine(settings) as engine:
+            yield {"services": Services(settings, sessionmaker(engine), media_store)}
 
     app = FastAPI(
         title="Wardspeak API",

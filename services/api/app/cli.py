@@ -11,11 +11,10 @@ import typer
 from pydantic import ValidationError
 from rich.console import Console
 from rich.progress import track
-from sqlalchemy import Engine
 from sqlalchemy.exc import DBAPIError
 
 from app.application import create_app
-from app.database import create_database_engine, describe_database_error
+from app.database import describe_database_error, open_engine
 from app.media_store import MediaStore
 from app.migrate import upgrade_database
 from app.publishing.faults import InvalidCatalogError, convert_validation_error
@@ -50,15 +49,6 @@ def report_errors() -> Iterator[None]:
         exit_with_error(f"{describe_database_error(error)}\n{error.orig}")
     except OSError as error:
         exit_with_error(f"File system error: {error}")
-
-
-@contextmanager
-def open_engine(settings: Settings) -> Iterator[Engine]:
-    engine = create_database_engine(settings.database_url)
-    try:
-        yield engine
-    finally:
-        engine.dispose()
 
 
 @cli.command("migrate")

@@ -1,7 +1,11 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 
 from sqlalchemy import Engine, create_engine, make_url
 from sqlalchemy.exc import DBAPIError, SQLAlchemyError
+
+from app.settings import Settings
 
 # Shorter than the app's 10 s request timeout, so the app receives the 503.
 POSTGRESQL_CONNECT_TIMEOUT_SECONDS = 3
@@ -18,6 +22,15 @@ def create_database_engine(database_url: str) -> Engine:
         pool_pre_ping=True,
         connect_args={"connect_timeout": POSTGRESQL_CONNECT_TIMEOUT_SECONDS},
     )
+
+
+@contextmanager
+def open_engine(settings: Settings) -> Iterator[Engine]:
+    engine = create_database_engine(settings.database_url)
+    try:
+        yield engine
+    finally:
+        engine.dispose()
 
 
 def describe_database_error(error: SQLAlchemyError) -> str:

@@ -6,7 +6,6 @@ from typing import Annotated, Any, Literal
 
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
-from pydantic.json_schema import SkipJsonSchema
 
 from app.limits import MAX_ID_LENGTH, MAX_TEXT_LENGTH
 
@@ -36,12 +35,24 @@ Language = Literal[
     "en", "es", "pt", "fr", "de", "ru", "it", "tr", "pl", "hi", "ko", "vi", "id", "ar"
 ]
 MediaKind = Literal["image", "audio"]
-# An optional field may be null in a catalog file. Responses omit it, so OpenAPI has no null.
-Omitted = SkipJsonSchema[None]
+
+
+def remove_null_types(json_schema: dict[str, Any]) -> None:
+    """Describe optional fields as absent, never null, which is how responses send them."""
+    for field_schema in json_schema["properties"].values():
+        match field_schema:
+            case {"anyOf": [value_schema, {"type": "null"}]}:
+                del field_schema["anyOf"]
+                field_schema.update(value_schema)
 
 
 class Schema(BaseModel):
-    model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, extra="forbid")
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        extra="forbid",
+        json_schema_extra=remove_null_types,
+    )
 
     def to_document(self) -> dict[str, Any]:
         return self.model_dump(by_alias=True, exclude_none=True)
@@ -60,29 +71,27 @@ class WordPart(Schema):
 class ExampleDetail(Schema):
     """An example's speaker and the term's span in UTF-16 code units; endIndex is exclusive."""
 
-    speaker: Literal["fromPatient", "toPatient", "toColleague", "inNotes"] | Omitted = None
-    start_index: SafeInteger | Omitted = None
-    end_index: SafeInteger | Omitted = None
+    speaker: Literal["fromPatient", "toPatient", "toColleague", "inNotes"] | None = None
+    start_index: SafeInteger | None = None
+    end_index: SafeInteger | None = None
 
 
 class Term(Schema):
     id: Id
     topic_id: Id
     term: Text
-    ipa: Text | Omitted = None
+    ipa: Text | None = None
     part_of_speech: (
-        Literal["noun", "verb", "adjective", "adverb", "phrase", "abbreviation"] | Omitted
+        Literal["noun", "verb", "adjective", "adverb", "phrase", "abbreviation"] | None
     ) = None
     definition: Text
-    variants: list[Variant] | Omitted = None
-    lay_term: Text | Omitted = None
-    word_parts: list[WordPart] | Omitted = None
-    synonym_ids: list[Id] | Omitted = None
+    variants: list[Variant] | None = None
+    lay_term: Text | None = None
+    word_parts: list[WordPart] | None = None
+    synonym_ids: list[Id] | None = None
     translations: dict[Language, Text]
     examples: Annotated[list[Text], Field(min_length=3, max_length=3)]
-    example_details: Annotated[list[ExampleDetail], Field(min_length=3, max_length=3)] | Omitted = (
-        None
-    )
+    example_details: Annotated[list[ExampleDetail], Field(min_length=3, max_length=3)] | None = None
     image_path: Text
     audio_path: Text
     frequency_rank: SafeInteger
@@ -94,9 +103,9 @@ class Topic(Schema):
     titles: dict[Language, Text]
     order: SafeInteger
     term_ids: list[Id]
-    roles: list[Literal["doctor", "nurse", "student", "other"]] | Omitted = None
-    exams: list[Literal["OET", "NCLEX", "USMLE", "PLAB", "IELTS"]] | Omitted = None
-    cover_term_id: Id | Omitted = None
+    roles: list[Literal["doctor", "nurse", "student", "other"]] | None = None
+    exams: list[Literal["OET", "NCLEX", "USMLE", "PLAB", "IELTS"]] | None = None
+    cover_term_id: Id | None = None
 
 
 class Catalog(Schema):

@@ -1,7 +1,7 @@
 from alembic import context
 from sqlalchemy import Connection
 
-from app.database import create_database_engine
+from app.database import open_engine
 from app.models import Base
 from app.settings import Settings
 
@@ -16,5 +16,5 @@ def run_migrations(connection: Connection) -> None:
 if "connection" in context.config.attributes:
     run_migrations(context.config.attributes["connection"])
 else:
-    with create_database_engine(Settings().database_url).begin() as new_connection:
+    with open_engine(Settings()) as engine, engine.begin() as new_connection:
         run_migrations(new_connection)
