@@ -17,12 +17,13 @@ const idSchema = z
 /** Parses a list item written as `kind: text`. */
 function createLabelledTextSchema<const Kind extends string>(kinds: readonly [Kind, ...Kind[]]) {
   const message = `must be a single "kind: text" pair, where kind is one of ${kinds.join(', ')}`;
-  return z
-    .record(z.string(), z.unknown(), message)
-    .transform((mapping): unknown => Object.entries(mapping))
-    .pipe(z.tuple([z.tuple([z.enum(kinds, message), z.unknown()])], message))
-    .transform(([[kind, text]]): unknown => ({ kind, text }))
-    .pipe(z.object({ kind: z.enum(kinds), text: textSchema }));
+  return z.record(z.string(), textSchema, message).transform((mapping, context) => {
+    const [entry, ...otherEntries] = Object.entries(mapping);
+    const kind = kinds.find((candidate) => candidate === entry?.[0]);
+    if (entry && kind && otherEntries.length === 0) return { kind, text: entry[1] };
+    context.addIssue(`${message}; got ${JSON.stringify(mapping)}`);
+    return z.NEVER;
+  });
 }
 
 export const cardSchema = z.strictObject({
