@@ -1,15 +1,23 @@
 # Joint positions relative to the pelvis, with y pointing down. Fields: docs/figures.md.
 stand: &stand
   view: front
-  right: { elbow: [-50, -38], palm: [-54, 22] }
+  right: { elbow: [-49, -38], palm: [-57, 21] }
   left: mirror
   rightLeg: { knee: [-21, 68], ankle: [-22, 132] }
   leftLeg: mirror
 stand-side: &stand-side
   right: { elbow: [-20, -37], palm: [-8, 22] }
-  left: { elbow: [26, -38], palm: [42, 18], flip: true }
+  left: { elbow: [22, -38], palm: [38, 18], flip: true }
   rightLeg: { knee: [-8, 68], ankle: [-14, 132] }
   leftLeg: { knee: [17, 68], ankle: [16, 132] }
+stoop:
+  {
+    <<: *stand-side,
+    lean: 14,
+    tilt: -10,
+    right: { elbow: [6, -38], palm: [18, 20] },
+    left: { elbow: [44, -32], palm: [52, 26] },
+  }
 stand-back: { <<: *stand, view: back }
 anatomical:
   <<: *stand
@@ -32,6 +40,7 @@ run:
   rightLeg: { knee: [56, 32], ankle: [48, 96], foot: 8 }
   leftLeg: { knee: [-24, 62], ankle: [-88, 62], foot: 85 }
 limp:
+  face: wince
   lean: 14
   right: { elbow: [0, -38], palm: [18, 20], shape: flat }
   left: { elbow: [72, -50], palm: [118, -30], shape: open }
@@ -45,6 +54,7 @@ shuffle:
   rightLeg: { knee: [10, 64], ankle: [-16, 124] }
   leftLeg: { knee: [34, 62], ankle: [22, 124] }
 unsteady:
+  face: worried
   view: front
   lean: -12
   tilt: -6
@@ -70,7 +80,7 @@ sit-desk:
   left: { elbow: [50, -52], palm: [106, -52] }
   props: [chair, desk]
 sit-toilet: { <<: *sit, props: [toilet] }
-sit-bed:
+sit-bed-edge:
   view: front
   right: { elbow: [-56, -42], palm: [-32, 8] }
   left: mirror
@@ -85,6 +95,7 @@ lean-forward:
   left: { elbow: [66, -42], palm: [90, -10] }
 slump:
   <<: *sit
+  face: tired
   lean: 12
   tilt: 24
   right: { elbow: [8, -36], palm: [10, 24] }
@@ -105,6 +116,7 @@ bend:
   rightLeg: { knee: [4, 66], ankle: [-8, 130] }
   leftLeg: { knee: [24, 66], ankle: [20, 130] }
 doubled-over:
+  face: pain
   lean: 42
   tilt: -10
   right: { elbow: [4, -44], palm: [42, -10], shape: flat, angle: 115 }
@@ -145,11 +157,12 @@ support:
 stretch:
   view: front
   lean: 14
-  right: { elbow: [-28, -164], palm: [8, -218], shape: flat, angle: 55 }
+  right: { elbow: [-38, -158], palm: [-8, -218], shape: flat, angle: 55 }
   left: { elbow: [92, -40], palm: [46, -10], shape: fist }
   rightLeg: { knee: [-34, 66], ankle: [-46, 128] }
   leftLeg: mirror
 stumble:
+  face: surprised
   lean: 38
   tilt: -28
   right: { elbow: [70, -32], palm: [128, -18], shape: open }
@@ -158,6 +171,7 @@ stumble:
   leftLeg: { knee: [-36, 54], ankle: [-94, 76], foot: 70 }
   props: [obstacle]
 fall:
+  face: scared
   lean: -42
   tilt: 14
   right: { elbow: [-112, -28], palm: [-134, 26], shape: open }
@@ -165,6 +179,7 @@ fall:
   rightLeg: { knee: [54, 36], ankle: [94, 86], foot: -30 }
   leftLeg: { knee: [68, -28], ankle: [130, -8], foot: -62 }
 on-floor:
+  face: wince
   lean: -26
   tilt: 18
   right: { elbow: [-72, -28], palm: [-92, 18], shape: flat, angle: -105 }
@@ -172,46 +187,59 @@ on-floor:
   rightLeg: { knee: [62, 10], ankle: [126, 14], foot: -68 }
   leftLeg: { knee: [60, -38], ankle: [96, 10] }
 huddle:
+  face: sad
   lean: 10
   tilt: 14
   right: { elbow: [26, -48], palm: [76, -32] }
   left: { elbow: [66, -62], palm: [84, -34] }
   rightLeg: { knee: [52, -42], ankle: [70, 10] }
   leftLeg: { knee: [68, -44], ankle: [94, 10] }
-collapsed: &lying
+supine: &lying
+  props: [bed]
   lean: -90
   tilt: 16
   right: { elbow: [-38, 18], palm: [20, 14] }
   left: { elbow: [-40, -12], palm: [10, -8] }
   rightLeg: { knee: [68, 11], ankle: [132, 17], foot: -76 }
   leftLeg: { knee: [66, -4], ankle: [126, 6], foot: -84 }
-supine: { <<: *lying, props: [bed] }
+collapsed:
+  face: unconscious
+  lean: -88
+  tilt: -6
+  right: { elbow: [-62, 52], palm: [-4, 62], shape: open }
+  left: { elbow: [-92, -62], palm: [-144, -76], shape: open }
+  rightLeg: { knee: [66, 24], ankle: [130, 34], foot: -50 }
+  leftLeg: { knee: [58, -36], ankle: [112, -4], foot: -30 }
+  props: [floor-shadow]
 prone:
+  face: calm
   lean: 90
-  tilt: -24
-  right: { elbow: [100, 24], palm: [156, 24], shape: flat }
+  tilt: -30
+  right: { elbow: [138, 22], palm: [196, 22], shape: flat }
   left: { elbow: [40, 14], palm: [-10, 14] }
   rightLeg: { knee: [-68, 13], ankle: [-130, 6], foot: 128 }
   leftLeg: { knee: [-64, 10], ankle: [-122, -12], foot: 135 }
   props: [couch]
   propOffset: [48, 0]
 on-side:
+  face: calm
   lean: 88
-  tilt: -22
-  right: { elbow: [62, 20], palm: [116, 28], shape: flat }
+  tilt: -16
+  right: { elbow: [52, 22], palm: [100, 44], shape: flat }
   left: { elbow: [96, 30], palm: [146, 32] }
   rightLeg: { knee: [-40, 30], ankle: [-100, 4], foot: 105 }
   leftLeg: { knee: [-62, 28], ankle: [-124, 14], foot: 105 }
   props: [wide-bed]
 recovery:
+  face: unconscious
   lean: 90
   tilt: -18
-  right: { elbow: [92, 44], palm: [146, 34], shape: flat }
-  left: { elbow: [112, 70], palm: [170, 72], shape: open }
+  right: { elbow: [84, 46], palm: [144, 42], shape: flat }
+  left: { elbow: [108, 74], palm: [168, 78], shape: open }
   rightLeg: { knee: [-18, 56], ankle: [-80, 42], foot: 100 }
   leftLeg: { knee: [-70, 6], ankle: [-134, 4], foot: 115 }
   props: [wide-mat]
-legs-raised:
+leg-raise:
   <<: *lying
   rightLeg: { knee: [52, -38], ankle: [100, -80], foot: -125 }
   leftLeg: { knee: [68, 11], ankle: [132, 17], foot: -80 }
@@ -226,7 +254,7 @@ trendelenburg:
   props: [tilted-table]
 lithotomy:
   <<: *lying
-  right: { elbow: [-50, 16], palm: [-52, -28] }
+  right: { elbow: [-58, 20], palm: [-40, -16] }
   rightLeg: { knee: [22, -60], ankle: [88, -60], foot: -75 }
   leftLeg: { knee: [10, -72], ankle: [74, -78], foot: -80 }
   props: [stirrups]
@@ -248,6 +276,11 @@ propped-up:
   leftLeg: { knee: [66, -10], ankle: [126, 6] }
   legsCovered: true
   props: [raised-bed, lap-blanket]
+sit-in-bed:
+  <<: *stand
+  right: { elbow: [-56, -42], palm: [-30, -8], shape: flat }
+  legsCovered: true
+  props: [bed-front]
 wheelchair:
   <<: *sit
   right: { elbow: [-18, -42], palm: [38, -38] }
@@ -278,9 +311,11 @@ crutches:
 grab-rail:
   <<: *stand-side
   lean: 6
-  right: { elbow: [28, -50], palm: [86, -66], shape: fist }
+  right: { elbow: [28, -50], palm: [92, -62], shape: fist }
+  left: { elbow: [62, -70], palm: [108, -100], shape: fist }
   props: [rail]
 cpr:
+  face: serious
   view: front
   tilt: 4
   right: { elbow: [-23, -32], palm: [-2, 32], shape: flat, angle: 140 }

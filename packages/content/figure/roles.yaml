@@ -1,74 +1,73 @@
-# Clothing by role. The seed selects one entry of each list. Fields: docs/figures.md.
+# Clothing by role. The seed selects one outfit and one colour. Fields: docs/figures.md.
 patient:
-  outfits: [t-shirt, jumper, shirt, cardigan]
+  outfits: { t-shirt: short, jumper: long, shirt: short, cardigan: long }
   colours: [green, orange, purple, blue, amber]
-  sleeves: [short, long]
   face: neutral
 inpatient:
   {
-    outfits: [gown],
+    outfits: { gown: short },
     colours: [gown],
     trousers: none,
-    hem: 0.8,
+    hem: 0.85,
     feet: bare,
     wear: [wristband],
     face: neutral,
   }
 person:
   {
-    outfits: [t-shirt],
+    outfits: { t-shirt: short },
     colours: [green, orange, purple, blue, amber],
     shorts: true,
     feet: bare,
     face: neutral,
   }
 relative:
-  { outfits: [cardigan, jumper, shirt], colours: [orange, purple, amber, liver], sleeves: [long] }
-nurse: { outfits: [scrubs], colours: [teal], trousers: top }
-senior-nurse: { outfits: [tunic], colours: [navy] }
-student: { outfits: [lanyard], colours: [steel] }
-midwife: { outfits: [tunic], colours: [purple], sex: female }
-carer: { outfits: [tunic], colours: [pink] }
-doctor: { outfits: [white-coat], colours: [white], sleeves: [long], hem: 0.6 }
+  {
+    outfits: { cardigan: long, jumper: long, shirt: long },
+    colours: [orange, purple, amber, liver],
+  }
+nurse: { outfits: { scrubs: short }, colours: [teal], trousers: top }
+senior-nurse: { outfits: { tunic: short }, colours: [navy] }
+student: { outfits: { lanyard: short }, colours: [steel] }
+midwife: { outfits: { tunic: short }, colours: [purple], sex: female }
+carer: { outfits: { tunic: short }, colours: [pink] }
+doctor: { outfits: { white-coat: long }, colours: [white], hem: 0.5 }
 surgeon:
   {
-    outfits: [surgical-gown],
+    outfits: { surgical-gown: long },
     colours: [teal],
     trousers: top,
-    sleeves: [long],
     hem: 0.9,
     gloves: true,
     hair: scrub-cap,
     wear: [mask],
   }
 anaesthetist:
-  { outfits: [scrubs], colours: [blue], trousers: top, hair: scrub-cap, wear: [stethoscope] }
-paramedic: { outfits: [paramedic], colours: [green], trousers: top, gloves: true }
-pharmacist: { outfits: [lab-coat], colours: [white], sleeves: [long], hem: 0.45 }
-scientist:
   {
-    outfits: [lab-coat],
-    colours: [white],
-    sleeves: [long],
-    hem: 0.6,
-    gloves: true,
-    wear: [goggles],
+    outfits: { scrubs: short },
+    colours: [blue],
+    trousers: top,
+    hair: scrub-cap,
+    wear: [stethoscope],
   }
-dentist: { outfits: [dental-tunic], colours: [blue], gloves: true, wear: [mask] }
-radiographer: { outfits: [scrubs], colours: [liver], trousers: top }
-therapist: { outfits: [polo], colours: [white] }
-counsellor: { outfits: [lanyard], colours: [purple, orange], sleeves: [long] }
-porter: { outfits: [polo], colours: [blue] }
-cleaner: { outfits: [polo], colours: [purple], gloves: true, wear: [apron] }
-receptionist: { outfits: [lanyard], colours: [blue], sleeves: [long] }
-manager: { outfits: [suit], colours: [navy], trousers: top, sleeves: [long] }
-security: { outfits: [hi-vis], colours: [navy], sleeves: [long], face: serious }
-chaplain: { outfits: [clerical], colours: [navy], trousers: top, sleeves: [long] }
+paramedic: { outfits: { paramedic: short }, colours: [green], trousers: top, gloves: true }
+pharmacist: { outfits: { pharmacy-coat: long }, colours: [white], hem: 0.45 }
+scientist:
+  { outfits: { lab-coat: long }, colours: [white], hem: 0.6, gloves: true, wear: [goggles] }
+dentist: { outfits: { dental-tunic: short }, colours: [blue], gloves: true, wear: [mask] }
+radiographer: { outfits: { scrubs: short }, colours: [liver], trousers: top }
+therapist: { outfits: { polo: short }, colours: [white] }
+counsellor: { outfits: { lanyard: long }, colours: [purple, orange] }
+porter: { outfits: { polo: short }, colours: [blue] }
+cleaner: { outfits: { shirt: short }, colours: [purple], gloves: true, wear: [apron] }
+receptionist: { outfits: { lanyard: long }, colours: [blue] }
+manager: { outfits: { suit: long }, colours: [navy], trousers: top }
+security: { outfits: { hi-vis: long }, colours: [navy], face: serious }
+chaplain: { outfits: { clerical: long }, colours: [navy], trousers: top }
 ppe-staff:
   {
-    outfits: [surgical-gown],
+    outfits: { surgical-gown: long },
     colours: [amber],
-    sleeves: [long],
     hem: 1,
     gloves: true,
     hair: scrub-cap,

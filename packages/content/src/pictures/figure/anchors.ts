@@ -1,11 +1,9 @@
 import type { Point } from '../graphic';
 import { ANCHOR_POSITIONS } from './data';
 import { interpolatePoints, transformPoint, type Frame } from './frame';
-import type { Arm, Side, Skeleton } from './skeleton';
+import { SIDES, type Arm, type Side, type Skeleton } from './skeleton';
 
 type Anchors = Record<string, Point>;
-
-const SIDES: Side[] = ['right', 'left'];
 
 function getHandAnchors({ wrist, palm, hand }: Arm): Anchors {
   return {

@@ -19,6 +19,8 @@ export interface Appearance {
   beards: string[];
   complexions: string[];
   accessories: string[];
+  hasBlush: boolean;
+  hasLegAccessory: boolean;
   hasLongSleeves: boolean;
   hasGloves: boolean;
   tones: Required<Tones>;
@@ -32,6 +34,8 @@ const DEFAULT_HAIR_STYLES: Record<string, string[]> = {
   'male adult': ['short', 'side-parting', 'buzz', 'curly'],
   'male older': ['balding', 'side-parting'],
 };
+
+const DEFAULT_BEARDS = ['none', 'none', 'none', 'none', 'full'];
 
 /** Selects an entry of `values` by hashing `seed` with `trait`, so traits vary independently. */
 function selectBySeed(seed: number, trait: string, values: readonly string[]): string {
@@ -63,18 +67,20 @@ export function resolveAppearance(role: Role, options: FigureOptions, seed: numb
   const impliedSex = impliesFemale ? 'female' : impliesMale ? 'male' : role.sex;
   const sex = resolveTrait('sex', impliedSex ? [impliedSex] : ['female', 'male']);
   const skin = resolveTrait('skin', Object.keys(SKIN_TONES));
-  const hairStyles = getByName('sex and age', `${sex} ${age}`, DEFAULT_HAIR_STYLES);
+  const accessories = listAccessories(role, options);
+  const hasAccessoryOn = (layerId: string) => getLayer('accessories', accessories, layerId) !== '';
+  const hairStyles = getByName('sex and age', `${sex} ${age}`, DEFAULT_HAIR_STYLES).filter(
+    (style) => style !== 'headscarf' || !hasAccessoryOn('head'),
+  );
   const hair = resolveTrait('hair', role.hair ? [role.hair] : hairStyles);
   const hairColour = resolveTrait('hairColour', listHairColours(age, skin, hair));
-  const isAdultMale = sex === 'male' && age !== 'child';
-  const beardStyle = resolveTrait(
-    'beard',
-    isAdultMale ? ['none', 'none', 'none', 'full'] : ['none'],
-  );
-  const accessories = listAccessories(role, options);
-  const hasArmAccessory = ['upper-arm', 'forearm'].some((layerId) =>
-    getLayer('accessories', accessories, layerId),
-  );
+
+  // A beard would obscure a complexion or an accessory on the face.
+  const allowsBeard = sex === 'male' && age !== 'child' && !complexion && !hasAccessoryOn('face');
+  const beardStyle = resolveTrait('beard', allowsBeard ? DEFAULT_BEARDS : ['none']);
+  const outfit = selectBySeed(seed, 'outfit', Object.keys(role.outfits));
+  const exposesArm = hasAccessoryOn('upper-arm') || hasAccessoryOn('forearm');
+  const sleeves = hair === 'headscarf' ? 'long' : getByName('outfit', outfit, role.outfits);
 
   return {
     role,
@@ -85,10 +91,12 @@ export function resolveAppearance(role: Role, options: FigureOptions, seed: numb
     accessories,
     face: options.face ?? role.face,
     feet: options.feet ?? role.feet,
-    outfit: selectBySeed(seed, 'outfit', role.outfits),
+    outfit,
     beards: beardStyle === 'none' ? [] : [beardStyle],
     complexions: complexion && !(complexion in SKIN_TINTS) ? [complexion] : [],
-    hasLongSleeves: resolveTrait('sleeves', hasArmAccessory ? ['short'] : role.sleeves) === 'long',
+    hasBlush: !complexion,
+    hasLegAccessory: hasAccessoryOn('shin'),
+    hasLongSleeves: resolveTrait('sleeves', [exposesArm ? 'short' : sleeves]) === 'long',
     hasGloves: options.gloves ? options.gloves === 'yes' : role.gloves,
     tones: {
       skin: getSkinTone(skin, complexion),

@@ -1,15 +1,11 @@
 import { getByName } from '../nameLookup';
-import {
-  COLOURS,
-  getShadeColour,
-  mixColours,
-  replaceColours,
-  SKIN_TONES,
-  WHITE,
-  type SkinTone,
-} from '../palette';
+import { COLOURS, getShadeColour, mixColours, replaceColours, SKIN_TONES, WHITE } from '../palette';
 
-export type Tone = SkinTone & { highlight?: string };
+export interface Tone {
+  base: string;
+  shade: string;
+  highlight?: string;
+}
 
 /** Placeholder colours in the figure's SVG files; `applyTones` substitutes them. */
 export const PLACEHOLDERS = {
@@ -36,7 +32,7 @@ export const CLOTHING_TONES: Record<string, Tone> = {
 };
 
 export const SKIN_TINTS: Record<string, Tone & { ratio: number }> = {
-  pale: { base: '#FBF6F4', shade: '#D9D3DC', ratio: 0.6 },
+  pale: { base: '#F6F5F7', shade: '#D3D2DE', ratio: 0.62 },
   yellow: { base: '#FADC3C', shade: '#E0B520', ratio: 0.75 },
   green: { base: '#A9DE86', shade: '#7FBF62', ratio: 0.7 },
   grey: { base: '#BCC2D2', shade: '#979EB5', ratio: 0.75 },

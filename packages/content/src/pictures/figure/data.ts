@@ -45,6 +45,7 @@ const poseSchema = z
     left: armSchema.or(mirrorSchema),
     rightLeg: legSchema,
     leftLeg: legSchema.or(mirrorSchema),
+    face: z.string().optional(),
     legsCovered: z.boolean().default(false),
     props: namesSchema.default([]),
     propOffset: pointSchema.default({ x: 0, y: 0 }),
@@ -58,6 +59,9 @@ const poseSchema = z
 const gestureSchema = z
   .strictObject({
     pose: z.string().optional(),
+    defaultFor: namesSchema.default([]),
+    overridesPose: z.boolean().default(false),
+    props: namesSchema.default([]),
     tilt: z.number().default(0),
     right: armSchema.optional(),
     left: armSchema.or(mirrorSchema).optional(),
@@ -69,9 +73,9 @@ const gestureSchema = z
   }));
 
 const roleSchema = z.strictObject({
-  outfits: namesSchema.min(1),
+  outfits: z.record(z.string(), z.enum(['short', 'long'])),
   colours: namesSchema.min(1),
-  sleeves: z.array(z.enum(['short', 'long'])).default(['short']),
+
   trousers: z.enum(['dark', 'top', 'none']).default('dark'),
   shorts: z.boolean().default(false),
   hem: z.number().min(0).max(1).default(0),

@@ -1,12 +1,19 @@
 import type { Point } from '../graphic';
 import { getShadeColour } from '../palette';
-import { drawPolygon } from '../svg/shapes';
+
+import { drawCircle } from '../svg/shapes';
 import type { Appearance } from './appearance';
 import { getLayer } from './artLayers';
 import { applyTones, GLOVE_TONE, PLACEHOLDERS, TROUSERS_TONE, type Tone } from './colours';
-import { createFrame, getBearing, interpolatePoints, transformMarkup } from './frame';
-import { drawLimb, interpolateSections, type Section } from './limbShapes';
-import type { Side, Skeleton } from './skeleton';
+import {
+  createFrame,
+  getBearing,
+  interpolatePoints,
+  transformMarkup,
+  transformPoint,
+} from './frame';
+import { drawDistalSegment, drawLimb, interpolateSections, type Section } from './limbShapes';
+import { SIDES, type Side, type Skeleton } from './skeleton';
 
 type Triple<Value> = [Value, Value, Value];
 
@@ -16,10 +23,10 @@ const RADII = {
   sleeve: [14.6, 13, 10],
   leg: [20, 14.5, 9],
   trouserLeg: [21.5, 17, 13],
-  hem: [22.5, 23, 0],
 } satisfies Record<string, Triple<number>>;
 
 const SHORT_SLEEVE_RATIO = 0.58;
+const HEM_MARGIN = 22.5;
 const SHORTS_RATIO = 0.62;
 
 function createSections(
@@ -37,29 +44,49 @@ function attachToBone(markup: string, start: Point, end: Point, scale: number): 
   return transformMarkup(frame, markup);
 }
 
+function getArmSections(
+  { arms, limbScale }: Skeleton,
+  side: Side,
+  isSleeve: boolean,
+): Triple<Section> {
+  const { shoulder, elbow, wrist } = arms[side];
+  return createSections([shoulder, elbow, wrist], isSleeve ? RADII.sleeve : RADII.arm, limbScale);
+}
+
+function getLimbAccessories(skeleton: Skeleton, side: Side, appearance: Appearance): string[] {
+  return side === skeleton.primarySide ? appearance.accessories : [];
+}
+
+/** Draws the arm from shoulder to wrist; `drawForearm` adds the hand. */
 export function drawArm(skeleton: Skeleton, side: Side, appearance: Appearance): string {
-  const { shoulder, elbow, wrist, hand, handShape } = skeleton.arms[side];
-  const { limbScale } = skeleton;
-  const arm = createSections([shoulder, elbow, wrist], RADII.arm, limbScale);
-  const sleeve = createSections([shoulder, elbow, wrist], RADII.sleeve, limbScale);
-  const handArt = transformMarkup(hand, getLayer('hands', handShape, 'front'));
-  const handMarkup = appearance.hasGloves ? applyTones(handArt, { skin: GLOVE_TONE }) : handArt;
-  const accessories = side === skeleton.primarySide ? appearance.accessories : [];
-  const shortSleeve = [sleeve[0], interpolateSections(sleeve[0], sleeve[1], SHORT_SLEEVE_RATIO)];
-  // A flexed forearm overlaps the short sleeve, so its distal part is painted again above it.
-  const distalForearm = [interpolateSections(arm[1], arm[2], 0.1), arm[2]];
-  const layers = appearance.hasLongSleeves
-    ? [handMarkup, drawLimb(sleeve, PLACEHOLDERS.top)]
-    : [
-        drawLimb(arm, PLACEHOLDERS.skin),
-        drawLimb(shortSleeve, PLACEHOLDERS.top),
-        drawLimb(distalForearm, PLACEHOLDERS.skin),
-        handMarkup,
-      ];
+  const sleeve = getArmSections(skeleton, side, true);
+  const [shoulder, elbow] = sleeve;
+  const shortSleeve = [shoulder, interpolateSections(shoulder, elbow, SHORT_SLEEVE_RATIO)];
+  const accessories = getLimbAccessories(skeleton, side, appearance);
   return [
-    ...layers,
-    attachToBone(getLayer('accessories', accessories, 'upper-arm'), shoulder, elbow, limbScale),
-    attachToBone(getLayer('accessories', accessories, 'forearm'), elbow, wrist, limbScale),
+    drawLimb(getArmSections(skeleton, side, false), PLACEHOLDERS.skin),
+    drawLimb(appearance.hasLongSleeves ? sleeve : shortSleeve, PLACEHOLDERS.top),
+    attachToBone(
+      getLayer('accessories', accessories, 'upper-arm'),
+      shoulder,
+      elbow,
+      skeleton.limbScale,
+    ),
+  ].join('');
+}
+
+/** Draws the forearm and hand as a separate layer, which can overlap the upper arm and the head. */
+export function drawForearm(skeleton: Skeleton, side: Side, appearance: Appearance): string {
+  const { hand, handShape } = skeleton.arms[side];
+  const { hasGloves, hasLongSleeves } = appearance;
+  const [, elbow, wrist] = getArmSections(skeleton, side, hasLongSleeves);
+  const handMarkup = transformMarkup(hand, getLayer('hands', handShape, 'front'));
+  const accessories = getLimbAccessories(skeleton, side, appearance);
+  return [
+    hasLongSleeves ? '' : drawDistalSegment(elbow, wrist, PLACEHOLDERS.skin),
+    hasGloves ? applyTones(handMarkup, { skin: GLOVE_TONE }) : handMarkup,
+    hasLongSleeves ? drawDistalSegment(elbow, wrist, PLACEHOLDERS.top) : '',
+    attachToBone(getLayer('accessories', accessories, 'forearm'), elbow, wrist, skeleton.limbScale),
   ].join('');
 }
 
@@ -77,7 +104,7 @@ function drawLeg(skeleton: Skeleton, side: Side, appearance: Appearance): string
     trouserLeg[0],
     interpolateSections(trouserLeg[0], trouserLeg[1], SHORTS_RATIO),
   ];
-  const accessories = side === skeleton.primarySide ? appearance.accessories : [];
+  const accessories = getLimbAccessories(skeleton, side, appearance);
   return [
     drawLimb(createSections([hip, knee, ankle], RADII.leg, limbScale), PLACEHOLDERS.skin),
     transformMarkup(foot, getLayer('feet', appearance.feet, view === 'side' ? 'side' : 'front')),
@@ -90,23 +117,27 @@ function drawLeg(skeleton: Skeleton, side: Side, appearance: Appearance): string
 }
 
 /** Draws the part of a gown or coat that covers `ratio` of the thighs. */
-function drawHem({ legs, limbScale }: Skeleton, ratio: number): string {
-  const panels = [legs.left, legs.right].map(({ hip, knee, ankle }) => {
-    const [top, bottom] = createSections([hip, knee, ankle], RADII.hem, limbScale);
-    return [top, interpolateSections(top, bottom, ratio)];
-  });
-  const centrePanel = panels.flatMap((panel, index) => (index === 0 ? panel : panel.toReversed()));
-  return (
-    panels.map((panel) => drawLimb(panel, PLACEHOLDERS.top)).join('') +
-    drawPolygon(centrePanel, PLACEHOLDERS.top.base, { stroke: 'none' })
+export function drawHem({ legs, limbScale }: Skeleton, ratio: number): string {
+  const hips = interpolatePoints(legs.left.hip, legs.right.hip, 0.5);
+  const knees = interpolatePoints(legs.left.knee, legs.right.knee, 0.5);
+  // This frame aligns the thighs with the y axis, so that x measures the width across them.
+  const thighFrame = createFrame(hips, -getBearing(knees, hips));
+  const createSection = (centre: Point, joint: 'hip' | 'knee'): Section => {
+    const width =
+      transformPoint(thighFrame, legs.left[joint]).x -
+      transformPoint(thighFrame, legs.right[joint]).x;
+    return { ...centre, radius: Math.abs(width) / 2 + HEM_MARGIN * limbScale };
+  };
+  const top = createSection(hips, 'hip');
+  const bottom = interpolateSections(top, createSection(knees, 'knee'), ratio);
+  const buttock = drawCircle(
+    legs.right.hip,
+    RADII.trouserLeg[0] * limbScale,
+    PLACEHOLDERS.top.base,
   );
+  return buttock + drawDistalSegment(top, bottom, PLACEHOLDERS.top);
 }
 
 export function drawLegs(skeleton: Skeleton, appearance: Appearance): string {
-  const { hem } = appearance.role;
-  return [
-    drawLeg(skeleton, 'left', appearance),
-    drawLeg(skeleton, 'right', appearance),
-    hem > 0 ? drawHem(skeleton, hem) : '',
-  ].join('');
+  return SIDES.map((side) => drawLeg(skeleton, side, appearance)).join('');
 }

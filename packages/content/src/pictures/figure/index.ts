@@ -5,7 +5,7 @@ import { WHITE } from '../palette';
 import { clipMarkup, drawRect } from '../svg/shapes';
 import { getBodyAnchors } from './anchors';
 import { resolveAppearance } from './appearance';
-import { GESTURES, POSES, ROLES } from './data';
+import { GESTURES, POSES, ROLES, type Gesture } from './data';
 import { drawBody } from './drawBody';
 import { transformPoint } from './frame';
 import { measureMarkup } from './measureMarkup';
@@ -17,17 +17,27 @@ export { FIGURE_OPTION_VALUES } from './options';
 export const FIGURE_ROLES: readonly string[] = Object.keys(ROLES);
 
 /** The y coordinate of each crop line in the torso frame. */
-const CROP_LINES: Record<string, number> = { bust: -4, head: -84 };
+const CROP_LINES: Record<string, number> = { bust: -8, head: -84 };
 const MAX_CROPPED_LEAN = 45;
+
+/** Without `hand`, selects the gesture that displays the figure's accessory or build. */
+function selectGesture({ hand, pose, wear, build }: FigureOptions): Gesture {
+  const defaultName = Object.entries(GESTURES).find(
+    ([, { defaultFor, overridesPose }]) =>
+      (!pose || overridesPose) && defaultFor.some((value) => value === wear || value === build),
+  )?.[0];
+  return getByName('hand', hand ?? defaultName ?? 'rest', GESTURES);
+}
 
 /** Renders a person; traits that `options` omits are selected by `seed`. */
 export function renderFigure(role: string, options: FigureOptions, seed: number): Graphic {
   validateOptions(options);
-  const appearance = resolveAppearance(getByName('role', role, ROLES), options, seed);
-  const defaultGesture = appearance.accessories.includes('sling') ? 'sling' : 'rest';
-  const gesture = getByName('hand', options.hand ?? defaultGesture, GESTURES);
+  const gesture = selectGesture(options);
   const pose = getByName('pose', options.pose ?? gesture.pose ?? 'stand', POSES);
-  const crop = options.crop ?? (options.pose ? 'full' : 'bust');
+  const roleDefaults = getByName('role', role, ROLES);
+  const face = pose.face ?? roleDefaults.face;
+  const appearance = resolveAppearance({ ...roleDefaults, face }, options, seed);
+  const crop = options.crop ?? (options.pose || appearance.hasLegAccessory ? 'full' : 'bust');
   const cropLine = CROP_LINES[crop];
   const isCropped = cropLine !== undefined;
   if (isCropped && Math.abs(pose.lean) > MAX_CROPPED_LEAN) {
@@ -35,10 +45,13 @@ export function renderFigure(role: string, options: FigureOptions, seed: number)
   }
 
   const skeleton = buildSkeleton(pose, gesture, appearance);
-  const markup = drawBody(skeleton, pose, appearance);
-  const maxY = isCropped ? transformPoint(skeleton.torso, { x: 0, y: cropLine }).y : undefined;
+  const markup = drawBody(skeleton, pose, gesture, appearance);
+  const maxY = isCropped ? transformPoint(skeleton.torso, { x: 0, y: cropLine }).y : Infinity;
   const bounds = measureMarkup(markup, maxY);
-  const anchors = getBodyAnchors(skeleton);
+  // Anchors below the crop line are omitted, so that a spec cannot mark an invisible part.
+  const anchors = Object.fromEntries(
+    Object.entries(getBodyAnchors(skeleton)).filter(([, { y }]) => y <= maxY),
+  );
   const graphic = {
     markup: isCropped ? clipMarkup(markup, drawRect(bounds, WHITE)) : markup,
     bounds,

@@ -10,8 +10,8 @@ export interface Section extends Point {
   radius: number;
 }
 
-const SHADE_INSET = 1.7;
-const SHADE_OFFSET = { x: -0.7, y: -0.9 };
+const SHADE_INSET = 1.9;
+const SHADE_OFFSET = { x: -0.6, y: -0.8 };
 
 export function interpolateSections(start: Section, end: Section, ratio: number): Section {
   const radius = start.radius + (end.radius - start.radius) * ratio;
@@ -27,16 +27,27 @@ function drawSegment(start: Section, end: Section, fill: string): string {
     getPolarPoint(start, -start.radius, normal),
   ];
   const d = `M${corners.map(({ x, y }) => formatNumbers`${x} ${y}`).join('L')}Z`;
-  return drawCircle(start, start.radius, fill) + createElement('path', { d, fill });
+  return createElement('path', { d, fill });
 }
 
 function drawSegments(sections: readonly Section[], fill: string): string {
   return sections
     .map((start, index) => {
       const end = sections[index + 1];
-      return end ? drawSegment(start, end, fill) : '';
+      return end ? drawCircle(start, start.radius, fill) + drawSegment(start, end, fill) : '';
     })
     .join('');
+}
+
+function getLitSection({ x, y, radius }: Section): Section {
+  return { x: x + SHADE_OFFSET.x, y: y + SHADE_OFFSET.y, radius: radius - SHADE_INSET };
+}
+
+/** Draws one shaded segment with flat ends, to continue a shape that is already drawn. */
+export function drawDistalSegment(start: Section, end: Section, tone: Tone): string {
+  // The lit segment starts earlier than the shaded one, so that no seam shows at the joint.
+  const litStart = getLitSection(interpolateSections(start, end, -0.04));
+  return drawSegment(start, end, tone.shade) + drawSegment(litStart, getLitSection(end), tone.base);
 }
 
 /**
@@ -45,13 +56,7 @@ function drawSegments(sections: readonly Section[], fill: string): string {
  */
 export function drawLimb(sections: readonly Section[], tone: Tone): string {
   const litSections = sections.map((section, index) =>
-    index === 0
-      ? { ...section, radius: section.radius + 0.3 }
-      : {
-          x: section.x + SHADE_OFFSET.x,
-          y: section.y + SHADE_OFFSET.y,
-          radius: section.radius - SHADE_INSET,
-        },
+    index === 0 ? { ...section, radius: section.radius + 0.3 } : getLitSection(section),
   );
   return drawSegments(sections, tone.shade) + drawSegments(litSections, tone.base);
 }
