@@ -4,9 +4,15 @@ import type { Element } from '@xmldom/xmldom';
 import type { Box, Graphic, Point } from './graphic';
 import { memoize } from './memoize';
 import { getByName } from './nameLookup';
-import { getAttributes, listDescendants, serializeChildren } from './svg/dom';
+import {
+  getAttributes,
+  getInheritedAttribute,
+  listDescendants,
+  serializeChildren,
+} from './svg/dom';
 import { createElement } from './svg/markup';
 import { preprocessSvg } from './svg/preprocess';
+import { measureShape } from './svg/shapeSize';
 
 export const CONTENT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 
@@ -21,6 +27,7 @@ export type ArtKind = keyof typeof ART_DIRECTORIES;
 
 export interface ArtFile extends Graphic {
   root: Element;
+  dominantColour: string | undefined;
   /** The root's fill and stroke attributes, which its descendants inherit. */
   paintAttributes: Record<string, string>;
   /** Elements that have both an `id` and a `data-anchor`, by id. */
@@ -72,6 +79,19 @@ function parseViewBox(root: Element): Box {
   return { x, y, width, height };
 }
 
+/** Returns the fill colour whose shapes have the largest total bounding-box area. */
+function findDominantColour(root: Element): string | undefined {
+  const areaByColour = new Map<string, number>();
+  for (const element of listDescendants(root)) {
+    const fill = getInheritedAttribute(element, 'fill');
+    const box = measureShape(element);
+    if (box && fill?.startsWith('#')) {
+      areaByColour.set(fill, (areaByColour.get(fill) ?? 0) + box.width * box.height);
+    }
+  }
+  return [...areaByColour].sort(([, areaA], [, areaB]) => areaB - areaA)[0]?.[0];
+}
+
 export function parseArtFile(source: string): ArtFile {
   const root = preprocessSvg(source);
   const bounds = parseViewBox(root);
@@ -91,7 +111,15 @@ export function parseArtFile(source: string): ArtFile {
     Object.entries(getAttributes(root)).filter(([name]) => /^(fill|stroke)/.test(name)),
   );
   const markup = createElement('g', paintAttributes, serializeChildren(root));
-  return { markup, bounds, anchors, root, paintAttributes, parts };
+  return {
+    markup,
+    bounds,
+    anchors,
+    root,
+    paintAttributes,
+    parts,
+    dominantColour: findDominantColour(root),
+  };
 }
 
 /** Reads and preprocesses one SVG file on first use. */

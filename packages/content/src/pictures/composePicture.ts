@@ -1,3 +1,4 @@
+import { loadArtFile } from './artFiles';
 import { CARD } from './geometry';
 import { createVariation, isFigureSpec, renderItem } from './items/renderItem';
 import { getByName } from './nameLookup';
@@ -10,8 +11,24 @@ import { createSvgDocument, joinLayers } from './svg/markup';
 import { drawRect } from './svg/shapes';
 import { TEMPLATES } from './templates';
 
-function renderLayers(spec: ResolvedSpec, termId: string, background: Background): string[] {
-  if ('sceneName' in spec) return [renderScene(spec.sceneName, termId)];
+/** Returns background `name`, or one selected by `termId` that contrasts with `subjectColour`. */
+function selectBackground(
+  name: string | undefined,
+  termId: string,
+  subjectColour = '',
+): Background {
+  if (name) return getByName('background value', name, BACKGROUNDS);
+  const candidates = Object.values(BACKGROUNDS).filter(
+    ({ similarColours }) => !similarColours.includes(subjectColour),
+  );
+  return selectBySeed(candidates, createSeed(termId));
+}
+
+function renderLayers(spec: ResolvedSpec, termId: string): string[] {
+  if ('sceneName' in spec) {
+    const scene = renderScene(loadArtFile('scene', spec.sceneName), termId);
+    return [drawRect(CARD, selectBackground(spec.backgroundName, termId).base), scene];
+  }
   const template = getByName('template', spec.templateName, TEMPLATES);
   // Items with equal indices share a variation, so drawings have the first item's skin tone.
   const getVariationIndex = (item: ItemSpec, index: number) => {
@@ -21,7 +38,8 @@ function renderLayers(spec: ResolvedSpec, termId: string, background: Background
   const items = spec.items.map((item, index) =>
     renderItem(item, createVariation(`${termId}/${getVariationIndex(item, index)}`)),
   );
-  return template.render(items, spec.options, background);
+  const background = selectBackground(spec.backgroundName, termId, items[0]?.dominantColour);
+  return [drawRect(CARD, background.base), ...template.render(items, spec.options, background)];
 }
 
 /**
@@ -29,13 +47,6 @@ function renderLayers(spec: ResolvedSpec, termId: string, background: Background
  * figures are derived from `termId`. Throws for any unknown name or invalid value in `spec`.
  */
 export function composePicture(spec: string, termId: string): string {
-  const resolvedSpec = resolveSpec(spec);
-  const backgroundName =
-    resolvedSpec.backgroundName ?? selectBySeed(Object.keys(BACKGROUNDS), createSeed(termId));
-  const background = getByName<Background>('background value', backgroundName, BACKGROUNDS);
-  const layers = [
-    drawRect(CARD, background.base),
-    ...renderLayers(resolvedSpec, termId, background),
-  ];
+  const layers = renderLayers(resolveSpec(spec), termId);
   return createSvgDocument(CARD.width, CARD.height, joinLayers(layers));
 }

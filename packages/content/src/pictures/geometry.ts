@@ -97,12 +97,16 @@ export function moveGraphic<Subject extends Graphic>(
   return transformGraphic(graphic, [scale, 0, 0, scale, x, y]);
 }
 
-/** Scales `graphic` to fit `box`, centred; a cropped graphic is aligned to the bottom edge. */
-export function fitGraphic<Subject extends Graphic>(graphic: Subject, box: Box): Subject {
+/** Scales `graphic` to fit `box`, centred unless `alignsToBottom`. */
+export function fitGraphic<Subject extends Graphic>(
+  graphic: Subject,
+  box: Box,
+  alignsToBottom = graphic.isCropped,
+): Subject {
   const { bounds } = graphic;
   const scale = Math.min(box.width / bounds.width, box.height / bounds.height);
   const target = getCentre(box);
-  if (graphic.isCropped) target.y = getBottom(box) - (bounds.height * scale) / 2;
+  if (alignsToBottom) target.y = getBottom(box) - (bounds.height * scale) / 2;
   return moveGraphic(graphic, getCentre(bounds), target, scale);
 }
 

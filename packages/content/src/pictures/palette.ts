@@ -16,12 +16,14 @@ export const COLOURS = {
   orange: { base: '#FF8A4C', shade: '#EB6A2E', highlight: '#FFB98F' },
 } as const;
 
-export interface SkinTone {
+export interface Tone {
   base: string;
   shade: string;
 }
 
-/** Source files use `light`; `replaceSkinTone` substitutes the others. */
+export type SkinTone = Tone;
+
+/** Source files use `light`; `replaceTone` substitutes the others. */
 export const SKIN_TONES = {
   light: { base: '#FFCFB0', shade: '#F0AE8B' },
   medium: { base: '#E5A67C', shade: '#CC875E' },
@@ -31,15 +33,34 @@ export const SKIN_TONES = {
 export interface Background {
   base: string;
   disc: string;
+  /** Colours that have too little contrast with this background. */
+  similarColours: readonly string[];
 }
 
-export const BACKGROUNDS = {
-  blue: { base: '#DCE4FF', disc: '#C9D5FF' },
-  pink: { base: '#FFE0E3', disc: '#FFD0D6' },
-  green: { base: '#CFF1E6', disc: '#B8E8D8' },
-  amber: { base: '#FFECC8', disc: '#FFE0A8' },
-  purple: { base: '#E7DCFC', disc: '#D9C9F9' },
-} as const;
+const BONE_COLOURS = [COLOURS.bone.base, COLOURS.bone.shade];
+const LIGHT_SKIN_COLOURS = Object.values(SKIN_TONES.light);
+
+export const BACKGROUNDS: Record<string, Background> = {
+  blue: {
+    base: '#DCE4FF',
+    disc: '#C9D5FF',
+    similarColours: [...Object.values(COLOURS.steel), ...Object.values(COLOURS.gown)],
+  },
+  pink: {
+    base: '#FFE0E3',
+    disc: '#FFD0D6',
+    similarColours: [...Object.values(COLOURS.pink), ...LIGHT_SKIN_COLOURS],
+  },
+  green: { base: '#CFF1E6', disc: '#B8E8D8', similarColours: Object.values(COLOURS.green) },
+  amber: {
+    base: '#FFECC8',
+    disc: '#FFE0A8',
+    similarColours: [...Object.values(COLOURS.amber), ...BONE_COLOURS, ...LIGHT_SKIN_COLOURS],
+  },
+  purple: { base: '#E7DCFC', disc: '#D9C9F9', similarColours: [] },
+};
+
+const PAINT_COLOUR_PATTERN = /(?<=(?:fill|stroke)=")#[0-9A-F]{6}(?=")/g;
 
 const SHADE_BY_COLOUR = new Map<string, string>([
   ...Object.values(COLOURS).map(({ base, highlight }) => [highlight, base] as const),
@@ -66,11 +87,14 @@ export function getShadeColour(colour: string): string {
 
 /** Applies `mapColour` to every `#RRGGBB` fill and stroke attribute of `markup`. */
 export function replaceColours(markup: string, mapColour: (colour: string) => string): string {
-  return markup.replace(/(?<=(?:fill|stroke)=")#[0-9A-F]{6}(?=")/g, mapColour);
+  return markup.replace(PAINT_COLOUR_PATTERN, mapColour);
 }
 
-export function replaceSkinTone(markup: string, skinTone: SkinTone): string {
-  return markup
-    .replaceAll(SKIN_TONES.light.base, skinTone.base)
-    .replaceAll(SKIN_TONES.light.shade, skinTone.shade);
+/** Returns `fill`, or a darker disc colour when the subject's `dominantColour` is bone. */
+export function selectDiscColour(dominantColour: string | undefined, fill: string): string {
+  return BONE_COLOURS.some((colour) => colour === dominantColour) ? COLOURS.blue.highlight : fill;
+}
+
+export function replaceTone(markup: string, source: Tone, target: Tone): string {
+  return markup.replaceAll(source.base, target.base).replaceAll(source.shade, target.shade);
 }

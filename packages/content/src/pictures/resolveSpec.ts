@@ -57,14 +57,17 @@ export function resolveSpec(spec: string): ResolvedSpec {
   ]);
   if (firstFigure) {
     firstFigure.options = {
-      ...(firstFigure === items[0] && template.figureDefaults),
       ...filterOptions(options, (name) => !cardOptionNames.includes(name)),
       ...firstFigure.options,
     };
   }
   return {
     templateName,
-    items,
+    items: items.map((item, index) =>
+      isFigureSpec(item)
+        ? { ...item, options: { ...template.figureDefaults?.[index], ...item.options } }
+        : item,
+    ),
     options: filterOptions(options, (name) => name in template.options),
     backgroundName: options.background,
   };

@@ -1,5 +1,5 @@
 import type { Element } from '@xmldom/xmldom';
-import { loadArtFile } from './artFiles';
+import type { ArtFile } from './artFiles';
 import { CARD, createBox, fitGraphic, getBottom } from './geometry';
 import { createVariation, renderItem } from './items/renderItem';
 import { parseItem } from './parseSpec';
@@ -35,9 +35,8 @@ function renderPlaceholder(placeholder: Element, index: number, termId: string):
   return createElement('g', { transform, opacity }, prefixIds(markup, `item${index}-`));
 }
 
-/** Returns the markup of scene file `name` with each `data-item` placeholder replaced by its item. */
-export function renderScene(name: string, termId: string): string {
-  const scene = loadArtFile('scene', name);
+/** Returns the markup of `scene` with each `data-item` placeholder replaced by its item. */
+export function renderScene(scene: ArtFile, termId: string): string {
   return listDescendants(scene.root)
     .filter((element) => element.hasAttribute('data-item'))
     .reduce(

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { CONTENT_DIRECTORY, listArtNames, listDrawingsByCategory, loadArtFile } from '../artFiles';
 import { composePicture } from '../composePicture';
 import { FIGURE_OPTION_VALUES, FIGURE_ROLES } from '../figure';
-import { hasModifierArgument, listModifierNames } from '../items/modifiers';
+import { getModifierPlacement, hasModifierArgument, listModifierNames } from '../items/modifiers';
 import { assertKnownName, getByName } from '../nameLookup';
 import { createSeed } from '../seed';
 import { TEMPLATES } from '../templates';
@@ -20,9 +20,7 @@ const topicSchema = z.object({
 
 function createModifierExample(name: string): string {
   if (hasModifierArgument(name)) return `stomach+${name}(pill)`;
-  const targetsFigure =
-    listArtNames('modifier').includes(name) &&
-    loadArtFile('modifier', name).root.hasAttribute('data-target');
+  const targetsFigure = ['head', 'mouth'].includes(getModifierPlacement(name));
   return `${targetsFigure ? 'patient' : 'stomach'}+${name}`;
 }
 

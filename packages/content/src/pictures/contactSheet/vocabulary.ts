@@ -1,10 +1,10 @@
 import { listArtNames, listDrawingsByCategory, loadArtFile } from '../artFiles';
-import { FIGURE_OPTION_VALUES, FIGURE_ROLES, renderFigure } from '../figure';
+import { FIGURE_OPTION_VALUES, FIGURE_ROLES } from '../figure';
 import { ITEM_OPTIONS } from '../items/itemOptions';
 import { LABEL_OPTIONS } from '../items/label';
 import { hasModifierArgument, listModifierNames } from '../items/modifiers';
 import { listPropNames } from '../items/props';
-import { listPartNames } from '../items/renderItem';
+import { listFigurePartNames, listPartNames } from '../items/renderItem';
 import { getByName } from '../nameLookup';
 import type { OptionSchema } from '../options';
 import { TEMPLATES } from '../templates';
@@ -39,7 +39,7 @@ const SECTIONS: Record<string, () => string[]> = {
   figures: () => [
     `roles: ${FIGURE_ROLES.join(' ')}`,
     ...Object.entries(FIGURE_OPTION_VALUES).map(([name, values]) => `${name}=${values.join('|')}`),
-    `parts: ${listPartNames(renderFigure('patient', { pose: 'stand', crop: 'full' }, 0)).join(' ')}`,
+    `parts: ${listFigurePartNames().join(' ')}`,
   ],
   drawings: () =>
     Object.entries(listDrawingsByCategory()).map(

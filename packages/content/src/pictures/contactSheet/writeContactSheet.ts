@@ -21,7 +21,7 @@ export interface ContactSheetResult {
 const CELLS_PER_PAGE = 30;
 const MAX_COLUMN_COUNT = 6;
 const GAP = 8;
-const CELL = createBox(0, 0, CARD.width, CARD.height + 40);
+const CELL = createBox(0, 0, CARD.width, CARD.height + 58);
 
 function drawWrappedText(text: string, top: number, colour: string): string {
   const lines = text.match(/\S.{0,33}(?=\s|$)|\S{34}/g) ?? [];

@@ -4,12 +4,16 @@ import {
   fitGraphic,
   getBottom,
   getCentre,
+  getLongSide,
   mergeBoxes,
+  rotateGraphic,
 } from '../geometry';
 import { defineChoice, defineInteger, makeOptional } from '../options';
 import { COLOURS, INK, WHITE } from '../palette';
 import { joinLayers } from '../svg/markup';
 import type { Item } from './item';
+
+const MAX_ROTATED_SIDE_RATIO = 1.2;
 
 /** Options that every item accepts. */
 export const ITEM_OPTIONS = {
@@ -34,17 +38,31 @@ export const ITEM_OPTIONS = {
   ),
 };
 
-/** Arranges `count` copies of `item` in centred rows; figures form a single row. */
-export function repeatItem(item: Item, count: number): Item {
+/** Rotates `item` clockwise. Its corners are assumed empty, which limits the growth of its bounds. */
+export function rotateItem(item: Item, degrees: number): Item {
+  const rotated = rotateGraphic(item, degrees);
+  const maxSide = getLongSide(item.bounds) * MAX_ROTATED_SIDE_RATIO;
+  const { width, height } = rotated.bounds;
+  const bounds = createCentredBox(
+    getCentre(rotated.bounds),
+    Math.min(width, maxSide),
+    Math.min(height, maxSide),
+  );
+  return { ...rotated, bounds };
+}
+
+/** Arranges `item` and `otherCopies` in centred rows; cropped figures form a single row. */
+export function arrangeCopies(item: Item, otherCopies: readonly Item[]): Item {
+  const count = otherCopies.length + 1;
   if (count === 1) return item;
   const { width, height } = item.bounds;
-  const maxColumnCount = item.isFigure ? count : Math.ceil(Math.sqrt((count * height) / width));
+  const maxColumnCount = item.isCropped ? count : Math.ceil(Math.sqrt((count * height) / width));
   const columnCount = Math.ceil(count / Math.ceil(count / maxColumnCount));
-  const copies = Array.from({ length: count }, (_, index) => {
+  const copies = [item, ...otherCopies].map((copy, index) => {
     const rowIndex = Math.floor(index / columnCount);
     const rowLength = Math.min(columnCount, count - rowIndex * columnCount);
     const x = ((index % columnCount) - rowLength / 2) * width;
-    return fitGraphic(item, createBox(x, rowIndex * height, width, height));
+    return fitGraphic(copy, createBox(x, rowIndex * height, width, height));
   });
   const bounds = mergeBoxes(copies.map((copy) => copy.bounds));
   return {

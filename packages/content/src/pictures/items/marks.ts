@@ -2,6 +2,7 @@ import { loadArtFile, type ArtFile } from '../artFiles';
 import {
   createCentredBox,
   fitGraphic,
+  flipGraphic,
   getAnchor,
   getBottom,
   getCentre,
@@ -17,10 +18,13 @@ import { getNumberAttribute } from '../svg/dom';
 import { createElement, joinLayers, MASK_REGION } from '../svg/markup';
 import type { Item } from './item';
 
+/** Length that `data-scale` refers to in a head or mouth mark, in head-to-chin distances. */
+const HEAD_MARK_RATIO = 3;
+
 export interface ModifierContext {
   /** The item before any modifier was applied. */
   subject: Item;
-  /** The part named by `@part` or `.part`. */
+  /** The part named by `@part`. */
   part: string | undefined;
   /** Number of preceding corner badges on the item. */
   badgeIndex: number;
@@ -44,7 +48,7 @@ export function getBadgeBox({ subject, badgeIndex }: ModifierContext, size: numb
     x: getCentre(bounds).x + side * Math.max(minOffset, bounds.width / 2 - size * 0.15),
     y:
       badgeIndex < 2
-        ? bounds.y + Math.min(size * 0.42, bounds.height * 0.2)
+        ? bounds.y + (bounds.width > 1.5 * bounds.height ? -0.15 : 0.42) * size
         : getBottom(bounds) - size * 0.55,
   };
   return createCentredBox(centre, size);
@@ -52,16 +56,36 @@ export function getBadgeBox({ subject, badgeIndex }: ModifierContext, size: numb
 
 /** Anchored marks are smaller on a figure or a part, where they indicate one location. */
 export function getAnchoredScale({ subject, part }: ModifierContext): number {
-  if (subject.isFigure) return subject.isCropped ? 0.9 : 0.62;
-  return part ? 0.75 : 1;
+  if (subject.isFigure) return subject.isCropped ? 0.76 : 0.62;
+  return part || subject.hasSelectedPart ? 0.75 : 1;
+}
+
+/** Places `mark` at `anchorName`; on a figure it is sized relative to the head. */
+function placeAtHead(
+  mark: Graphic,
+  size: number,
+  { subject, part }: ModifierContext,
+  anchorName: string,
+): Graphic {
+  const [head, chin] = [getAnchor(subject, 'head'), getAnchor(subject, 'chin')];
+  const headMarkSize = Math.hypot(head.x - chin.x, head.y - chin.y) * HEAD_MARK_RATIO;
+  const ratio = subject.isFigure ? headMarkSize / getLongSide(subject.bounds) : 1;
+  return moveGraphic(
+    mark,
+    getAnchor(mark),
+    getAnchor(subject, part ?? anchorName),
+    (size * ratio) / getLongSide(mark.bounds),
+  );
 }
 
 const PLACEMENTS: Record<string, Placement> = {
   anchor: (mark, size, context) => {
-    const anchorName = context.part ?? mark.root.getAttribute('data-target') ?? undefined;
     const scale = (size * getAnchoredScale(context)) / getLongSide(mark.bounds);
-    return moveGraphic(mark, getAnchor(mark), getAnchor(context.subject, anchorName), scale);
+    return moveGraphic(mark, getAnchor(mark), getAnchor(context.subject, context.part), scale);
   },
+  head: (mark, size, context) => placeAtHead(mark, size, context, 'head'),
+  mouth: (mark, size, context) =>
+    placeAtHead(context.subject.isMirrored ? flipGraphic(mark) : mark, size, context, 'mouth'),
   cover: (mark, size, { subject }) =>
     moveGraphic(mark, getAnchor(mark), getCentre(subject.bounds), size / getLongSide(mark.bounds)),
   side: (mark, size, { subject: { bounds } }) =>

@@ -111,7 +111,7 @@ export function applyModifiers(
   let item = subject;
   let badgeIndex = 0;
   for (const modifier of spec.modifiers) {
-    const context = { subject, part: modifier.part ?? spec.part, badgeIndex };
+    const context = { subject, part: modifier.part, badgeIndex };
     if (getModifierPlacement(modifier.name) === 'badge') badgeIndex += 1;
     assertModifierArgument(modifier);
     const computed = COMPUTED_MODIFIERS[modifier.name];

@@ -1,15 +1,15 @@
 import type { Element } from '@xmldom/xmldom';
 import type { ArtFile } from '../artFiles';
 import { createCentredBox, getAnchor, getLongSide, mergeBoxes } from '../geometry';
-import { COLOURS, mixColours, replaceColours, WHITE } from '../palette';
+import { COLOURS, mixColours, replaceColours, replaceTone, WHITE } from '../palette';
 import { listDescendants } from '../svg/dom';
 import { measureShape } from '../svg/shapeSize';
 import { drawCircle, drawRing } from '../svg/shapes';
 import type { Item } from './item';
 import { extendBounds } from './marks';
 
-const MUTED_COLOUR = '#C5CDE4';
-const MUTED_RATIO = 0.66;
+const MUTED_COLOUR = '#B9C3DD';
+const MUTED_RATIO = 0.72;
 /** Ring diameters, as ratios of the item's long side. A larger part is not ringed. */
 const RING_DIAMETER = { min: 0.24, max: 0.5 };
 
@@ -18,6 +18,11 @@ export function measurePart(part: Element | undefined): number {
   const elements = part ? [part, ...listDescendants(part)] : [];
   const boxes = elements.flatMap((element) => measureShape(element) ?? []);
   return boxes.length > 0 ? getLongSide(mergeBoxes(boxes)) : 0;
+}
+
+/** Bone colours are too pale to distinguish a selected part, so they become amber. */
+export function emphasizeColour(colour: string): string {
+  return replaceTone(colour, COLOURS.bone, COLOURS.amber);
 }
 
 export function muteColour(colour: string): string {
@@ -45,7 +50,7 @@ export function addPartRing(item: Item, partSize: number): Item {
   if (diameter > itemSize * RING_DIAMETER.max) return item;
   const centre = getAnchor(item);
   const ring = [
-    partSize === 0 ? drawCircle(centre, diameter / 2, COLOURS.blue.base, { opacity: 0.2 }) : '',
+    partSize === 0 ? drawCircle(centre, diameter / 2, WHITE, { opacity: 0.25 }) : '',
     drawRing(centre, diameter / 2, WHITE, itemSize * 0.04),
     drawRing(centre, diameter / 2, COLOURS.blue.base, itemSize * 0.022),
   ];

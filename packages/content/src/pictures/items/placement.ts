@@ -1,26 +1,32 @@
 import { CARD, createBox, createCentredBox, fitGraphic, getBottom, getCentre } from '../geometry';
 import type { Box, Graphic, Point } from '../graphic';
-import { WHITE } from '../palette';
+import { selectDiscColour, WHITE } from '../palette';
 import { clipMarkup, drawCircle, drawRect } from '../svg/shapes';
+import type { Item } from './item';
 
 /** A cropped figure whose box ends within this distance of the card's lower edge is moved to it. */
 const EDGE_SNAP_DISTANCE = 24;
 
 /** Draws `item` in a disc. The lower half of a cropped figure is clipped to the disc. */
 export function placeInDisc(
-  item: Graphic | undefined,
+  item: (Graphic & Pick<Item, 'dominantColour'>) | undefined,
   centre: Point,
   radius: number,
-  fill: string = WHITE,
+  fill?: string,
 ): string {
   if (!item) return '';
-  const disc = drawCircle(centre, radius, fill);
+  const disc = drawCircle(centre, radius, fill ?? selectDiscColour(item.dominantColour, WHITE));
   if (item.isCropped) {
     const upperHalf = drawRect(
       createBox(centre.x - 2 * radius, centre.y - 2 * radius, 4 * radius, 2.3 * radius),
-      fill,
+      WHITE,
     );
-    const box = createBox(centre.x - radius, centre.y - 0.9 * radius, 2 * radius, 1.9 * radius);
+    const box = createBox(
+      centre.x - 1.05 * radius,
+      centre.y - 0.92 * radius,
+      2.1 * radius,
+      2.12 * radius,
+    );
     return disc + clipMarkup(fitGraphic(item, box).markup, disc + upperHalf);
   }
   const { width, height } = item.bounds;

@@ -1,19 +1,20 @@
 import { getArtPaths, listArtNames, loadArtFile, type ArtFile } from '../artFiles';
 import { FIGURE_OPTION_VALUES, FIGURE_ROLES, renderFigure } from '../figure';
-import { flipGraphic, getAnchor, rotateGraphic } from '../geometry';
+import { flipGraphic, getAnchor } from '../geometry';
 import type { Graphic } from '../graphic';
+import { memoize } from '../memoize';
 import { assertKnownName, createUnknownNameError, getByName } from '../nameLookup';
 import { assertKnownOptions, filterOptions, parseOptionValues } from '../options';
-import { mixColours, replaceColours, replaceSkinTone, SKIN_TONES, type SkinTone } from '../palette';
+import { mixColours, replaceColours, replaceTone, SKIN_TONES, type SkinTone } from '../palette';
 import type { ItemSpec } from '../parseSpec';
 import { createSeed, selectBySeed } from '../seed';
 import { createElement } from '../svg/markup';
 import { preprocessSvg } from '../svg/preprocess';
 import type { Item } from './item';
-import { ITEM_OPTIONS, padItem, repeatItem } from './itemOptions';
+import { arrangeCopies, ITEM_OPTIONS, padItem, rotateItem } from './itemOptions';
 import { LABEL_NAME, LABEL_OPTIONS, renderLabel } from './label';
 import { applyModifiers, getModifierPlacement } from './modifiers';
-import { addPartRing, measurePart, muteColour, recolourPart } from './parts';
+import { addPartRing, emphasizeColour, measurePart, muteColour, recolourPart } from './parts';
 import { listPropNames, loadProp } from './props';
 
 const TINT_RATIO = 0.6;
@@ -27,7 +28,7 @@ export interface Variation {
 }
 
 /** A graphic and the long side of its selected part, which is 0 for a location. */
-type BaseGraphic = Graphic & { partSize?: number };
+type BaseGraphic = Graphic & { partSize?: number; dominantColour?: string };
 
 export function createVariation(key: string): Variation {
   return {
@@ -58,9 +59,11 @@ function loadDrawingOrProp(name: string, skinToneName: string): ArtFile {
   throw createUnknownNameError('drawing', name, listItemNames());
 }
 
-export function listItemNames(): string[] {
-  return [...listArtNames('drawing'), ...FIGURE_ROLES, ...listPropNames()];
-}
+export const listItemNames = memoize(() => [
+  ...listArtNames('drawing'),
+  ...FIGURE_ROLES,
+  ...listPropNames(),
+]);
 
 function renderDrawing(spec: ItemSpec, variation: Variation, tint?: string): BaseGraphic {
   assertItemOptions(spec, ['skin']);
@@ -69,13 +72,19 @@ function renderDrawing(spec: ItemSpec, variation: Variation, tint?: string): Bas
   const drawing = loadDrawingOrProp(spec.name, skinToneName);
   const part = spec.part ? drawing.parts[spec.part] : undefined;
   const partSize = measurePart(part);
-  const mapSelected = (colour: string) => applyTint(replaceSkinTone(colour, skinTone), tint);
-  const mapUnselected = (colour: string) => muteColour(replaceSkinTone(colour, skinTone));
+  const applySkinTone = (colour: string) => replaceTone(colour, SKIN_TONES.light, skinTone);
+  const mapColour = (colour: string) => applyTint(applySkinTone(colour), tint);
   const markup =
     part && partSize > 0
-      ? recolourPart(drawing, part, mapSelected, mapUnselected)
-      : replaceColours(drawing.markup, mapSelected);
-  return { markup, bounds: drawing.bounds, anchors: drawing.anchors, partSize };
+      ? recolourPart(
+          drawing,
+          part,
+          (colour) => mapColour(emphasizeColour(colour)),
+          (colour) => muteColour(applySkinTone(colour)),
+        )
+      : replaceColours(drawing.markup, mapColour);
+  const dominantColour = drawing.dominantColour && mapColour(drawing.dominantColour);
+  return { markup, bounds: drawing.bounds, anchors: drawing.anchors, partSize, dominantColour };
 }
 
 function renderBaseGraphic(spec: ItemSpec, variation: Variation, tint?: string): BaseGraphic {
@@ -98,17 +107,34 @@ function renderBaseGraphic(spec: ItemSpec, variation: Variation, tint?: string):
   return renderDrawing(spec, variation, tint);
 }
 
-export function renderItem(spec: ItemSpec, variation: Variation): Item {
-  const { flip, rotate, count, size, tint } = parseOptionValues(ITEM_OPTIONS, spec.options);
+/** Returns the body locations of an uncropped figure. */
+export const listFigurePartNames = memoize(() =>
+  listPartNames(renderFigure('patient', { crop: 'full' }, 0)),
+);
+
+function assertVisiblePart(itemName: string, part: string, graphic: Graphic): void {
+  const partNames = listPartNames(graphic);
+  if (graphic.isCropped && !partNames.includes(part) && listFigurePartNames().includes(part)) {
+    throw new Error(
+      `Part "${part}" is below the crop line of "${itemName}"; set crop=full or a pose.`,
+    );
+  }
+  assertKnownName(`${itemName} part`, part, partNames);
+}
+
+/** Renders one copy of the item, without its modifiers. */
+function renderCopy(spec: ItemSpec, variation: Variation): Item {
+  const { flip, rotate, tint } = parseOptionValues(ITEM_OPTIONS, spec.options);
   const { partSize = 0, ...graphic } = renderBaseGraphic(spec, variation, tint);
   for (const { part } of [spec, ...spec.modifiers]) {
-    if (part) assertKnownName(`${spec.name} part`, part, listPartNames(graphic));
+    if (part) assertVisiblePart(spec.name, part, graphic);
   }
 
   let item: Item = {
     ...graphic,
     anchors: { ...graphic.anchors, default: getAnchor(graphic, spec.part) },
     isFigure: isFigureSpec(spec),
+    isMirrored: flip !== (spec.options.facing === 'left'),
     hasSelectedPart: spec.part !== undefined,
   };
   const isPartMarked = spec.modifiers.some(
@@ -116,8 +142,19 @@ export function renderItem(spec: ItemSpec, variation: Variation): Item {
   );
   if (spec.part && !isPartMarked) item = addPartRing(item, partSize);
   if (flip) item = flipGraphic(item);
-  if (rotate !== 0) item = rotateGraphic(item, rotate);
-  item = applyModifiers(repeatItem(item, count), spec, (argument) =>
+  return rotate === 0 ? item : rotateItem(item, rotate);
+}
+
+export function renderItem(spec: ItemSpec, variation: Variation): Item {
+  const { count, size } = parseOptionValues(ITEM_OPTIONS, spec.options);
+  const otherCopies = Array.from({ length: count - 1 }, (_, index) =>
+    renderCopy(
+      spec,
+      isFigureSpec(spec) ? createVariation(`${variation.seed}/${index}`) : variation,
+    ),
+  );
+  const subject = arrangeCopies(renderCopy(spec, variation), otherCopies);
+  const item = applyModifiers(subject, spec, (argument) =>
     renderItem(argument, { ...variation, seed: createSeed(`${variation.seed}/argument`) }),
   );
   return padItem(item, size);

@@ -1,8 +1,16 @@
 import { loadArtFile } from '../artFiles';
-import { createBox, createCentredBox, fitGraphic, getBottom, insetBox } from '../geometry';
+import {
+  CARD,
+  createBox,
+  createCentredBox,
+  fitGraphic,
+  getBottom,
+  insetBox,
+  moveGraphic,
+} from '../geometry';
 import type { Box, Point } from '../graphic';
 import type { Item } from '../items/item';
-import { placeInDisc, placeItem } from '../items/placement';
+import { placeItem } from '../items/placement';
 import { defineChoice } from '../options';
 import { COLOURS, WHITE } from '../palette';
 import { drawCircle, drawPolygon, drawRect } from '../svg/shapes';
@@ -10,8 +18,17 @@ import { placeGrid, placeRow, STATUS_COLOURS } from './layoutHelpers';
 import { defineTemplate } from './template';
 
 const SPEAKER_BOX = createBox(4, 36, 156, 192);
-const LEFT_PARTICIPANT_BOX = createBox(2, 84, 128, 148);
-const RIGHT_PARTICIPANT_BOX = createBox(190, 84, 128, 148);
+
+/** Places an item in the lower left or right corner, with its head clear of the bubbles. */
+function placeParticipant(item: Item | undefined, side: 'left' | 'right', top: number): string {
+  if (!item) return '';
+  const width = item.isCropped ? 156 : 184;
+  const box = createBox(0, top, width, (item.isCropped ? CARD.height : CARD.height - 8) - top);
+  const fitted = fitGraphic(item, item.isFigure ? box : { ...box, width: 124 }, true);
+  const margin = Math.max(6, 60 - fitted.bounds.width / 2);
+  const x = side === 'left' ? margin : CARD.width - margin - fitted.bounds.width;
+  return moveGraphic(fitted, fitted.bounds, { x, y: fitted.bounds.y }, 1).markup;
+}
 
 function drawComponent(name: string, box: Box): string {
   return fitGraphic(loadArtFile('component', name), box).markup;
@@ -28,9 +45,10 @@ function drawConversation([speaker, listener, ...contents]: readonly Item[]): st
     contents.length > 1
       ? createCentredBox({ x: 160, y: 48 }, contents.length * 80 + 12, 84)
       : createBox(102, 6, 116, 104);
+  const top = contents.length > 1 ? 88 : 72;
   return [
-    placeItem(speaker, LEFT_PARTICIPANT_BOX),
-    placeItem(listener, RIGHT_PARTICIPANT_BOX),
+    placeParticipant(speaker, 'left', top),
+    placeParticipant(listener, 'right', top),
     drawBubble(bubble, 138, { x: 116, y: getBottom(bubble) + 22 }),
     contents.length > 0
       ? placeRow(contents, insetBox(bubble, 8))
@@ -41,7 +59,7 @@ function drawConversation([speaker, listener, ...contents]: readonly Item[]): st
 export const talk = defineTemplate({
   itemNames: ['speaker', 'listener', 'content?', 'content?', 'content?'],
   options: {},
-  figureDefaults: { face: 'talk' },
+  figureDefaults: [{ face: 'talk' }, { facing: 'left' }],
   examples: ['talk nurse doctor(face=worried) heart', 'talk doctor patient pill scalpel'],
   render: drawConversation,
 });
@@ -49,7 +67,10 @@ export const talk = defineTemplate({
 export const phone = defineTemplate({
   itemNames: ['caller', 'receiver', 'content?', 'content?'],
   options: {},
-  figureDefaults: { face: 'talk' },
+  figureDefaults: [
+    { face: 'talk', hand: 'phone' },
+    { facing: 'left', hand: 'phone' },
+  ],
   examples: ['phone nurse doctor heart+warning'],
   render: (items, _options, background) => [
     drawPolygon(
@@ -69,15 +90,15 @@ export const phone = defineTemplate({
 export const dialogue = defineTemplate({
   itemNames: ['left', 'right', 'leftContent', 'rightContent'],
   options: {},
-  figureDefaults: { face: 'talk' },
+  figureDefaults: [{ face: 'talk' }, { face: 'talk', facing: 'left' }],
   examples: ['dialogue doctor nurse label(text=5_mg) label(text=5_mg)+tick'],
   render: ([left, right, leftContent, rightContent]) => {
     const [leftBubble, rightBubble] = [createBox(46, 6, 110, 82), createBox(164, 6, 110, 82)];
     return [
       drawBubble(leftBubble, 126, { x: 114, y: 114 }),
       drawBubble(rightBubble, 194, { x: 206, y: 114 }),
-      placeItem(left, { ...LEFT_PARTICIPANT_BOX, y: 92, height: 140 }),
-      placeItem(right, { ...RIGHT_PARTICIPANT_BOX, y: 92, height: 140 }),
+      placeParticipant(left, 'left', 90),
+      placeParticipant(right, 'right', 90),
       placeItem(leftContent, insetBox(leftBubble, 7)),
       placeItem(rightContent, insetBox(rightBubble, 7)),
     ];
@@ -87,7 +108,8 @@ export const dialogue = defineTemplate({
 export const say = defineTemplate({
   itemNames: ['speaker', 'content', 'content?', 'content?', 'content?'],
   options: {},
-  figureDefaults: { face: 'talk' },
+  figureDefaults: [{ face: 'talk' }],
+  isSamePerson: true,
   examples: ['say nurse lungs+up', 'say doctor pill wine-glass+prohibited'],
   render: ([speaker, ...contents]) => {
     const bubble = createBox(144, 12, 168, contents.length === 2 ? 116 : 146);
@@ -114,7 +136,8 @@ const THOUGHT_CIRCLES = [
 export const think = defineTemplate({
   itemNames: ['thinker', 'content', 'content?', 'content?', 'content?'],
   options: {},
-  figureDefaults: { face: 'think' },
+  figureDefaults: [{ face: 'think' }],
+  isSamePerson: true,
   examples: ['think patient cigarette'],
   render: ([thinker, ...contents]) => [
     ...THOUGHT_CIRCLES.map(([x, y, radius]) => drawCircle({ x, y }, radius, WHITE)),
@@ -146,10 +169,11 @@ export const document = defineTemplate({
         .markup,
       content ? placeItem(content, contentBox) : drawComponent('page-text', contentBox),
       drawComponent(body, createBox(page.x + 14, page.y + 126, 128, 72)),
-      right
-        ? placeInDisc(left, { x: 48, y: 78 }, 44)
-        : placeItem(left, { ...SPEAKER_BOX, width: 144, height: 184 }),
-      placeInDisc(right, { x: 272, y: 162 }, 44),
+      placeItem(
+        left,
+        right ? createBox(4, 96, 88, 132) : { ...SPEAKER_BOX, width: 144, height: 184 },
+      ),
+      placeItem(right, createBox(228, 96, 88, 132)),
     ];
   },
 });

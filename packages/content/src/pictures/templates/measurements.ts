@@ -11,7 +11,7 @@ import {
 } from '../geometry';
 import { placeInDisc, placeItem } from '../items/placement';
 import { defineChoice, defineInteger, defineText, makeOptional } from '../options';
-import { COLOURS, INK, WHITE } from '../palette';
+import { COLOURS, INK, replaceTone, WHITE, type Tone } from '../palette';
 import { drawCircle, drawLine, drawPolygon, drawRect, drawText, sampleArc } from '../svg/shapes';
 import { plotFunction, SIDE_SUBJECT_BOX } from './layoutHelpers';
 import { defineTemplate } from './template';
@@ -150,7 +150,7 @@ export const lab = defineTemplate({
   itemNames: ['analyte'],
   options: {
     level: makeOptional(defineChoice(LEVELS)),
-    sample: defineChoice<{ base: string; shade: string }>({
+    sample: defineChoice<Tone>({
       blood: COLOURS.red,
       urine: COLOURS.amber,
       clear: COLOURS.gown,
@@ -160,9 +160,7 @@ export const lab = defineTemplate({
   examples: ['lab label(text=K+,colour=purple) level=high', 'lab kidney sample=urine'],
   render: ([analyte], { level: position, sample }) => {
     const tube = loadArtFile('component', 'lab-tube');
-    const markup = tube.markup
-      .replaceAll(COLOURS.red.base, sample.base)
-      .replaceAll(COLOURS.red.shade, sample.shade);
+    const markup = replaceTone(tube.markup, COLOURS.red, sample);
     const hasScale = position !== undefined;
     const tubeLayer = fitGraphic(
       { ...tube, markup },

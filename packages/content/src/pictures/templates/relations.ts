@@ -98,7 +98,7 @@ export const balance = defineTemplate({
         const itemBox = createBox(end.x - 58, panY - 118, 116, 116);
         return [
           drawLine([pivot, end, { x: end.x, y: panY }], INK, 8),
-          fitGraphic({ ...item, isCropped: true }, itemBox).markup,
+          fitGraphic(item, itemBox, true).markup,
           drawRect(createBox(end.x - 60, panY - 4, 120, 11), COLOURS.amber.shade, 5.5),
         ];
       }),
@@ -165,10 +165,8 @@ export const steps = defineTemplate({
       return [
         drawRect(step, index + 1 === pick ? COLOURS.green.shade : unpickedColour, 12),
         drawText(String(index + 1), { x: getCentre(step).x, y: top + 23 }, 30, WHITE),
-        fitGraphic(
-          { ...item, isCropped: true },
-          createBox(step.x, top - 110, step.width, item.isFigure ? 110 : 106),
-        ).markup,
+        fitGraphic(item, createBox(step.x, top - 110, step.width, item.isFigure ? 110 : 106), true)
+          .markup,
       ];
     });
   },
@@ -192,6 +190,6 @@ export const drug = defineTemplate({
     placeInDisc(target, { x: 220, y: 128 }, 92),
     placeItem(medicine, createBox(8, 92, 114, 122)),
     drawArrow(sampleArc({ x: 124, y: 122 }, 72, -58, 14), COLOURS.blue.base, 8),
-    effect && drawBadge(effect, { x: 280, y: 44 }, 68),
+    effect && drawCircle({ x: 276, y: 46 }, 39, WHITE) + drawBadge(effect, { x: 276, y: 46 }, 62),
   ],
 });

@@ -5,8 +5,11 @@ import { placeInDisc } from '../items/placement';
 import { defineChoice } from '../options';
 import { COLOURS, getShadeColour, INK, SKIN_TONES, WHITE } from '../palette';
 import { createElement } from '../svg/markup';
-import { clipMarkup, drawArrow, drawRect } from '../svg/shapes';
+import { clipMarkup, drawArrow, drawLine, drawRect } from '../svg/shapes';
 import { defineTemplate } from './template';
+
+/** Vertical distance from the skin surface to the tip of the syringe's own needle. */
+const NEEDLE_OVERLAP = 14;
 
 const section = loadArtFile('component', 'skin-layers');
 const surface = getAnchor(section, 'surface');
@@ -44,10 +47,14 @@ const LESIONS: Record<string, (depth: Point, fill: string) => string> = {
   pocket: (depth, fill) => drawEllipse(depth, 46, 24, fill),
   needle: (depth) => {
     const needle = loadArtFile('modifier', 'needle');
-    const scale = Math.min(1.6, (depth.y - 6) / getAnchor(needle).y);
+    const halfDepth = (depth.y - surface.y) / 2;
+    const tip = { x: depth.x - halfDepth, y: depth.y };
+    const entry = { x: depth.x + halfDepth - NEEDLE_OVERLAP, y: surface.y + NEEDLE_OVERLAP };
+    const syringe = { ...needle, markup: needle.markup.replace(String(needle.parts.surface), '') };
     return (
-      drawEllipse(depth, 26, 13, COLOURS.gown.base) +
-      moveGraphic(needle, getAnchor(needle), depth, scale).markup
+      drawEllipse(tip, 26, 12, COLOURS.gown.base) +
+      moveGraphic(syringe, getAnchor(needle), entry, 1.1).markup +
+      drawLine([tip, { x: entry.x + 21, y: entry.y - 21 }], INK, 3.5)
     );
   },
   arrow: (depth) => drawArrow([{ x: depth.x, y: 22 }, depth], COLOURS.blue.base, 13),

@@ -13,8 +13,8 @@ import {
 } from '../geometry';
 import type { Point } from '../graphic';
 import { fitToCard, placeInDisc, placeItem } from '../items/placement';
-import { defineChoice, defineInteger } from '../options';
-import { COLOURS, WHITE } from '../palette';
+import { defineChoice, defineInteger, makeOptional } from '../options';
+import { COLOURS, selectDiscColour, WHITE } from '../palette';
 import { createElement } from '../svg/markup';
 import { drawCircle, drawPolygon, drawRect, drawRing, drawText } from '../svg/shapes';
 import { assertItemIndex, getGridCell } from './layoutHelpers';
@@ -34,7 +34,11 @@ export const single = defineTemplate({
   render: ([subject], _options, background) => [
     subject?.hasSelectedPart
       ? drawCircle(getCentre(CARD), 110, WHITE, { opacity: 0.6 })
-      : drawCircle(getCentre(CARD), 110, background.disc),
+      : drawCircle(
+          getCentre(CARD),
+          110,
+          selectDiscColour(subject?.dominantColour, background.disc),
+        ),
     placeItem(subject, createBox(16, 14, 288, 212)),
   ],
 });
@@ -72,7 +76,7 @@ export const locator = defineTemplate({
   itemNames: ['subject'],
   options: {
     at: defineChoice(silhouette.anchors),
-    disc: defineChoice({ white: WHITE, blue: COLOURS.blue.base }),
+    disc: makeOptional(defineChoice({ white: WHITE, blue: COLOURS.blue.base })),
   },
   examples: ['locator femur at=thigh disc=blue', 'locator spleen at=left-upper-abdomen'],
   render: ([subject], { at, disc }) => {
@@ -126,15 +130,11 @@ export const grid = defineTemplate({
       const cell = getGridCell(insetBox(CARD, 12), index, items.length, 10);
       const isPicked = index + 1 === pick;
       const outline = isPicked ? drawRect(insetBox(cell, -5), COLOURS.blue.base, 21) : '';
+      const itemBox = item.isCropped ? { ...insetBox(cell, 3), y: cell.y + 6 } : insetBox(cell, 6);
       const content =
         outline +
-        drawRect(cell, WHITE, 16) +
-        placeInDisc(
-          item,
-          getCentre(cell),
-          Math.min(cell.width, cell.height) * (item.isCropped ? 0.47 : 0.57),
-          'none',
-        );
+        drawRect(cell, selectDiscColour(item.dominantColour, WHITE), 16) +
+        fitGraphic(item, itemBox).markup;
       return createElement('g', { opacity: pick === 0 || isPicked ? 1 : 0.5 }, content);
     });
   },
@@ -151,7 +151,7 @@ export const group = defineTemplate({
     const members = figures.map((figure, index) => ({
       markup: placeItem(
         figure,
-        getColumn(createBox(6, top, 308, 232 - top), index, figures.length, -14 * figures.length),
+        getColumn(createBox(6, top, 308, 232 - top), index, figures.length, -5 * figures.length),
       ),
       centreDistance: Math.abs(index - (figures.length - 1) / 2),
     }));

@@ -7,8 +7,8 @@ interface TemplateDefinition<Schema extends OptionSchema, Options> {
   /** Item names in order; a trailing `?` marks an optional item. */
   itemNames: readonly string[];
   options: Schema;
-  /** Default options of the first item, when it is a figure. */
-  figureDefaults?: OptionValues;
+  /** Default options of items that are figures, by item index. */
+  figureDefaults?: readonly OptionValues[];
   /** True when figures of one role depict one person at different times. */
   isSamePerson?: boolean;
   /** Specs shown by `--kit templates`. */
