@@ -76,7 +76,6 @@ describe('one card', () => {
   it.each([
     ['a complete card', {}],
     ['a cognate', replaceTranslations({ de: 'Fever' })],
-    ['a translation that is a YAML keyword', replaceTranslations({ de: 'Null' })],
     ['an abbreviation inside a native translation', replaceTranslations({ ru: 'лихорадка Q' })],
     ['a variant that is part of a definition word', { variants: [{ abbreviation: 'temp' }] }],
     ['an abbreviation spelled like a definition word', { variants: [{ abbreviation: 'IS' }] }],
@@ -170,6 +169,12 @@ describe('topic files', () => {
     expect(getReport(paths, { topicIds: ['symptoms'] })).toEqual([
       'topics/symptoms.yaml: fever: error duplicate: same definition as vital-signs/tachycardia',
     ]);
+  });
+
+  it('reads an unquoted YAML keyword as a word', () => {
+    const { paths, writeFile, writeTopic } = createContentFixture();
+    writeFile('topics/vital-signs.yaml', writeTopic([FEVER]).replaceAll('Fieber', 'Null'));
+    expect(getReport(paths)).toEqual([]);
   });
 
   it('rejects an unknown topic id', () => {

@@ -2,8 +2,8 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
+import { dump } from 'js-yaml';
 import { onTestFinished } from 'vitest';
-import { stringify } from 'yaml';
 
 import { getContentPaths } from '../contentPaths';
 import { writeFileAtomically } from '../fileSystem';
@@ -95,7 +95,7 @@ export function createContentFixture(cards: Document[] = [TACHYCARDIA, FEVER]) {
       terms,
       ...overrides,
     };
-    const text = stringify(topic, { aliasDuplicateObjects: false });
+    const text = dump(topic, { noRefs: true, skipInvalid: true });
     writeFile(`topics/${topic.id}.yaml`, text);
     return text;
   }

@@ -1,15 +1,15 @@
 import fs from 'node:fs';
 
-import { parse, YAMLParseError } from 'yaml';
+import { FAILSAFE_SCHEMA, load, YAMLException } from 'js-yaml';
 
 /** Parses a UTF-8 YAML file to NFC. Every scalar is a string, so `de: null` stays a word. */
 export function readYamlFile(filePath: string): unknown {
   const text = new TextDecoder('utf-8', { fatal: true }).decode(fs.readFileSync(filePath));
   try {
-    return parse(text.normalize('NFC'), { schema: 'failsafe', logLevel: 'error' });
+    return load(text.normalize('NFC'), { schema: FAILSAFE_SCHEMA });
   } catch (error) {
-    if (!(error instanceof YAMLParseError)) throw error;
-    // The first line holds the cause and its position; the rest is a source excerpt.
-    throw new Error(`invalid YAML: ${error.message.replace(/:\n.*/s, '')}`, { cause: error });
+    if (!(error instanceof YAMLException) || !error.mark) throw error;
+    const position = `line ${error.mark.line + 1}, column ${error.mark.column + 1}`;
+    throw new Error(`invalid YAML: ${error.reason} at ${position}`, { cause: error });
   }
 }
