@@ -35,6 +35,8 @@ const DEFAULT_HAIR_STYLES: Record<string, string[]> = {
   'male older': ['balding', 'side-parting'],
 };
 
+const FEMALE_HAIR_STYLES = ['bob', 'long', 'bun', 'ponytail', 'pigtails', 'headscarf'];
+const MALE_HAIR_STYLES = ['balding', 'turban'];
 const DEFAULT_BEARDS = ['none', 'none', 'none', 'none', 'full'];
 
 /** Selects an entry of `values` by hashing `seed` with `trait`, so traits vary independently. */
@@ -52,6 +54,12 @@ function listHairColours(age: string, skin: string, hair: string): string[] {
   return ['black', 'brown', 'ginger', 'blond'];
 }
 
+function inferSex({ build, hair = '', beard = 'none' }: FigureOptions): string | undefined {
+  if (build === 'pregnant') return 'female';
+  if (beard !== 'none' || MALE_HAIR_STYLES.includes(hair)) return 'male';
+  return FEMALE_HAIR_STYLES.includes(hair) ? 'female' : undefined;
+}
+
 function listAccessories(role: Role, { wear, alsoWear }: FigureOptions): string[] {
   const names = wear === 'none' ? [alsoWear] : [...role.wear, wear, alsoWear];
   return [...new Set(names)].filter((name) => name !== undefined);
@@ -60,11 +68,9 @@ function listAccessories(role: Role, { wear, alsoWear }: FigureOptions): string[
 export function resolveAppearance(role: Role, options: FigureOptions, seed: number): Appearance {
   const resolveTrait = (trait: string, values: readonly string[]) =>
     options[trait] ?? selectBySeed(seed, trait, values);
-  const { age = 'adult', build = 'average', beard = 'none', complexion } = options;
+  const { age = 'adult', build = 'average', complexion } = options;
 
-  const impliesFemale = build === 'pregnant' || options.hair === 'headscarf';
-  const impliesMale = beard !== 'none' || ['balding', 'turban'].includes(options.hair ?? '');
-  const impliedSex = impliesFemale ? 'female' : impliesMale ? 'male' : role.sex;
+  const impliedSex = inferSex(options) ?? role.sex;
   const sex = resolveTrait('sex', impliedSex ? [impliedSex] : ['female', 'male']);
   const skin = resolveTrait('skin', Object.keys(SKIN_TONES));
   const accessories = listAccessories(role, options);
