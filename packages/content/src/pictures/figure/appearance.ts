@@ -35,7 +35,7 @@ const DEFAULT_HAIR_STYLES: Record<string, string[]> = {
   'male older': ['balding', 'side-parting'],
 };
 
-const FEMALE_HAIR_STYLES = ['bob', 'long', 'bun', 'ponytail', 'pigtails', 'headscarf'];
+const FEMALE_HAIR_STYLES = ['afro', 'bob', 'long', 'bun', 'ponytail', 'pigtails', 'headscarf'];
 const MALE_HAIR_STYLES = ['balding', 'turban'];
 const DEFAULT_BEARDS = ['none', 'none', 'none', 'none', 'full'];
 
