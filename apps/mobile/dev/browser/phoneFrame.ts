@@ -1,0 +1,22 @@
+const PHONE_WIDTH = 390;
+const PHONE_HEIGHT = 844;
+const WIDE_WINDOW_WIDTH = 500;
+
+/** Confines the page, including its fixed-position modals, to a phone's size in a wide window. */
+export function applyPhoneFrame(): void {
+  const styleElement = document.createElement('style');
+  styleElement.textContent = `
+    * { scrollbar-width: none; }
+    input { outline: none; }
+    @media (min-width: ${WIDE_WINDOW_WIDTH + 1}px) {
+      html { display: flex; background: #cbd5e1; }
+      body {
+        width: ${PHONE_WIDTH}px;
+        max-height: ${PHONE_HEIGHT}px;
+        margin: auto !important;
+        transform: translateZ(0);
+        clip-path: inset(0 round 28px);
+      }
+    }`;
+  document.head.append(styleElement);
+}

@@ -1,0 +1,63 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useServices } from '../../context/AppContext';
+import { useNoticeStore, useSetting } from '../../context/storeHooks';
+import type { Example } from '../../domain/termText';
+import { createStyles } from '../../hooks/createStyles';
+import { IconButton } from '../common/IconButton';
+import { ExampleText } from './ExampleText';
+
+interface ExampleSentenceProps {
+  example: Example;
+}
+
+/** An example with a button that reads it aloud in the phone's voice. */
+export function ExampleSentence({ example }: ExampleSentenceProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { speech, audioPlayer } = useServices();
+  const speechAccent = useSetting('speechAccent');
+  const showNotice = useNoticeStore((state) => state.showNotice);
+  const [isSpeaking, setIsSpeaking] = useState(false);
+
+  useEffect(() => () => speech.stopSpeaking(), [speech]);
+
+  async function readAloud(): Promise<void> {
+    audioPlayer.stopPlayback();
+    setIsSpeaking(true);
+    await speech
+      .speakText(example.text, speechAccent)
+      .catch(() => showNotice({ messageKey: 'errors.speechFailed', tone: 'danger' }));
+    setIsSpeaking(false);
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.text}>
+        <ExampleText example={example} />
+      </View>
+      <IconButton
+        icon={isSpeaking ? 'stop-circle' : 'volume-medium-outline'}
+        label={isSpeaking ? t('card.stopReading') : t('card.readAloud')}
+        color="primary"
+        onPress={() => (isSpeaking ? speech.stopSpeaking() : void readAloud())}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  text: { flex: 1 },
+  button: { marginEnd: -SPACING.sm },
+}));

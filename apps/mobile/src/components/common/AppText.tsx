@@ -1,0 +1,81 @@
+import { createContext, type ReactElement, useContext } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+
+import { type LanguageCode, LANGUAGES } from '../../constants/languages';
+import type { ColorName } from '../../constants/theme';
+import {
+  DEFAULT_TYPEFACE,
+  type FontWeight,
+  TEXT_VARIANTS,
+  type TextVariant,
+  type Typeface,
+  TYPEFACES_BY_LANGUAGE,
+} from '../../constants/typography';
+import { useTheme, useUiLanguage } from '../../context/AppearanceContext';
+
+const HEADING_MINIMUM_FONT_SIZE = 22;
+export const MAXIMUM_FONT_SCALE = 2;
+
+interface TextAppearance {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  /** Selects the typeface, writing direction and screen reader voice. Defaults to the interface language. */
+  language?: LanguageCode;
+  /** Overrides the size of the variant. */
+  fontSize?: number;
+}
+
+const ParentTextContext = createContext<TextAppearance>({});
+
+export interface AppTextProps extends TextProps, TextAppearance {
+  /** `layout` is the start of the layout direction; `language` is the start of the text's own. */
+  align?: 'layout' | 'language' | 'center';
+}
+
+/** A nested AppText inherits the appearance properties that it does not set. */
+export function AppText(props: AppTextProps): ReactElement {
+  const uiLanguage = useUiLanguage();
+  const { colors } = useTheme();
+  const parentAppearance = useContext(ParentTextContext);
+  const {
+    variant = parentAppearance.variant ?? 'body',
+    color = parentAppearance.color ?? 'text',
+    language = parentAppearance.language ?? uiLanguage,
+    weight = parentAppearance.weight ?? TEXT_VARIANTS[variant].weight,
+    fontSize = (props.variant ? undefined : parentAppearance.fontSize) ??
+      TEXT_VARIANTS[variant].fontSize,
+    align = 'layout',
+    style,
+    ...textProps
+  } = props;
+
+  const typeface: Typeface = TYPEFACES_BY_LANGUAGE[language] ?? DEFAULT_TYPEFACE;
+  const { direction } = LANGUAGES[language];
+  const isHeading = fontSize >= HEADING_MINIMUM_FONT_SIZE;
+  const lineHeightRatio = isHeading
+    ? typeface.headingLineHeightRatio
+    : typeface.bodyLineHeightRatio;
+  const textStyle: TextStyle = {
+    color: colors[color],
+    fontSize,
+    lineHeight: Math.round(fontSize * lineHeightRatio),
+    writingDirection: direction,
+    // Android falls back to the system font when a bundled family is combined with fontWeight.
+    ...(typeface.families ? { fontFamily: typeface.families[weight] } : { fontWeight: weight }),
+    ...(isHeading && typeface === DEFAULT_TYPEFACE && { letterSpacing: -0.5 }),
+    ...(align === 'center' && { textAlign: 'center' }),
+    ...(align === 'language' && { direction }),
+  };
+
+  return (
+    <ParentTextContext value={{ variant, color, language, weight, fontSize }}>
+      <Text
+        accessibilityLanguage={language}
+        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+        style={[textStyle, style]}
+        {...textProps}
+      />
+    </ParentTextContext>
+  );
+}

@@ -1,0 +1,49 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADII, SPACING, type Tone } from '../../constants/theme';
+import { useTheme } from '../../context/AppearanceContext';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+interface BannerProps extends PropsWithChildren {
+  icon: IconName;
+  tone: Tone;
+  title?: string;
+  message: string;
+}
+
+/** An inline message. Its children, such as a link, follow the text. */
+export function Banner({ icon, tone, title, message, children }: BannerProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
+      <Icon name={icon} color={tone} />
+      <View
+        accessible
+        role={tone === 'danger' ? 'alert' : undefined}
+        aria-live="polite"
+        style={styles.text}
+      >
+        {title !== undefined && (
+          <AppText variant="small" weight="700" color={tone}>
+            {title}
+          </AppText>
+        )}
+        <AppText variant="small">{message}</AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    borderRadius: RADII.card,
+    paddingHorizontal: SPACING.lg,
+  },
+  text: { flex: 1, paddingVertical: SPACING.md },
+});

@@ -1,0 +1,29 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet, type ViewProps } from 'react-native';
+
+import { RADII, SHADOWS, SPACING } from '../../constants/theme';
+import { useTheme } from '../../context/AppearanceContext';
+
+/** The blue card of a screen's main action. Its content uses the `onHero` colour. */
+export function HeroCard({ style, ...viewProps }: ViewProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <LinearGradient
+      colors={[colors.heroStart, colors.heroEnd]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={[styles.card, style]}
+      {...viewProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    borderRadius: RADII.flashcard,
+    boxShadow: SHADOWS.flashcard,
+    padding: SPACING.xl,
+    gap: SPACING.lg,
+  },
+});

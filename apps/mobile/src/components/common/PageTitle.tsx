@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { FittedText } from './FittedText';
+
+interface PageTitleProps {
+  title: string;
+  subtitle?: string;
+  align?: 'layout' | 'center';
+}
+
+export function PageTitle({ title, subtitle, align }: PageTitleProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <FittedText role="heading" variant="title" align={align}>
+        {title}
+      </FittedText>
+      {subtitle !== undefined && (
+        <AppText variant="small" color="textSecondary" align={align}>
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { alignSelf: 'stretch', gap: 2 } });

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SIZES, SPACING } from '../../constants/theme';
+import { AppText } from './AppText';
+import { TextLink, type TextLinkProps } from './TextLink';
+
+interface SectionTitleProps {
+  title: string;
+  link?: TextLinkProps;
+}
+
+export function SectionTitle({ title, link }: SectionTitleProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <AppText role="heading" variant="subheading" style={styles.title}>
+        {title}
+      </AppText>
+      {link && <TextLink {...link} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+  },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,46 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useContext,
+  useMemo,
+} from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
+
+import { type LanguageCode, LANGUAGES, type TextDirection } from '../constants/languages';
+import { DARK_THEME, LIGHT_THEME, type Theme } from '../constants/theme';
+import { createI18nInstance } from '../i18n/translator';
+import { useSetting } from './storeHooks';
+
+const ThemeContext = createContext<Theme>(LIGHT_THEME);
+const LanguageContext = createContext<LanguageCode>('en');
+
+/** Provides the theme and the interface language that the settings select. */
+export function AppearanceProvider({ children }: PropsWithChildren): ReactElement {
+  const language = useSetting('uiLanguage');
+  const themePreference = useSetting('theme');
+  const systemScheme = useColorScheme();
+  const scheme = themePreference === 'system' ? systemScheme : themePreference;
+  const i18n = useMemo(() => createI18nInstance(language), [language]);
+
+  return (
+    <ThemeContext value={scheme === 'dark' ? DARK_THEME : LIGHT_THEME}>
+      <LanguageContext value={language}>
+        <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+      </LanguageContext>
+    </ThemeContext>
+  );
+}
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
+
+export function useUiLanguage(): LanguageCode {
+  return useContext(LanguageContext);
+}
+
+export function useLayoutDirection(): TextDirection {
+  return LANGUAGES[useUiLanguage()].direction;
+}

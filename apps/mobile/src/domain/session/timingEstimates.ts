@@ -1,0 +1,80 @@
+import type { CardProgress, TimingEstimates } from '../../types/learner';
+import type { SessionAnswer } from '../../types/session';
+import { LEARNING_STEPS_MINUTES } from '../scheduler';
+import { calculateAccuracy } from './answerStatistics';
+
+export const INITIAL_TIMING_ESTIMATES: TimingEstimates = {
+  gradeSeconds: 8,
+  newTermSeconds: 40,
+  accuracy: 0.85,
+};
+
+const BOUNDS: Record<keyof TimingEstimates, { minimum: number; maximum: number }> = {
+  gradeSeconds: { minimum: 3, maximum: 30 },
+  newTermSeconds: { minimum: 15, maximum: 120 },
+  accuracy: { minimum: 0.5, maximum: 1 },
+};
+const SMOOTHING_FACTOR = 0.2;
+const EXTRA_GRADES_PER_LAPSE = 2.5;
+
+export function estimateReviewSeconds({ gradeSeconds, accuracy }: TimingEstimates): number {
+  return gradeSeconds * (1 + EXTRA_GRADES_PER_LAPSE * (1 - accuracy));
+}
+
+/** Estimates the time until the card leaves the session. `card` is undefined for a new term. */
+export function estimateDurationSeconds(
+  card: CardProgress | undefined,
+  estimates: TimingEstimates,
+): number {
+  if (!card || card.state === 'new') return estimates.newTermSeconds;
+  if (card.state === 'review') return estimateReviewSeconds(estimates);
+  const remainingStepCount = LEARNING_STEPS_MINUTES.length - card.learningStepIndex;
+  return (remainingStepCount * estimates.gradeSeconds) / estimates.accuracy;
+}
+
+/** Adds one session's answers to the exponential moving averages. */
+export function updateTimingEstimates(
+  estimates: TimingEstimates,
+  answers: readonly SessionAnswer[],
+): TimingEstimates {
+  function smoothEstimate(name: keyof TimingEstimates, sample: number | undefined): number {
+    if (sample === undefined) return estimates[name];
+    const average = estimates[name] + SMOOTHING_FACTOR * (sample - estimates[name]);
+    return Math.min(BOUNDS[name].maximum, Math.max(BOUNDS[name].minimum, average));
+  }
+
+  const introducedIds = collectTermIds(answers.filter((answer) => answer.previousState === 'new'));
+  // Unfinished terms and terms marked "I know this" would understate the cost of a new term.
+  const studiedIds = collectTermIds(
+    answers.filter(
+      (answer) =>
+        answer.isNewlyLearned && answer.action !== 'know' && introducedIds.has(answer.termId),
+    ),
+  );
+  const reviewAnswers = answers.filter((answer) => !introducedIds.has(answer.termId));
+  const newTermAnswers = answers.filter((answer) => studiedIds.has(answer.termId));
+
+  return {
+    gradeSeconds: smoothEstimate(
+      'gradeSeconds',
+      averageDuration(reviewAnswers, reviewAnswers.length),
+    ),
+    newTermSeconds: smoothEstimate(
+      'newTermSeconds',
+      averageDuration(newTermAnswers, studiedIds.size),
+    ),
+    accuracy: smoothEstimate('accuracy', calculateAccuracy(answers)),
+  };
+}
+
+function collectTermIds(answers: readonly SessionAnswer[]): Set<string> {
+  return new Set(answers.map((answer) => answer.termId));
+}
+
+function averageDuration(
+  answers: readonly SessionAnswer[],
+  sampleCount: number,
+): number | undefined {
+  if (sampleCount === 0) return undefined;
+  return answers.reduce((sum, answer) => sum + answer.durationSeconds, 0) / sampleCount;
+}

@@ -1,0 +1,26 @@
+import dayjs from 'dayjs';
+
+import { type LanguageCode, LANGUAGES } from '../constants/languages';
+import type { LocalDate } from '../types/learner';
+
+export interface Formatters {
+  formatNumber: (value: number, options?: Intl.NumberFormatOptions) => string;
+  /** `ratio` is from 0 to 1. */
+  formatPercent: (ratio: number) => string;
+  formatDate: (date: LocalDate, options: Intl.DateTimeFormatOptions) => string;
+  /** `time` is formatted HH:mm. */
+  formatTime: (time: string) => string;
+}
+
+export function createFormatters(language: LanguageCode): Formatters {
+  const { locale } = LANGUAGES[language];
+  return {
+    formatNumber: (value, options) => value.toLocaleString(locale, options),
+    formatPercent: (ratio) => ratio.toLocaleString(locale, { style: 'percent' }),
+    formatDate: (date, options) => dayjs(date).toDate().toLocaleDateString(locale, options),
+    formatTime: (time) =>
+      dayjs(`2000-01-01T${time}`)
+        .toDate()
+        .toLocaleTimeString(locale, { hour: 'numeric', minute: '2-digit' }),
+  };
+}

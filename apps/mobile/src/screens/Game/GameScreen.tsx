@@ -1,0 +1,3 @@
+export function GameScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GameOfDayCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TermDetailScreen(): null {
+  return null;
+}

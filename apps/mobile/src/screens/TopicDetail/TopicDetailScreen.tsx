@@ -1,0 +1,3 @@
+export function TopicDetailScreen(): null {
+  return null;
+}

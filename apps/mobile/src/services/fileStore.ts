@@ -1,0 +1,41 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { FileStore, StoredFile } from '../types/services';
+
+const TEMPORARY_SUFFIX = '.partial';
+
+function listFilesRecursively(directory: Directory, directoryPath: string): StoredFile[] {
+  return directory.list().flatMap((entry) => {
+    const path = `${directoryPath}/${entry.name}`;
+    return entry instanceof Directory
+      ? listFilesRecursively(entry, path)
+      : [{ path, sizeBytes: entry.size }];
+  });
+}
+
+export function createFileStore(): FileStore {
+  return {
+    async readText(path) {
+      const file = new File(Paths.document, path);
+      return file.exists ? file.text() : undefined;
+    },
+    async writeFile(path, content) {
+      const temporaryFile = new File(Paths.document, path + TEMPORARY_SUFFIX);
+      temporaryFile.create({ intermediates: true, overwrite: true });
+      temporaryFile.write(content);
+      await temporaryFile.move(new File(Paths.document, path), { overwrite: true });
+    },
+    findUri(path) {
+      const file = new File(Paths.document, path);
+      return file.exists ? file.uri : undefined;
+    },
+    async listFiles(directoryPath) {
+      const directory = new Directory(Paths.document, directoryPath);
+      return directory.exists ? listFilesRecursively(directory, directoryPath) : [];
+    },
+    async deletePath(path) {
+      const entries = [new File(Paths.document, path), new Directory(Paths.document, path)];
+      entries.find((entry) => entry.exists)?.delete();
+    },
+  };
+}

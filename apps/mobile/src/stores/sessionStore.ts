@@ -1,0 +1,151 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { answerCard } from '../domain/session/answerCard';
+import { createSession } from '../domain/session/createSession';
+import { refillQueue, removeExcessIntroductions } from '../domain/session/intake';
+import { updateTimingEstimates } from '../domain/session/timingEstimates';
+import type { LearnerChange } from '../types/learner';
+import type { Services } from '../types/services';
+import type { Session, SessionAction, StudyContext } from '../types/session';
+import { type CatalogStore, requireCatalog } from './catalogStore';
+import type { LearnerStore } from './learnerStore';
+import { createStopwatch } from './stopwatch';
+
+interface UndoEntry {
+  session: Session;
+  change: LearnerChange;
+}
+
+export interface SessionState {
+  session?: Session;
+  /** True while the answer side of the current quiz is showing. */
+  isRevealed: boolean;
+  isSaving: boolean;
+  /** The action whose write failed. The card stays on screen until a write succeeds. */
+  failedAction?: SessionAction;
+  undoStack: readonly UndoEntry[];
+  startSession: (topicId?: string) => void;
+  revealAnswer: () => void;
+  submitAction: (action: SessionAction) => Promise<void>;
+  undoAction: () => Promise<void>;
+  /** Applies a changed entitlement to the queue. */
+  applyDailyLimit: () => void;
+  setTimerRunning: (isRunning: boolean) => void;
+  closeSession: () => void;
+}
+
+export type SessionStore = StoreApi<SessionState>;
+
+interface Dependencies {
+  learnerStore: LearnerStore;
+  catalogStore: CatalogStore;
+}
+
+const IDLE_STATE = {
+  session: undefined,
+  isRevealed: false,
+  failedAction: undefined,
+  undoStack: [],
+};
+
+export function createSessionStore(
+  { clock }: Services,
+  { learnerStore, catalogStore }: Dependencies,
+): SessionStore {
+  const stopwatch = createStopwatch(clock);
+  const { commitChange, saveChange } = learnerStore.getState();
+
+  function getContext(): StudyContext {
+    return {
+      catalog: requireCatalog(catalogStore.getState()),
+      learner: learnerStore.getState().learner,
+      now: clock.getCurrentTime(),
+    };
+  }
+
+  function saveTimingEstimates({ answers }: Session): void {
+    if (answers.length === 0) return;
+    void saveChange((learner) => ({
+      timingEstimates: updateTimingEstimates(learner.timingEstimates, answers),
+    }));
+  }
+
+  return createStore<SessionState>((set, get) => {
+    function showFirstCard(
+      session: Session,
+      undoStack: readonly UndoEntry[],
+      isRevealed = false,
+    ): void {
+      stopwatch.resetTime();
+      set({ session, undoStack, isRevealed, failedAction: undefined });
+      if (session.queue.length === 0) saveTimingEstimates(session);
+    }
+
+    return {
+      ...IDLE_STATE,
+      isSaving: false,
+
+      startSession(topicId) {
+        catalogStore.getState().setCatalogLocked(true);
+        showFirstCard(createSession(getContext(), topicId), []);
+      },
+
+      revealAnswer: () => set({ isRevealed: true }),
+
+      async submitAction(action) {
+        const { session, undoStack, isSaving } = get();
+        if (!session || isSaving) return;
+        const result = answerCard(session, getContext(), action, stopwatch.getElapsedSeconds());
+
+        set({ isSaving: true });
+        const isSaved = await commitChange(() => result.change).then(
+          () => true,
+          () => false,
+        );
+        set({ isSaving: false });
+
+        // The learner may have closed the session during the write.
+        if (get().session !== session) return;
+        if (isSaved)
+          showFirstCard(result.session, [...undoStack, { session, change: result.undoChange }]);
+        else set({ failedAction: action });
+      },
+
+      async undoAction() {
+        const { session, undoStack, isSaving } = get();
+        const entry = undoStack.at(-1);
+        if (!session || !entry || isSaving) return;
+
+        set({ isSaving: true });
+        const isSaved = await saveChange(() => entry.change);
+        set({ isSaving: false });
+
+        if (!isSaved || get().session !== session) return;
+        const isQuiz = entry.session.queue[0]?.kind === 'quiz';
+        showFirstCard(
+          { ...entry.session, progress: session.progress },
+          undoStack.slice(0, -1),
+          isQuiz,
+        );
+      },
+
+      applyDailyLimit() {
+        const { session, undoStack, isSaving } = get();
+        if (!session || isSaving) return;
+        const context = getContext();
+        const permittedSession = removeExcessIntroductions(session, context);
+        if (permittedSession.queue[0] !== session.queue[0])
+          showFirstCard(refillQueue(permittedSession, context), undoStack);
+      },
+
+      setTimerRunning: (isRunning) => stopwatch.setRunning(isRunning),
+
+      closeSession() {
+        const { session } = get();
+        if (session && session.queue.length > 0) saveTimingEstimates(session);
+        set(IDLE_STATE);
+        catalogStore.getState().setCatalogLocked(false);
+      },
+    };
+  });
+}

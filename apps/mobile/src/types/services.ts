@@ -1,0 +1,123 @@
+import type { Billing } from './billing';
+import type { Catalog, MediaFile } from './catalog';
+import type { LocalDate } from './learner';
+
+export type Unsubscribe = () => void;
+
+export interface Clock {
+  getCurrentTime(): Date;
+}
+
+/** The subset of AsyncStorage in use. `multiSet` is atomic. */
+export interface KeyValueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  multiSet(rows: [string, string][]): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}
+
+export interface StoredFile {
+  path: string;
+  sizeBytes: number;
+}
+
+/** Paths are relative to the app's document directory, whose location changes on app updates. */
+export interface FileStore {
+  /** Resolves to undefined when the file does not exist. */
+  readText(path: string): Promise<string | undefined>;
+  /** Atomic: an interrupted write never leaves a partial file at `path`. */
+  writeFile(path: string, content: string | Uint8Array<ArrayBuffer>): Promise<void>;
+  /** Returns undefined when the file does not exist. */
+  findUri(path: string): string | undefined;
+  /** Lists files recursively. */
+  listFiles(directoryPath: string): Promise<StoredFile[]>;
+  /** Deletes a file or a directory, if it exists. */
+  deletePath(path: string): Promise<void>;
+}
+
+/** Each method rejects on a network error, a timeout, an error status or an invalid body. */
+export interface CatalogClient {
+  fetchVersion(): Promise<number>;
+  fetchCatalog(): Promise<Catalog>;
+  fetchTopicMedia(topicId: string): Promise<MediaFile[]>;
+  fetchMediaFile(file: MediaFile): Promise<Uint8Array<ArrayBuffer>>;
+}
+
+export interface Network {
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface Lifecycle {
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+export interface AudioPlayer {
+  playClip(uri: string, playbackRate: number): Promise<void>;
+  stopPlayback(): void;
+}
+
+export interface Speech {
+  /** Interrupts the current utterance. Resolves when the new one ends or is interrupted. */
+  speakText(text: string, locale: string): Promise<void>;
+  stopSpeaking(): void;
+}
+
+export type HapticFeedback = 'selection' | 'impact' | 'success' | 'error';
+
+export interface Haptics {
+  playFeedback(feedback: HapticFeedback): void;
+}
+
+export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
+
+export interface Reminder {
+  date: LocalDate;
+  triggerAt: Date;
+  title: string;
+  body: string;
+}
+
+export interface Notifications {
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(channelName: string): Promise<NotificationPermission>;
+  replaceReminders(reminders: Reminder[], channelName: string): Promise<void>;
+  subscribeToTaps(listener: () => void): Unsubscribe;
+}
+
+export interface Device {
+  /** Preferred language codes, most preferred first. */
+  getLanguageCodes(): string[];
+  createUuid(): string;
+  /** Keeps the screen on until the returned function is called. */
+  keepScreenAwake(): () => void;
+  openSystemSettings(): Promise<void>;
+  openUrl(url: string): Promise<void>;
+  hideSplashScreen(): void;
+}
+
+export interface PickedFile {
+  sizeBytes: number;
+  readText(): Promise<string>;
+}
+
+export interface FileExchange {
+  shareTextFile(fileName: string, text: string): Promise<void>;
+  /** Resolves to undefined when the picker is cancelled. */
+  pickFile(): Promise<PickedFile | undefined>;
+}
+
+export interface Services {
+  audioPlayer: AudioPlayer;
+  billing: Billing;
+  catalogClient: CatalogClient;
+  clock: Clock;
+  device: Device;
+  fileExchange: FileExchange;
+  fileStore: FileStore;
+  haptics: Haptics;
+  lifecycle: Lifecycle;
+  network: Network;
+  notifications: Notifications;
+  speech: Speech;
+  storage: KeyValueStorage;
+}

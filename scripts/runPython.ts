@@ -1,0 +1,3 @@
+import { runPythonModule } from './serverEnvironment';
+
+runPythonModule(process.argv.slice(2));
