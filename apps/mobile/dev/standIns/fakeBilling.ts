@@ -8,9 +8,12 @@ export const BILLING_OUTCOMES = [
   'pending',
   'network-error',
   'restore-yearly',
+  'delay',
 ] as const;
 
 export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
+
+const RESPONSE_DELAY_MS = 8000;
 
 const PRODUCTS: Product[] = [
   { id: 'monthly', type: 'monthly', displayPrice: '$4.99', price: 4.99 },
@@ -45,29 +48,33 @@ export function createFakeBilling({
     };
   }
 
-  function assertStoreReachable(): void {
+  async function simulateRequest(): Promise<void> {
+    if (getOutcome() === 'delay') {
+      await new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS));
+    }
     if (getOutcome() === 'network-error') throw new Error('The fake store is unreachable.');
   }
 
   return {
+    subscriptionManagementUrl: 'https://store.example.com/subscriptions',
     async getProducts() {
-      assertStoreReachable();
+      await simulateRequest();
       return PRODUCTS;
     },
     async purchase(productId) {
-      assertStoreReachable();
+      await simulateRequest();
       if (getOutcome() === 'cancel') return { status: 'cancelled' };
       if (getOutcome() === 'pending') return { status: 'pending' };
       productType = PRODUCTS.find((product) => product.id === productId)?.type;
       return { status: 'purchased', entitlement: createEntitlement() };
     },
     async restore() {
-      assertStoreReachable();
+      await simulateRequest();
       if (getOutcome() === 'restore-yearly') productType = 'yearly';
       return createEntitlement();
     },
     async getEntitlement() {
-      assertStoreReachable();
+      await simulateRequest();
       return createEntitlement();
     },
     subscribe(listener) {

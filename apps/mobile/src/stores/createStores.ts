@@ -27,7 +27,7 @@ export function createStores(services: Services): Stores {
     noticeStore,
     learnerStore,
     catalogStore,
-    billingStore: createBillingStore(services, learnerStore),
+    billingStore: createBillingStore(services, learnerStore, noticeStore),
     environmentStore: createEnvironmentStore(services),
     mediaStore: createMediaStore(services, noticeStore),
     reminderStore: createReminderStore(services, { learnerStore, catalogStore, noticeStore }),
