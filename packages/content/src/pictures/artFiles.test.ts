@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { listArtNames, loadArtFile, parseArtFile } from './artFiles';
+import { listArtNames, loadArtFile, parseArtFile, type ArtFile } from './artFiles';
 import { COLOURS } from './palette';
 
-function parseContent(content: string) {
+function parseContent(content: string): ArtFile {
   return parseArtFile(`<svg viewBox="0 0 200 100">${content}</svg>`);
 }
 

@@ -14,7 +14,7 @@ function listMatches(text: string, pattern: RegExp): string[] {
   return text.match(pattern) ?? [];
 }
 
-function listBackgroundColours(spec: string) {
+function listBackgroundColours(spec: string): (string | undefined)[] {
   return TERM_IDS.map((termId) => listMatches(composePicture(spec, termId), /#[0-9A-F]{6}/)[0]);
 }
 

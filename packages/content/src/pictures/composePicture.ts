@@ -31,7 +31,7 @@ function renderLayers(spec: ResolvedSpec, termId: string): string[] {
   }
   const template = getByName('template', spec.templateName, TEMPLATES);
   // Items with equal indices share a variation, so drawings have the first item's skin tone.
-  const getVariationIndex = (item: ItemSpec, index: number) => {
+  const getVariationIndex = (item: ItemSpec, index: number): number => {
     if (!isFigureSpec(item)) return 0;
     return template.isSamePerson ? spec.items.findIndex(({ name }) => name === item.name) : index;
   };

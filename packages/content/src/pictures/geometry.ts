@@ -63,7 +63,7 @@ type Matrix = [a: number, b: number, c: number, d: number, e: number, f: number]
 
 function transformGraphic<Subject extends Graphic>(graphic: Subject, matrix: Matrix): Subject {
   const [a, b, c, d, e, f] = matrix;
-  const mapPoint = ({ x, y }: Point) => ({ x: a * x + c * y + e, y: b * x + d * y + f });
+  const mapPoint = ({ x, y }: Point): Point => ({ x: a * x + c * y + e, y: b * x + d * y + f });
   const transform = formatNumbers`matrix(${a} ${b} ${c} ${d} ${e} ${f})`;
   return {
     ...graphic,

@@ -46,7 +46,7 @@ async function renderCell({ label, composeSvg }: Cell): Promise<{ image: Buffer;
   } catch (error) {
     const message = error instanceof Error ? error.message : String(error);
     // The error may name a character that the font lacks.
-    const toAscii = (text: string) => text.replace(/[^ -~]/g, '?');
+    const toAscii = (text: string): string => text.replace(/[^ -~]/g, '?');
     const content =
       drawRect(CARD, COLOURS.steel.highlight) +
       drawWrappedText(toAscii(message), 24, COLOURS.red.shade);
@@ -56,8 +56,8 @@ async function renderCell({ label, composeSvg }: Cell): Promise<{ image: Buffer;
 
 async function writePage(images: readonly Buffer[], pagePath: string): Promise<void> {
   const columnCount = Math.min(MAX_COLUMN_COUNT, Math.ceil(Math.sqrt(images.length)));
-  const getLeft = (columnIndex: number) => GAP + columnIndex * (CELL.width + GAP);
-  const getTop = (rowIndex: number) => GAP + rowIndex * (CELL.height + GAP);
+  const getLeft = (columnIndex: number): number => GAP + columnIndex * (CELL.width + GAP);
+  const getTop = (rowIndex: number): number => GAP + rowIndex * (CELL.height + GAP);
   const [width, height] = [getLeft(columnCount), getTop(Math.ceil(images.length / columnCount))];
   await sharp({ create: { width, height, channels: 3, background: WHITE } })
     .composite(

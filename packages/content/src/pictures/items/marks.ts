@@ -118,7 +118,7 @@ export function applyMark(item: Item, name: string, context: ModifierContext): I
   const mark = loadArtFile('modifier', name);
   const placeMark = getByName('data-placement', getMarkPlacement(name), PLACEMENTS);
   const size = getLongSide(context.subject.bounds) * getNumberAttribute(mark.root, 'data-scale');
-  const placeLayer = (content: string) =>
+  const placeLayer = (content: string): Graphic =>
     placeMark(
       { ...mark, markup: createElement('g', mark.paintAttributes, content) },
       size,

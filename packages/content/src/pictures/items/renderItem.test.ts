@@ -2,10 +2,11 @@ import { describe, expect, it } from 'vitest';
 import { getAnchor, getCentre, getRight } from '../geometry';
 import { COLOURS, SKIN_TONES } from '../palette';
 import { parseItem } from '../parseSpec';
+import type { Item } from './item';
 import { muteColour } from './parts';
 import { createVariation, renderItem } from './renderItem';
 
-function renderItemText(text: string) {
+function renderItemText(text: string): Item {
   return renderItem(parseItem(text), createVariation('term'));
 }
 

@@ -72,8 +72,8 @@ function renderDrawing(spec: ItemSpec, variation: Variation, tint?: string): Bas
   const drawing = loadDrawingOrProp(spec.name, skinToneName);
   const part = spec.part ? drawing.parts[spec.part] : undefined;
   const partSize = measurePart(part);
-  const applySkinTone = (colour: string) => replaceTone(colour, SKIN_TONES.light, skinTone);
-  const mapColour = (colour: string) => applyTint(applySkinTone(colour), tint);
+  const applySkinTone = (colour: string): string => replaceTone(colour, SKIN_TONES.light, skinTone);
+  const mapColour = (colour: string): string => applyTint(applySkinTone(colour), tint);
   const markup =
     part && partSize > 0
       ? recolourPart(

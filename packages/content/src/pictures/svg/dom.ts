@@ -1,4 +1,4 @@
-import { DOMParser, onWarningStopParsing, type Element } from '@xmldom/xmldom';
+import { DOMParser, Element, onWarningStopParsing } from '@xmldom/xmldom';
 
 export function parseElement(source: string): Element {
   const parser = new DOMParser({ onError: onWarningStopParsing, locator: false });
@@ -8,7 +8,11 @@ export function parseElement(source: string): Element {
 }
 
 export function listDescendants(element: Element): Element[] {
-  return Array.from(element.getElementsByTagName('*'));
+  const descendants: Element[] = [];
+  for (let child = element.firstChild; child; child = child.nextSibling) {
+    if (child instanceof Element) descendants.push(child, ...listDescendants(child));
+  }
+  return descendants;
 }
 
 export function getAttributes(element: Element): Record<string, string> {

@@ -38,7 +38,7 @@ function createShadedShape(element: Element, clipId: string): string {
   }
   const stroke = getInheritedAttribute(element, 'stroke') ?? 'none';
   const includesStroke = stroke === fill;
-  const paintShape = (colour: string, overrides: Record<string, string> = {}) =>
+  const paintShape = (colour: string, overrides: Record<string, string> = {}): string =>
     createElement(element.tagName, {
       ...geometry,
       class: undefined,

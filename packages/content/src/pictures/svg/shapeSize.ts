@@ -2,16 +2,17 @@ import type { Element } from '@xmldom/xmldom';
 import { svgPathBbox } from 'svg-path-bbox';
 import { createBox, createCentredBox } from '../geometry';
 import type { Box } from '../graphic';
+import { memoize } from '../memoize';
 import { getNumberAttribute } from './dom';
 
-function measurePath(pathData: string): Box {
+const measurePath = memoize((pathData: string): Box => {
   const [left, top, right, bottom] = svgPathBbox(pathData);
   return createBox(left, top, right - left, bottom - top);
-}
+});
 
 /** Returns the untransformed bounding box of a shape element; undefined for other elements. */
 export function measureShape(element: Element): Box | undefined {
-  const getNumber = (name: string) => getNumberAttribute(element, name);
+  const getNumber = (name: string): number => getNumberAttribute(element, name);
   const centre = { x: getNumber('cx'), y: getNumber('cy') };
   switch (element.tagName) {
     case 'rect':

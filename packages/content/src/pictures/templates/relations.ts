@@ -8,6 +8,7 @@ import {
   getColumn,
   getPolarPoint,
 } from '../geometry';
+import type { Point } from '../graphic';
 import { placeInDisc, placeItem } from '../items/placement';
 import { defineChoice, defineInteger } from '../options';
 import { COLOURS, INK, WHITE } from '../palette';
@@ -129,7 +130,7 @@ export const cycle = defineTemplate({
     const [discRadius, gapDegrees] = isPair ? [66, 48] : [48, 33];
     const horizontalStretch = isPair ? 1 : 1.22;
     const ringCentre = { x: centre.x, y: items.length === 3 ? 98 : centre.y };
-    const stretchPoint = ({ x, y }: typeof centre) => ({
+    const stretchPoint = ({ x, y }: Point): Point => ({
       x: centre.x + (x - centre.x) * horizontalStretch,
       y,
     });

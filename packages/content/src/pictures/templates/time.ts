@@ -7,6 +7,7 @@ import {
   getPolarPoint,
   insetBox,
 } from '../geometry';
+import type { Box } from '../graphic';
 import { placeInDisc, placeItem } from '../items/placement';
 import { loadProp } from '../items/props';
 import {
@@ -196,7 +197,7 @@ export const dose = defineTemplate({
       const getPanel = periods.length === 4 ? getGridCell : getColumn;
       const panel = getPanel(insetBox(CARD, 16), index, periods.length, 8);
       const content = insetBox(panel, 10);
-      const getHalf = (halfIndex: number) =>
+      const getHalf = (halfIndex: number): Box =>
         panel.width > panel.height
           ? getColumn(content, halfIndex, 2, 6)
           : insetBox(

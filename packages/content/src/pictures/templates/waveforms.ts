@@ -31,7 +31,7 @@ function getEcgValue(
   beatTimes: readonly number[],
   pWaveTimes = beatTimes.map((beat) => beat - 0.045),
 ): number {
-  const getComplex = (beat: number) =>
+  const getComplex = (beat: number): number =>
     0.66 * getGaussian(time, beat, 0.007) -
     0.26 * getGaussian(time, beat + 0.014, 0.006) +
     0.16 * getGaussian(time, beat + 0.06, 0.017);
