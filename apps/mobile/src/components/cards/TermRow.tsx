@@ -1,45 +1,103 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { useSetting } from '../../context/storeHooks';
+import type { SearchMatch } from '../../domain/search/searchFields';
 import { getMeaning } from '../../domain/termText';
 import type { Term } from '../../types/catalog';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { MatchedText } from './MatchedText';
+import { TermStatusBadge } from './TermStatusBadge';
 import { ThumbnailRow } from './ThumbnailRow';
+
+/** In a narrower window, or beside a word this long, the status goes below the text. */
+const INLINE_STATUS_WINDOW_WIDTH = 360;
+const LONG_WORD_PATTERN = /[^\s-]{19}/;
 
 interface TermRowProps {
   term: Term;
   /** Replaces the chevron. */
   trailing?: ReactNode;
+  hasStatus?: boolean;
+  /** The search match to highlight. */
+  match?: SearchMatch;
+  /** Called before Term detail opens. */
+  onOpen?: () => void;
+}
+
+/** Shows a matched variant or lay term, which the row does not otherwise contain. */
+function MatchedAlternative({ match }: { match: SearchMatch }): ReactElement | null {
+  const { t } = useTranslation();
+  const { kind } = match.field;
+  if (kind === 'term' || kind === 'translation') return null;
+  return (
+    <View style={styles.alternative}>
+      <AppText variant="caption" color="textSecondary">
+        {kind === 'layTerm' ? t('card.patientsSay') : t(`variants.${kind}`)}
+      </AppText>
+      <AppText variant="small" color="textSecondary" language="en" style={styles.text}>
+        <MatchedText match={match} />
+      </AppText>
+    </View>
+  );
 }
 
 /** A list row that opens Term detail. */
-export function TermRow({ term, trailing }: TermRowProps): ReactElement {
+export function TermRow({
+  term,
+  trailing = <Icon name="chevron-forward" size={18} />,
+  hasStatus = false,
+  match,
+  onOpen,
+}: TermRowProps): ReactElement {
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
   const meaning = getMeaning(term, useSetting('translationLanguage'));
+  const isStatusInline =
+    width / fontScale >= INLINE_STATUS_WINDOW_WIDTH && !LONG_WORD_PATTERN.test(term.term);
+
+  function openTerm(): void {
+    onOpen?.();
+    navigation.navigate('TermDetail', { termId: term.id });
+  }
+
   return (
     <ThumbnailRow
       pictureTerm={term}
-      onPress={() => navigation.navigate('TermDetail', { termId: term.id })}
-      trailing={trailing ?? <Icon name="chevron-forward" size={18} />}
+      onPress={openTerm}
+      trailing={hasStatus ? isStatusInline && <TermStatusBadge termId={term.id} /> : trailing}
       testID={`term-row-${term.id}`}
     >
       <AppText variant="label" language="en" style={styles.text}>
-        {term.term}
+        {match?.field.kind === 'term' ? <MatchedText match={match} /> : term.term}
       </AppText>
       <AppText
         variant="small"
         color="textSecondary"
         language={meaning.language}
-        numberOfLines={2}
+        numberOfLines={match?.field.kind === 'translation' ? undefined : 2}
         style={styles.text}
       >
-        {meaning.text}
+        {match?.field.kind === 'translation' ? <MatchedText match={match} /> : meaning.text}
       </AppText>
+      {match && <MatchedAlternative match={match} />}
+      {hasStatus && !isStatusInline && <TermStatusBadge termId={term.id} style={styles.status} />}
     </ThumbnailRow>
   );
 }
 
-const styles = StyleSheet.create({ text: { maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  text: { maxWidth: '100%' },
+  alternative: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+  },
+  status: { marginTop: SPACING.xs },
+});

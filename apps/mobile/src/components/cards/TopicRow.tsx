@@ -13,8 +13,13 @@ import { AppText } from '../common/AppText';
 import { ProgressBar } from '../common/ProgressBar';
 import { ThumbnailRow } from './ThumbnailRow';
 
+interface TopicRowProps extends TopicProgress {
+  /** Replaces the default navigation. */
+  onPress?: () => void;
+}
+
 /** A list row that opens Topic detail. */
-export function TopicRow({ topic, learnedCount, termCount }: TopicProgress): ReactElement {
+export function TopicRow({ topic, learnedCount, termCount, onPress }: TopicRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const catalog = useCatalog();
@@ -24,7 +29,7 @@ export function TopicRow({ topic, learnedCount, termCount }: TopicProgress): Rea
     <ThumbnailRow
       pictureTerm={findCoverTerm(catalog, topic)}
       label={`${title}, ${progressLabel}`}
-      onPress={() => navigation.navigate('TopicDetail', { topicId: topic.id })}
+      onPress={onPress ?? (() => navigation.navigate('TopicDetail', { topicId: topic.id }))}
       testID={`topic-row-${topic.id}`}
     >
       <AppText variant="label" fontSize={15} style={styles.title}>

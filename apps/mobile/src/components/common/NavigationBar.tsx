@@ -9,12 +9,14 @@ import { IconButton } from './IconButton';
 
 interface NavigationBarProps extends PropsWithChildren {
   title?: string;
+  titleLineCount?: number;
   leadingAction?: 'back' | 'close';
 }
 
 /** The header of a stack screen. Its children follow the title. */
 export function NavigationBar({
   title,
+  titleLineCount = 2,
   leadingAction = 'back',
   children,
 }: NavigationBarProps): ReactElement {
@@ -31,7 +33,12 @@ export function NavigationBar({
         testID={`navigation-${leadingAction}`}
       />
       {title !== undefined && (
-        <AppText role="heading" variant="subheading" numberOfLines={2} style={styles.title}>
+        <AppText
+          role="heading"
+          variant="subheading"
+          numberOfLines={titleLineCount}
+          style={styles.title}
+        >
           {title}
         </AppText>
       )}

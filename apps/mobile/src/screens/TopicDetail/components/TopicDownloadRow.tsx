@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../../components/common/AppText';
+import { Icon } from '../../../components/common/Icon';
+import { IconButton } from '../../../components/common/IconButton';
+import { ProgressBar } from '../../../components/common/ProgressBar';
+import { SIZES, SPACING } from '../../../constants/theme';
+import { createStyles } from '../../../hooks/createStyles';
+import { useFormatBytes } from '../../../hooks/useFormatBytes';
+import { useTopicDownload } from '../hooks/useTopicDownload';
+
+interface TopicDownloadRowProps {
+  topicId: string;
+}
+
+export function TopicDownloadRow({ topicId }: TopicDownloadRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const formatBytes = useFormatBytes();
+  const { status, progress, size, startDownload } = useTopicDownload(topicId);
+  const title = t(`topicDownload.${status}Title`);
+
+  function getMessage(): string {
+    if (status === 'failed' || status === 'offline') return t(`topicDownload.${status}Message`);
+    if (!size) return t('topicDownload.availableMessage');
+    const total = formatBytes(size.totalBytes);
+    return status === 'downloading'
+      ? t('topicDownload.progress', { downloaded: formatBytes(size.cachedBytes), total })
+      : t('topicDownload.sizeMessage', { size: total });
+  }
+
+  return (
+    <View style={styles.row} testID={`topic-download-${status}`}>
+      <View style={styles.text}>
+        <AppText
+          aria-live="polite"
+          variant="label"
+          fontSize={15}
+          color={status === 'failed' ? 'danger' : 'text'}
+        >
+          {title}
+        </AppText>
+        <AppText variant="small" color="textSecondary">
+          {getMessage()}
+        </AppText>
+      </View>
+      {(status === 'available' || status === 'failed') && (
+        <IconButton
+          icon={status === 'failed' ? 'refresh' : 'download-outline'}
+          label={status === 'failed' ? t('common.retry') : t('topicDownload.download')}
+          color="primary"
+          background="primaryTint"
+          onPress={startDownload}
+          testID="download-topic"
+        />
+      )}
+      {status === 'downloading' && (
+        <ProgressBar progress={progress} label={title} style={styles.bar} />
+      )}
+      {status === 'complete' && (
+        <View style={styles.icon}>
+          <Icon name="cloud-done" size={26} color="complete" />
+        </View>
+      )}
+      {status === 'offline' && (
+        <View style={styles.icon}>
+          <Icon name="cloud-offline-outline" size={26} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  text: { flex: 1, minHeight: SIZES.touchTarget, justifyContent: 'center' },
+  bar: { width: '35%' },
+  icon: { width: SIZES.touchTarget, alignItems: 'center' },
+}));
