@@ -1,0 +1,124 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { LanguageCode } from '../src/constants/languages';
+import { GAME_TYPES } from '../src/constants/study';
+import type { GameType } from '../src/types/learner';
+import { openApp, test } from './appDriver';
+import {
+  createGameDriver,
+  findBankTile,
+  findSentenceWords,
+  findWordEnds,
+  finishGame,
+  type GameDriver,
+  getCenter,
+  openGame,
+  startDrag,
+  tapWords,
+} from './gamesDriver';
+
+const PERFECT_SCORES: Record<GameType, number> = {
+  match: 2100,
+  blank: 1050,
+  crossword: 1050,
+  wordsearch: 750,
+  build: 750,
+};
+const CONTROL_TEST_ID_PATTERN = /^(match-|blank-choice|grid-cell-|key-|bank-tile)/;
+
+async function startGame(
+  page: Page,
+  gameType: GameType,
+  language: LanguageCode,
+): Promise<GameDriver> {
+  await openApp(page, { learner: 'premium', language });
+  await openGame(page, gameType);
+  return createGameDriver(page, language);
+}
+
+/** Counts the controls whose centre is outside the viewport or behind another element. */
+function countUnreachableControls(page: Page): Promise<number> {
+  return page.getByTestId(CONTROL_TEST_ID_PATTERN).evaluateAll(
+    (elements) =>
+      elements.filter((element) => {
+        const { x, y, width, height } = element.getBoundingClientRect();
+        return !element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+      }).length,
+  );
+}
+
+test.describe('in Arabic at 320 × 568', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  for (const gameType of GAME_TYPES) {
+    test(`${gameType} fits the screen and plays to a perfect score`, async ({ page }) => {
+      const driver = await startGame(page, gameType, 'ar');
+      await page.getByTestId(CONTROL_TEST_ID_PATTERN).first().waitFor();
+      await expect.poll(() => countUnreachableControls(page)).toBe(0);
+
+      await finishGame(driver, gameType);
+
+      const expectedScore = PERFECT_SCORES[gameType].toLocaleString('en');
+      await expect(page.getByTestId('result-score')).toHaveText(expectedScore);
+      await page.getByTestId('result-back').click();
+      await expect(page.getByTestId('games-screen')).toContainText(expectedScore);
+    });
+  }
+
+  test('the first word of a sentence is the leftmost tile', async ({ page }) => {
+    const words = await findSentenceWords(await startGame(page, 'build', 'ar'));
+
+    await tapWords(page, words.slice(0, 2));
+
+    const firstCenter = await getCenter(page.getByTestId('sentence-tile-0'));
+    const secondCenter = await getCenter(page.getByTestId('sentence-tile-1'));
+    expect(firstCenter.x).toBeLessThan(secondCenter.x);
+  });
+
+  test('column 0 of the word search is leftmost, and its letter is drawn there', async ({
+    page,
+  }) => {
+    await startGame(page, 'wordsearch', 'ar');
+
+    const firstCenter = await getCenter(page.getByTestId('grid-cell-0-0'));
+    const secondCenter = await getCenter(page.getByTestId('grid-cell-0-1'));
+    const letterBox = await page
+      .getByTestId('word-search-grid')
+      .locator('text')
+      .first()
+      .boundingBox();
+
+    expect(firstCenter.x).toBeLessThan(secondCenter.x);
+    expect(letterBox?.x).toBeLessThan(firstCenter.x);
+  });
+});
+
+test('tapping the first and last letters finds a word', async ({ page }) => {
+  const [firstCell, lastCell] = await findWordEnds(await startGame(page, 'wordsearch', 'en'));
+
+  await firstCell.click();
+  await lastCell.click();
+
+  await expect(page.getByTestId('word-clue-found')).toHaveCount(1);
+});
+
+test('the other tiles move aside before a dragged tile is released', async ({ page }) => {
+  const [firstWord = '', secondWord = ''] = await findSentenceWords(
+    await startGame(page, 'build', 'en'),
+  );
+  await tapWords(page, [secondWord]);
+
+  await startDrag(findBankTile(page, firstWord), page.getByTestId('sentence-tile-0'));
+
+  await expect(page.getByTestId('sentence-tile-1')).toHaveText(secondWord);
+});
+
+test('dragging a tile to the word bank removes it from the sentence', async ({ page }) => {
+  const words = await findSentenceWords(await startGame(page, 'build', 'en'));
+  await tapWords(page, words.slice(0, 1));
+
+  await startDrag(page.getByTestId('sentence-tile-0'), page.getByTestId('bank-tile').last());
+  await page.mouse.up();
+
+  await expect(page.getByTestId('bank-tile')).toHaveCount(words.length);
+});

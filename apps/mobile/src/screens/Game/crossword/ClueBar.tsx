@@ -1,0 +1,107 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '../../../components/common/AppText';
+import { IconButton } from '../../../components/common/IconButton';
+import { RADII, SPACING } from '../../../constants/theme';
+import type { CrosswordEntry } from '../../../domain/games/crossword';
+import { formatWordPattern } from '../../../domain/games/gridWords';
+import { createStyles } from '../../../hooks/createStyles';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
+
+const HEIGHT_SCALE_LIMIT = 1.5;
+
+export interface ClueNotice {
+  text: string;
+  tone: 'success' | 'danger';
+}
+
+interface ClueBarProps {
+  entry: CrosswordEntry;
+  /** Replaces the number and direction of the clue. */
+  notice: ClueNotice | undefined;
+  onStep: (step: 1 | -1) => void;
+}
+
+/** Its height is fixed, so that the grid keeps its size from clue to clue. */
+export function ClueBar({ entry, notice, onStep }: ClueBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
+  const { fontScale } = useWindowDimensions();
+  const height = (isShortWindow ? 84 : 104) * Math.min(fontScale, HEIGHT_SCALE_LIMIT);
+
+  return (
+    <View style={[styles.bar, { height }]}>
+      <IconButton
+        icon="chevron-back"
+        color="primary"
+        label={t('crossword.previousClue')}
+        onPress={() => onStep(-1)}
+        testID="crossword-previous"
+      />
+      <ScrollView
+        key={entry.term.id}
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
+        <View accessible aria-live="polite">
+          <View style={styles.header}>
+            <AppText
+              variant="caption"
+              weight="700"
+              color={notice?.tone ?? 'primary'}
+              testID="crossword-clue-title"
+            >
+              {notice?.text ?? t(`crossword.${entry.direction}`, { number: entry.number })}
+            </AppText>
+            <AppText
+              variant="caption"
+              weight="700"
+              language="en"
+              align="language"
+              testID="crossword-pattern"
+            >
+              {formatWordPattern(entry)}
+            </AppText>
+          </View>
+          <AppText
+            fontSize={isShortWindow ? 13 : 16}
+            language="en"
+            align="language"
+            testID="crossword-clue"
+          >
+            {entry.term.definition}
+          </AppText>
+        </View>
+      </ScrollView>
+      <IconButton
+        icon="chevron-forward"
+        color="primary"
+        label={t('crossword.nextClue')}
+        onPress={() => onStep(1)}
+        testID="crossword-next"
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: -14,
+    borderRadius: RADII.card,
+    backgroundColor: colors.primaryTint,
+  },
+  scrollView: { flex: 1, alignSelf: 'stretch' },
+  content: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.xs },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+}));
