@@ -13,7 +13,7 @@ export const BILLING_OUTCOMES = [
 
 export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
 
-const RESPONSE_DELAY_MS = 8000;
+export const RESPONSE_DELAY_MS = 8000;
 
 const PRODUCTS: Product[] = [
   { id: 'monthly', type: 'monthly', displayPrice: '$4.99', price: 4.99 },
