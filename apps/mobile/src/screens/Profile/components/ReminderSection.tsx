@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { Sheet } from '../../../components/common/Sheet';
+import { TimePicker } from '../../../components/settings/TimePicker';
+import { useLearnerStore, useSetting } from '../../../context/storeHooks';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useReminderSwitch } from '../hooks/useReminderSwitch';
+import { SettingsGroup } from './SettingsGroup';
+import { ButtonRow, SheetRow, SwitchRow } from './SettingsRows';
+
+export function ReminderSection(): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const reminderTime = useSetting('reminderTime');
+  const updateSettings = useLearnerStore((state) => state.updateSettings);
+  const { isOn, isPermissionDenied, setRemindersOn, openSystemSettings } = useReminderSwitch();
+
+  function renderTimeSheet(closeSheet: () => void): ReactElement {
+    return (
+      <Sheet
+        title={t('profile.reminderTime')}
+        onClose={closeSheet}
+        footer={<Button label={t('common.done')} onPress={closeSheet} />}
+      >
+        <AppText variant="small" color="textSecondary">
+          {t('onboarding.reminderSubtitle')}
+        </AppText>
+        <TimePicker
+          value={reminderTime}
+          onChange={(time) => void updateSettings({ reminderTime: time })}
+        />
+      </Sheet>
+    );
+  }
+
+  return (
+    <SettingsGroup title={t('profile.reminderGroup')}>
+      <SwitchRow
+        icon={isPermissionDenied ? 'notifications-off' : 'notifications'}
+        tone="warning"
+        label={t('profile.reminder')}
+        description={isPermissionDenied ? t('profile.notificationsBlocked') : undefined}
+        isOn={isOn}
+        onChange={(isNowOn) => void setRemindersOn(isNowOn)}
+        testID="setting-remindersOn"
+      />
+      {isPermissionDenied && (
+        <ButtonRow
+          icon="settings"
+          tone="warning"
+          label={t('profile.enableInSettings')}
+          labelColor="primary"
+          trailingIcon="open-outline"
+          onPress={() => void openSystemSettings()}
+          testID="open-system-settings"
+        />
+      )}
+      <SheetRow
+        icon="alarm"
+        tone="warning"
+        label={t('profile.reminderTime')}
+        value={formatTime(reminderTime)}
+        renderSheet={renderTimeSheet}
+        testID="setting-reminderTime"
+      />
+    </SettingsGroup>
+  );
+}

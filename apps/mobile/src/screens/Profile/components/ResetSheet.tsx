@@ -1,0 +1,114 @@
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { AppText, MAXIMUM_FONT_SCALE } from '../../../components/common/AppText';
+import { Banner } from '../../../components/common/Banner';
+import { Button } from '../../../components/common/Button';
+import { Sheet } from '../../../components/common/Sheet';
+import { TextLink } from '../../../components/common/TextLink';
+import { RADII, SIZES, SPACING } from '../../../constants/theme';
+import { DEFAULT_TYPEFACE, TEXT_VARIANTS } from '../../../constants/typography';
+import { useTheme } from '../../../context/AppearanceContext';
+import { useLearnerStore, useNoticeStore } from '../../../context/storeHooks';
+import {
+  createResetChange,
+  isResetConfirmation,
+  RESET_CONFIRMATION_WORD,
+} from '../../../domain/progressReset';
+import { createStyles } from '../../../hooks/createStyles';
+
+interface ResetSheetProps {
+  onClose: () => void;
+  onOpenBackup: () => void;
+}
+
+export function ResetSheet({ onClose, onOpenBackup }: ResetSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const saveChange = useLearnerStore((state) => state.saveChange);
+  const showNotice = useNoticeStore((state) => state.showNotice);
+  const { control, handleSubmit, formState } = useForm({ defaultValues: { confirmation: '' } });
+  const {
+    field: { value, onChange, onBlur },
+    fieldState: { invalid: hasError },
+  } = useController({ control, name: 'confirmation', rules: { validate: isResetConfirmation } });
+  const inputLabel = t('reset.inputLabel', { word: RESET_CONFIRMATION_WORD });
+
+  const submitForm = handleSubmit(async () => {
+    if (!(await saveChange(createResetChange))) return;
+    showNotice({ messageKey: 'reset.done', tone: 'success' });
+    onClose();
+  });
+
+  const footer = (
+    <Button
+      variant="danger"
+      label={t('reset.confirm')}
+      isDisabled={!formState.isValid}
+      isLoading={formState.isSubmitting}
+      onPress={() => void submitForm()}
+      testID="reset-confirm"
+    />
+  );
+
+  return (
+    <Sheet title={t('reset.title')} onClose={onClose} footer={footer}>
+      <Banner
+        icon="warning"
+        tone="danger"
+        title={t('reset.warningTitle')}
+        message={t('reset.warning')}
+      />
+      <View style={styles.field}>
+        <AppText variant="small" weight="600">
+          {inputLabel}
+        </AppText>
+        <TextInput
+          aria-label={inputLabel}
+          value={value}
+          cursorColor={colors.primary}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          keyboardType="ascii-capable"
+          enterKeyHint="done"
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+          onChangeText={onChange}
+          onBlur={onBlur}
+          onSubmitEditing={() => void submitForm()}
+          style={[styles.input, hasError && styles.invalidInput]}
+          testID="reset-input"
+        />
+        {hasError && (
+          <AppText role="alert" aria-live="polite" variant="small" color="danger">
+            {t('reset.mismatch', { word: RESET_CONFIRMATION_WORD })}
+          </AppText>
+        )}
+        <TextLink label={t('reset.backUpFirst')} onPress={onOpenBackup} />
+      </View>
+    </Sheet>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  // The negative margin offsets the empty part of the link's touch target.
+  field: { gap: 6, marginBottom: -SPACING.sm },
+  input: {
+    minHeight: SIZES.buttonHeight,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.group,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+    fontFamily: DEFAULT_TYPEFACE.families[600],
+    fontSize: TEXT_VARIANTS.subheading.fontSize,
+    letterSpacing: 2,
+    textAlign: 'center',
+    color: colors.text,
+  },
+  invalidInput: { borderColor: colors.danger },
+}));
