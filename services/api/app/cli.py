@@ -1,4 +1,7 @@
-"""Administration commands: python -m app.cli --help"""
+"""Administration commands: python -m app.cli --help
+
+Alembic and FastAPI are imported by the commands that use them, which shortens start-up.
+"""
 
 import json
 from collections.abc import Iterator
@@ -13,10 +16,8 @@ from rich.console import Console
 from rich.progress import track
 from sqlalchemy.exc import DBAPIError
 
-from app.application import create_app
 from app.database import describe_database_error, open_engine
 from app.media_store import MediaStore
-from app.migrate import upgrade_database
 from app.publishing.faults import InvalidCatalogError, convert_validation_error
 from app.publishing.publish import publish_catalog
 from app.settings import SERVICE_DIRECTORY, Settings
@@ -54,6 +55,8 @@ def report_errors() -> Iterator[None]:
 @cli.command("migrate")
 def run_migrate() -> None:
     """Create or upgrade the tables in DATABASE_URL."""
+    from app.migrate import upgrade_database
+
     with report_errors(), open_engine(load_settings()) as engine:
         upgrade_database(engine)
     typer.echo("The database schema is up to date.")
@@ -81,6 +84,8 @@ def run_publish(
 @cli.command("export-openapi")
 def export_openapi(output_path: Annotated[Path, typer.Argument()] = OPENAPI_PATH) -> None:
     """Write the OpenAPI document. Needs no server or database."""
+    from app.application import create_app
+
     document = create_app(load_settings()).openapi()
     with report_errors():
         output_path.write_text(json.dumps(document, indent=2) + "\n", encoding="utf-8")

@@ -1,10 +1,18 @@
 """The catalog format and the API's response bodies."""
 
+import re
 import unicodedata
 from datetime import datetime
 from typing import Annotated, Any, Literal
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, Field
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    StringConstraints,
+)
 from pydantic.alias_generators import to_camel
 
 from app.limits import MAX_ID_LENGTH, MAX_TEXT_LENGTH
@@ -17,20 +25,32 @@ def normalize_text(text: str) -> str:
         raise ValueError("must not be blank")
     if "\0" in text:
         raise ValueError("must not contain U+0000")
-    return unicodedata.normalize("NFC", text)
+    return unicodedata.normalize("NFC", text).replace("\N{NO-BREAK SPACE}", " ")
 
 
 def validate_iso_date(text: str) -> str:
+    if not re.fullmatch(r"\d{4}-\d{2}-\d{2}(T.+)?", text):
+        raise ValueError(f"must be an ISO 8601 date such as 2027-01-31, not {text!r}")
     datetime.fromisoformat(text)
     return text
 
 
-Id = Annotated[str, Field(max_length=MAX_ID_LENGTH), AfterValidator(normalize_text)]
-Text = Annotated[str, Field(max_length=MAX_TEXT_LENGTH), AfterValidator(normalize_text)]
-IsoDate = Annotated[
-    str, Field(pattern=r"^\d{4}-\d{2}-\d{2}(T.+)?$"), AfterValidator(validate_iso_date)
+def convert_whole_float(value: object) -> object:
+    return int(value) if isinstance(value, float) and value.is_integer() else value
+
+
+Id = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, max_length=MAX_ID_LENGTH),
+    AfterValidator(normalize_text),
 ]
-SafeInteger = Annotated[int, Field(strict=True, ge=0, le=JAVASCRIPT_MAX_SAFE_INTEGER)]
+Text = Annotated[str, Field(max_length=MAX_TEXT_LENGTH), AfterValidator(normalize_text)]
+IsoDate = Annotated[Text, AfterValidator(validate_iso_date)]
+SafeInteger = Annotated[
+    int,
+    Field(strict=True, ge=0, le=JAVASCRIPT_MAX_SAFE_INTEGER),
+    BeforeValidator(convert_whole_float),
+]
 Language = Literal[
     "en", "es", "pt", "fr", "de", "ru", "it", "tr", "pl", "hi", "ko", "vi", "id", "ar"
 ]

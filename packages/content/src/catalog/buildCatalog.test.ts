@@ -66,6 +66,7 @@ it('makes synonymIds symmetric', async () => {
 it.each([
   ['a byte-order mark', (text: string) => `\uFEFF${text}`],
   ['CRLF line ends', (text: string) => text.replaceAll('\n', '\r\n')],
+  ['no-break spaces', (text: string) => text.replace('all night', 'all\u00A0night')],
   ['decomposed accents', (text: string) => text.normalize('NFD')],
 ])('builds the same catalog from a file with %s', async (_description, transformText) => {
   const { runBuild, readCatalog, writeFile, writeTopic } = await createBuiltFixture([FEVER]);

@@ -18,7 +18,7 @@ def validate_media_file(catalog_directory: Path, media_path: str, kind: MediaKin
     if Path(media_path).suffix.lower() not in CONTENT_TYPES[kind]:
         raise ValueError(f"must end in one of {', '.join(CONTENT_TYPES[kind])}")
     resolved_path = (catalog_directory / media_path).resolve()
-    if not resolved_path.is_relative_to(catalog_directory):
+    if resolved_path.parts[: len(catalog_directory.parts)] != catalog_directory.parts:
         raise ValueError("is outside the catalog file's directory")
     if not resolved_path.is_file():
         raise ValueError("does not exist or is not a regular file")

@@ -1,8 +1,11 @@
 import re
+from collections.abc import AsyncIterator
+from functools import lru_cache
+from pathlib import Path
 from typing import Annotated
 
 from fastapi import APIRouter, HTTPException, Query, Request, Response, status
-from fastapi.responses import FileResponse, JSONResponse
+from fastapi.responses import JSONResponse, StreamingResponse
 
 from app.dependencies import LiveReleaseDependency, ServicesDependency
 from app.schemas import Catalog, CatalogVersion
@@ -10,11 +13,19 @@ from app.schemas import Catalog, CatalogVersion
 router = APIRouter()
 
 REVALIDATION_HEADERS = {"Cache-Control": "public, no-cache"}
+CHUNK_BYTES = 256 * 1024
 
 
-class CatalogFileResponse(FileResponse):
-    # Each chunk costs a thread switch, and each connection buffers about one chunk.
-    chunk_size = 256 * 1024
+# Two entries hold the live release's gzip and identity encodings.
+@lru_cache(maxsize=2)
+def read_catalog_file(path: Path) -> memoryview:
+    return memoryview(path.read_bytes())
+
+
+async def iterate_chunks(content: memoryview) -> AsyncIterator[memoryview]:
+    """Yield slices of content, so a slow connection buffers one chunk instead of a full copy."""
+    for offset in range(0, len(content), CHUNK_BYTES):
+        yield content[offset : offset + CHUNK_BYTES]
 
 
 def accepts_gzip(accept_encoding: str) -> bool:
@@ -33,7 +44,7 @@ def matches_etag(if_none_match: str, etag: str) -> bool:
     response_model=Catalog | CatalogVersion,
     responses={304: {"description": "If-None-Match equals the live release's ETag."}},
 )
-def get_catalog(
+async def get_catalog(
     request: Request,
     services: ServicesDependency,
     release: LiveReleaseDependency,
@@ -61,4 +72,9 @@ def get_catalog(
         )
     if compressed:
         headers["Content-Encoding"] = "gzip"
-    return CatalogFileResponse(path, media_type="application/json", headers=headers)
+    # Read on the event loop, once per release: threads would each load a copy on a cache miss.
+    content = read_catalog_file(path)
+    headers["Content-Length"] = str(len(content))
+    return StreamingResponse(
+        iterate_chunks(content), media_type="application/json", headers=headers
+    )

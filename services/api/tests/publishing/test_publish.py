@@ -67,8 +67,10 @@ def test_version_is_the_greater_of_file_and_next(source, file_version, expected_
         lambda text: "\ufeff" + text,
         lambda text: text.replace("\n", "\r\n"),
         lambda text: unicodedata.normalize("NFD", text),
+        lambda text: text.replace("racing heart", "racing\N{NO-BREAK SPACE}heart"),
+        lambda text: text.replace('"order": 1', '"order": 1.0'),
     ],
-    ids=["byte-order mark", "CRLF", "decomposed accents"],
+    ids=["byte-order mark", "CRLF", "decomposed accents", "no-break space", "whole float"],
 )
 def test_equivalent_encodings_give_the_same_catalog(source, transform_text):
     source.publish_file()
