@@ -3,7 +3,7 @@ order: 2
 group: history
 roles: [doctor, nurse, student, other]
 exams: [OET, NCLEX, USMLE, PLAB]
-coverTermId: pins-and-needles
+coverTermId: splitting-headache
 titles: { en: What patients really say, es: Cómo hablan los pacientes, pt: Como os pacientes falam, fr: Ce que disent vraiment les patients, de: Was Patienten wirklich sagen, ru: Как говорят пациенты, it: Come parlano i pazienti, tr: Hastaların günlük dili, pl: Jak naprawdę mówią pacjenci, hi: मरीज़ों की बोलचाल, ko: 환자가 실제로 쓰는 말, vi: Cách nói thường ngày của bệnh nhân, id: Bahasa sehari-hari pasien, ar: ما يقوله المرضى فعلًا }
 terms:
   - id: throw-up
@@ -17,6 +17,7 @@ terms:
       - toColleague: She [threw up] her breakfast, and the tablets came back with it.
       - toPatient: When you were [throwing up], was it just food or was there blood too?
     translations: { es: vomitar, pt: vomitar, fr: vomir, de: sich übergeben, ru: рвать, it: vomitare, tr: kusmak, pl: wymiotować, hi: उल्टी करना, ko: 토하다, vi: ói, id: muntah, ar: يتقيأ }
+    picture: scene throw-up background=purple
 
   - id: pins-and-needles
     term: pins and needles
@@ -29,6 +30,7 @@ terms:
       - toPatient: As the nerve block wears off, your arm may prickle with [pins and needles].
       - toColleague: His cast looks tight, and he has numbness and [pins and needles] in his fingers.
     translations: { es: hormigueo, pt: formigamento, fr: fourmillements, de: Kribbeln, ru: покалывание, it: formicolio, tr: karıncalanma, pl: mrowienie, hi: झुनझुनी, ko: 저림, vi: cảm giác kim châm, id: kesemutan, ar: تنميل ووخز }
+    picture: scene pins-and-needles
 
   - id: pass-out
     term: pass out
@@ -41,6 +43,7 @@ terms:
       - toPatient: Did you [pass out] or stay awake?
       - toColleague: His friends say he drank vodka until he [passed out], and they couldn't wake him.
     translations: { es: perder el conocimiento, pt: desmaiar, fr: tomber dans les pommes, de: umkippen, ru: потерять сознание, it: perdere i sensi, tr: kendinden geçmek, pl: stracić przytomność, hi: बेहोश हो जाना, ko: 정신을 잃다, vi: bất tỉnh, id: pingsan, ar: يفقد الوعي }
+    picture: scene pass-out
 
   - id: light-headed
     term: light-headed
@@ -54,6 +57,7 @@ terms:
       - toPatient: Is the room spinning, or are you [light-headed], as if about to pass out?
       - inNotes: Felt [light-headed] on rising from the commode; standing BP fell to 88/54.
     translations: { es: mareado, pt: zonzo, fr: étourdi, de: schwummrig, ru: с лёгким головокружением, it: con la testa leggera, tr: bayılacak gibi, pl: bliski omdlenia, hi: सिर हल्का लगना, ko: 어질어질한, vi: choáng váng, id: kliyengan, ar: دائخ }
+    picture: scene light-headed
 
   - id: out-of-breath
     term: out of breath
@@ -66,6 +70,7 @@ terms:
       - toPatient: How far can you walk before you're puffing and [out of breath]?
       - toColleague: He's too [out of breath] to finish a sentence, and his sats are dropping.
     translations: { es: sin aliento, pt: sem fôlego, fr: essoufflé, de: außer Atem, ru: запыхавшийся, it: senza fiato, tr: nefes nefese, pl: zdyszany, hi: साँस फूलना, ko: 숨이 찬, vi: hụt hơi, id: ngos-ngosan, ar: مقطوع النفس }
+    picture: patient(pose=climb,face=gasp,hand=chest,age=older)+breath
 
   - id: feel-sick
     term: feel sick
@@ -79,6 +84,7 @@ terms:
       - toPatient: If you [feel sick] after the anaesthetic, there's a bowl on your table.
       - toColleague: Mrs Doyle is still [feeling sick] despite the antiemetic, but she hasn't vomited.
     translations: { es: tener ganas de vomitar, pt: sentir enjoo, fr: avoir mal au cœur, de: Übelkeit verspüren, ru: чувствовать тошноту, it: avere la nausea, tr: midesi bulanmak, pl: mieć mdłości, hi: जी मिचलाना, ko: 속이 메스껍다, vi: buồn nôn, id: merasa mual, ar: يشعر بالغثيان }
+    picture: think patient(face=sick,hand=mouth,complexion=green) vomit
 
   - id: tummy
     term: tummy
@@ -91,6 +97,7 @@ terms:
       - fromPatient: My [tummy] has been rumbling since I missed lunch.
       - toColleague: The five-year-old in cubicle two keeps holding her [tummy]; it could be her appendix.
     translations: { es: tripa, pt: barriguinha, fr: ventre, de: Bäuchlein, ru: животик, it: pancino, tr: karın, pl: brzuszek, hi: पेट, ko: 배, vi: bụng, id: perut, ar: بطن }
+    picture: scene tummy
 
   - id: pee
     term: pee
@@ -103,6 +110,7 @@ terms:
       - fromPatient: Since starting the water tablets I've been [peeing] every hour.
       - toColleague: Mr Osei hasn't [peed] since his catheter came out, so I'll scan his bladder.
     translations: { es: hacer pis, pt: fazer xixi, fr: faire pipi, de: pinkeln, ru: ходить по-маленькому, it: fare la pipì, tr: çiş yapmak, pl: siusiać, hi: पेशाब करना, ko: 오줌을 누다, vi: đi tè, id: kencing, ar: يتبول }
+    picture: scene pee background=blue
 
   - id: poo
     term: poo
@@ -116,6 +124,7 @@ terms:
       - fromPatient: I'm so constipated, I haven't done a [poo] since Sunday.
       - toColleague: Mum says the [poo] in his last nappy was pale, almost like clay.
     translations: { es: caca, pt: cocô, fr: caca, de: Kacka, ru: какашки, it: cacca, tr: kaka, pl: kupa, hi: पॉटी, ko: 똥, vi: phân, id: tahi, ar: براز }
+    picture: scene poo
 
   - id: belly
     term: belly
@@ -128,6 +137,7 @@ terms:
       - toColleague: His [belly] is rigid, with no bowel sounds.
       - toPatient: Your liver problem is making fluid collect in your [belly], so your trousers feel tight.
     translations: { es: barriga, pt: barriga, fr: ventre, de: Bauch, ru: живот, it: pancia, tr: karın, pl: brzuch, hi: पेट, ko: 배, vi: bụng, id: perut, ar: بطن }
+    picture: scene belly
 
   - id: faint
     term: faint
@@ -140,6 +150,7 @@ terms:
       - toColleague: A student [fainted] in theatre but came round as soon as we raised her legs.
       - inNotes: "[Fainted] after standing in a hot queue; unconscious for ten seconds, rapid recovery."
     translations: { es: desmayarse, pt: desmaiar, fr: s'évanouir, de: ohnmächtig werden, ru: упасть в обморок, it: svenire, tr: bayılmak, pl: zemdleć, hi: गश खाना, ko: 기절하다, vi: ngất xỉu, id: jatuh pingsan, ar: يُغمى عليه }
+    picture: scene faint
 
   - id: waterworks
     term: waterworks
@@ -152,6 +163,7 @@ terms:
       - fromPatient: My prostate is causing trouble with my [waterworks].
       - toColleague: She says her [waterworks] are playing up, so I've sent a urine sample.
     translations: { es: las vías urinarias, pt: as vias urinárias, fr: les voies urinaires, de: das Wasserlassen, ru: мочеиспускание, it: le vie urinarie, tr: idrar yolları, pl: drogi moczowe, hi: पेशाब का रास्ता, ko: 소변 기능, vi: đường tiểu, id: saluran kencing, ar: مجاري البول }
+    picture: scene waterworks
 
   - id: keep-anything-down
     term: keep anything down
@@ -163,6 +175,7 @@ terms:
       - toPatient: Have you managed to [keep anything down] without vomiting?
       - toColleague: She's nine weeks pregnant and hasn't [kept anything down] for two days; her urine shows ketones.
     translations: { es: retener nada en el estómago, pt: segurar nada no estômago, fr: rien garder dans l'estomac, de: etwas bei sich behalten, ru: удержать хоть что-то в желудке, it: trattenere niente nello stomaco, tr: midesinde bir şey tutmak, pl: utrzymać cokolwiek w żołądku, hi: पेट में कुछ भी टिकना, ko: 먹은 것을 토하지 않고 넘기다, vi: ăn uống được mà không nôn, id: makan minum tanpa muntah, ar: يُبقي شيئًا في معدته }
+    picture: scene keep-anything-down
 
   - id: upset-stomach
     term: upset stomach
@@ -175,6 +188,7 @@ terms:
       - fromPatient: Spicy food gives me an [upset stomach].
       - toColleague: He stopped his metformin because of an [upset stomach], mainly cramps and wind.
     translations: { es: malestar de estómago, pt: desarranjo estomacal, fr: estomac dérangé, de: Magenverstimmung, ru: расстройство желудка, it: stomaco sottosopra, tr: mide bozulması, pl: rozstrój żołądka, hi: पेट की ख़राबी, ko: 배탈, vi: rối loạn tiêu hóa, id: perut tidak enak, ar: تلبك المعدة }
+    picture: scene upset-stomach background=green
 
   - id: queasy
     term: queasy
@@ -187,6 +201,7 @@ terms:
       - toPatient: Does greasy food make you feel [queasy]?
       - toColleague: Bed six went [queasy] after the morphine; is she written up for an antiemetic?
     translations: { es: con el estómago revuelto, pt: enjoado, fr: barbouillé, de: flau im Magen, ru: подташнивает, it: nauseato, tr: midesi bulanmış, pl: z lekkimi mdłościami, hi: मितली जैसा, ko: 속이 울렁거리는, vi: nôn nao, id: enek, ar: مصاب بغثيان خفيف }
+    picture: scene queasy
 
   - id: off-my-food
     term: off my food
@@ -199,6 +214,7 @@ terms:
       - toPatient: You've barely touched your dinner; how long have you been [off your food]?
       - toColleague: Edith usually clears her plate, but she's been [off her food] since Monday.
     translations: { es: sin ganas de comer, pt: sem vontade de comer, fr: sans appétit, de: keinen Appetit haben, ru: есть не хочется, it: senza voglia di mangiare, tr: iştahım yok, pl: nie mam apetytu, hi: खाने का मन नहीं करता, ko: 입맛이 없다, vi: chán ăn, id: tidak selera makan, ar: لا أشتهي الطعام }
+    picture: scene off-my-food
 
   - id: back-passage
     term: back passage
@@ -211,6 +227,7 @@ terms:
       - fromPatient: I've been bleeding from my [back passage], but I thought it was just piles.
       - toColleague: I've explained that the prostate check means a gloved finger in his [back passage].
     translations: { es: ano, pt: ânus, fr: anus, de: After, ru: задний проход, it: ano, tr: makat, pl: odbyt, hi: मलद्वार, ko: 항문, vi: hậu môn, id: dubur, ar: الشرج }
+    picture: scene back-passage
 
   - id: worn-out
     term: worn out
@@ -223,6 +240,7 @@ terms:
       - toPatient: You must be [worn out] from all that pushing.
       - toColleague: Let Mr Khan sleep; he's [worn out] after an hour of physio.
     translations: { es: agotado, pt: esgotado, fr: crevé, de: erledigt, ru: вымотанный, it: sfinito, tr: bitkin, pl: wykończony, hi: थककर चूर, ko: 녹초가 된, vi: mệt lử, id: capek sekali, ar: منهك }
+    picture: scene worn-out
 
   - id: groggy
     term: groggy
@@ -235,6 +253,7 @@ terms:
       - fromPatient: Those sleeping pills leave me so [groggy] that I can't think straight until lunchtime.
       - toPatient: You'll wake up a little [groggy] from the sedation, so someone must drive you home.
     translations: { es: atontado, pt: grogue, fr: dans les vapes, de: benommen, ru: как в тумане, it: intontito, tr: sersemlemiş, pl: otumaniony, hi: उनींदा और सुस्त, ko: 몽롱한, vi: lơ mơ, id: teler, ar: مشوش من النعاس }
+    picture: scene groggy
 
   - id: wobbly
     term: wobbly
@@ -247,6 +266,7 @@ terms:
       - toColleague: Walk beside Stan to the toilet; he's still [wobbly] on his feet.
       - toPatient: Your first steps may be a bit [wobbly], so hold on to the frame.
     translations: { es: tambaleante, pt: com as pernas bambas, fr: flageolant, de: wackelig, ru: нетвёрдо стоящий на ногах, it: traballante, tr: sendeleyen, pl: chwiejący się na nogach, hi: डगमगाता हुआ, ko: 후들거리는, vi: loạng choạng, id: sempoyongan, ar: مترنح }
+    picture: scene wobbly
 
   - id: down-below
     term: down below
@@ -259,6 +279,7 @@ terms:
       - toPatient: Have you had any unusual discharge [down below]?
       - toColleague: She's sore [down below] where she had stitches after the birth.
     translations: { es: en las partes íntimas, pt: nas partes íntimas, fr: au niveau des parties intimes, de: untenrum, ru: в интимном месте, it: nelle parti intime, tr: mahrem bölgede, pl: w miejscach intymnych, hi: नीचे वाली जगह पर, ko: 아랫도리에, vi: ở vùng kín, id: di daerah kemaluan, ar: في المنطقة الحساسة }
+    picture: scene down-below
 
   - id: the-runs
     term: the runs
@@ -271,6 +292,7 @@ terms:
       - toPatient: When you say you've got [the runs], how many loose stools a day is that?
       - toColleague: Mr Bell has had [the runs] all night, so I've sent a stool sample.
     translations: { es: cagalera, pt: caganeira, fr: la courante, de: Dünnpfiff, ru: понос, it: cagarella, tr: ishal, pl: rozwolnienie, hi: दस्त, ko: 설사, vi: đi ngoài lỏng, id: mencret, ar: إسهال }
+    picture: scene the-runs
 
   - id: funny-turn
     term: funny turn
@@ -283,6 +305,7 @@ terms:
       - toPatient: Did anyone see you having this [funny turn]?
       - toColleague: His wife describes three [funny turns] this month, each with a minute of blank staring.
     translations: { es: vahído, pt: mal-estar súbito, fr: petit malaise, de: Schwächeanfall, ru: приступ дурноты, it: mancamento, tr: fenalaşma, pl: zasłabnięcie, hi: अचानक जी घबराना, ko: 갑작스러운 어지럼증, vi: cơn xây xẩm, id: pusing mendadak, ar: وعكة مفاجئة }
+    picture: timeline patient(age=older,face=smile,crop=head) patient(age=older,face=dizzy,crop=head)+dizzy patient(age=older,face=smile,crop=head) pick=2
 
   - id: black-out
     term: black out
@@ -295,6 +318,7 @@ terms:
       - toPatient: Did the knock on your head make you [black out]?
       - toColleague: He's [blacked out] twice with no warning, and his ECG shows complete heart block.
     translations: { es: perder el sentido, pt: apagar, fr: perdre connaissance, de: das Bewusstsein verlieren, ru: отключиться, it: perdere conoscenza, tr: bilincini kaybetmek, pl: stracić świadomość, hi: होश खो देना, ko: 의식을 잃다, vi: ngất lịm, id: hilang kesadaran, ar: يغيب عن الوعي }
+    picture: scene black-out
 
   - id: chesty
     term: chesty
@@ -307,6 +331,7 @@ terms:
       - fromPatient: Every cold goes to my lungs, and I stay [chesty] for weeks.
       - toColleague: Mrs Lin sounds [chesty] this morning; I can hear her rattling from the door.
     translations: { es: con el pecho cargado, pt: com o peito carregado, fr: pris des bronches, de: verschleimt, ru: с мокротой в груди, it: catarroso, tr: balgamlı, pl: zaflegmiony, hi: बलगम वाला, ko: 가래가 끓는, vi: nhiều đờm, id: berdahak, ar: مصحوب ببلغم }
+    picture: scene chesty
 
   - id: under-the-weather
     term: under the weather
@@ -319,6 +344,7 @@ terms:
       - toPatient: The flu jab may leave you [under the weather].
       - toColleague: She only feels [under the weather], but she's on chemotherapy, so check her temperature now.
     translations: { es: pachucho, pt: meio indisposto, fr: patraque, de: angeschlagen, ru: нездоровится, it: poco in forma, tr: keyifsiz, pl: niedysponowany, hi: तबीयत थोड़ी ढीली, ko: 몸이 좀 안 좋은, vi: khó ở trong người, id: kurang enak badan, ar: متوعك }
+    picture: scene under-the-weather
 
   - id: tummy-bug
     term: tummy bug
@@ -332,6 +358,7 @@ terms:
       - toPatient: Your diarrhoea comes from a [tummy bug] you've caught.
       - toColleague: Priya caught a [tummy bug] and can't work until 48 hours after her last symptoms.
     translations: { es: virus estomacal, pt: virose intestinal, fr: gastro, de: Magen-Darm-Infekt, ru: кишечный грипп, it: virus intestinale, tr: mide virüsü, pl: jelitówka, hi: पेट का संक्रमण, ko: 장염, vi: nhiễm trùng đường ruột, id: muntaber, ar: نزلة معوية }
+    picture: abdomen+infected@navel
 
   - id: bunged-up
     term: bunged up
@@ -345,6 +372,7 @@ terms:
       - toPatient: Codeine slows the bowel, so tell us if you get [bunged up].
       - toColleague: Arthur says he's [bunged up]; he hasn't opened his bowels for four days.
     translations: { es: taponado, pt: entupido, fr: bouché, de: verstopft, ru: заложенный, it: intasato, tr: tıkalı, pl: zatkany, hi: बंद, ko: 꽉 막힌, vi: tắc nghẹt, id: mampet, ar: مسدود }
+    picture: scene bunged-up
 
   - id: run-down
     term: run-down
@@ -356,6 +384,7 @@ terms:
       - toPatient: Months of stress have left you [run-down].
       - toColleague: His wife is so [run-down] from caring for him that she catches every cold.
     translations: { es: bajo de fuerzas, pt: abatido, fr: à plat, de: ausgelaugt, ru: ослабленный, it: debilitato, tr: yıpranmış, pl: przemęczony, hi: थका और कमज़ोर, ko: 기력이 떨어진, vi: suy nhược, id: loyo, ar: واهن }
+    picture: scene run-down
 
   - id: splitting-headache
     term: splitting headache
@@ -368,6 +397,7 @@ terms:
       - toColleague: He has a fever, a stiff neck and a [splitting headache]; please come now.
       - toPatient: Does bright light make this [splitting headache] worse?
     translations: { es: dolor de cabeza terrible, pt: dor de cabeça de rachar, fr: mal de tête atroce, de: rasende Kopfschmerzen, ru: голова раскалывается, it: mal di testa lancinante, tr: çatlatan baş ağrısı, pl: rozsadzający ból głowy, hi: सिर फटने जैसा दर्द, ko: 머리가 깨질 듯한 두통, vi: đau đầu như búa bổ, id: sakit kepala seperti mau pecah, ar: صداع يفلق الرأس }
+    picture: patient(hand=both-head,face=agony)+broken@scalp
 
   - id: toss-and-turn
     term: toss and turn
@@ -379,6 +409,7 @@ terms:
       - toColleague: Mr Novak was [tossing and turning] all night, and his sheets are in a knot.
       - toPatient: Does your hip make you [toss and turn] in bed?
     translations: { es: dar vueltas en la cama, pt: rolar na cama, fr: se tourner et se retourner dans son lit, de: sich im Bett hin und her wälzen, ru: ворочаться с боку на бок, it: rigirarsi nel letto, tr: yatakta dönüp durmak, pl: przewracać się z boku na bok, hi: करवटें बदलना, ko: 뒤척이다, vi: trằn trọc, id: bolak-balik di tempat tidur, ar: يتقلب في الفراش }
+    picture: scene toss-and-turn
 
   - id: on-edge
     term: on edge
@@ -391,6 +422,7 @@ terms:
       - toPatient: Waiting for biopsy results would put anyone [on edge].
       - inNotes: Feels tense and [on edge] most days since the assault; unable to relax.
     translations: { es: con los nervios de punta, pt: com os nervos à flor da pele, fr: à cran, de: angespannt, ru: на взводе, it: con i nervi a fior di pelle, tr: diken üstünde, pl: podenerwowany, hi: घबराया हुआ, ko: 신경이 곤두선, vi: thấp thỏm, id: tegang, ar: مشدود الأعصاب }
+    picture: scene on-edge
 
   - id: the-shakes
     term: the shakes
@@ -403,6 +435,7 @@ terms:
       - toPatient: Low blood sugar can give you [the shakes].
       - toColleague: She got [the shakes] after her salbutamol nebuliser and could hardly sign her name.
     translations: { es: tembleque, pt: tremedeira, fr: la tremblote, de: das Zittern, ru: трясучка, it: tremarella, tr: titreme, pl: trzęsiączka, hi: कँपकँपी, ko: 떨림, vi: cơn run rẩy, id: gemetaran, ar: رجفة }
+    picture: scene the-shakes
 
   - id: put-my-back-out
     term: put my back out
@@ -415,6 +448,7 @@ terms:
       - toPatient: Were you bending or twisting when you [put your back out]?
       - toColleague: Use the hoist; Dan [put his back out] trying to lift someone by hand.
     translations: { es: lastimarme la espalda, pt: dar um mau jeito nas costas, fr: me faire un tour de reins, de: mir den Rücken verrenken, ru: сорвать спину, it: prendere il colpo della strega, tr: belimi incitmek, pl: nadwerężyć sobie plecy, hi: कमर में लचक आना, ko: 허리를 삐끗하다, vi: bị cụp lưng, id: pinggang saya keseleo, ar: آذيت ظهري }
+    picture: scene put-my-back-out
 
   - id: charley-horse
     term: charley horse
@@ -427,3 +461,4 @@ terms:
       - toPatient: When you get a [charley horse], does stretching loosen the knot in the muscle?
       - toColleague: Mr Brooks from Ohio says he gets [charley horses] during dialysis; he means leg cramps.
     translations: { es: calambre en la pierna, pt: cãibra na perna, fr: crampe à la jambe, de: Wadenkrampf, ru: судорога в ноге, it: crampo alla gamba, tr: bacak krampı, pl: skurcz łydki, hi: पैर की नस चढ़ना, ko: 다리에 나는 쥐, vi: chuột rút ở chân, id: kram betis, ar: شد عضلي في الساق }
+    picture: scene charley-horse
