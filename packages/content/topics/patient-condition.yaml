@@ -17,6 +17,7 @@ terms:
       - fromPatient: I've been a [patient] at this surgery for thirty years, always with Dr Shah.
       - toPatient: Each nurse has eight [patients] tonight, so I'm sorry if your bell isn't answered quickly.
     translations: { es: paciente, pt: paciente, fr: patient, de: Patient, ru: пациент, it: paziente, tr: hasta, pl: pacjent, hi: मरीज़, ko: 환자, vi: bệnh nhân, id: pasien, ar: مريض }
+    picture: scene patient
 
   - id: stable
     term: stable
@@ -29,6 +30,7 @@ terms:
       - toPatient: Your blood pressure has stayed [stable] all night, so we can check it less often.
       - inNotes: Haemodynamically [stable] following transfusion; pulse 76, BP 124/78, no further bleeding.
     translations: { es: estable, pt: estável, fr: stable, de: stabil, ru: стабильный, it: stabile, tr: stabil, pl: stabilny, hi: स्थिर, ko: 안정적인, vi: ổn định, id: stabil, ar: مستقر }
+    picture: scene stable
 
   - id: unwell
     term: unwell
@@ -41,6 +43,7 @@ terms:
       - toColleague: Mrs Adeyemi looks really [unwell] from the end of the bed, all grey and sweaty.
       - inNotes: Generally [unwell] for three days, with fever, aching and poor oral intake.
     translations: { es: indispuesto, pt: indisposto, fr: souffrant, de: unwohl, ru: нездоровый, it: indisposto, tr: rahatsız, pl: źle się czujący, hi: अस्वस्थ, ko: 몸이 안 좋은, vi: không khỏe, id: tidak sehat, ar: ليس على ما يرام }
+    picture: patient(pose=sit-bed-edge,face=tired,hand=head,complexion=pale)
 
   - id: condition
     term: condition
@@ -52,6 +55,7 @@ terms:
       - inNotes: Daughter updated by phone on her mother's [condition], which remains serious.
       - toPatient: We want you in the best possible [condition] before such a big operation.
     translations: { es: estado, pt: estado de saúde, fr: état, de: Zustand, ru: состояние, it: condizioni, tr: durum, pl: stan, hi: हालत, ko: 상태, vi: tình trạng, id: kondisi, ar: حالة }
+    picture: scene condition
 
   - id: deteriorate
     term: deteriorate
@@ -65,6 +69,7 @@ terms:
       - inNotes: "[Deteriorated] overnight with rising oxygen needs; transferred to intensive care at 04:00."
       - toPatient: Your kidney function has been [deteriorating] slowly, so it's time to talk about dialysis.
     translations: { es: deteriorarse, pt: piorar, fr: se dégrader, de: sich verschlechtern, ru: ухудшаться, it: peggiorare, tr: kötüleşmek, pl: pogarszać się, hi: हालत बिगड़ना, ko: 악화되다, vi: diễn tiến xấu, id: memburuk, ar: يتدهور }
+    picture: scene deteriorate
 
   - id: improve
     term: improve
@@ -78,6 +83,7 @@ terms:
       - inNotes: Saturations [improved] slightly, from 86% to 90%, on sitting upright.
       - fromPatient: My appetite is [improving] bit by bit; I managed half a sandwich today.
     translations: { es: mejorar, pt: melhorar, fr: s'améliorer, de: sich bessern, ru: улучшаться, it: migliorare, tr: düzelmek, pl: poprawiać się, hi: सुधार होना, ko: 호전되다, vi: cải thiện, id: membaik, ar: يتحسن }
+    picture: scene improve
 
   - id: alert
     term: alert
@@ -89,6 +95,7 @@ terms:
       - toColleague: The baby is bright and [alert], looking around and grabbing my stethoscope.
       - toPatient: You'll feel more [alert] once the sedative wears off.
     translations: { es: alerta, pt: alerta, fr: vigile, de: wach, ru: в ясном сознании, it: vigile, tr: uyanık, pl: w pełni przytomny, hi: सजग, ko: 의식이 명료한, vi: tỉnh táo, id: sadar penuh, ar: يقظ }
+    picture: scene alert
 
   - id: confused
     term: confused
@@ -102,6 +109,7 @@ terms:
       - toPatient: Low sodium can make older people [confused].
       - fromPatient: I got so [confused] on those tablets that I put my shoes in the fridge.
     translations: { es: confuso, pt: confuso, fr: confus, de: verwirrt, ru: со спутанным сознанием, it: confuso, tr: konfüze, pl: splątany, hi: भ्रमित, ko: 혼돈 상태의, vi: lú lẫn, id: bingung, ar: مشوش الذهن }
+    picture: scene confused
 
   - id: drowsy
     term: drowsy
@@ -115,6 +123,7 @@ terms:
       - toColleague: She's very [drowsy] since the morphine and keeps falling asleep mid-sentence.
       - inNotes: Increasingly [drowsy] two hours after head injury, eyes opening only to voice.
     translations: { es: somnoliento, pt: sonolento, fr: somnolent, de: schläfrig, ru: сонливый, it: sonnolento, tr: uykuya meyilli, pl: senny, hi: उनींदा, ko: 졸린, vi: ngủ gà, id: mengantuk, ar: نعسان }
+    picture: scene drowsy
 
   - id: comfortable
     term: comfortable
@@ -127,6 +136,7 @@ terms:
       - fromPatient: I can't get [comfortable] with this hip, whichever side I lie on.
       - inNotes: "[Comfortable] at rest, pain score 0/10; no analgesia needed."
     translations: { es: cómodo, pt: confortável, fr: à l'aise, de: beschwerdefrei, ru: не испытывающий дискомфорта, it: comodo, tr: rahat, pl: bez dolegliwości, hi: आराम में, ko: 편안한, vi: dễ chịu, id: nyaman, ar: مرتاح }
+    picture: scene comfortable
 
   - id: sick
     term: sick
@@ -139,6 +149,7 @@ terms:
       - fromPatient: I never get [sick]; I haven't missed a day's work in ten years.
       - toPatient: Has anyone else at home been [sick] with a fever or cough this week?
     translations: { es: enfermo, pt: doente, fr: malade, de: krank, ru: больной, it: malato, tr: hasta, pl: chory, hi: बीमार, ko: 아픈, vi: ốm, id: sakit, ar: مريض }
+    picture: scene sick
 
   - id: settled
     term: settled
@@ -150,6 +161,7 @@ terms:
       - toColleague: Joan was pacing and shouting earlier, but she's been [settled] since her son arrived.
       - toPatient: Is your baby more [settled] after a feed?
     translations: { es: tranquilo, pt: tranquilo, fr: apaisé, de: ruhig, ru: спокойный, it: tranquillo, tr: sakin, pl: spokojny, hi: शांत, ko: 진정된, vi: nằm yên, id: tenang, ar: هادئ }
+    picture: change inpatient(face=cry,hand=both-head) inpatient(face=calm,wear=blanket)
 
   - id: oriented
     term: oriented
@@ -161,6 +173,7 @@ terms:
       - toColleague: She gave me today's date and the hospital's name, so she's fully [oriented].
       - toPatient: This clock and calendar will help you stay [oriented].
     translations: { es: orientado, pt: orientado, fr: orienté, de: orientiert, ru: ориентированный, it: orientato, tr: oryante, pl: zorientowany, hi: समय और स्थान का बोध रखने वाला, ko: 지남력이 있는, vi: định hướng tốt, id: berorientasi baik, ar: مدرك للزمان والمكان }
+    picture: scene oriented
 
   - id: baseline
     term: baseline
@@ -173,6 +186,7 @@ terms:
       - inNotes: Creatinine 210 today, from a [baseline] of 90 in March.
       - toPatient: I'll take your temperature before the transfusion so we have a [baseline] to compare with.
     translations: { es: situación basal, pt: estado basal, fr: état de base, de: Ausgangszustand, ru: исходное состояние, it: stato basale, tr: bazal durum, pl: stan wyjściowy, hi: आधारभूत स्थिति, ko: 기저 상태, vi: tình trạng nền, id: kondisi dasar, ar: الحالة الأساسية }
+    picture: scene baseline
 
   - id: ill
     term: ill
@@ -185,6 +199,7 @@ terms:
       - toColleague: Intensive care is full, and two critically [ill] patients are still waiting downstairs.
       - inNotes: Taken [ill] at work with vomiting and fever; brought in by a colleague.
     translations: { es: enfermo, pt: doente, fr: malade, de: krank, ru: больной, it: ammalato, tr: hasta, pl: chory, hi: बीमार, ko: 병든, vi: bị bệnh, id: sakit, ar: مريض }
+    picture: scene ill
 
   - id: agitated
     term: agitated
@@ -198,6 +213,7 @@ terms:
       - inNotes: Became [agitated] at 02:00, shouting at staff and banging on the ward door.
       - toPatient: Stopping alcohol suddenly can make you sweaty, shaky and so [agitated] you lash out.
     translations: { es: agitado, pt: agitado, fr: agité, de: agitiert, ru: возбуждённый, it: agitato, tr: ajite, pl: pobudzony, hi: उत्तेजित, ko: 흥분하고 초조한, vi: kích động, id: gaduh gelisah, ar: هائج }
+    picture: scene agitated
 
   - id: recover
     term: recover
@@ -211,6 +227,7 @@ terms:
       - toPatient: Most people with Bell's palsy [recover] fully, with no weakness left at all.
       - inNotes: Staying with her sister while [recovering] from a hip replacement.
     translations: { es: recuperarse, pt: recuperar-se, fr: se rétablir, de: sich erholen, ru: выздоравливать, it: ristabilirsi, tr: iyileşmek, pl: wracać do zdrowia, hi: ठीक होना, ko: 회복하다, vi: hồi phục, id: pulih, ar: يتعافى }
+    picture: scene recover
 
   - id: unresponsive
     term: unresponsive
@@ -224,6 +241,7 @@ terms:
       - inNotes: Found slumped in chair at 06:10, [unresponsive] to voice and painful stimulus.
       - toPatient: If your son becomes [unresponsive], not reacting when you shout or tap him, call an ambulance.
     translations: { es: sin respuesta a estímulos, pt: não responsivo, fr: aréactif, de: nicht ansprechbar, ru: не реагирующий на раздражители, it: non responsivo, tr: yanıtsız, pl: niereagujący, hi: प्रतिक्रियाहीन, ko: 반응이 없는, vi: không đáp ứng, id: tidak merespons, ar: غير مستجيب }
+    picture: scene unresponsive
 
   - id: conscious
     term: conscious
@@ -237,6 +255,7 @@ terms:
       - toPatient: With a spinal anaesthetic you stay [conscious], so you'll hear your baby's first cry.
       - fromPatient: I wasn't knocked out; I was [conscious] the whole time and remember everything.
     translations: { es: consciente, pt: consciente, fr: conscient, de: bei Bewusstsein, ru: в сознании, it: cosciente, tr: bilinci açık, pl: przytomny, hi: होश में, ko: 의식이 있는, vi: còn tỉnh, id: sadar, ar: واعٍ }
+    picture: scene conscious
 
   - id: unconscious
     term: unconscious
@@ -249,6 +268,7 @@ terms:
       - fromPatient: Will I be completely [unconscious] during the operation, or could I wake up?
       - inNotes: Collapsed in shop; [unconscious] for about two minutes before coming round.
     translations: { es: inconsciente, pt: inconsciente, fr: inconscient, de: bewusstlos, ru: без сознания, it: privo di coscienza, tr: bilinci kapalı, pl: nieprzytomny, hi: बेहोश, ko: 의식이 없는, vi: bất tỉnh, id: tidak sadar, ar: فاقد الوعي }
+    picture: scene unconscious
 
   - id: poorly
     term: poorly
@@ -260,6 +280,7 @@ terms:
       - fromPatient: I've been proper [poorly] with this flu, love, stuck in bed all week.
       - toColleague: I've told the family that their nan is very [poorly] and they should come tonight.
     translations: { es: malito, pt: adoentado, fr: mal en point, de: kränklich, ru: приболевший, it: malaticcio, tr: hasta, pl: niezdrowy, hi: तबीयत ख़राब, ko: 편찮은, vi: đau ốm, id: kurang sehat, ar: عليل }
+    picture: patient(age=child,face=sad,complexion=flushed,wear=cold-compress,hand=hold-both)+on(teddy-bear)@held
 
   - id: unstable
     term: unstable
@@ -271,6 +292,7 @@ terms:
       - inNotes: Haemodynamically [unstable] despite fluids, with pulse 138 and BP 74/40.
       - toPatient: The bleeding has made your blood pressure [unstable].
     translations: { es: inestable, pt: instável, fr: instable, de: instabil, ru: нестабильный, it: instabile, tr: stabil olmayan, pl: niestabilny, hi: अस्थिर, ko: 불안정한, vi: không ổn định, id: tidak stabil, ar: غير مستقر }
+    picture: graph inpatient(face=gasp,complexion=pale,wear=electrodes) shape=fluctuating guide=range colour=red
 
   - id: frail
     term: frail
@@ -283,6 +305,7 @@ terms:
       - toColleague: He's too old and [frail] to survive major surgery.
       - fromPatient: Mum's become so [frail] since turning ninety; even a cold puts her in bed.
     translations: { es: frágil, pt: frágil, fr: fragile, de: gebrechlich, ru: немощный, it: fragile, tr: kırılgan, pl: z zespołem kruchości, hi: दुर्बल, ko: 노쇠한, vi: suy yếu, id: renta, ar: واهن }
+    picture: scene frail
 
   - id: distressed
     term: distressed
@@ -295,6 +318,7 @@ terms:
       - toColleague: Leo gets so [distressed] by needles that he sobs as soon as he sees the tray.
       - toPatient: I can see you're [distressed] by this news.
     translations: { es: angustiado, pt: angustiado, fr: en détresse, de: verzweifelt, ru: страдающий, it: angosciato, tr: sıkıntılı, pl: roztrzęsiony, hi: व्याकुल, ko: 괴로워하는, vi: đau khổ, id: tertekan, ar: مكروب }
+    picture: patient(face=cry,hand=both-head)+sweat
 
   - id: restless
     term: restless
@@ -307,6 +331,7 @@ terms:
       - toColleague: A full bladder could be making him [restless].
       - inNotes: "[Restless] but cooperative; fidgeting with the sheets and changing position constantly."
     translations: { es: inquieto, pt: inquieto, fr: qui ne tient pas en place, de: unruhig, ru: беспокойный, it: irrequieto, tr: huzursuz, pl: niespokojny, hi: बेचैन, ko: 안절부절못하는, vi: bứt rứt, id: gelisah, ar: متململ }
+    picture: scene restless
 
   - id: health
     term: health
@@ -318,6 +343,7 @@ terms:
       - fromPatient: I'd always been in good [health] until the stroke last spring.
       - inNotes: Retired early due to ill [health]; previously worked as a roofer.
     translations: { es: salud, pt: saúde, fr: santé, de: Gesundheit, ru: здоровье, it: salute, tr: sağlık, pl: zdrowie, hi: स्वास्थ्य, ko: 건강, vi: sức khỏe, id: kesehatan, ar: صحة }
+    picture: scene health
 
   - id: healthy
     term: healthy
@@ -330,6 +356,7 @@ terms:
       - inNotes: Otherwise [healthy] 24-year-old with an ankle injury; no regular medication.
       - fromPatient: I run and I eat well, so how can someone so [healthy] get cancer?
     translations: { es: sano, pt: saudável, fr: en bonne santé, de: gesund, ru: здоровый, it: sano, tr: sağlıklı, pl: zdrowy, hi: स्वस्थ, ko: 건강한, vi: khỏe mạnh, id: sehat, ar: سليم }
+    picture: patient(face=happy,hand=flex,sleeves=short)+clean
 
   - id: level-of-consciousness
     term: level of consciousness
@@ -343,6 +370,7 @@ terms:
       - inNotes: Admitted with reduced [level of consciousness] after an overdose; GCS 9.
       - toPatient: We wake you to check your [level of consciousness].
     translations: { es: nivel de consciencia, pt: nível de consciência, fr: niveau de conscience, de: Bewusstseinslage, ru: уровень сознания, it: livello di coscienza, tr: bilinç düzeyi, pl: poziom świadomości, hi: चेतना का स्तर, ko: 의식 수준, vi: mức độ ý thức, id: tingkat kesadaran, ar: مستوى الوعي }
+    picture: scene level-of-consciousness
 
   - id: lethargic
     term: lethargic
@@ -356,6 +384,7 @@ terms:
       - toPatient: An underactive thyroid can make you feel [lethargic].
       - inNotes: Awake but [lethargic], slow to answer and lacking the energy to wash.
     translations: { es: letárgico, pt: letárgico, fr: léthargique, de: lethargisch, ru: вялый, it: letargico, tr: letarjik, pl: ospały, hi: सुस्त, ko: 축 처진, vi: lừ đừ, id: letargis, ar: خامل }
+    picture: scene lethargic
 
   - id: unchanged
     term: unchanged
@@ -367,6 +396,7 @@ terms:
       - toColleague: Her chest X-ray is [unchanged] from last week.
       - toPatient: The size of your aneurysm is [unchanged]; it's four centimetres, just like last year.
     translations: { es: sin cambios, pt: inalterado, fr: inchangé, de: unverändert, ru: без изменений, it: invariato, tr: değişmemiş, pl: bez zmian, hi: अपरिवर्तित, ko: 변화 없는, vi: không thay đổi, id: tidak berubah, ar: دون تغيير }
+    picture: scene unchanged
 
   - id: disoriented
     term: disoriented
@@ -378,6 +408,7 @@ terms:
       - inNotes: Knows own name but is [disoriented] to time and place.
       - toPatient: Waking in a strange room can leave you [disoriented].
     translations: { es: desorientado, pt: desorientado, fr: désorienté, de: desorientiert, ru: дезориентированный, it: disorientato, tr: dezoryante, pl: zdezorientowany, hi: समय और स्थान से बेख़बर, ko: 지남력을 잃은, vi: mất định hướng, id: mengalami disorientasi, ar: غير مدرك للزمان والمكان }
+    picture: scene disoriented
 
   - id: critical
     term: critical
@@ -389,6 +420,7 @@ terms:
       - inNotes: Remains [critical] but stable in ICU, ventilated and on two vasopressors.
       - fromPatient: They told my wife I was [critical] and might not last the night.
     translations: { es: crítico, pt: em estado crítico, fr: dans un état critique, de: kritisch, ru: в критическом состоянии, it: critico, tr: kritik, pl: w stanie krytycznym, hi: नाज़ुक, ko: 위독한, vi: nguy kịch, id: kritis, ar: في حالة حرجة }
+    picture: scene critical
 
   - id: life-threatening
     term: life-threatening
@@ -401,6 +433,7 @@ terms:
       - toColleague: A silent chest means [life-threatening] asthma, so call the anaesthetist now.
       - inNotes: Previous [life-threatening] reaction to penicillin, with airway swelling requiring intubation.
     translations: { es: potencialmente mortal, pt: potencialmente fatal, fr: engageant le pronostic vital, de: lebensbedrohlich, ru: угрожающий жизни, it: potenzialmente letale, tr: hayatı tehdit eden, pl: zagrażający życiu, hi: जानलेवा, ko: 생명을 위협하는, vi: đe dọa tính mạng, id: mengancam nyawa, ar: مهدد للحياة }
+    picture: scene life-threatening
 
   - id: rousable
     term: rousable
@@ -413,6 +446,7 @@ terms:
       - toColleague: Is she [rousable] when you shake her shoulder?
       - toColleague: Mr Tan is barely [rousable]; it took a trapezius squeeze to wake him.
     translations: { es: despertable, pt: despertável, fr: réveillable, de: erweckbar, ru: пробуждаемый, it: risvegliabile, tr: uyandırılabilir, pl: dający się wybudzić, hi: जगाने पर जागने वाला, ko: 깨우면 깨는, vi: có thể đánh thức, id: dapat dibangunkan, ar: يمكن إيقاظه }
+    picture: scene rousable
 
   - id: on-the-mend
     term: on the mend
@@ -425,6 +459,7 @@ terms:
       - fromPatient: I must be [on the mend], because I fancied a cooked breakfast today.
       - toColleague: Bed nine is [on the mend]; his fever's gone and he walks further each day.
     translations: { es: en vías de recuperación, pt: em franca recuperação, fr: en voie de guérison, de: auf dem Weg der Besserung, ru: идёт на поправку, it: in via di guarigione, tr: iyileşme yolunda, pl: wraca do zdrowia, hi: ठीक होने की राह पर, ko: 회복 중인, vi: đang khỏe dần, id: berangsur pulih, ar: يتماثل للشفاء }
+    picture: scene on-the-mend
 
   - id: setback
     term: setback
@@ -437,6 +472,7 @@ terms:
       - toColleague: Her rehab was going well, but Friday's fall was a real [setback].
       - fromPatient: Every time I'm nearly ready for home, there's another [setback] and I lose a week.
     translations: { es: retroceso, pt: retrocesso, fr: contretemps, de: Rückschlag, ru: временное ухудшение, it: battuta d'arresto, tr: gerileme, pl: przejściowe pogorszenie, hi: सुधार में रुकावट, ko: 회복 차질, vi: bước lùi, id: kemunduran, ar: انتكاسة }
+    picture: graph patient(face=sad,wear=sling) shape=setback colour=amber
 
   - id: lucid
     term: lucid
@@ -449,6 +485,7 @@ terms:
       - fromPatient: Dad still has [lucid] moments when he knows us.
       - inNotes: Knocked out briefly, then a [lucid] interval before collapsing; CT shows extradural haematoma.
     translations: { es: lúcido, pt: lúcido, fr: lucide, de: bei klarem Verstand, ru: в ясном уме, it: lucido, tr: zihni berrak, pl: w logicznym kontakcie, hi: पूरे होश-हवास में, ko: 정신이 또렷한, vi: minh mẫn, id: berpikiran jernih, ar: صافي الذهن }
+    picture: scene lucid
 
   - id: take-a-turn-for-the-worse
     term: take a turn for the worse
@@ -461,6 +498,7 @@ terms:
       - fromPatient: Could Mum suddenly [take a turn for the worse]?
       - toColleague: He was chatting at lunch, then [took a turn for the worse] around three.
     translations: { es: empeorar de repente, pt: ter uma piora repentina, fr: s'aggraver brusquement, de: sich plötzlich verschlechtern, ru: резко ухудшиться, it: aggravarsi all'improvviso, tr: durumu ağırlaşmak, pl: nagle się pogorszyć, hi: अचानक हालत बिगड़ जाना, ko: 상태가 갑자기 나빠지다, vi: trở nặng, id: tiba-tiba memburuk, ar: تسوء حالته فجأة }
+    picture: scene take-a-turn-for-the-worse
 
   - id: out-of-the-woods
     term: out of the woods
@@ -472,6 +510,7 @@ terms:
       - fromPatient: Is my husband [out of the woods] now, or could we still lose him?
       - toColleague: Nobody with sepsis is [out of the woods] this early.
     translations: { es: fuera de peligro, pt: fora de perigo, fr: tiré d'affaire, de: über den Berg, ru: вне опасности, it: fuori pericolo, tr: tehlikeyi atlatmış, pl: mieć najgorsze za sobą, hi: ख़तरे से बाहर, ko: 고비를 넘긴, vi: qua cơn nguy hiểm, id: melewati masa kritis, ar: تجاوز مرحلة الخطر }
+    picture: scene out-of-the-woods
 
   - id: touch-and-go
     term: touch and go
@@ -483,3 +522,4 @@ terms:
       - toPatient: It was [touch and go] in theatre, and we nearly lost you twice.
       - fromPatient: She was born at 25 weeks, and for a month it was [touch and go].
     translations: { es: entre la vida y la muerte, pt: por um fio, fr: entre la vie et la mort, de: auf Messers Schneide, ru: на волоске, it: appeso a un filo, tr: bıçak sırtında, pl: na granicy życia i śmierci, hi: ज़िंदगी और मौत के बीच, ko: 생사를 장담할 수 없는, vi: ngàn cân treo sợi tóc, id: antara hidup dan mati, ar: بين الحياة والموت }
+    picture: scene touch-and-go
