@@ -3,7 +3,7 @@ order: 4
 group: history
 roles: [doctor, nurse, student, other]
 exams: [OET, NCLEX, USMLE, PLAB]
-coverTermId: pain-score
+coverTermId: burning
 titles: { en: Describing pain, es: Describir el dolor, pt: Descrever a dor, fr: Décrire la douleur, de: Schmerzen beschreiben, ru: Описание боли, it: Descrivere il dolore, tr: Ağrıyı tarif etme, pl: Opisywanie bólu, hi: दर्द का वर्णन, ko: 통증 표현, vi: Mô tả cơn đau, id: Menggambarkan nyeri, ar: وصف الألم }
 terms:
   - id: pain
@@ -17,6 +17,7 @@ terms:
       - toColleague: Bed two needs [pain] relief before we move her broken hip.
       - inNotes: Rates his [pain] as seven out of ten on coughing.
     translations: { es: dolor, pt: dor, fr: douleur, de: Schmerz, ru: боль, it: dolore, tr: ağrı, pl: ból, hi: दर्द, ko: 통증, vi: cơn đau, id: nyeri, ar: ألم }
+    picture: patient(face=pain,hand=shoulder)+pain@left-shoulder
 
   - id: hurt
     term: hurt
@@ -29,6 +30,7 @@ terms:
       - fromPatient: I [hurt] my wrist when I slipped on the ice.
       - toColleague: He's only five, and he keeps asking if the injection will [hurt].
     translations: { es: doler, pt: doer, fr: faire mal, de: wehtun, ru: болеть, it: fare male, tr: acımak, pl: boleć, hi: दर्द होना, ko: 아프다, vi: đau, id: terasa sakit, ar: يؤلم }
+    picture: patient(age=child,pose=on-floor,face=cry)+pain@knee
 
   - id: painful
     term: painful
@@ -41,6 +43,7 @@ terms:
       - toColleague: Her ankle is too [painful] to walk on.
       - inNotes: Heavy, [painful] periods since age 14; takes ibuprofen every month.
     translations: { es: doloroso, pt: doloroso, fr: douloureux, de: schmerzhaft, ru: болезненный, it: doloroso, tr: ağrılı, pl: bolesny, hi: दर्दनाक, ko: 통증이 있는, vi: gây đau, id: menyakitkan, ar: مؤلم }
+    picture: scene painful
 
   - id: sore
     term: sore
@@ -53,6 +56,7 @@ terms:
       - toPatient: Your arm may feel a bit [sore] for a day after the vaccine.
       - fromPatient: All that coughing has given me a [sore] throat.
     translations: { es: dolorido, pt: dolorido, fr: endolori, de: schmerzend, ru: больной, it: indolenzito, tr: ağrıyan, pl: obolały, hi: दुखता हुआ, ko: 쓰리고 아픈, vi: ê ẩm, id: sakit, ar: موجِع }
+    picture: scene sore
 
   - id: sharp
     term: sharp
@@ -65,6 +69,7 @@ terms:
       - fromPatient: The pain is as [sharp] as a needle.
       - inNotes: Vague central ache has become a [sharp], well-defined pain in the right iliac fossa.
     translations: { es: agudo, pt: agudo, fr: vif, de: spitz, ru: острый, it: acuto, tr: keskin, pl: ostry, hi: तीखा, ko: 날카로운, vi: đau nhói, id: tajam, ar: حاد }
+    picture: scene sharp
 
   - id: dull
     term: dull
@@ -76,6 +81,7 @@ terms:
       - toColleague: The sharp pain has faded to a [dull] ache.
       - inNotes: Constant [dull] dragging sensation in left groin, worse after standing.
     translations: { es: sordo, pt: surdo, fr: sourd, de: dumpf, ru: тупой, it: sordo, tr: künt, pl: tępy, hi: धीमा-धीमा, ko: 둔한, vi: âm ỉ, id: tumpul, ar: كليل }
+    picture: scene dull
 
   - id: ache
     term: ache
@@ -87,6 +93,7 @@ terms:
       - toPatient: A few [aches] and pains are normal when you have flu.
       - inNotes: Describes a deep, steady [ache] in both legs after long shifts.
     translations: { es: dolor sordo, pt: dor surda, fr: douleur sourde, de: dumpfer Schmerz, ru: ноющая боль, it: indolenzimento, tr: sızı, pl: pobolewanie, hi: हल्का लगातार दर्द, ko: 쑤시는 통증, vi: cơn đau nhức, id: pegal, ar: وجع }
+    picture: scene ache
 
   - id: pain-score
     term: pain score
@@ -98,6 +105,7 @@ terms:
       - toPatient: If zero is nothing and ten is the worst imaginable, what's your [pain score]?
       - inNotes: Morphine given at 14:10; [pain score] down from 9 to 3 within half an hour.
     translations: { es: puntuación del dolor, pt: escore de dor, fr: score de douleur, de: Schmerzscore, ru: оценка боли в баллах, it: punteggio del dolore, tr: ağrı skoru, pl: wynik w skali bólu, hi: दर्द का स्कोर, ko: 통증 점수, vi: điểm đau, id: skor nyeri, ar: درجة الألم }
+    picture: scene pain-score
 
   - id: severe
     term: severe
@@ -111,6 +119,7 @@ terms:
       - toColleague: Seven or more out of ten counts as [severe] pain.
       - inNotes: Sudden [severe] headache, the worst of her life; urgent CT requested.
     translations: { es: intenso, pt: intenso, fr: sévère, de: stark, ru: сильный, it: severo, tr: şiddetli, pl: silny, hi: गंभीर, ko: 심한, vi: nặng, id: berat, ar: شديد }
+    picture: level patient(face=agony,hand=both-abdomen,complexion=sweaty) value=5 text=9/10
 
   - id: mild
     term: mild
@@ -123,6 +132,7 @@ terms:
       - toPatient: Paracetamol is usually enough for [mild] pain.
       - inNotes: Reports [mild] to moderate wound pain; sleeping and walking normally.
     translations: { es: leve, pt: leve, fr: léger, de: leicht, ru: лёгкий, it: lieve, tr: hafif, pl: łagodny, hi: हल्का, ko: 경미한, vi: nhẹ, id: ringan, ar: خفيف }
+    picture: level patient(face=neutral,hand=pinch) value=1 text=2/10
 
   - id: moderate
     term: moderate
@@ -135,6 +145,7 @@ terms:
       - inNotes: Hip pain is mild at rest, [moderate] on walking and severe on stairs.
       - fromPatient: It's not slight, but it's not terrible either, so I'd say [moderate].
     translations: { es: moderado, pt: moderado, fr: modéré, de: mäßig, ru: умеренный, it: moderato, tr: orta şiddette, pl: umiarkowany, hi: मध्यम, ko: 중등도의, vi: vừa, id: sedang, ar: متوسط الشدة }
+    picture: level patient(face=wince,hand=arm) value=3 text=5/10
 
   - id: discomfort
     term: discomfort
@@ -146,6 +157,7 @@ terms:
       - fromPatient: It's more [discomfort] than actual pain.
       - inNotes: Catheter removed with minimal [discomfort]; no analgesia needed.
     translations: { es: molestia, pt: desconforto, fr: gêne, de: Unbehagen, ru: дискомфорт, it: fastidio, tr: rahatsızlık hissi, pl: dyskomfort, hi: असहजता, ko: 불편감, vi: cảm giác khó chịu, id: rasa tidak nyaman, ar: انزعاج }
+    picture: scene discomfort
 
   - id: tender
     term: tender
@@ -158,6 +170,7 @@ terms:
       - toPatient: I'll press gently around your tummy; tell me if anywhere feels [tender].
       - inNotes: Abdomen soft but [tender] on deep palpation of the right upper quadrant.
     translations: { es: doloroso a la palpación, pt: doloroso à palpação, fr: sensible à la palpation, de: druckschmerzhaft, ru: болезненный при пальпации, it: dolorabile, tr: dokunmakla hassas, pl: tkliwy, hi: छूने पर दुखने वाला, ko: 압통이 있는, vi: ấn đau, id: nyeri bila ditekan, ar: مؤلم عند الجس }
+    picture: scene tender
 
   - id: radiate
     term: radiate
@@ -170,6 +183,7 @@ terms:
       - inNotes: Severe epigastric pain [radiating] through to the back; lipase sent.
       - toPatient: Pain from a kidney stone often starts in your side and [radiates] to the groin.
     translations: { es: irradiarse, pt: irradiar, fr: irradier, de: ausstrahlen, ru: иррадиировать, it: irradiarsi, tr: yayılmak, pl: promieniować, hi: फैलना, ko: 방사되다, vi: lan, id: menjalar, ar: ينتشر }
+    picture: scene radiate
 
   - id: throbbing
     term: throbbing
@@ -182,6 +196,7 @@ terms:
       - toPatient: Is the toothache steady, or is it [throbbing] like a pulse?
       - inNotes: One-sided [throbbing] headache with nausea and photophobia, typical of her migraines.
     translations: { es: pulsátil, pt: latejante, fr: pulsatile, de: pochend, ru: пульсирующий, it: pulsante, tr: zonklayıcı, pl: pulsujący, hi: धमक वाला, ko: 욱신거리는, vi: đau giật theo nhịp mạch, id: berdenyut, ar: نابض }
+    picture: scene throbbing
 
   - id: burning
     term: burning
@@ -194,6 +209,7 @@ terms:
       - toPatient: Stomach acid is causing that [burning] feeling behind your breastbone.
       - inNotes: Hot, [burning] pain persists in a band where the shingles rash was.
     translations: { es: urente, pt: em queimação, fr: à type de brûlure, de: brennend, ru: жгучий, it: urente, tr: yanıcı, pl: piekący, hi: जलन वाला, ko: 화끈거리는, vi: nóng rát, id: seperti terbakar, ar: حارق }
+    picture: patient(face=pain,hand=hips,clothes=blue)+burning@chest
 
   - id: stabbing
     term: stabbing
@@ -205,6 +221,7 @@ terms:
       - toColleague: Every deep breath gives her a [stabbing] pain.
       - inNotes: Brief [stabbing] pains in right temple, described as like an ice pick.
     translations: { es: punzante, pt: em pontada, fr: en coup de poignard, de: stechend, ru: колющий, it: trafittivo, tr: bıçak saplanır gibi, pl: kłujący, hi: चाकू जैसा चुभने वाला, ko: 찌르는 듯한, vi: như dao đâm, id: seperti ditusuk, ar: طاعن }
+    picture: torso-back+stabbing@scapula
 
   - id: cramp
     term: cramp
@@ -217,6 +234,7 @@ terms:
       - toPatient: You may get period-like [cramps] for a day after the coil is fitted.
       - inNotes: Muscle [cramps] in both legs during dialysis, eased by stretching.
     translations: { es: calambre, pt: cãibra, fr: crampe, de: Krampf, ru: судорога, it: crampo, tr: kramp, pl: skurcz, hi: ऐंठन, ko: 근육 경련, vi: chuột rút, id: kram, ar: تقلص عضلي }
+    picture: scene cramp
 
   - id: shooting
     term: shooting
@@ -228,6 +246,7 @@ terms:
       - toPatient: A trapped nerve can send [shooting] pains down your arm.
       - inNotes: Coughing triggers a [shooting] pain from left buttock to heel.
     translations: { es: fulgurante, pt: em fisgada, fr: fulgurant, de: einschießend, ru: стреляющий, it: folgorante, tr: elektrik çarpar gibi, pl: przeszywający, hi: करंट जैसा दौड़ता, ko: 찌릿하게 뻗치는, vi: như điện giật, id: seperti tersetrum, ar: بارق }
+    picture: scene shooting
 
   - id: crushing
     term: crushing
@@ -239,6 +258,7 @@ terms:
       - toColleague: Anyone with central [crushing] chest pain needs an ECG.
       - inNotes: Forty minutes of heavy, [crushing] pain behind the sternum, with sweating.
     translations: { es: opresivo, pt: opressivo, fr: constrictif, de: erdrückend, ru: давящий, it: oppressivo, tr: ezici, pl: gniotący, hi: भारी दबाव वाला, ko: 짓누르는 듯한, vi: như bị đè nặng, id: seperti ditindih, ar: ضاغط }
+    picture: scene crushing
 
   - id: stinging
     term: stinging
@@ -250,6 +270,7 @@ terms:
       - fromPatient: Those drops have left my eyes [stinging].
       - toColleague: Warn him that lidocaine gives a [stinging] sensation before the skin goes numb.
     translations: { es: que escuece, pt: ardido, fr: cuisant, de: beißend, ru: щиплющий, it: pungente, tr: sızlatan, pl: szczypiący, hi: चुनचुनाहट वाला, ko: 따가운, vi: xót, id: perih, ar: لاسع }
+    picture: scene stinging
 
   - id: localised
     term: localised
@@ -263,6 +284,7 @@ terms:
       - inNotes: Tenderness is [localised] to the base of the thumb.
       - toPatient: Does the pain spread anywhere, or does it stay [localised] in one spot?
     translations: { es: localizado, pt: localizado, fr: localisé, de: umschrieben, ru: локализованный, it: localizzato, tr: lokalize, pl: zlokalizowany, hi: एक जगह सीमित, ko: 국소적인, vi: khu trú, id: terlokalisasi, ar: موضعي }
+    picture: scene localised
 
   - id: generalised
     term: generalised
@@ -277,6 +299,7 @@ terms:
       - toColleague: She has [generalised] aches from head to toe.
       - toColleague: It began in one spot, but the pain is now [generalised] across his whole abdomen.
     translations: { es: generalizado, pt: generalizado, fr: généralisé, de: generalisiert, ru: генерализованный, it: generalizzato, tr: yaygın, pl: uogólniony, hi: हर जगह फैला हुआ, ko: 전반적인, vi: lan tỏa, id: menyeluruh, ar: معمم }
+    picture: scene generalised
 
   - id: pain-relief
     term: pain relief
@@ -289,6 +312,7 @@ terms:
       - fromPatient: Apart from an epidural, what [pain relief] can I have in labour?
       - toColleague: Give his [pain relief] half an hour before we change the burns dressing.
     translations: { es: alivio del dolor, pt: alívio da dor, fr: soulagement de la douleur, de: Schmerzlinderung, ru: обезболивание, it: terapia antidolorifica, tr: ağrı giderme, pl: uśmierzanie bólu, hi: दर्द से राहत, ko: 통증 완화, vi: biện pháp giảm đau, id: pereda nyeri, ar: تسكين الألم }
+    picture: change patient(face=pain,hand=head)+pain@left-temple patient(face=happy) pills
 
   - id: unbearable
     term: unbearable
@@ -301,6 +325,7 @@ terms:
       - fromPatient: I coped all week, but now it's [unbearable] and I can't take any more.
       - toColleague: We had to stop the scan because he found lying flat [unbearable].
     translations: { es: insoportable, pt: insuportável, fr: insupportable, de: unerträglich, ru: невыносимый, it: insopportabile, tr: dayanılmaz, pl: nie do zniesienia, hi: असहनीय, ko: 참을 수 없는, vi: không chịu nổi, id: tak tertahankan, ar: لا يُحتمل }
+    picture: gauge patient(face=cry,hand=both-head,complexion=flushed) level=very-high text=11/10
 
   - id: excruciating
     term: excruciating
@@ -312,6 +337,7 @@ terms:
       - toColleague: Even the sheet touching his gouty toe causes [excruciating] pain, ten out of ten.
       - inNotes: Screaming with [excruciating] pain on passive toe stretch; compartment syndrome suspected.
     translations: { es: atroz, pt: excruciante, fr: atroce, de: qualvoll, ru: мучительный, it: atroce, tr: kıvrandırıcı, pl: rozdzierający, hi: तड़पा देने वाला, ko: 극심한, vi: đau dữ dội, id: sangat menyiksa, ar: مبرِّح }
+    picture: scene excruciating
 
   - id: agony
     term: agony
@@ -323,6 +349,7 @@ terms:
       - toColleague: The man in cubicle three is screaming in [agony].
       - fromPatient: Before my hip replacement, every single step was sheer [agony].
     translations: { es: dolor atroz, pt: dor terrível, fr: supplice, de: Höllenqualen, ru: адская боль, it: strazio, tr: ıstırap, pl: męczarnia, hi: भयंकर पीड़ा, ko: 극심한 고통, vi: cơn đau tột cùng, id: kesakitan hebat, ar: عذاب }
+    picture: scene agony
 
   - id: take-the-edge-off
     term: take the edge off
@@ -335,6 +362,7 @@ terms:
       - toPatient: This injection should [take the edge off] your pain.
       - toColleague: Codeine only [took the edge off]; she went from an eight to a six.
     translations: { es: calmar un poco, pt: dar uma aliviada, fr: calmer un peu, de: die Spitze nehmen, ru: притупить боль, it: attenuare un po', tr: biraz hafifletmek, pl: nieco złagodzić, hi: थोड़ी राहत देना, ko: 통증을 조금 덜어 주다, vi: làm dịu bớt, id: sedikit meredakan, ar: يخفف من حدة الألم }
+    picture: scene take-the-edge-off
 
   - id: colicky
     term: colicky
@@ -347,6 +375,7 @@ terms:
       - toColleague: A stone in the ureter typically causes [colicky] pain.
       - toPatient: Tummy pain that builds up, fades and then returns is what we call [colicky].
     translations: { es: de tipo cólico, pt: em cólica, fr: à type de colique, de: kolikartig, ru: схваткообразный, it: di tipo colico, tr: kolik tarzında, pl: kolkowy, hi: मरोड़ वाला, ko: 산통성의, vi: quặn từng cơn, id: bersifat kolik, ar: مغصي }
+    picture: graph patient(face=pain,hand=both-abdomen) shape=waves colour=red
 
   - id: breakthrough-pain
     term: breakthrough pain
@@ -358,6 +387,7 @@ terms:
       - toColleague: He needed three rescue doses for [breakthrough pain].
       - inNotes: Mostly comfortable on fentanyl patch, with one episode of [breakthrough pain] during turning.
     translations: { es: dolor irruptivo, pt: dor irruptiva, fr: accès douloureux paroxystique, de: Durchbruchschmerz, ru: прорывная боль, it: dolore episodico intenso, tr: kaçak ağrı, pl: ból przebijający, hi: दवा के बावजूद अचानक उठने वाला दर्द, ko: 돌발성 통증, vi: cơn đau đột xuất, id: nyeri sontak, ar: ألم اختراقي }
+    picture: scene breakthrough-pain
 
   - id: twinge
     term: twinge
@@ -369,6 +399,7 @@ terms:
       - toPatient: The odd little [twinge], lasting a second or two, is normal as the scar heals.
       - toColleague: His knee gave a brief [twinge] on the stairs, but he carried on walking.
     translations: { es: punzada, pt: pontada, fr: élancement, de: Zwicken, ru: укол боли, it: fitta, tr: anlık sancı, pl: ukłucie, hi: टीस, ko: 순간 뜨끔한 통증, vi: cơn nhói thoáng qua, id: nyeri sekilas, ar: وخزة ألم }
+    picture: scene twinge
 
   - id: niggling
     term: niggling
@@ -381,6 +412,7 @@ terms:
       - toColleague: That [niggling] shoulder pain is still annoying him.
       - toPatient: Even a small, [niggling] ache is worth checking if it won't go away.
     translations: { es: leve pero persistente, pt: chatinho e persistente, fr: léger mais tenace, de: leicht und hartnäckig, ru: назойливый, it: lieve ma insistente, tr: hafif ama inatçı, pl: ćmiący, hi: हल्का पर खटकता हुआ, ko: 은근히 거슬리는, vi: lâm râm dai dẳng, id: ringan tetapi terus mengganggu, ar: خفيف ومزعج باستمرار }
+    picture: scene niggling
 
   - id: gnawing
     term: gnawing
@@ -392,6 +424,7 @@ terms:
       - inNotes: Hunger-like [gnawing] epigastric pain at night, relieved by food.
       - toPatient: Stomach ulcers often cause a deep [gnawing] pain.
     translations: { es: corrosivo, pt: que corrói, fr: qui ronge, de: nagend, ru: грызущий, it: che rode, tr: kemirici, pl: drążący, hi: कुतरने जैसा, ko: 갉아먹는 듯한, vi: cồn cào, id: seperti digerogoti, ar: قارض }
+    picture: scene gnawing
 
   - id: referred-pain
     term: referred pain
@@ -403,6 +436,7 @@ terms:
       - toColleague: Her earache could be [referred pain] from a tooth.
       - inNotes: Shoulder tip ache after laparoscopy, likely [referred pain] from the diaphragm.
     translations: { es: dolor referido, pt: dor referida, fr: douleur référée, de: übertragener Schmerz, ru: отражённая боль, it: dolore riferito, tr: yansıyan ağrı, pl: ból rzutowany, hi: दूसरी जगह महसूस होने वाला दर्द, ko: 연관통, vi: đau quy chiếu, id: nyeri alih, ar: ألم رجيع }
+    picture: scene referred-pain
 
   - id: pain-free
     term: pain-free
@@ -415,6 +449,7 @@ terms:
       - inNotes: Chest ache resolved with GTN spray; now [pain-free], scoring zero.
       - fromPatient: My back always hurts; I haven't had one [pain-free] day since the accident.
     translations: { es: sin dolor, pt: sem dor, fr: sans douleur, de: schmerzfrei, ru: без боли, it: senza dolore, tr: ağrısız, pl: bez bólu, hi: दर्द से मुक्त, ko: 통증이 없는, vi: hết đau, id: bebas nyeri, ar: خالٍ من الألم }
+    picture: level patient(face=happy,hand=thumbs-up,age=older) value=0 text=0/10
 
   - id: wince
     term: wince
@@ -426,6 +461,7 @@ terms:
       - toColleague: Moving that arm still makes him [wince].
       - inNotes: Unable to report pain, but frowns and [winces] when turned onto left hip.
     translations: { es: hacer una mueca de dolor, pt: fazer careta de dor, fr: grimacer de douleur, de: vor Schmerz zusammenzucken, ru: морщиться от боли, it: fare una smorfia di dolore, tr: acıyla yüzünü buruşturmak, pl: krzywić się z bólu, hi: दर्द से चेहरा सिकोड़ना, ko: 아파서 움찔하다, vi: nhăn mặt vì đau, id: meringis, ar: يجفل من الألم }
+    picture: scene wince
 
   - id: pain-threshold
     term: pain threshold
@@ -437,3 +473,4 @@ terms:
       - toPatient: Poor sleep can lower your [pain threshold].
       - toColleague: With her fibromyalgia, her [pain threshold] is so low that even the cuff hurts.
     translations: { es: umbral del dolor, pt: limiar de dor, fr: seuil de douleur, de: Schmerzschwelle, ru: болевой порог, it: soglia del dolore, tr: ağrı eşiği, pl: próg bólu, hi: दर्द महसूस होने की सीमा, ko: 통증 역치, vi: ngưỡng đau, id: ambang nyeri, ar: عتبة الألم }
+    picture: scene pain-threshold
