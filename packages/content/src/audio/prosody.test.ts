@@ -1,10 +1,10 @@
 import { expect, it } from 'vitest';
 
 import { parseIpa } from './parseIpa';
-import { createPitchContour, createSegments } from './prosody';
+import { createPitchContour, createSegments, type Segment } from './prosody';
 
 /** Returns the segments of ipa when every phone is predicted to last 100 ms. */
-function createUniformSegments(ipa: string) {
+function createUniformSegments(ipa: string): Segment[] {
   const words = parseIpa(ipa);
   const phones = ['pau', ...words.flat().flatMap((syllable) => syllable.phones), 'pau'];
   const lines = phones.map((phone, index) => `${index * 1e6} ${(index + 1) * 1e6} ${phone}`);

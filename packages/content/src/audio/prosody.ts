@@ -95,7 +95,7 @@ export function createPitchContour(segments: Segment[]): PitchPoint[] {
 }
 
 export function formatLabels(segments: Segment[]): string {
-  const formatTime = (time: number) => Math.round(time * HTS_UNITS_PER_SECOND);
+  const formatTime = (time: number): number => Math.round(time * HTS_UNITS_PER_SECOND);
   return segments
     .map(({ start, end, label }) => `${formatTime(start)} ${formatTime(end)} ${label}\n`)
     .join('');

@@ -58,7 +58,7 @@ function copyVoice(voicePath: string, directory: string): void {
 
 /** Writes `<name>.flat.wav` and `<name>.PitchTier`, and returns the interval of speech. */
 async function renderWaveform({ name, words }: Clip, directory: string): Promise<Interval> {
-  const runEngine = (args: string[]) =>
+  const runEngine = (args: string[]): Promise<string> =>
     runProgram('hts_engine', ['-m', VOICE_FILE_NAME, ...args], directory);
   const pathPrefix = path.join(directory, name);
 

@@ -6,21 +6,29 @@ import { expect, it } from 'vitest';
 import { listMediaPaths } from '../media/mediaFiles';
 import { renderMedia } from '../media/renderMedia';
 import {
+  type ContentFixture,
   createContentFixture,
   FAKE_RENDERERS,
   FEVER,
   TACHYCARDIA,
 } from '../testing/contentFixture';
-import { buildCatalog, type BuildOptions } from './buildCatalog';
-import type { Catalog } from './createCatalog';
+import { buildCatalog, type BuildOptions, type BuildResult } from './buildCatalog';
+import type { Catalog } from './catalogTypes';
 
-async function createBuiltFixture(cards?: Record<string, unknown>[]) {
+interface BuiltFixture extends ContentFixture {
+  outputDirectory: string;
+  runBuild: (options?: Partial<BuildOptions>) => BuildResult;
+  readOutput: (relativePath: string) => string;
+  readCatalog: () => Catalog;
+}
+
+async function createBuiltFixture(cards?: Record<string, unknown>[]): Promise<BuiltFixture> {
   const fixture = createContentFixture(cards);
   const outputDirectory = path.join(fixture.directory, 'dist');
   const publishedAt = new Date('2027-01-09T12:00:00Z');
-  const runBuild = (options?: Partial<BuildOptions>) =>
+  const runBuild = (options?: Partial<BuildOptions>): BuildResult =>
     buildCatalog(fixture.paths, { outputDirectory, publishedAt, ...options });
-  const readOutput = (relativePath: string) =>
+  const readOutput = (relativePath: string): string =>
     fs.readFileSync(path.join(outputDirectory, relativePath), 'utf8');
   const readCatalog = (): Catalog => JSON.parse(readOutput('catalog.json'));
   await renderMedia(fixture.paths, FAKE_RENDERERS);

@@ -30,13 +30,16 @@ export type BuildResult =
 export const CATALOG_FILE_NAME = 'catalog.json';
 const FINGERPRINT_FILE_NAME = '.fingerprint';
 
-function attachMedia(cards: Card[], mediaDirectory: string) {
+function attachMedia(
+  cards: Card[],
+  mediaDirectory: string,
+): { cardsWithMedia: CardWithMedia[]; findings: Finding[] } {
   const pathsByKey = groupBy(listMediaPaths(mediaDirectory), (mediaPath) => {
     const { dir, base, ext } = path.posix.parse(mediaPath);
     return `${dir}/${getFileTermId(base)}.*${ext}`;
   });
   const findings: Finding[] = [];
-  const findPath = (card: Card, extension: string) => {
+  const findPath = (card: Card, extension: string): string | undefined => {
     const key = `${card.topicId}/${card.id}.*${extension}`;
     const matches = pathsByKey.get(key) ?? [];
     if (matches.length === 1) return `media/${matches[0]}`;

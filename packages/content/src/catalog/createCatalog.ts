@@ -2,14 +2,9 @@ import { groupBy } from '../groupBy';
 import type { WordParts } from '../topics/loadWordParts';
 import { parseMarkedExample } from '../topics/parseMarkedExample';
 import type { Card, Topic } from '../topics/topicSchema';
-
-export interface MediaPaths {
-  imagePath: string;
-  audioPath: string;
-}
+import type { Catalog, CatalogTerm, ExampleDetail, MediaPaths } from './catalogTypes';
 
 export type CardWithMedia = Card & MediaPaths;
-export type Catalog = ReturnType<typeof createCatalog>;
 
 /** The server's publish command raises this above the live release's version. */
 const INITIAL_VERSION = 1;
@@ -18,7 +13,10 @@ function omitEmptyList<Item>(items: Item[]): Item[] | undefined {
   return items.length > 0 ? items : undefined;
 }
 
-function convertExample({ kind, text }: Card['examples'][number]) {
+function convertExample({ kind, text }: Card['examples'][number]): {
+  text: string;
+  details: ExampleDetail;
+} {
   const example = parseMarkedExample(text);
   if (!example) throw new Error(`Example "${text}" must have exactly one bracketed span`);
   const { before, span, after } = example;
@@ -45,7 +43,7 @@ function createTerm(
   index: number,
   synonymIds: string[],
   wordParts: WordParts,
-) {
+): CatalogTerm {
   const examples = card.examples.map(convertExample);
   return {
     id: card.id,
@@ -57,7 +55,10 @@ function createTerm(
     variants: omitEmptyList(card.variants),
     layTerm: card.layTerm,
     wordParts: omitEmptyList(
-      card.wordParts.map((text) => ({ text, meaning: wordParts.get(text) })),
+      card.wordParts.flatMap((text) => {
+        const meaning = wordParts.get(text);
+        return meaning ? [{ text, meaning }] : [];
+      }),
     ),
     synonymIds: omitEmptyList(synonymIds),
     translations: card.translations,
@@ -75,7 +76,7 @@ export function createCatalog(
   cards: CardWithMedia[],
   wordParts: WordParts,
   publishedAt: Date,
-) {
+): Catalog {
   const cardsByTopicId = groupBy(cards, (card) => card.topicId);
   const synonyms = getSymmetricSynonyms(cards);
   return {

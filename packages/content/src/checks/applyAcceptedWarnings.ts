@@ -10,7 +10,8 @@ export function applyAcceptedWarnings(findings: Finding[], cards: Card[]): Findi
       key: `${card.topicId}/${card.id}/${checkName}`,
     })),
   );
-  const getKey = ({ topicId, termId, checkName }: Finding) => `${topicId}/${termId}/${checkName}`;
+  const getKey = ({ topicId, termId, checkName }: Finding): string =>
+    `${topicId}/${termId}/${checkName}`;
   const acceptedKeys = new Set(acceptances.map(({ key }) => key));
   const reportedKeys = new Set(findings.map(getKey));
   return [

@@ -15,7 +15,7 @@ export function checkClinicalAdvice(cards: Card[]): Finding[] {
   const drugNames = cards
     .filter((card) => card.topicId === MEDICINES_TOPIC_ID)
     .flatMap((card) => [card.term, ...card.variants.map(({ text }) => text)]);
-  const hasDrugName = (text: string) =>
+  const hasDrugName = (text: string): boolean =>
     DRUG_STEM_PATTERN.test(text) || drugNames.some((name) => containsPhrase(text, name));
 
   return cards.flatMap((card) =>

@@ -20,11 +20,11 @@ function checkCards(cards: Record<string, unknown>[], options?: CheckOptions): s
   return getReport(createContentFixture(cards).paths, options);
 }
 
-function replaceExample(text: string) {
+function replaceExample(text: string): object {
   return { examples: [{ inNotes: text }, ...FEVER.examples.slice(1)] };
 }
 
-function replaceTranslations(changes: Record<string, string | undefined>) {
+function replaceTranslations(changes: Record<string, string | undefined>): object {
   return { translations: { ...FEVER.translations, ...changes } };
 }
 

@@ -19,7 +19,7 @@ export function countWords(text: string): number {
 /** Matches whole words. Abbreviations such as "OR" and "Fe" are case-sensitive. */
 export function containsPhrase(text: string, phrase: string): boolean {
   const isAbbreviation = /^(\p{Lu}\p{Ll}?|\P{Ll}+)$/u.test(phrase);
-  const getKey = (value: string) =>
+  const getKey = (value: string): string =>
     ` ${isAbbreviation ? splitWords(value).join(' ') : normalizeText(value)} `;
   return getKey(text).includes(getKey(phrase));
 }

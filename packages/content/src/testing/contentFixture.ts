@@ -5,13 +5,21 @@ import path from 'node:path';
 import { dump } from 'js-yaml';
 import { onTestFinished } from 'vitest';
 
-import { getContentPaths } from '../contentPaths';
+import { type ContentPaths, getContentPaths } from '../contentPaths';
 import { writeFileAtomically } from '../fileSystem';
 import type { PictureRenderer } from '../media/pictureRenderer';
 import type { AudioRenderer } from '../media/renderMedia';
 import { TRANSLATION_LANGUAGES } from '../topics/topicSchema';
 
 type Document = Record<string, unknown>;
+
+export interface ContentFixture {
+  directory: string;
+  paths: ContentPaths;
+  writeFile: (relativePath: string, content: string | Buffer) => void;
+  /** Returns the YAML text that it wrote. */
+  writeTopic: (terms: Document[], overrides?: Document) => string;
+}
 
 function createTranslations(list: string): Record<string, string | undefined> {
   const translations = list.split(', ');
@@ -75,7 +83,7 @@ export const FAKE_RENDERERS = {
 };
 
 /** Creates a temporary content directory whose topic "vital-signs" has cards. */
-export function createContentFixture(cards: Document[] = [TACHYCARDIA, FEVER]) {
+export function createContentFixture(cards: Document[] = [TACHYCARDIA, FEVER]): ContentFixture {
   const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'wardspeak-test-'));
   onTestFinished(() => fs.rmSync(directory, { recursive: true }));
 

@@ -15,7 +15,9 @@ const idSchema = z
   .regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'must be lower-case ASCII words joined by hyphens');
 
 /** Parses a list item written as `kind: text`. */
-function createLabelledTextSchema<const Kind extends string>(kinds: readonly [Kind, ...Kind[]]) {
+function createLabelledTextSchema<const Kind extends string>(
+  kinds: readonly [Kind, ...Kind[]],
+): z.ZodType<{ kind: Kind; text: string }> {
   const message = `must be a single "kind: text" pair, where kind is one of ${kinds.join(', ')}`;
   return z.record(z.string(), textSchema, message).transform((mapping, context) => {
     const [entry, ...otherEntries] = Object.entries(mapping);
