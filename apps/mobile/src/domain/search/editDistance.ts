@@ -1,37 +1,57 @@
-/**
- * Returns the optimal string alignment distance from `query` to each prefix of `text`, indexed by
- * prefix length. An insertion, deletion, substitution or adjacent transposition is one edit.
- * Returns an empty array when every distance exceeds `maximumDistance`.
- */
-export function listPrefixDistances(
-  query: string,
-  text: string,
-  maximumDistance: number,
-): number[] {
-  let secondPreviousRow: number[] = [];
-  let previousRow: number[] = [];
-  for (let length = 0; length <= text.length; length += 1) previousRow.push(length);
+/** Each query character takes one bit of an integer. */
+export const MAXIMUM_PATTERN_LENGTH = 30;
 
-  for (let queryIndex = 0; queryIndex < query.length; queryIndex += 1) {
-    const character = query[queryIndex];
-    const previousCharacter = query.charAt(queryIndex - 1);
-    let distance = queryIndex + 1;
-    const row = [distance];
-    for (let textIndex = 0; textIndex < text.length; textIndex += 1) {
-      const textCharacter = text[textIndex];
-      const isTransposed =
-        textCharacter === previousCharacter && text.charAt(textIndex - 1) === character;
-      distance = Math.min(
-        distance + 1,
-        (previousRow[textIndex + 1] ?? Infinity) + 1,
-        (previousRow[textIndex] ?? Infinity) + (textCharacter === character ? 0 : 1),
-        isTransposed ? (secondPreviousRow[textIndex - 1] ?? Infinity) + 1 : Infinity,
-      );
-      row.push(distance);
-    }
-    if (Math.min(...row) > maximumDistance) return [];
-    secondPreviousRow = previousRow;
-    previousRow = row;
+export interface EditDistances {
+  wholeDistance: number;
+  /** The distance to the closest prefix of the text. */
+  prefixDistance: number;
+}
+
+/**
+ * Returns a function that measures the optimal string alignment distance from `pattern` to a text:
+ * an insertion, deletion, substitution or adjacent transposition is one edit.
+ *
+ * Uses Myers' bit-vector algorithm with Hyyrö's transposition term. One column of the distance
+ * matrix is held as bit masks of the +1 and -1 differences between neighbouring cells.
+ */
+export function createDistanceCalculator(pattern: string): (text: string) => EditDistances {
+  if (pattern.length === 0 || pattern.length > MAXIMUM_PATTERN_LENGTH) {
+    throw new RangeError(
+      `pattern.length must be 1 to ${MAXIMUM_PATTERN_LENGTH}, received ${pattern.length}.`,
+    );
   }
-  return previousRow;
+  const lastRowBit = 1 << (pattern.length - 1);
+  const matchMasksByCode = new Map<number, number>();
+  for (let index = 0; index < pattern.length; index += 1) {
+    const code = pattern.charCodeAt(index);
+    matchMasksByCode.set(code, (matchMasksByCode.get(code) ?? 0) | (1 << index));
+  }
+
+  return (text) => {
+    let verticalPlus = -1;
+    let verticalMinus = 0;
+    let diagonalZero = 0;
+    let previousMatches = 0;
+    let distance = pattern.length;
+    let prefixDistance = distance;
+
+    for (let index = 0; index < text.length; index += 1) {
+      const matches = matchMasksByCode.get(text.charCodeAt(index)) ?? 0;
+      const transpositions = ((~diagonalZero & matches) << 1) & previousMatches;
+      const carries = ((matches & verticalPlus) + verticalPlus) ^ verticalPlus;
+      diagonalZero = carries | matches | verticalMinus | transpositions;
+      const horizontalPlus = verticalMinus | ~(diagonalZero | verticalPlus);
+      const horizontalMinus = diagonalZero & verticalPlus;
+
+      if (horizontalPlus & lastRowBit) distance += 1;
+      else if (horizontalMinus & lastRowBit) distance -= 1;
+      if (distance < prefixDistance) prefixDistance = distance;
+
+      const shiftedPlus = (horizontalPlus << 1) | 1;
+      verticalPlus = (horizontalMinus << 1) | ~(diagonalZero | shiftedPlus);
+      verticalMinus = shiftedPlus & diagonalZero;
+      previousMatches = matches;
+    }
+    return { wholeDistance: distance, prefixDistance };
+  };
 }

@@ -1,6 +1,6 @@
 import type { LanguageCode } from '../../constants/languages';
 import type { Term } from '../../types/catalog';
-import { buildVocabulary, findNearSpellings, type VocabularyEntry } from './nearSpellings';
+import { findNearSpellings } from './nearSpellings';
 import { isSearchableQuery, normalizeText, removeSpaces } from './normalizeText';
 import {
   listSearchFields,
@@ -9,6 +9,7 @@ import {
   type SearchFieldKind,
   type SearchMatch,
 } from './searchFields';
+import { buildVocabulary, type Vocabulary } from './vocabulary';
 
 const EXAMPLE_FIELD_KINDS: SearchFieldKind[] = ['abbreviation', 'us', 'layTerm', 'translation'];
 const MAXIMUM_EXAMPLE_LENGTH = 18;
@@ -16,7 +17,7 @@ const MAXIMUM_EXAMPLE_LENGTH = 18;
 export interface SearchIndex {
   /** Sorted by the `frequencyRank` of their terms, so that results need no sorting. */
   fields: readonly SearchField[];
-  vocabulary: readonly VocabularyEntry[];
+  vocabulary: Vocabulary;
 }
 
 export interface SearchResult {

@@ -71,7 +71,7 @@ export const browseMessages = {
     // The screen reader's name for an example search.
     searchFor: 'Search for {{query}}',
     noResultsTitle: 'No terms found',
-    noResultsMessage: 'Try a shorter word, or look through the topics.',
+    noResultsMessage: 'Check the spelling or try a shorter word.',
   },
   termDetail: {
     addToToday: 'Add to today',

@@ -1,5 +1,5 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 
@@ -23,8 +23,7 @@ interface SearchResultsProps {
   onOpenResult: () => void;
 }
 
-/** Memoised, so that it renders only for the deferred query and never delays the text field. */
-export const SearchResults = memo(function SearchResults({
+export function SearchResults({
   query,
   onSelectQuery,
   onOpenResult,
@@ -84,7 +83,7 @@ export const SearchResults = memo(function SearchResults({
       data={matches}
       keyExtractor={(match) => match.field.term.id}
       initialNumToRender={8}
-      windowSize={5}
+      windowSize={3}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
@@ -99,6 +98,6 @@ export const SearchResults = memo(function SearchResults({
       testID="search-results"
     />
   );
-});
+}
 
 const styles = StyleSheet.create({ caption: { paddingVertical: SPACING.xs } });

@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useServices } from '../../../context/AppContext';
 import { useLearnerStore } from '../../../context/storeHooks';
@@ -9,29 +10,29 @@ const SAVE_DELAY_MS = 1000;
 
 export interface SearchQuery {
   query: string;
-  /** Sets the query, and saves it if it is still unchanged after `SAVE_DELAY_MS`. */
+  /** Sets a typed query, and saves it if it is still unchanged after `SAVE_DELAY_MS`. */
   changeQuery: (query: string) => void;
-  /** Saves the current query to the recent searches at once. */
-  saveQuery: () => void;
+  /** Saves the current query and dismisses the keyboard. */
+  submitQuery: () => void;
+  /** Sets and submits a query that was not typed. */
+  selectQuery: (query: string) => void;
 }
 
 export function useSearchQuery(): SearchQuery {
   const { clock, device } = useServices();
   const saveChange = useLearnerStore((state) => state.saveChange);
   const [query, setQuery] = useState('');
-  // The callbacks read the query from a ref, so that a keystroke does not change their identity.
-  const queryRef = useRef(query);
   const typedEntryIdsRef = useRef<string[]>([]);
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useEffect(() => () => clearTimeout(timerRef.current), []);
 
-  const saveQuery = useCallback(() => {
+  function saveQuery(text: string): void {
     clearTimeout(timerRef.current);
-    if (!isSearchableQuery(queryRef.current)) return;
+    if (!isSearchableQuery(text)) return;
     const entry = {
       id: device.createUuid(),
-      query: queryRef.current.trim(),
+      query: text.trim(),
       at: clock.getCurrentTime().toISOString(),
     };
     const typedEntryIds = typedEntryIdsRef.current;
@@ -39,18 +40,25 @@ export function useSearchQuery(): SearchQuery {
     void saveChange(({ searches }) => ({
       searches: addRecentSearch(searches, entry, typedEntryIds),
     }));
-  }, [clock, device, saveChange]);
+  }
 
-  const changeQuery = useCallback(
-    (newQuery: string) => {
-      setQuery(newQuery);
-      queryRef.current = newQuery;
-      if (newQuery === '') typedEntryIdsRef.current = [];
+  return {
+    query,
+    changeQuery(text) {
+      if (text === '') typedEntryIdsRef.current = [];
+      setQuery(text);
       clearTimeout(timerRef.current);
-      timerRef.current = setTimeout(saveQuery, SAVE_DELAY_MS);
+      timerRef.current = setTimeout(() => saveQuery(text), SAVE_DELAY_MS);
     },
-    [saveQuery],
-  );
-
-  return { query, changeQuery, saveQuery };
+    submitQuery() {
+      saveQuery(query);
+      Keyboard.dismiss();
+    },
+    selectQuery(text) {
+      typedEntryIdsRef.current = [];
+      setQuery(text);
+      saveQuery(text);
+      Keyboard.dismiss();
+    },
+  };
 }
