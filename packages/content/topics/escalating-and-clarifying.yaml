@@ -3,7 +3,7 @@ order: 6
 group: team
 roles: [doctor, nurse, student, other]
 exams: [OET, NCLEX, PLAB]
-coverTermId: bleep
+coverTermId: call-for-help
 titles: { en: Getting help and checking you understood, es: Pedir ayuda y confirmar, pt: Pedir ajuda e confirmar, fr: Demander de l'aide et vérifier, de: Hilfe holen und nachfragen, ru: Как позвать на помощь и переспросить, it: Chiedere aiuto e conferma, tr: Yardım isteme ve teyit etme, pl: Wzywanie pomocy i dopytywanie, hi: मदद माँगना और पुष्टि करना, ko: 도움 요청과 내용 확인, vi: Gọi hỗ trợ và xác nhận lại, id: Meminta bantuan dan konfirmasi, ar: طلب المساعدة والتأكد من الفهم }
 terms:
   - id: emergency
@@ -16,6 +16,7 @@ terms:
       - toPatient: In an [emergency], such as chest pain or collapse, ring for an ambulance.
       - inNotes: Possible testicular torsion, treated as a surgical [emergency]; taken directly to theatre.
     translations: { es: emergencia, pt: emergência, fr: urgence, de: Notfall, ru: экстренная ситуация, it: emergenza, tr: acil durum, pl: nagły przypadek, hi: आपात स्थिति, ko: 응급 상황, vi: trường hợp cấp cứu, id: keadaan darurat, ar: حالة طارئة }
+    picture: scene emergency
 
   - id: urgent
     term: urgent
@@ -28,6 +29,7 @@ terms:
       - toPatient: I've marked your referral as [urgent], so you'll be seen within two weeks.
       - toColleague: This result is too [urgent] to leave until morning.
     translations: { es: urgente, pt: urgente, fr: urgent, de: dringend, ru: срочный, it: urgente, tr: acil, pl: pilny, hi: अत्यावश्यक, ko: 긴급한, vi: khẩn, id: mendesak, ar: عاجل }
+    picture: scene urgent
 
   - id: im-concerned-about
     term: I'm concerned about
@@ -39,6 +41,7 @@ terms:
       - toPatient: I'd like the doctor to look, because [I'm concerned about] the redness around your wound.
       - fromPatient: "[I'm concerned about] how little my mother is drinking."
     translations: { es: me preocupa, pt: estou preocupado com, fr: je m'inquiète pour, de: ich mache mir Sorgen um, ru: меня беспокоит, it: mi preoccupa, tr: hakkında endişeliyim, pl: niepokoi mnie, hi: मुझे इसकी चिंता है, ko: 걱정되는 점이 있습니다, vi: tôi lo ngại về, id: saya khawatir tentang, ar: أنا قلق بشأن }
+    picture: say nurse(face=worried,hand=chest) inpatient(pose=sit-in-bed,face=tired,complexion=pale)+warning
 
   - id: could-you-say-that-again
     term: could you say that again
@@ -51,6 +54,7 @@ terms:
       - fromPatient: "[Could you say that again] into my good ear?"
       - toPatient: Sorry, I missed your date of birth; [could you say that again]?
     translations: { es: "¿podría repetirlo?", pt: "poderia repetir?", fr: "pourriez-vous répéter ?", de: "könnten Sie das wiederholen?", ru: "повторите, пожалуйста", it: "può ripetere?", tr: "tekrar eder misiniz?", pl: proszę powtórzyć, hi: "क्या आप फिर से कह सकते हैं?", ko: "다시 말씀해 주시겠어요?", vi: xin vui lòng nhắc lại, id: "bisa tolong diulangi?", ar: هل يمكنك إعادة ما قلت؟ }
+    picture: scene could-you-say-that-again
 
   - id: escalate
     term: escalate
@@ -62,6 +66,7 @@ terms:
       - inNotes: Early warning score now 7; [escalated] to critical care outreach at 03:10.
       - toColleague: We must [escalate] this to someone more senior.
     translations: { es: elevar a un superior, pt: escalonar, fr: en référer à un supérieur, de: an Vorgesetzte weiterleiten, ru: передать старшему специалисту, it: segnalare a un superiore, tr: kıdemliye iletmek, pl: przekazać sprawę wyżej, hi: वरिष्ठ तक बात पहुँचाना, ko: 상급자에게 보고하다, vi: báo lên cấp trên, id: mengeskalasi, ar: يصعّد إلى مسؤول أعلى }
+    picture: scene escalate
 
   - id: notify
     term: notify
@@ -75,6 +80,7 @@ terms:
       - toColleague: Has anyone [notified] the family of his transfer?
       - toPatient: We'll [notify] your GP in writing of the changes to your tablets.
     translations: { es: notificar, pt: comunicar, fr: prévenir, de: benachrichtigen, ru: уведомить, it: avvisare, tr: bildirmek, pl: powiadomić, hi: सूचित करना, ko: 알리다, vi: thông báo, id: memberi tahu, ar: يُبلغ }
+    picture: scene notify
 
   - id: straight-away
     term: straight away
@@ -88,6 +94,7 @@ terms:
       - toPatient: If the bleeding starts again, don't wait; press your buzzer [straight away].
       - fromPatient: I rang for an ambulance [straight away].
     translations: { es: de inmediato, pt: imediatamente, fr: tout de suite, de: sofort, ru: немедленно, it: subito, tr: hemen, pl: natychmiast, hi: तुरंत, ko: 즉시, vi: ngay lập tức, id: segera, ar: فورًا }
+    picture: scene straight-away
 
   - id: can-you-come-and-see
     term: can you come and see
@@ -100,6 +107,7 @@ terms:
       - toColleague: "[Can you come and see] the man in bed nine?"
       - fromPatient: Nurse, [can you come and see] my husband? He's gone a funny colour.
     translations: { es: puede venir a ver, pt: você pode vir ver, fr: pouvez-vous venir voir, de: können Sie kommen und nachsehen, ru: не могли бы вы подойти посмотреть, it: può venire a vedere, tr: gelip bakabilir misiniz, pl: czy możesz przyjść i obejrzeć, hi: क्या आप आकर देख सकते हैं, ko: 와서 봐 주시겠어요, vi: nhờ anh chị đến xem giúp, id: bisakah Anda datang melihat, ar: هل يمكنك الحضور لمعاينة }
+    picture: scene can-you-come-and-see
 
   - id: call-for-help
     term: call for help
@@ -111,6 +119,7 @@ terms:
       - toPatient: Pull this red cord to [call for help].
       - fromPatient: I lay on the bathroom floor [calling for help] until my neighbour heard.
     translations: { es: pedir ayuda, pt: chamar ajuda, fr: appeler à l'aide, de: Hilfe rufen, ru: позвать на помощь, it: chiamare aiuto, tr: yardım çağırmak, pl: wezwać pomoc, hi: मदद के लिए बुलाना, ko: 도움을 요청하다, vi: gọi người giúp, id: memanggil bantuan, ar: يطلب النجدة }
+    picture: scene call-for-help
 
   - id: bleep
     term: bleep
@@ -123,6 +132,7 @@ terms:
       - inNotes: On-call doctor [bleeped] twice with no reply; switchboard checking her pager.
       - toPatient: I've [bleeped] the anaesthetist, and he'll ring when he sees his pager.
     translations: { es: llamar al busca, pt: bipar, fr: biper, de: anpiepen, ru: вызвать по пейджеру, it: chiamare al cercapersone, tr: çağrı cihazından aramak, pl: wezwać przez pager, hi: पेजर पर बुलाना, ko: 호출기로 호출하다, vi: gọi qua máy nhắn tin, id: memanggil lewat penyeranta, ar: يستدعي بجهاز النداء }
+    picture: scene bleep
 
   - id: double-check
     term: double-check
@@ -135,6 +145,7 @@ terms:
       - toPatient: I know you've been asked already, but I need to [double-check] your allergies.
       - toColleague: A second nurse must [double-check] the pump settings.
     translations: { es: volver a comprobar, pt: fazer dupla checagem, fr: revérifier, de: gegenprüfen, ru: перепроверить, it: fare un doppio controllo, tr: ikinci kez kontrol etmek, pl: sprawdzić jeszcze raz, hi: दोबारा मिलान करना, ko: 이중 확인하다, vi: kiểm tra lần nữa, id: mengecek ulang, ar: يتحقق مرة ثانية }
+    picture: scene double-check
 
   - id: just-to-confirm
     term: just to confirm
@@ -146,6 +157,7 @@ terms:
       - toPatient: So, [just to confirm], it's your left knee we're operating on today?
       - toColleague: I'm ringing [just to confirm] that her bed is ready.
     translations: { es: solo para confirmar, pt: só para confirmar, fr: juste pour confirmer, de: nur zur Bestätigung, ru: просто чтобы подтвердить, it: solo per conferma, tr: teyit etmek için soruyorum, pl: tylko dla potwierdzenia, hi: बस पुष्टि के लिए, ko: 확인차 여쭙겠습니다, vi: xin xác nhận lại, id: sekadar memastikan, ar: فقط للتأكيد }
+    picture: dialogue nurse(hand=point-up) doctor(hand=thumbs-up,face=smile) label(text=10:30?,colour=blue) check-mark-button
 
   - id: give-me-a-hand
     term: give me a hand
@@ -157,6 +169,7 @@ terms:
       - fromPatient: I can't reach my socks; would you [give me a hand], love?
       - toPatient: Moving you takes two people, so I'll ask Joy to [give me a hand].
     translations: { es: echarme una mano, pt: me dar uma mão, fr: me donner un coup de main, de: mir kurz helfen, ru: помочь мне, it: darmi una mano, tr: bana bir el atmak, pl: pomóc mi, hi: मेरा हाथ बँटाना, ko: 좀 거들어 주다, vi: giúp tôi một tay, id: bantu saya sebentar, ar: يمد لي يد العون }
+    picture: scene give-me-a-hand
 
   - id: i-didnt-catch-that
     term: I didn't catch that
@@ -168,6 +181,7 @@ terms:
       - toPatient: I'm afraid [I didn't catch that] through your oxygen mask.
       - fromPatient: "[I didn't catch that], dear; my hearing aid is in the drawer."
     translations: { es: no le he entendido, pt: não ouvi direito, fr: je n'ai pas bien saisi, de: das habe ich nicht mitbekommen, ru: я не расслышал, it: non ho sentito bene, tr: tam duyamadım, pl: nie dosłyszałem, hi: मुझे ठीक से सुनाई नहीं दिया, ko: 잘 못 들었습니다, vi: tôi chưa nghe rõ, id: saya kurang menangkapnya, ar: لم أسمع ذلك جيدًا }
+    picture: scene i-didnt-catch-that
 
   - id: on-my-way
     term: on my way
@@ -180,6 +194,7 @@ terms:
       - toColleague: Tell the midwife I'm [on my way] to labour ward.
       - fromPatient: Please let Dad know I'm [on my way]; I've just got into the taxi.
     translations: { es: voy en camino, pt: estou a caminho, fr: j'arrive, de: bin unterwegs, ru: уже иду, it: sto arrivando, tr: geliyorum, pl: już idę, hi: मैं रास्ते में हूँ, ko: 지금 가는 중입니다, vi: tôi đang đến, id: saya sedang ke sana, ar: أنا في الطريق }
+    picture: scene on-my-way
 
   - id: clarify
     term: clarify
@@ -192,6 +207,7 @@ terms:
       - inNotes: Handwriting on prescription unclear; dose [clarified] with prescriber before giving.
       - toPatient: Let me [clarify] anything that sounded confusing.
     translations: { es: aclarar, pt: esclarecer, fr: clarifier, de: klären, ru: уточнить, it: chiarire, tr: netleştirmek, pl: doprecyzować, hi: स्पष्ट करना, ko: 명확히 하다, vi: làm rõ, id: mengklarifikasi, ar: يوضح }
+    picture: scene clarify
 
   - id: call-back
     term: call back
@@ -203,6 +219,7 @@ terms:
       - toColleague: The lab will [call back] with the result.
       - inNotes: Voicemail left for daughter at 10:00; she [called back] at 10:30.
     translations: { es: devolver la llamada, pt: retornar a ligação, fr: rappeler, de: zurückrufen, ru: перезвонить, it: richiamare, tr: geri aramak, pl: oddzwonić, hi: वापस फ़ोन करना, ko: 다시 전화하다, vi: gọi lại, id: menelepon kembali, ar: يعاود الاتصال }
+    picture: scene call-back
 
   - id: get-hold-of
     term: get hold of
@@ -214,6 +231,7 @@ terms:
       - toPatient: What's the best number to [get hold of] your son?
       - fromPatient: Has anyone [got hold of] my wife? She never hears her phone.
     translations: { es: localizar a, pt: conseguir falar com, fr: réussir à joindre, de: erreichen, ru: дозвониться до, it: riuscire a contattare, tr: birine ulaşmak, pl: dodzwonić się do, hi: संपर्क कर पाना, ko: 연락이 닿다, vi: liên lạc được với, id: berhasil menghubungi, ar: يتمكن من الاتصال بشخص }
+    picture: scene get-hold-of
 
   - id: keep-me-posted
     term: keep me posted
@@ -225,6 +243,7 @@ terms:
       - fromPatient: I can't visit Mum today, so will you [keep me posted] by phone?
       - toColleague: "[Keep me posted] on his urine output."
     translations: { es: manténgame al tanto, pt: me mantenha informado, fr: tenez-moi au courant, de: halten Sie mich auf dem Laufenden, ru: держите меня в курсе, it: mi tenga aggiornato, tr: beni haberdar edin, pl: informuj mnie na bieżąco, hi: मुझे खबर देते रहिए, ko: 계속 상황을 알려 주세요, vi: có gì cứ báo tôi, id: kabari saya terus, ar: أبقني على اطلاع }
+    picture: scene keep-me-posted
 
   - id: read-back
     term: read back
@@ -236,6 +255,7 @@ terms:
       - toColleague: This is the lab; please [read back] the result so I know you heard correctly.
       - toPatient: I'll [read back] the list you gave me; stop me if anything's wrong.
     translations: { es: leer de vuelta, pt: ler de volta, fr: relire pour confirmer, de: zur Kontrolle vorlesen, ru: зачитать для сверки, it: rileggere per conferma, tr: geri okumak, pl: odczytać dla potwierdzenia, hi: पुष्टि के लिए पढ़कर सुनाना, ko: 되읽어 확인하다, vi: đọc lại để xác nhận, id: membacakan kembali, ar: يعيد القراءة للتأكيد }
+    picture: scene read-back
 
   - id: could-you-slow-down
     term: could you slow down
@@ -247,6 +267,7 @@ terms:
       - fromPatient: You're talking too quickly for me, doctor; [could you slow down]?
       - toPatient: "[Could you slow down] so the interpreter can keep up?"
     translations: { es: "¿podría hablar más despacio?", pt: "poderia falar mais devagar?", fr: "pourriez-vous parler moins vite ?", de: "könnten Sie langsamer sprechen?", ru: "говорите помедленнее, пожалуйста", it: "può parlare più lentamente?", tr: "daha yavaş konuşur musunuz?", pl: proszę mówić wolniej, hi: "क्या आप धीरे-धीरे बोल सकते हैं?", ko: "천천히 말씀해 주시겠어요?", vi: xin vui lòng nói chậm lại, id: "bisa bicara lebih lambat?", ar: هل يمكنك التحدث ببطء؟ }
+    picture: scene could-you-slow-down
 
   - id: how-do-you-spell-that
     term: how do you spell that
@@ -258,6 +279,7 @@ terms:
       - toPatient: Thank you, Mrs Clarke; [how do you spell that], with or without an E?
       - fromPatient: "[How do you spell that] long drug name?"
     translations: { es: "¿cómo se escribe?", pt: "como se escreve?", fr: "comment ça s'écrit ?", de: "wie schreibt man das?", ru: "как это пишется?", it: "come si scrive?", tr: "nasıl yazılıyor?", pl: "jak to się pisze?", hi: "इसकी स्पेलिंग क्या है?", ko: "철자가 어떻게 되나요?", vi: "từ đó đánh vần thế nào?", id: "bagaimana ejaannya?", ar: كيف تُهجّى هذه الكلمة؟ }
+    picture: scene how-do-you-spell-that
 
   - id: what-do-you-mean-by
     term: what do you mean by
@@ -269,6 +291,7 @@ terms:
       - toColleague: You said she's not herself; [what do you mean by] that exactly?
       - fromPatient: I don't know that word, doctor; [what do you mean by] benign?
     translations: { es: qué quiere decir con, pt: o que você quer dizer com, fr: qu'entendez-vous par, de: was meinen Sie mit, ru: что вы имеете в виду под, it: che cosa intende per, tr: derken ne kastediyorsunuz, pl: co rozumiesz przez, hi: इससे आपका क्या मतलब है, ko: 무슨 뜻으로 하신 말씀인가요, vi: ý anh chị là gì khi nói, id: apa yang Anda maksud dengan, ar: ماذا تقصد بقولك }
+    picture: scene what-do-you-mean-by
 
   - id: senior-review
     term: senior review
@@ -281,6 +304,7 @@ terms:
       - inNotes: Not improving after fluids; [senior review] requested from the consultant on call.
       - toColleague: Every feverish baby needs a [senior review] before discharge.
     translations: { es: valoración por un médico adjunto, pt: avaliação por médico mais experiente, fr: avis d'un médecin senior, de: oberärztliche Beurteilung, ru: осмотр старшим врачом, it: valutazione di un medico esperto, tr: kıdemli hekim değerlendirmesi, pl: ocena przez starszego lekarza, hi: वरिष्ठ डॉक्टर द्वारा जाँच, ko: 상급 의사의 진찰, vi: bác sĩ cấp trên khám lại, id: evaluasi oleh dokter senior, ar: تقييم من طبيب أقدم }
+    picture: scene senior-review
 
   - id: red-flag
     term: red flag
@@ -293,6 +317,7 @@ terms:
       - inNotes: Simple back pain with no [red flags]; bladder, bowels and leg power normal.
       - toPatient: A rash that doesn't fade is a [red flag], so bring her straight back.
     translations: { es: signo de alarma, pt: sinal de alarme, fr: signe d'alerte, de: Warnzeichen, ru: тревожный признак, it: segnale d'allarme, tr: alarm bulgusu, pl: objaw alarmowy, hi: खतरे का संकेत, ko: 위험 징후, vi: dấu hiệu cảnh báo, id: tanda bahaya, ar: علامة إنذار }
+    picture: scene red-flag
 
   - id: raise-a-concern
     term: raise a concern
@@ -305,6 +330,7 @@ terms:
       - inNotes: Carer has [raised a concern] about unexplained bruising; safeguarding lead informed.
       - toPatient: If your father's care worries you, you can [raise a concern] with the ward manager.
     translations: { es: plantear una preocupación, pt: relatar uma preocupação, fr: signaler une inquiétude, de: Bedenken melden, ru: сообщить об опасениях, it: segnalare una preoccupazione, tr: endişesini bildirmek, pl: zgłosić zastrzeżenie, hi: चिंता दर्ज कराना, ko: 우려를 제기하다, vi: nêu mối lo ngại, id: menyampaikan kekhawatiran, ar: يبلّغ عن أمر مقلق }
+    picture: scene raise-a-concern
 
   - id: speak-up
     term: speak up
@@ -316,6 +342,7 @@ terms:
       - toColleague: The student [spoke up] and stopped us from operating on the wrong side.
       - fromPatient: I was too nervous to [speak up] about the mistake.
     translations: { es: alzar la voz, pt: manifestar-se, fr: oser parler, de: Probleme offen ansprechen, ru: открыто высказаться, it: farsi sentire, tr: çekinmeden söylemek, pl: zabrać głos, hi: खुलकर बोलना, ko: 목소리를 내다, vi: lên tiếng, id: angkat bicara, ar: يجهر برأيه }
+    picture: scene speak-up
 
   - id: talk-me-through
     term: talk me through
@@ -329,6 +356,7 @@ terms:
       - toPatient: "[Talk me through] what happened just before you fell."
       - fromPatient: I'll be less scared if you [talk me through] each stage as you go.
     translations: { es: explíqueme paso a paso, pt: me explique passo a passo, fr: expliquez-moi pas à pas, de: erklären Sie es mir Schritt für Schritt, ru: объясните мне по шагам, it: mi spieghi passo passo, tr: bana adım adım anlatın, pl: wyjaśnij mi krok po kroku, hi: मुझे एक-एक करके समझाइए, ko: 차근차근 설명해 주세요, vi: giải thích từng bước cho tôi, id: jelaskan langkah demi langkah, ar: اشرح لي خطوة بخطوة }
+    picture: scene talk-me-through
 
   - id: interpreter
     term: interpreter
@@ -340,6 +368,7 @@ terms:
       - fromPatient: My mother doesn't speak English; can you book an [interpreter]?
       - inNotes: Deaf since birth; history taken through a sign language [interpreter].
     translations: { es: intérprete, pt: intérprete, fr: interprète, de: Dolmetscher, ru: устный переводчик, it: interprete, tr: tercüman, pl: tłumacz ustny, hi: दुभाषिया, ko: 통역사, vi: phiên dịch viên, id: juru bahasa, ar: مترجم شفهي }
+    picture: scene interpreter
 
   - id: switchboard
     term: switchboard
@@ -352,6 +381,7 @@ terms:
       - toPatient: Ring the main hospital [switchboard], and they'll connect you to our ward.
       - inNotes: Consultant contacted at home via [switchboard] at 02:15.
     translations: { es: centralita, pt: central telefônica, fr: standard téléphonique, de: Telefonzentrale, ru: коммутатор, it: centralino, tr: santral, pl: centrala telefoniczna, hi: टेलीफ़ोन एक्सचेंज, ko: 전화 교환실, vi: tổng đài, id: operator telepon, ar: مقسم الهاتف }
+    picture: scene switchboard
 
   - id: put-you-through
     term: put you through
@@ -363,6 +393,7 @@ terms:
       - toPatient: You've rung the wrong ward, but I can [put you through] to maternity.
       - toColleague: I tried to [put you through] to pharmacy, but their line is engaged.
     translations: { es: pasarle la llamada, pt: transferir sua ligação, fr: transférer votre appel, de: Sie durchstellen, ru: соединить вас, it: trasferire la sua chiamata, tr: sizi bağlamak, pl: przełączyć rozmowę, hi: आपकी कॉल जोड़ना, ko: 전화를 연결해 드리다, vi: nối máy, id: menyambungkan telepon Anda, ar: أحوّل مكالمتك }
+    picture: scene put-you-through
 
   - id: hold-the-line
     term: hold the line
@@ -376,6 +407,7 @@ terms:
       - toPatient: Please don't hang up; [hold the line] and I'll find your appointment.
       - fromPatient: They told me to [hold the line], and I listened to music for ten minutes.
     translations: { es: no cuelgue, pt: aguarde na linha, fr: ne quittez pas, de: bleiben Sie am Apparat, ru: оставайтесь на линии, it: resti in linea, tr: hatta kalın, pl: proszę się nie rozłączać, hi: लाइन पर बने रहिए, ko: 끊지 말고 기다려 주세요, vi: xin giữ máy, id: jangan tutup teleponnya, ar: ابقَ على الخط }
+    picture: scene hold-the-line
 
   - id: rapid-response-team
     term: rapid response team
@@ -388,6 +420,7 @@ terms:
       - inNotes: The [rapid response team] reached the bedside within four minutes.
       - toPatient: These people are our [rapid response team]; they come when someone suddenly gets sicker.
     translations: { es: equipo de respuesta rápida, pt: time de resposta rápida, fr: équipe d'intervention rapide, de: medizinisches Notfallteam, ru: бригада быстрого реагирования, it: team di risposta rapida, tr: hızlı müdahale ekibi, pl: zespół wczesnego reagowania, hi: त्वरित प्रतिक्रिया टीम, ko: 신속대응팀, vi: đội phản ứng nhanh, id: tim reaksi cepat, ar: فريق الاستجابة السريعة }
+    picture: scene rapid-response-team
 
   - id: verbal-order
     term: verbal order
@@ -400,6 +433,7 @@ terms:
       - inNotes: Fluid bolus given on Dr Kim's [verbal order] during the emergency; written prescription to follow.
       - toColleague: The doctor still hasn't signed last night's [verbal order].
     translations: { es: orden verbal, pt: prescrição verbal, fr: prescription orale, de: mündliche Anordnung, ru: устное назначение, it: prescrizione verbale, tr: sözel istem, pl: zlecenie ustne, hi: मौखिक आदेश, ko: 구두 처방, vi: y lệnh miệng, id: instruksi lisan, ar: أمر طبي شفهي }
+    picture: scene verbal-order
 
   - id: out-of-my-depth
     term: out of my depth
@@ -413,6 +447,7 @@ terms:
       - toColleague: I'm [out of my depth] with this sick baby.
       - fromPatient: I'm no nurse, and I'm completely [out of my depth] with Dad's feeding pump.
     translations: { es: esto me supera, pt: além da minha capacidade, fr: dépassé par la situation, de: fachlich überfordert, ru: мне не хватает опыта, it: oltre le mie competenze, tr: beni aşıyor, pl: to mnie przerasta, hi: मेरे बस से बाहर, ko: 제 능력 밖입니다, vi: vượt quá khả năng của tôi, id: di luar kemampuan saya, ar: يفوق خبرتي }
+    picture: scene out-of-my-depth background=amber
 
   - id: on-the-same-page
     term: on the same page
@@ -424,3 +459,4 @@ terms:
       - toColleague: Are both teams [on the same page] about surgery?
       - fromPatient: Every doctor tells me something different; you don't seem to be [on the same page].
     translations: { es: en sintonía, pt: alinhados, fr: sur la même longueur d'onde, de: auf demselben Stand, ru: понимать всё одинаково, it: sulla stessa lunghezza d'onda, tr: aynı fikirde, pl: rozumieć sprawę tak samo, hi: एकमत, ko: 같은 내용으로 이해하고 있는, vi: cùng chung cách hiểu, id: sepaham, ar: على فهم مشترك }
+    picture: scene on-the-same-page
