@@ -16,6 +16,7 @@ terms:
       - toPatient: How many [falls] have you had this year, and could you get up afterwards?
       - inNotes: Admitted following a [fall] down six stairs; left leg shortened and externally rotated.
     translations: { es: caída, pt: queda, fr: chute, de: Sturz, ru: падение, it: caduta, tr: düşme, pl: upadek, hi: गिरना, ko: 낙상, vi: té ngã, id: jatuh, ar: سقوط }
+    picture: scene fall
 
   - id: mobility
     term: mobility
@@ -28,6 +29,7 @@ terms:
       - toPatient: Reduced [mobility] increases your risk of blood clots.
       - inNotes: "Baseline [mobility]: walks 50 metres with one stick, uses a scooter outdoors."
     translations: { es: movilidad, pt: mobilidade, fr: mobilité, de: Mobilität, ru: подвижность, it: mobilità, tr: hareket kabiliyeti, pl: sprawność ruchowa, hi: चलने-फिरने की क्षमता, ko: 거동 능력, vi: khả năng vận động, id: mobilitas, ar: القدرة على الحركة }
+    picture: scene mobility
 
   - id: mobilise
     term: mobilise
@@ -41,6 +43,7 @@ terms:
       - toColleague: Patients who [mobilise] early get fewer blood clots.
       - toColleague: Mr Costa is [mobilising] around the ward now, so he won't need the commode.
     translations: { es: deambular, pt: deambular, fr: se mobiliser, de: mobilisieren, ru: активизировать, it: mobilizzare, tr: mobilize etmek, pl: uruchamiać, hi: चलाना-फिराना, ko: 거동하다, vi: vận động đi lại, id: melakukan mobilisasi, ar: يحرّك المريض }
+    picture: scene mobilise
 
   - id: wheelchair
     term: wheelchair
@@ -52,6 +55,7 @@ terms:
       - fromPatient: Since my spinal injury I've used an electric [wheelchair], so I'll need the ramp.
       - toColleague: This [wheelchair] has a flat tyre and only one footrest; is there another?
     translations: { es: silla de ruedas, pt: cadeira de rodas, fr: fauteuil roulant, de: Rollstuhl, ru: кресло-коляска, it: sedia a rotelle, tr: tekerlekli sandalye, pl: wózek inwalidzki, hi: व्हीलचेयर, ko: 휠체어, vi: xe lăn, id: kursi roda, ar: كرسي متحرك }
+    picture: wheelchair
 
   - id: transfer
     term: transfer
@@ -63,6 +67,7 @@ terms:
       - inNotes: "[Transferred] from trolley to bed using a sliding board and four staff."
       - toPatient: Before you go home, we'll practise [transferring] between your wheelchair and the car.
     translations: { es: hacer una transferencia, pt: transferir, fr: faire un transfert, de: umsetzen, ru: пересаживать, it: trasferire, tr: transfer etmek, pl: przesiadać się, hi: स्थानांतरित करना, ko: 옮겨 앉다, vi: dịch chuyển, id: berpindah, ar: ينتقل }
+    picture: scene transfer
 
   - id: walking-frame
     term: walking frame
@@ -76,6 +81,7 @@ terms:
       - fromPatient: I'd like a [walking frame] with front wheels, because lifting this one tires me.
       - toColleague: Check that all four legs of his [walking frame] are set to the same height.
     translations: { es: andador, pt: andador, fr: déambulateur, de: Gehgestell, ru: ходунки, it: deambulatore, tr: yürüteç, pl: balkonik, hi: वॉकर, ko: 보행기, vi: khung tập đi, id: alat bantu jalan berkaki empat, ar: مشّاية }
+    picture: scene walking-frame
 
   - id: unsteady
     term: unsteady
@@ -88,6 +94,7 @@ terms:
       - inNotes: Gait broad-based and [unsteady], veering to the right.
       - fromPatient: I'm so [unsteady] that I hold on to the furniture to cross the room.
     translations: { es: inestable al caminar, pt: sem firmeza ao andar, fr: chancelant, de: gangunsicher, ru: неустойчивый, it: malfermo, tr: dengesiz, pl: chwiejny, hi: लड़खड़ाता हुआ, ko: 비틀거리는, vi: đi không vững, id: goyah, ar: غير متزن }
+    picture: scene unsteady
 
   - id: falls-risk
     term: falls risk
@@ -100,6 +107,7 @@ terms:
       - inNotes: "[Falls risk] assessment completed: poor vision, postural hypotension and unsafe footwear noted."
       - toColleague: Sedatives affect balance and increase her [falls risk].
     translations: { es: riesgo de caídas, pt: risco de queda, fr: risque de chute, de: Sturzrisiko, ru: риск падения, it: rischio di caduta, tr: düşme riski, pl: ryzyko upadku, hi: गिरने का जोखिम, ko: 낙상 위험, vi: nguy cơ té ngã, id: risiko jatuh, ar: خطر السقوط }
+    picture: scene falls-risk
 
   - id: reposition
     term: reposition
@@ -113,6 +121,7 @@ terms:
       - inNotes: "[Repositioned] from left side to right side at 04:00; sacrum intact."
       - toColleague: Mr Hill has slumped sideways in his chair; can you help me [reposition] him?
     translations: { es: cambiar de postura, pt: mudar de decúbito, fr: repositionner, de: umlagern, ru: менять положение тела, it: riposizionare, tr: pozisyon değiştirmek, pl: zmieniać ułożenie, hi: करवट बदलवाना, ko: 체위를 변경하다, vi: xoay trở, id: mengubah posisi, ar: يغيّر الوضعية }
+    picture: scene reposition
 
   - id: hoist
     term: hoist
@@ -125,6 +134,7 @@ terms:
       - toPatient: The [hoist] will lift you out of bed.
       - fromPatient: I hate swinging in mid-air in that [hoist]; I feel like a parcel.
     translations: { es: grúa para pacientes, pt: guincho de transferência, fr: lève-personne, de: Patientenlifter, ru: подъёмник для пациентов, it: sollevatore, tr: hasta lifti, pl: podnośnik, hi: मरीज़ को उठाने की मशीन, ko: 환자용 리프트, vi: máy nâng người bệnh, id: alat pengangkat pasien, ar: رافعة المرضى }
+    picture: scene hoist
 
   - id: independent
     term: independent
@@ -136,6 +146,7 @@ terms:
       - fromPatient: I've always been very [independent], and I hate asking my children for help.
       - toColleague: Is he [independent] with washing and dressing?
     translations: { es: autónomo, pt: independente, fr: autonome, de: selbstständig, ru: самостоятельный, it: autosufficiente, tr: bağımsız, pl: samodzielny, hi: आत्मनिर्भर, ko: 독립적인, vi: tự lập, id: mandiri, ar: معتمد على نفسه }
+    picture: scene independent
 
   - id: assistance-of-two
     term: assistance of two
@@ -148,6 +159,7 @@ terms:
       - inNotes: Walked to the toilet with [assistance of two], one nurse on each side.
       - toColleague: She needs [assistance of two], so fetch another nurse.
     translations: { es: ayuda de dos personas, pt: auxílio de duas pessoas, fr: aide de deux soignants, de: Hilfe durch zwei Pflegekräfte, ru: помощь двух человек, it: assistenza di due operatori, tr: iki kişi yardımı, pl: pomoc dwóch osób, hi: दो लोगों का सहारा, ko: 2인 보조, vi: cần hai người hỗ trợ, id: bantuan dua orang, ar: مساعدة شخصين }
+    picture: scene assistance-of-two
 
   - id: weight-bearing
     term: weight-bearing
@@ -161,6 +173,7 @@ terms:
       - inNotes: Partial [weight-bearing] on left leg for six weeks, then repeat X-ray.
       - toPatient: Once the ankle has healed, you'll be [weight-bearing] again and can stop hopping.
     translations: { es: con carga de peso, pt: com descarga de peso, fr: en appui, de: belastend, ru: с опорой на ногу, it: in carico, tr: yük veren, pl: z obciążaniem kończyny, hi: पैर पर वज़न डालते हुए, ko: 체중 부하의, vi: chịu sức nặng, id: menumpu berat badan, ar: مع تحميل الوزن }
+    picture: scene weight-bearing
 
   - id: crutches
     term: crutches
@@ -172,6 +185,7 @@ terms:
       - fromPatient: These [crutches] are making my armpits sore.
       - inNotes: Below-knee cast applied; issued with elbow [crutches] and taught to use stairs.
     translations: { es: muletas, pt: muletas, fr: béquilles, de: Gehstützen, ru: костыли, it: stampelle, tr: koltuk değnekleri, pl: kule, hi: बैसाखियाँ, ko: 목발, vi: nạng, id: kruk, ar: عكازان }
+    picture: patient(pose=crutches,wear=leg-cast,face=smile) crutches
 
   - id: walking-stick
     term: walking stick
@@ -184,6 +198,7 @@ terms:
       - fromPatient: This wooden [walking stick] belonged to my father.
       - toColleague: The rubber tip on the end of her [walking stick] has worn right through.
     translations: { es: bastón, pt: bengala, fr: canne, de: Gehstock, ru: трость, it: bastone, tr: baston, pl: laska, hi: छड़ी, ko: 지팡이, vi: gậy chống, id: tongkat, ar: عصا المشي }
+    picture: patient(pose=stick,age=older,face=smile) walking-stick
 
   - id: bed-rest
     term: bed rest
@@ -195,6 +210,7 @@ terms:
       - toColleague: He can walk, but he's on [bed rest] until his spinal scan is reported.
       - toPatient: Too much [bed rest] can make back pain worse.
     translations: { es: reposo en cama, pt: repouso no leito, fr: repos au lit, de: Bettruhe, ru: постельный режим, it: riposo a letto, tr: yatak istirahati, pl: reżim łóżkowy, hi: बिस्तर पर आराम, ko: 침상 안정, vi: nghỉ ngơi tại giường, id: tirah baring, ar: راحة في الفراش }
+    picture: scene bed-rest
 
   - id: unaided
     term: unaided
@@ -207,6 +223,7 @@ terms:
       - inNotes: Climbed twelve stairs [unaided] today, using neither stick nor rail.
       - toColleague: Last week she needed two of us, and today she got out of bed [unaided].
     translations: { es: sin ayuda, pt: sem auxílio, fr: sans aide, de: ohne Hilfe, ru: без посторонней помощи, it: senza aiuto, tr: yardımsız, pl: bez pomocy, hi: बिना सहारे, ko: 도움 없이, vi: không cần trợ giúp, id: tanpa bantuan, ar: دون مساعدة }
+    picture: scene unaided
 
   - id: bedbound
     term: bedbound
@@ -219,6 +236,7 @@ terms:
       - toColleague: "[Bedbound] patients need regular turning to protect their skin."
       - fromPatient: My husband's been [bedbound] for a year; he can't even get to his armchair.
     translations: { es: encamado, pt: acamado, fr: grabataire, de: bettlägerig, ru: лежачий, it: allettato, tr: yatağa bağımlı, pl: leżący, hi: शय्याग्रस्त, ko: 와상 상태의, vi: nằm liệt giường, id: hanya bisa terbaring, ar: طريح الفراش }
+    picture: scene bedbound
 
   - id: trip
     term: trip
@@ -230,6 +248,7 @@ terms:
       - toPatient: Mind you don't [trip] over your oxygen tubing.
       - inNotes: Caught toe on kerb and [tripped]; no dizziness or palpitations beforehand.
     translations: { es: tropezar, pt: tropeçar, fr: trébucher, de: stolpern, ru: споткнуться, it: inciampare, tr: ayağı takılmak, pl: potknąć się, hi: ठोकर खाना, ko: 걸려 넘어지다, vi: vấp, id: tersandung, ar: يتعثر }
+    picture: scene trip
 
   - id: slip
     term: slip
@@ -241,6 +260,7 @@ terms:
       - toPatient: The floor's just been mopped, so be careful you don't [slip].
       - inNotes: Bruised coccyx after [slipping] on soapy tiles while getting out of the shower.
     translations: { es: resbalar, pt: escorregar, fr: glisser, de: ausrutschen, ru: поскользнуться, it: scivolare, tr: kaymak, pl: poślizgnąć się, hi: फिसलना, ko: 미끄러지다, vi: trượt chân, id: terpeleset, ar: ينزلق }
+    picture: scene slip
 
   - id: lose-your-balance
     term: lose your balance
@@ -252,6 +272,7 @@ terms:
       - fromPatient: Turning quickly makes me sway and [lose my balance].
       - inNotes: "[Lost her balance] while reaching for a high shelf and toppled backwards."
     translations: { es: perder el equilibrio, pt: perder o equilíbrio, fr: perdre l'équilibre, de: das Gleichgewicht verlieren, ru: потерять равновесие, it: perdere l'equilibrio, tr: dengesini kaybetmek, pl: stracić równowagę, hi: संतुलन खोना, ko: 균형을 잃다, vi: mất thăng bằng, id: kehilangan keseimbangan, ar: يفقد توازنه }
+    picture: scene lose-your-balance
 
   - id: unwitnessed-fall
     term: unwitnessed fall
@@ -264,6 +285,7 @@ terms:
       - toColleague: It was an [unwitnessed fall], so nobody knows whether she hit her head.
       - toColleague: Any [unwitnessed fall] needs neurological observations.
     translations: { es: caída no presenciada, pt: queda não presenciada, fr: chute sans témoin, de: unbeobachteter Sturz, ru: падение без свидетелей, it: caduta senza testimoni, tr: tanıksız düşme, pl: upadek bez świadków, hi: बिना किसी के देखे गिरना, ko: 목격자 없는 낙상, vi: té ngã không có người chứng kiến, id: jatuh tanpa saksi, ar: سقوط دون شهود }
+    picture: scene unwitnessed-fall
 
   - id: slide-sheet
     term: slide sheet
@@ -275,6 +297,7 @@ terms:
       - toPatient: This slippery [slide sheet] goes underneath you.
       - inNotes: Two staff and [slide sheets] required for all turns, to reduce friction and shear.
     translations: { es: sábana deslizante, pt: lençol deslizante, fr: drap de glisse, de: Gleittuch, ru: скользящая простыня, it: telo ad alto scorrimento, tr: kaydırma çarşafı, pl: łatwoślizg, hi: मरीज़ को खिसकाने की चादर, ko: 슬라이딩 시트, vi: tấm trượt, id: seprai geser, ar: ملاءة انزلاقية }
+    picture: scene slide-sheet
 
   - id: brake
     term: brake
@@ -286,6 +309,7 @@ terms:
       - toPatient: Always put both [brakes] on before you stand up from the wheelchair.
       - inNotes: Commode rolled back during transfer; faulty [brake] reported and equipment removed.
     translations: { es: freno, pt: freio, fr: frein, de: Bremse, ru: тормоз, it: freno, tr: fren, pl: hamulec, hi: ब्रेक, ko: 바퀴 잠금장치, vi: phanh, id: rem, ar: مكبح }
+    picture: castor+lock
 
   - id: prop-up
     term: prop up
@@ -298,6 +322,7 @@ terms:
       - fromPatient: I can only sleep [propped up] on four pillows, or I can't breathe.
       - toColleague: She leans to her weak side unless she's [propped up] with a rolled towel.
     translations: { es: incorporar con almohadas, pt: apoiar com travesseiros, fr: caler, de: abstützen, ru: подпереть, it: sostenere con cuscini, tr: yastıkla desteklemek, pl: podeprzeć, hi: टेक लगाना, ko: 받쳐 주다, vi: kê cao, id: menyangga, ar: يسند }
+    picture: scene prop-up
 
   - id: grab-rail
     term: grab rail
@@ -310,6 +335,7 @@ terms:
       - inNotes: Occupational therapist recommends fitting [grab rails] beside the toilet and shower.
       - fromPatient: My son screwed a [grab rail] to the tiles so I can pull myself up.
     translations: { es: barra de apoyo, pt: barra de apoio, fr: barre d'appui, de: Haltegriff, ru: поручень, it: maniglione, tr: tutunma barı, pl: uchwyt ścienny, hi: सहारे का हत्था, ko: 안전 손잡이, vi: thanh vịn, id: pegangan dinding, ar: مقبض استناد }
+    picture: scene grab-rail
 
   - id: non-slip-socks
     term: non-slip socks
@@ -322,6 +348,7 @@ terms:
       - toColleague: He came in without slippers, so find him a pair of [non-slip socks].
       - inNotes: Seen walking barefoot to the toilet; [non-slip socks] provided.
     translations: { es: calcetines antideslizantes, pt: meias antiderrapantes, fr: chaussettes antidérapantes, de: Antirutschsocken, ru: нескользящие носки, it: calze antiscivolo, tr: kaymaz çorap, pl: skarpety antypoślizgowe, hi: फिसलन-रोधी मोज़े, ko: 미끄럼 방지 양말, vi: tất chống trượt, id: kaus kaki antiselip, ar: جوارب مانعة للانزلاق }
+    picture: non-slip-socks
 
   - id: manual-handling
     term: manual handling
@@ -334,6 +361,7 @@ terms:
       - toColleague: You can't use the hoist until you've done your [manual handling] training.
       - inNotes: "[Manual handling] plan updated: large sling and three staff for every move."
     translations: { es: movilización manual de pacientes, pt: movimentação manual de pacientes, fr: manutention des patients, de: Heben und Bewegen von Patienten, ru: ручное перемещение пациентов, it: movimentazione manuale dei pazienti, tr: elle taşıma, pl: ręczne przemieszczanie pacjentów, hi: मरीज़ों को सुरक्षित उठाना-खिसकाना, ko: 환자 이동 기법, vi: nâng chuyển người bệnh bằng tay, id: pemindahan pasien secara manual, ar: المناولة اليدوية }
+    picture: scene manual-handling
 
   - id: sit-to-stand
     term: sit-to-stand
@@ -347,6 +375,7 @@ terms:
       - toColleague: A higher chair would make her [sit-to-stand] easier.
       - toPatient: For the [sit-to-stand] test, get up from this chair five times with your arms folded.
     translations: { es: paso de sedestación a bipedestación, pt: transferência de sentado para em pé, fr: transfert assis-debout, de: Sitz-Stand-Transfer, ru: вставание из положения сидя, it: passaggio da seduto a in piedi, tr: oturmadan ayağa kalkma, pl: wstawanie z siadu, hi: बैठे से खड़ा होना, ko: 앉았다 일어서기, vi: chuyển từ ngồi sang đứng, id: gerakan duduk ke berdiri, ar: الانتقال من الجلوس إلى الوقوف }
+    picture: scene sit-to-stand
 
   - id: sensor-mat
     term: sensor mat
@@ -359,6 +388,7 @@ terms:
       - toPatient: This [sensor mat] tells us when you get up.
       - inNotes: Forgets to use call bell; [sensor mat] placed on chair and alarm tested.
     translations: { es: alfombrilla con sensor, pt: tapete com sensor, fr: tapis de détection, de: Sensormatte, ru: сенсорный коврик, it: tappetino con sensore, tr: sensörlü mat, pl: mata czujnikowa, hi: सेंसर वाली चटाई, ko: 낙상 감지 매트, vi: thảm cảm biến, id: alas bersensor, ar: بساط استشعار }
+    picture: sensor-mat
 
   - id: deconditioning
     term: deconditioning
@@ -372,3 +402,4 @@ terms:
       - toColleague: Getting patients up and dressed helps prevent [deconditioning].
       - toPatient: Your heart tests are normal; the breathlessness is [deconditioning] from months without exercise.
     translations: { es: desacondicionamiento físico, pt: descondicionamento físico, fr: déconditionnement, de: Dekonditionierung, ru: детренированность, it: decondizionamento, tr: kondisyon kaybı, pl: spadek wydolności fizycznej, hi: निष्क्रियता से आई कमज़ोरी, ko: 탈조건화, vi: suy giảm thể lực do bất động, id: dekondisi, ar: تراجع اللياقة البدنية }
+    picture: scene deconditioning
