@@ -3,12 +3,18 @@ const COMMON_OPTIONS = {
   clearMocks: true,
 };
 
+/** Rendered tests and tests of native adapters. All other tests run once, in plain Node. */
+const PLATFORM_TEST_PATTERNS = [
+  '\\.test\\.tsx$',
+  '/src/services/(?!catalogClient|httpDownload).*\\.test\\.ts$',
+];
+
 function createPlatformProject(platform) {
   return {
     ...COMMON_OPTIONS,
     preset: `jest-expo/${platform}`,
     displayName: platform,
-    testRegex: '(\\.test\\.tsx|/src/services/.*\\.test\\.ts)$',
+    testRegex: PLATFORM_TEST_PATTERNS,
     testMatch: null,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setUpPlatform.ts'],
@@ -23,7 +29,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: '<rootDir>/test/timeZoneEnvironment.js',
       testMatch: ['<rootDir>/**/*.test.ts'],
-      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/services/'],
+      testPathIgnorePatterns: ['/node_modules/', ...PLATFORM_TEST_PATTERNS],
     },
     createPlatformProject('ios'),
     createPlatformProject('android'),

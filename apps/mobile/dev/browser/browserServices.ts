@@ -1,6 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { Device, FileExchange, Notifications, Services } from '../../src/types/services';
+import type {
+  AudioPlayer,
+  Device,
+  FileExchange,
+  Notifications,
+  Services,
+} from '../../src/types/services';
 import { devSettingsStore } from '../devSettings';
 import { createBrowserFileStore } from './browserFileStore';
 
@@ -25,9 +31,25 @@ const browserFileExchange: FileExchange = {
   },
 };
 
+/** expo-audio leaves the browser's rejection of an interrupted `play()` unhandled. */
+function createBrowserAudioPlayer(): AudioPlayer {
+  const audio = new Audio();
+  return {
+    async playClip(uri, playbackRate) {
+      audio.src = uri;
+      audio.playbackRate = playbackRate;
+      await audio.play().catch((error: DOMException) => {
+        if (error.name !== 'AbortError') throw error;
+      });
+    },
+    stopPlayback: () => audio.pause(),
+  };
+}
+
 /** Creates the services that the browser preview lacks. */
 export async function createBrowserServices(device: Device): Promise<Partial<Services>> {
   return {
+    audioPlayer: createBrowserAudioPlayer(),
     device: {
       ...device,
       openSystemSettings: async () => void devSettingsStore.setState({ notifications: 'allow' }),

@@ -44,13 +44,11 @@ export function createLearnerStore(
           );
           set({ status: 'ready', learner });
           if (invalidRowCount > 0) {
-            noticeStore
-              .getState()
-              .showNotice({
-                messageKey: 'errors.damagedRecords',
-                tone: 'danger',
-                isPersistent: true,
-              });
+            noticeStore.getState().showNotice({
+              messageKey: 'errors.damagedRecords',
+              tone: 'danger',
+              isPersistent: true,
+            });
           }
         } catch (error) {
           set({ status: error instanceof NewerStorageFormatError ? 'newerFormat' : 'unreadable' });

@@ -28,6 +28,8 @@ export interface SessionState {
   revealAnswer: () => void;
   submitAction: (action: SessionAction) => Promise<void>;
   undoAction: () => Promise<void>;
+  /** Call before another screen can change the records that an undo would overwrite. */
+  clearUndoStack: () => void;
   /** Applies a changed entitlement to the queue. */
   applyDailyLimit: () => void;
   setTimerRunning: (isRunning: boolean) => void;
@@ -63,7 +65,8 @@ export function createSessionStore(
     };
   }
 
-  function saveTimingEstimates({ answers }: Session): void {
+  function saveTimingEstimates(session: Session | undefined): void {
+    const answers = session?.answers ?? [];
     if (answers.length === 0) return;
     void saveChange((learner) => ({
       timingEstimates: updateTimingEstimates(learner.timingEstimates, answers),
@@ -78,7 +81,19 @@ export function createSessionStore(
     ): void {
       stopwatch.resetTime();
       set({ session, undoStack, isRevealed, failedAction: undefined });
-      if (session.queue.length === 0) saveTimingEstimates(session);
+    }
+
+    /** Resolves to the result of `write`. The session may be closed or replaced meanwhile. */
+    async function awaitWrite(write: Promise<boolean>): Promise<boolean> {
+      const writingSession = get().session;
+      set({ isSaving: true });
+      const isSaved = await write;
+      set({ isSaving: false });
+
+      // A session that started during the write was planned from outdated cards.
+      const { session, startSession } = get();
+      if (session && session !== writingSession) startSession(session.topicId);
+      return isSaved;
     }
 
     return {
@@ -86,6 +101,8 @@ export function createSessionStore(
       isSaving: false,
 
       startSession(topicId) {
+        // "Keep going" replaces a finished session without closing it.
+        saveTimingEstimates(get().session);
         catalogStore.getState().setCatalogLocked(true);
         showFirstCard(createSession(getContext(), topicId), []);
       },
@@ -97,14 +114,13 @@ export function createSessionStore(
         if (!session || isSaving) return;
         const result = answerCard(session, getContext(), action, stopwatch.getElapsedSeconds());
 
-        set({ isSaving: true });
-        const isSaved = await commitChange(() => result.change).then(
-          () => true,
-          () => false,
+        const isSaved = await awaitWrite(
+          commitChange(() => result.change).then(
+            () => true,
+            () => false,
+          ),
         );
-        set({ isSaving: false });
 
-        // The learner may have closed the session during the write.
         if (get().session !== session) return;
         if (isSaved)
           showFirstCard(result.session, [...undoStack, { session, change: result.undoChange }]);
@@ -116,9 +132,7 @@ export function createSessionStore(
         const entry = undoStack.at(-1);
         if (!session || !entry || isSaving) return;
 
-        set({ isSaving: true });
-        const isSaved = await saveChange(() => entry.change);
-        set({ isSaving: false });
+        const isSaved = await awaitWrite(saveChange(() => entry.change));
 
         if (!isSaved || get().session !== session) return;
         const isQuiz = entry.session.queue[0]?.kind === 'quiz';
@@ -128,6 +142,8 @@ export function createSessionStore(
           isQuiz,
         );
       },
+
+      clearUndoStack: () => set({ undoStack: [] }),
 
       applyDailyLimit() {
         const { session, undoStack, isSaving } = get();
@@ -141,8 +157,7 @@ export function createSessionStore(
       setTimerRunning: (isRunning) => stopwatch.setRunning(isRunning),
 
       closeSession() {
-        const { session } = get();
-        if (session && session.queue.length > 0) saveTimingEstimates(session);
+        saveTimingEstimates(get().session);
         set(IDLE_STATE);
         catalogStore.getState().setCatalogLocked(false);
       },

@@ -16,6 +16,7 @@ export function SessionScreen({ navigation, route }: RootScreenProps<'Session'>)
   const session = useSessionStore((state) => state.session);
   const startSession = useSessionStore((state) => state.startSession);
   const closeSession = useSessionStore((state) => state.closeSession);
+  const clearUndoStack = useSessionStore((state) => state.clearUndoStack);
   // Shared by the cards and the summary, whose buttons replace each other.
   const tapGuard = useTapGuard();
 
@@ -23,6 +24,8 @@ export function SessionScreen({ navigation, route }: RootScreenProps<'Session'>)
     startSession(topicId);
     return closeSession;
   }, [topicId, startSession, closeSession]);
+
+  useEffect(() => navigation.addListener('blur', clearUndoStack), [navigation, clearUndoStack]);
 
   if (!session) return <Screen />;
   const [item] = session.queue;

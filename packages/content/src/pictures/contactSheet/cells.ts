@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { parse } from 'yaml';
+import { load } from 'js-yaml';
 import { z } from 'zod';
 import { CONTENT_DIRECTORY, listArtNames, listDrawingsByCategory, loadArtFile } from '../artFiles';
 import { composePicture } from '../composePicture';
@@ -68,7 +68,7 @@ export function listTopicCells(topicId: string, termIds?: readonly string[]): Ce
     readdirSync(TOPICS_DIRECTORY).map((file) => path.basename(file, '.yaml')),
   );
   const { terms } = topicSchema.parse(
-    parse(readFileSync(path.join(TOPICS_DIRECTORY, `${topicId}.yaml`), 'utf8')),
+    load(readFileSync(path.join(TOPICS_DIRECTORY, `${topicId}.yaml`), 'utf8')),
   );
   for (const termId of termIds ?? [])
     assertKnownName(

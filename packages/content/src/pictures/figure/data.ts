@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { parse } from 'yaml';
+import { load } from 'js-yaml';
 import { z } from 'zod';
 import { FIGURE_DIRECTORY } from './artLayers';
 import { mirrorPoint } from './frame';
@@ -103,7 +103,7 @@ export type Role = z.infer<typeof roleSchema>;
 
 function loadDataFile<Data>(fileName: string, schema: z.ZodType<Data>): Data {
   const source = readFileSync(path.join(FIGURE_DIRECTORY, fileName), 'utf8');
-  const result = schema.safeParse(parse(source, { merge: true }));
+  const result = schema.safeParse(load(source));
   if (!result.success) throw new Error(`figure/${fileName}: ${z.prettifyError(result.error)}`);
   return result.data;
 }

@@ -24,15 +24,28 @@ function getCumulativeTransform(element: Element | null): string {
   return `${getCumulativeTransform(element.parentElement)} ${element.getAttribute('transform') ?? ''}`;
 }
 
+// Figures share most of their shapes, and measuring them dominates the time to compose a picture.
+const boxesByShape = new Map<string, Box>();
+
+function measurePath(pathData: string, transform: string): Box {
+  const key = `${transform}/${pathData}`;
+  let box = boxesByShape.get(key);
+  if (!box) {
+    const path = svgpath(pathData).unarc().transform(transform);
+    const [left, top, right, bottom] = svgPathBbox(path.toString());
+    box = createBox(left, top, right - left, bottom - top);
+    boxesByShape.set(key, box);
+  }
+  return box;
+}
+
 /** Returns the bounding box of the shapes of `markup`, including strokes, above y = `maxY`. */
 export function measureMarkup(markup: string, maxY = Infinity): Box {
   const boxes = listDescendants(parseElement(`<g>${markup}</g>`)).flatMap((element) => {
     const pathData = getPathData(element);
     if (!pathData) return [];
-    const path = svgpath(pathData).unarc().transform(getCumulativeTransform(element));
-    const [left, top, right, bottom] = svgPathBbox(path.toString());
-    const box = createBox(left, top, right - left, bottom - top);
-    return top < maxY ? [insetBox(box, -getNumberAttribute(element, 'stroke-width') / 2)] : [];
+    const box = measurePath(pathData, getCumulativeTransform(element));
+    return box.y < maxY ? [insetBox(box, -getNumberAttribute(element, 'stroke-width') / 2)] : [];
   });
   const bounds = mergeBoxes(boxes);
   return { ...bounds, height: Math.min(getBottom(bounds), maxY) - bounds.y };

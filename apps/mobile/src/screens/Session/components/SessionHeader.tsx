@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
-import { IconButton } from '../../../components/common/IconButton';
 import { NavigationBar } from '../../../components/common/NavigationBar';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { SPACING } from '../../../constants/theme';
-import { useSessionStore } from '../../../context/storeHooks';
 import { estimateRemainingSeconds } from '../../../domain/session/intake';
 import { toWholeMinutes } from '../../../domain/session/studyPlan';
 import { useStudyContext } from '../../../hooks/useStudyContext';
 import type { Session } from '../../../types/session';
+import { UndoButton } from './UndoButton';
 
 interface SessionHeaderProps {
   session: Session;
@@ -20,7 +19,6 @@ interface SessionHeaderProps {
 
 export function SessionHeader({ session, onUndo }: SessionHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const canUndo = useSessionStore((state) => state.undoStack.length > 0);
   const minutes = toWholeMinutes(estimateRemainingSeconds(session, useStudyContext()));
   return (
     <NavigationBar leadingAction="close">
@@ -37,19 +35,11 @@ export function SessionHeader({ session, onUndo }: SessionHeaderProps): ReactEle
       >
         {t('common.minutesShort', { minutes })}
       </AppText>
-      <IconButton
-        icon="arrow-undo-outline"
-        label={t('common.undo')}
-        isDisabled={!canUndo}
-        onPress={onUndo}
-        style={styles.undoButton}
-        testID="undo-action"
-      />
+      <UndoButton onPress={onUndo} />
     </NavigationBar>
   );
 }
 
 const styles = StyleSheet.create({
   progressBar: { flex: 1, marginEnd: SPACING.xs },
-  undoButton: { marginStart: -SPACING.xs, marginEnd: -SPACING.md },
 });

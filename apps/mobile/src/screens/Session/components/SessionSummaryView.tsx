@@ -23,6 +23,7 @@ import type { TapGuard } from '../../../hooks/useTapGuard';
 import type { Session } from '../../../types/session';
 import { MixedStyleOffer } from './MixedStyleOffer';
 import { StreakCelebration } from './StreakCelebration';
+import { UndoButton } from './UndoButton';
 
 interface SessionSummaryViewProps {
   session: Session;
@@ -39,6 +40,7 @@ export function SessionSummaryView({
   const { formatNumber, formatPercent } = useFormatters();
   const context = useStudyContext();
   const startSession = useSessionStore((state) => state.startSession);
+  const undoAction = useSessionStore((state) => state.undoAction);
   const { learnedCount, reviewedCount, accuracy, minutes, missedTermIds, nextPlan } =
     summarizeSession(session, context);
   const goal = context.learner.settings.dailyGoalMin;
@@ -82,6 +84,9 @@ export function SessionSummaryView({
   return (
     <Screen footer={footer} isInert={isActive} testID="session-summary">
       <StreakCelebration sessionMinutes={minutes} />
+      <View style={styles.undo}>
+        <UndoButton onPress={() => runGuarded(() => void undoAction())} />
+      </View>
       <Card>
         <StatisticRow statistics={statistics} />
       </Card>
@@ -115,6 +120,7 @@ export function SessionSummaryView({
 }
 
 const styles = StyleSheet.create({
+  undo: { position: 'absolute', top: 0, end: SPACING.gutter },
   forecast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,0 +1,168 @@
+import { screen } from '@testing-library/react-native';
+
+import { createDueCards, createLog, LIMIT_REACHED_LOG, TODAY, YESTERDAY } from '../test/factories';
+import {
+  advanceTime,
+  completeOnboarding,
+  getCurrentTerm,
+  launchApp,
+  pressButton,
+  pressElement,
+  pressTestId,
+  renderApp,
+  renderSession,
+  restartApp,
+  triggerDeviceEvent,
+} from '../test/renderApp';
+import { createTestDevice } from '../test/testDevice';
+import { getTranslator } from './i18n/translator';
+
+describe('onboarding', () => {
+  test('starts in the first supported language of the device', async () => {
+    await renderApp({ isFreshInstall: true, languageCodes: ['nl', 'de'] });
+
+    expect(screen.getByRole('radio', { name: 'Deutsch' })).toBeChecked();
+  });
+
+  test('switches language as soon as one is picked', async () => {
+    await renderApp({ isFreshInstall: true });
+
+    await pressTestId('language-option-ar');
+
+    expect(screen.getByText(getTranslator('ar')('onboarding.languageTitle'))).toBeOnTheScreen();
+  });
+
+  test('saves the role, exams and reminder time', async () => {
+    const device = await renderApp({ isFreshInstall: true });
+
+    await pressButton('Continue');
+    await pressTestId('role-option-doctor');
+    await pressButton('Continue');
+    await pressElement(screen.getByRole('checkbox', { name: 'PLAB' }));
+    for (const name of [
+      'Continue',
+      'One hour later',
+      'Five minutes earlier',
+      'Continue',
+      'I understand',
+    ])
+      await pressButton(name);
+
+    expect(device.readStoredLearner().settings).toMatchObject({
+      role: 'doctor',
+      exams: ['PLAB'],
+      reminderTime: '20:55',
+      remindersOn: true,
+    });
+  });
+
+  test('stores reminders as off when the permission is refused', async () => {
+    const device = await renderApp({ isFreshInstall: true, permission: 'denied' });
+
+    await completeOnboarding();
+
+    expect(device.readStoredLearner().settings).toMatchObject({
+      disclaimerAccepted: true,
+      remindersOn: false,
+    });
+  });
+
+  test('without a network asks to connect once, and Retry leads to Home', async () => {
+    const device = await renderApp({ isFreshInstall: true, isOnline: false });
+    await completeOnboarding();
+    expect(screen.getByText('Connect once to download the word list')).toBeOnTheScreen();
+
+    device.server.isReachable = true;
+    await pressButton('Retry');
+
+    expect(screen.getByText('Your first session')).toBeOnTheScreen();
+  });
+});
+
+describe('Home', () => {
+  test('shows the new terms left today', async () => {
+    await renderApp({ logs: [createLog(TODAY, { newLearned: 2 })] });
+
+    expect(screen.getByText('3 of 5')).toBeOnTheScreen();
+  });
+
+  test('shows no limit to a premium learner', async () => {
+    await renderApp({ isPremium: true });
+
+    expect(screen.queryByText('new terms left')).toBeNull();
+  });
+
+  test('shows the streak as broken at midnight', async () => {
+    await renderApp({
+      now: new Date(`${TODAY}T23:59:59`),
+      streak: { current: 4, longest: 4, lastActiveDate: YESTERDAY },
+    });
+    expect(screen.getByTestId('streak-count')).toHaveTextContent('4');
+
+    await advanceTime(1000);
+
+    expect(screen.getByTestId('streak-count')).toHaveTextContent('0');
+  });
+
+  test('keeps progress across a restart', async () => {
+    const device = await renderSession();
+    await pressButton('I know this');
+
+    await restartApp(device);
+
+    expect(screen.getByText('4 of 5')).toBeOnTheScreen();
+  });
+
+  test('opens when a reminder is tapped', async () => {
+    const device = await renderApp();
+    await pressTestId('topic-row-symptoms');
+
+    await triggerDeviceEvent(device.tapNotification);
+
+    expect(screen.getByRole('button', { name: 'Start session' })).toBeOnTheScreen();
+  });
+});
+
+describe('Limit reached', () => {
+  test('opens from Start session when there is nothing to review', async () => {
+    await renderSession({ logs: [LIMIT_REACHED_LOG] });
+
+    expect(screen.getByText(/The next 5 arrive at midnight/)).toBeOnTheScreen();
+    expect(screen.getByText('There is nothing to review right now.')).toBeOnTheScreen();
+  });
+
+  test('offers reviews only when cards are due', async () => {
+    await renderApp({ cards: createDueCards(1), logs: [LIMIT_REACHED_LOG] });
+    await pressTestId('topic-row-symptoms');
+    await pressButton('Study this topic');
+
+    await pressButton('Reviews only');
+
+    expect(getCurrentTerm()).toBe('blood pressure');
+  });
+});
+
+test('unreadable storage shows an error, and Retry opens the stored progress', async () => {
+  const device = createTestDevice({ logs: [createLog(TODAY, { newLearned: 2 })] });
+  device.storage.getAllKeys.mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+  await launchApp(device);
+  expect(screen.getByText('Your progress could not be opened')).toBeOnTheScreen();
+
+  await pressButton('Retry');
+
+  expect(screen.getByText('3 of 5')).toBeOnTheScreen();
+});
+
+test('a crash in a screen offers a way back to Home', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const device = await renderApp();
+  jest.mocked(device.services.device.keepScreenAwake).mockImplementationOnce(() => {
+    throw new Error('Simulated crash');
+  });
+  await pressButton('Start session');
+
+  await pressButton('Back to Home');
+
+  expect(screen.getByRole('button', { name: 'Start session' })).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
