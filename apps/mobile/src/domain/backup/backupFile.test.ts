@@ -24,6 +24,8 @@ test.each([
   ['a byte order mark', `\ufeff${BACKUP_TEXT}`],
   ['indentation', INDENTED_TEXT],
   ['CRLF line endings', `${INDENTED_TEXT}\n`.replaceAll('\n', '\r\n')],
+  ['a UTC offset', BACKUP_TEXT.replace('2027-01-07T20:00:00.000Z', '2027-01-08T01:30:00+05:30')],
+  ['a space in a timestamp', BACKUP_TEXT.replace('2027-01-07T20', '2027-01-07 20')],
   ['reordered keys', JSON.stringify(Object.fromEntries(Object.entries(backupV1).reverse()))],
   ['an added entitlement', JSON.stringify({ ...backupV1, entitlement: { premium: true } })],
 ])('a backup with %s has the same content', (_description, text) => {
@@ -46,6 +48,7 @@ test.each([
   ['a missing format version', { formatVersion: undefined }],
   ['an ease factor below the minimum', { cards: [{ ...CARD, easeFactor: 0 }] }],
   ['a nonexistent date', { cards: [{ ...CARD, learnedOn: '2027-02-30' }] }],
+  ['an invalid timestamp', { cards: [{ ...CARD, dueAt: 'tomorrow' }] }],
   ['a duplicate card', { cards: [CARD, CARD] }],
   ['a record that exceeds a storage row', { cards: [{ ...CARD, termId: 'x'.repeat(3_000_000) }] }],
   ['an unsupported language', { settings: { ...backupV1.settings, uiLanguage: 'xx' } }],

@@ -34,16 +34,29 @@ function createCollectionSchema<Value>(
     .transform((records) => new Map(records.map((record) => [getId(record), record])));
 }
 
+/** Converts any RFC 3339 timestamp to UTC, because stored timestamps are compared as strings. */
+const timestampSchema = z
+  .string()
+  .transform((text) => text.replace(' ', 'T'))
+  .pipe(z.iso.datetime({ offset: true }))
+  .transform((text) => new Date(text).toISOString())
+  .pipe(z.iso.datetime());
+
+const cardSchema = cardProgressSchema.extend({
+  dueAt: timestampSchema,
+  lastGradedAt: timestampSchema.optional(),
+});
+
 const formatSchema = z.object({ format: z.literal(FORMAT_NAME) });
 const newerFormatSchema = formatSchema.extend({ formatVersion: z.int().gt(FORMAT_VERSION) });
 
 const backupSchema = formatSchema.extend({
   formatVersion: z.literal(FORMAT_VERSION),
-  exportedAt: z.iso.datetime(),
+  exportedAt: timestampSchema,
   settings: settingsSchema.refine((settings) => hasUniqueValues(settings.exams)),
   streak: streakSchema,
   timingEstimates: timingEstimatesSchema,
-  cards: createCollectionSchema(cardProgressSchema, (card) => card.termId),
+  cards: createCollectionSchema(cardSchema, (card) => card.termId),
   logs: createCollectionSchema(dailyLogSchema, (log) => log.date),
   gameResults: createCollectionSchema(gameResultSchema, (result) => result.id),
 });

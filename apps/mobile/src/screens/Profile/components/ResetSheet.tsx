@@ -43,25 +43,9 @@ export function ResetSheet({ onClose, onOpenBackup }: ResetSheetProps): ReactEle
     onClose();
   });
 
+  // The field is in the fixed footer, so that it stays visible above the keyboard.
   const footer = (
-    <Button
-      variant="danger"
-      label={t('reset.confirm')}
-      isDisabled={!formState.isValid}
-      isLoading={formState.isSubmitting}
-      onPress={() => void submitForm()}
-      testID="reset-confirm"
-    />
-  );
-
-  return (
-    <Sheet title={t('reset.title')} onClose={onClose} footer={footer}>
-      <Banner
-        icon="warning"
-        tone="danger"
-        title={t('reset.warningTitle')}
-        message={t('reset.warning')}
-      />
+    <>
       <View style={styles.field}>
         <AppText variant="small" weight="600">
           {inputLabel}
@@ -89,15 +73,33 @@ export function ResetSheet({ onClose, onOpenBackup }: ResetSheetProps): ReactEle
             {t('reset.mismatch', { word: RESET_CONFIRMATION_WORD })}
           </AppText>
         )}
-        <TextLink label={t('reset.backUpFirst')} onPress={onOpenBackup} />
       </View>
+      <Button
+        variant="danger"
+        label={t('reset.confirm')}
+        isDisabled={!formState.isValid}
+        isLoading={formState.isSubmitting}
+        onPress={() => void submitForm()}
+        testID="reset-confirm"
+      />
+    </>
+  );
+
+  return (
+    <Sheet title={t('reset.title')} onClose={onClose} footer={footer}>
+      <Banner
+        icon="warning"
+        tone="danger"
+        title={t('reset.warningTitle')}
+        message={t('reset.warning')}
+      />
+      <TextLink label={t('reset.backUpFirst')} onPress={onOpenBackup} />
     </Sheet>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  // The negative margin offsets the empty part of the link's touch target.
-  field: { gap: 6, marginBottom: -SPACING.sm },
+  field: { gap: 6, marginTop: -SPACING.sm, marginBottom: SPACING.sm },
   input: {
     minHeight: SIZES.buttonHeight,
     paddingHorizontal: SPACING.lg,

@@ -2,8 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
+import { DirectionView } from '../../../components/common/DirectionView';
 import { SPACING } from '../../../constants/theme';
-import { useLayoutDirection, useTheme } from '../../../context/AppearanceContext';
+import { useTheme } from '../../../context/AppearanceContext';
 import { getAxisTicks } from '../../../domain/progress/learnedHistory';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { ChartLabel } from './ChartLabel';
@@ -22,7 +23,7 @@ interface AreaChartProps {
   description: string;
 }
 
-/** The horizontal axis follows the layout direction. */
+/** The horizontal axis runs left to right in every language. */
 export function AreaChart({
   values,
   startLabel,
@@ -31,15 +32,13 @@ export function AreaChart({
 }: AreaChartProps): ReactElement {
   const { colors } = useTheme();
   const { formatNumber } = useFormatters();
-  const isMirrored = useLayoutDirection() === 'rtl';
   const [width, setWidth] = useState(0);
   const ticks = getAxisTicks(Math.min(...values), Math.max(...values));
   const [minimumTick, , maximumTick] = ticks;
   const lastIndex = values.length - 1;
 
   function getX(index: number): number {
-    const x = HORIZONTAL_INSET + (index / lastIndex) * (width - 2 * HORIZONTAL_INSET);
-    return isMirrored ? width - x : x;
+    return HORIZONTAL_INSET + (index / lastIndex) * (width - 2 * HORIZONTAL_INSET);
   }
 
   function getY(value: number): number {
@@ -50,7 +49,13 @@ export function AreaChart({
   const linePath = `M${values.map((value, index) => `${getX(index)} ${getY(value)}`).join('L')}`;
 
   return (
-    <View accessible role="img" aria-label={description} style={styles.chart}>
+    <DirectionView
+      direction="ltr"
+      accessible
+      role="img"
+      aria-label={description}
+      style={styles.chart}
+    >
       <View style={styles.valueAxis}>
         {ticks.map((tick) => (
           <ChartLabel key={tick} language="en">
@@ -100,7 +105,7 @@ export function AreaChart({
           <ChartLabel>{endLabel}</ChartLabel>
         </View>
       </View>
-    </View>
+    </DirectionView>
   );
 }
 

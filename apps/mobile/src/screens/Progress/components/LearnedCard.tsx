@@ -1,19 +1,14 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '../../../components/common/Badge';
-import { Pill } from '../../../components/common/Pill';
-import { SPACING } from '../../../constants/theme';
 import { useLearnerStore } from '../../../context/storeHooks';
-import {
-  getLearnedHistory,
-  HISTORY_PERIODS,
-  type HistoryPeriod,
-} from '../../../domain/progress/learnedHistory';
+import { getLearnedHistory, type HistoryPeriod } from '../../../domain/progress/learnedHistory';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useCatalog, useToday } from '../../../hooks/useStudyContext';
 import { AreaChart } from './AreaChart';
+import { PeriodPicker } from './PeriodPicker';
 import { StatisticsCard } from './StatisticsCard';
 
 export function LearnedCard(): ReactElement {
@@ -48,22 +43,11 @@ export function LearnedCard(): ReactElement {
         endLabel={t('progress.today')}
         description={t('progress.learnedChart', { startCount, startDate, endCount })}
       />
-      <View role="radiogroup" style={styles.periods}>
-        {HISTORY_PERIODS.map((period) => (
-          <Pill
-            key={period}
-            label={t(`chartPeriods.${period}`)}
-            isSelected={period === selectedPeriod}
-            onPress={() => setSelectedPeriod(period)}
-            testID={`chart-period-${period}`}
-          />
-        ))}
-      </View>
+      <PeriodPicker value={selectedPeriod} onChange={setSelectedPeriod} />
     </StatisticsCard>
   );
 }
 
 const styles = StyleSheet.create({
   badge: { alignSelf: 'flex-start', maxWidth: '100%' },
-  periods: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
 });
