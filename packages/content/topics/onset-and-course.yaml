@@ -3,7 +3,7 @@ order: 12
 group: history
 roles: [doctor, nurse, student]
 exams: [OET, NCLEX, USMLE, PLAB, IELTS]
-coverTermId: flare-up
+coverTermId: attack
 titles: { en: When it started and how it changes, es: Inicio y evolución, pt: Início e evolução, fr: Début et évolution, de: Beginn und Verlauf, ru: Начало и течение болезни, it: Esordio e decorso, tr: Başlangıç ve seyir, pl: Początek i przebieg, hi: लक्षणों की शुरुआत और बदलाव, ko: 증상의 시작과 경과, vi: Khởi phát và diễn tiến, id: Awal dan perjalanan gejala, ar: بداية الأعراض وتطورها }
 terms:
   - id: onset
@@ -17,6 +17,7 @@ terms:
       - inNotes: Sudden [onset] of severe headache while lifting weights this morning.
       - toPatient: Take the migraine tablet at the [onset] of the headache, as soon as it starts.
     translations: { es: inicio, pt: início, fr: apparition, de: Beginn, ru: начало, it: esordio, tr: başlangıç, pl: początek, hi: शुरुआत, ko: 발병, vi: sự khởi phát, id: awitan, ar: بدء الأعراض }
+    picture: scene onset
 
   - id: acute
     term: acute
@@ -30,6 +31,7 @@ terms:
       - inNotes: Well until this morning; CT confirms [acute] appendicitis.
       - toPatient: By [acute] I mean that it started recently, not that it's dangerous.
     translations: { es: agudo, pt: agudo, fr: aigu, de: akut, ru: острый, it: acuto, tr: akut, pl: ostry, hi: तीव्र, ko: 급성의, vi: cấp tính, id: akut, ar: حاد }
+    picture: graph patient(face=agony,hand=both-abdomen) shape=spike colour=red
 
   - id: chronic
     term: chronic
@@ -43,6 +45,7 @@ terms:
       - toColleague: Once pain has lasted over three months, we class it as [chronic].
       - inNotes: Anaemia appears [chronic] rather than acute; haemoglobin unchanged for five years.
     translations: { es: crónico, pt: crônico, fr: chronique, de: chronisch, ru: хронический, it: cronico, tr: kronik, pl: przewlekły, hi: दीर्घकालिक, ko: 만성의, vi: mạn tính, id: kronis, ar: مزمن }
+    picture: scene chronic
 
   - id: episode
     term: episode
@@ -55,6 +58,7 @@ terms:
       - toPatient: How many minutes does each [episode] usually last?
       - toColleague: She had a brief fainting [episode] on the toilet this morning.
     translations: { es: episodio, pt: episódio, fr: épisode, de: Episode, ru: эпизод, it: episodio, tr: epizot, pl: epizod, hi: लक्षण का एक दौर, ko: 삽화, vi: lần xuất hiện triệu chứng, id: episode, ar: نوبة }
+    picture: scene episode
 
   - id: sudden
     term: sudden
@@ -66,6 +70,7 @@ terms:
       - fromPatient: It was so [sudden]; one second Dad was talking and the next he'd collapsed.
       - toColleague: Any [sudden] head movement makes her dizzy.
     translations: { es: repentino, pt: súbito, fr: soudain, de: plötzlich, ru: внезапный, it: improvviso, tr: ani, pl: nagły, hi: अचानक होने वाला, ko: 갑작스러운, vi: đột ngột, id: mendadak, ar: مفاجئ }
+    picture: scene sudden
 
   - id: gradual
     term: gradual
@@ -79,6 +84,7 @@ terms:
       - toPatient: Don't expect results overnight; the improvement will be [gradual].
       - inNotes: No sudden event; [gradual] onset of knee pain over six months.
     translations: { es: gradual, pt: gradual, fr: graduel, de: allmählich, ru: постепенный, it: graduale, tr: kademeli, pl: stopniowy, hi: धीरे-धीरे होने वाला, ko: 점진적인, vi: từ từ, id: bertahap, ar: تدريجي }
+    picture: graph snail shape=gradual colour=amber
 
   - id: constant
     term: constant
@@ -92,6 +98,7 @@ terms:
       - fromPatient: The [constant] ringing in my ears never stops.
       - inNotes: Abdominal pain initially came in waves but is now [constant].
     translations: { es: constante, pt: constante, fr: constant, de: ständig, ru: постоянный, it: costante, tr: sürekli, pl: stały, hi: लगातार, ko: 끊임없는, vi: liên tục, id: terus-menerus, ar: متواصل }
+    picture: scene constant
 
   - id: on-and-off
     term: on and off
@@ -105,6 +112,7 @@ terms:
       - toPatient: Has it been bleeding all the time, or just [on and off]?
       - toColleague: She has been vomiting [on and off] all night.
     translations: { es: a ratos, pt: indo e vindo, fr: par intermittence, de: mit Unterbrechungen, ru: временами, it: a fasi alterne, tr: gelip giden şekilde, pl: z przerwami, hi: रुक-रुक कर, ko: 있다 없다 하며, vi: lúc có lúc không, id: hilang timbul, ar: بين حين وآخر }
+    picture: scene on-and-off
 
   - id: intermittent
     term: intermittent
@@ -118,6 +126,7 @@ terms:
       - toColleague: Is the tremor continuous or only [intermittent]?
       - toPatient: Because your palpitations are [intermittent], a single ECG could easily miss them.
     translations: { es: intermitente, pt: intermitente, fr: intermittent, de: intermittierend, ru: перемежающийся, it: intermittente, tr: aralıklı, pl: przerywany, hi: रुक-रुक कर होने वाला, ko: 간헐적인, vi: từng cơn, id: intermiten, ar: متقطع }
+    picture: graph shape=intermittent colour=red
 
   - id: worsen
     term: worsen
@@ -131,6 +140,7 @@ terms:
       - inNotes: Cellulitis has [worsened] despite antibiotics; redness now well beyond the marked line.
       - toColleague: His headache has [worsened] from a three to a nine.
     translations: { es: empeorar, pt: piorar, fr: s'aggraver, de: sich verschlimmern, ru: ухудшаться, it: peggiorare, tr: kötüleşmek, pl: pogarszać się, hi: और बिगड़ना, ko: 악화되다, vi: nặng lên, id: memburuk, ar: يزداد سوءًا }
+    picture: scene worsen
 
   - id: persistent
     term: persistent
@@ -144,6 +154,7 @@ terms:
       - inNotes: Admitted with [persistent] vomiting despite two different antiemetics.
       - toColleague: Nothing we try will stop his [persistent] hiccups.
     translations: { es: persistente, pt: persistente, fr: persistant, de: anhaltend, ru: стойкий, it: persistente, tr: inatçı, pl: uporczywy, hi: बना रहने वाला, ko: 지속적인, vi: dai dẳng, id: menetap, ar: مستمر }
+    picture: scene persistent
 
   - id: flare-up
     term: flare-up
@@ -156,6 +167,7 @@ terms:
       - toPatient: Only use the steroid cream during a [flare-up].
       - toColleague: His colitis is usually well controlled; this is his first [flare-up] in two years.
     translations: { es: brote, pt: crise, fr: poussée, de: Schub, ru: обострение, it: riacutizzazione, tr: alevlenme, pl: rzut choroby, hi: बीमारी का भड़कना, ko: 증상이 도짐, vi: đợt bùng phát, id: kumat, ar: هبّة المرض }
+    picture: scene flare-up
 
   - id: trigger
     term: trigger
@@ -168,6 +180,7 @@ terms:
       - toPatient: Keep a diary of what sets off your attacks, so we can spot your [triggers].
       - inNotes: Known asthma [triggers] include cat hair, pollen and cold air.
     translations: { es: desencadenante, pt: gatilho, fr: facteur déclenchant, de: Auslöser, ru: провоцирующий фактор, it: fattore scatenante, tr: tetikleyici, pl: czynnik wyzwalający, hi: लक्षण भड़काने वाला कारण, ko: 유발 요인, vi: yếu tố khởi phát, id: pemicu, ar: عامل محفز }
+    picture: scene trigger
 
   - id: relieve
     term: relieve
@@ -180,6 +193,7 @@ terms:
       - toPatient: A cool cloth may help to [relieve] the itching.
       - toColleague: Steroids won't cure it, but they should [relieve] her symptoms.
     translations: { es: aliviar, pt: aliviar, fr: soulager, de: lindern, ru: облегчать, it: alleviare, tr: hafifletmek, pl: łagodzić, hi: राहत देना, ko: 완화하다, vi: làm giảm, id: meredakan, ar: يخفف }
+    picture: change patient(face=pain,hand=forehead,hair=short)+throbbing@temple patient(face=calm,wear=cold-compress,hair=short) pill
 
   - id: resolve
     term: resolve
@@ -193,6 +207,7 @@ terms:
       - toPatient: Most sore throats [resolve] without any treatment.
       - toColleague: Her facial weakness fully [resolved] within an hour, and she's back to normal.
     translations: { es: resolverse, pt: resolver-se, fr: disparaître, de: sich zurückbilden, ru: разрешаться, it: risolversi, tr: tamamen düzelmek, pl: ustąpić, hi: पूरी तरह ठीक हो जाना, ko: 소실되다, vi: hết hẳn, id: hilang sepenuhnya, ar: يزول }
+    picture: change rash skin-intact
 
   - id: exacerbation
     term: exacerbation
@@ -205,6 +220,7 @@ terms:
       - toColleague: That's her third asthma [exacerbation] needing steroids this winter.
       - toPatient: If you're more breathless than usual and your phlegm changes, it may be an [exacerbation].
     translations: { es: exacerbación, pt: exacerbação, fr: exacerbation, de: Exazerbation, ru: обострение, it: esacerbazione, tr: akut alevlenme, pl: zaostrzenie, hi: रोग का अचानक बढ़ना, ko: 급성 악화, vi: đợt cấp, id: eksaserbasi, ar: تفاقم }
+    picture: scene exacerbation
 
   - id: come-and-go
     term: come and go
@@ -217,6 +233,7 @@ terms:
       - fromPatient: The rash [comes and goes], and of course it's vanished today.
       - toColleague: His groin lump seems to [come and go].
     translations: { es: ir y venir, pt: ir e vir, fr: aller et venir, de: kommen und gehen, ru: "то появляться, то исчезать", it: andare e venire, tr: gelip gitmek, pl: pojawiać się i znikać, hi: आते-जाते रहना, ko: 생겼다 없어졌다 하다, vi: lúc bị lúc hết, id: datang dan pergi, ar: يأتي ويذهب }
+    picture: scene come-and-go
 
   - id: recurrent
     term: recurrent
@@ -230,6 +247,7 @@ terms:
       - toPatient: When urine infections keep coming back like this, we call them [recurrent].
       - toColleague: She's here again with her [recurrent] nosebleeds.
     translations: { es: recurrente, pt: recorrente, fr: récidivant, de: rezidivierend, ru: рецидивирующий, it: ricorrente, tr: tekrarlayan, pl: nawracający, hi: बार-बार होने वाला, ko: 재발성의, vi: tái diễn, id: berulang, ar: متكرر }
+    picture: scene recurrent
 
   - id: duration
     term: duration
@@ -242,6 +260,7 @@ terms:
       - inNotes: Presents with hoarseness of six weeks' [duration].
       - toPatient: Antivirals may shorten the [duration] of flu by about a day.
     translations: { es: duración, pt: duração, fr: durée, de: Dauer, ru: продолжительность, it: durata, tr: süre, pl: czas trwania, hi: अवधि, ko: 지속 기간, vi: thời gian kéo dài, id: durasi, ar: مدة }
+    picture: scene duration
 
   - id: attack
     term: attack
@@ -254,6 +273,7 @@ terms:
       - toPatient: A gout [attack] often strikes at night, usually in the big toe.
       - inNotes: Violent [attacks] of vertigo lasting two hours, with tinnitus in left ear.
     translations: { es: ataque, pt: ataque, fr: crise, de: Anfall, ru: приступ, it: attacco, tr: atak, pl: napad, hi: दौरा, ko: 발작, vi: cơn, id: serangan, ar: هجمة }
+    picture: scene attack
 
   - id: occasional
     term: occasional
@@ -266,6 +286,7 @@ terms:
       - inNotes: Reflux now just [occasional], less than once a month.
       - toPatient: Don't worry about the [occasional] missed heartbeat.
     translations: { es: ocasional, pt: ocasional, fr: occasionnel, de: gelegentlich, ru: эпизодический, it: occasionale, tr: ara sıra olan, pl: sporadyczny, hi: कभी-कभार होने वाला, ko: 가끔 있는, vi: thỉnh thoảng, id: sesekali, ar: يحدث أحيانًا }
+    picture: calendar patient(hand=forehead,face=wince) days=3,20 colour=red
 
   - id: progressive
     term: progressive
@@ -279,6 +300,7 @@ terms:
       - inNotes: Three months of [progressive] dysphagia, first to solids and now to liquids.
       - toColleague: His [progressive] weakness has now reached his arms.
     translations: { es: progresivo, pt: progressivo, fr: évolutif, de: fortschreitend, ru: прогрессирующий, it: progressivo, tr: ilerleyici, pl: postępujący, hi: लगातार बढ़ने वाला, ko: 진행성의, vi: tiến triển nặng dần, id: progresif, ar: مترقٍّ }
+    picture: scene progressive
 
   - id: aggravate
     term: aggravate
@@ -291,6 +313,7 @@ terms:
       - toPatient: Scratching will only [aggravate] the rash.
       - fromPatient: I went back to running too soon and [aggravated] my old knee injury.
     translations: { es: agravar, pt: agravar, fr: aggraver, de: verstärken, ru: усугублять, it: aggravare, tr: şiddetlendirmek, pl: nasilać, hi: तकलीफ़ बढ़ाना, ko: 악화시키다, vi: làm nặng thêm, id: memperberat, ar: يفاقم }
+    picture: scene aggravate
 
   - id: long-standing
     term: long-standing
@@ -304,6 +327,7 @@ terms:
       - inNotes: Limp is [long-standing], dating from childhood polio; no new injury.
       - toPatient: You've had this for twenty years, and such a [long-standing] problem won't improve overnight.
     translations: { es: de larga evolución, pt: de longa data, fr: de longue date, de: langjährig, ru: давний, it: di lunga data, tr: uzun süredir var olan, pl: wieloletni, hi: बरसों पुराना, ko: 오래된, vi: lâu năm, id: menahun, ar: قديم العهد }
+    picture: scene long-standing
 
   - id: out-of-the-blue
     term: out of the blue
@@ -315,6 +339,7 @@ terms:
       - toPatient: Did anything set off the panic, or did it come [out of the blue]?
       - toColleague: He'd been well all shift, and then, [out of the blue], he collapsed.
     translations: { es: de la nada, pt: do nada, fr: sans crier gare, de: aus heiterem Himmel, ru: ни с того ни с сего, it: di punto in bianco, tr: durup dururken, pl: ni stąd ni zowąd, hi: बैठे-बिठाए अचानक, ko: 난데없이, vi: bỗng dưng, id: tiba-tiba tanpa sebab, ar: دون سابق إنذار }
+    picture: scene out-of-the-blue
 
   - id: bout
     term: bout
@@ -326,6 +351,7 @@ terms:
       - toPatient: After a [bout] of diarrhoea, stay off work for another two days.
       - toColleague: Mr Reid has been frailer since his [bout] of pneumonia in January.
     translations: { es: acceso, pt: episódio passageiro, fr: accès, de: kurze Krankheitsphase, ru: эпизод болезни, it: breve periodo di malattia, tr: kısa hastalık dönemi, pl: krótki okres choroby, hi: बीमारी का छोटा दौर, ko: 한차례 앓음, vi: trận ốm, id: masa sakit singkat, ar: وعكة }
+    picture: calendar patient(face=sick,wear=thermometer,alsoWear=blanket) days=9-12 colour=red
 
   - id: subside
     term: subside
@@ -339,6 +365,7 @@ terms:
       - inNotes: Fever gradually [subsiding], from 39.5 yesterday to 37.9 today.
       - toColleague: Wait for this contraction to [subside] before you examine her.
     translations: { es: ceder, pt: ceder, fr: s'atténuer, de: abklingen, ru: стихать, it: attenuarsi, tr: yatışmak, pl: słabnąć, hi: धीरे-धीरे कम होना, ko: 가라앉다, vi: dịu dần, id: mereda, ar: يخمد }
+    picture: scene subside
 
   - id: relapse
     term: relapse
@@ -353,6 +380,7 @@ terms:
       - toPatient: Stopping your antidepressant too early could cause a [relapse].
       - fromPatient: I was sober for eight months, but I had a [relapse] at Christmas.
     translations: { es: recaída, pt: recaída, fr: rechute, de: Rückfall, ru: рецидив, it: ricaduta, tr: nüks, pl: nawrót, hi: बीमारी का लौटना, ko: 재발, vi: sự tái phát, id: kekambuhan, ar: انتكاسة }
+    picture: graph patient(face=sad,complexion=pale,wear=blanket) shape=relapse colour=red
 
   - id: fluctuate
     term: fluctuate
@@ -365,6 +393,7 @@ terms:
       - toPatient: It's normal for your weight to [fluctuate] a little.
       - inNotes: Blood glucose [fluctuating] widely, between 3 and 22 mmol/L.
     translations: { es: fluctuar, pt: oscilar, fr: fluctuer, de: schwanken, ru: колебаться, it: oscillare, tr: dalgalanmak, pl: wahać się, hi: घटना-बढ़ना, ko: 오르내리다, vi: dao động, id: berfluktuasi, ar: يتذبذب }
+    picture: graph thermometer shape=fluctuating colour=purple
 
   - id: prolonged
     term: prolonged
@@ -377,6 +406,7 @@ terms:
       - toPatient: Try to avoid sitting still for [prolonged] periods.
       - toColleague: She's exhausted after a [prolonged] labour of nearly thirty hours.
     translations: { es: prolongado, pt: prolongado, fr: prolongé, de: lang andauernd, ru: затяжной, it: prolungato, tr: uzamış, pl: przedłużający się, hi: देर तक चलने वाला, ko: 장시간의, vi: kéo dài, id: berkepanjangan, ar: مطوَّل }
+    picture: scene prolonged
 
   - id: transient
     term: transient
@@ -389,6 +419,7 @@ terms:
       - toPatient: The warm flush from the dye is [transient] and passes in seconds.
       - toColleague: That brief dip in his oxygen was only [transient].
     translations: { es: transitorio, pt: transitório, fr: transitoire, de: vorübergehend, ru: преходящий, it: transitorio, tr: geçici, pl: przemijający, hi: क्षणिक, ko: 일과성의, vi: thoáng qua, id: sesaat, ar: عابر }
+    picture: scene transient
 
   - id: linger
     term: linger
@@ -401,6 +432,7 @@ terms:
       - fromPatient: The fever has gone but the tiredness still [lingers].
       - inNotes: Shingles rash healed in May, though some nerve pain has [lingered] since.
     translations: { es: tardar en irse, pt: demorar a passar, fr: traîner, de: sich hinziehen, ru: долго не проходить, it: trascinarsi, tr: bir türlü geçmemek, pl: utrzymywać się, hi: देर तक बना रहना, ko: 좀처럼 가시지 않다, vi: còn dây dưa, id: tak kunjung hilang, ar: يبقى مدة طويلة }
+    picture: scene linger
 
   - id: first-thing
     term: first thing
@@ -412,6 +444,7 @@ terms:
       - toPatient: Collect the urine sample [first thing], as soon as you get out of bed.
       - toColleague: It's too late to scan her tonight, so we'll do it [first thing] tomorrow.
     translations: { es: a primera hora, pt: logo cedo, fr: à la première heure, de: gleich morgens, ru: с самого утра, it: di prima mattina, tr: sabah ilk iş, pl: z samego rana, hi: सुबह उठते ही, ko: 아침에 일어나자마자, vi: ngay sáng sớm, id: pagi-pagi sekali, ar: في أول الصباح }
+    picture: scene first-thing
 
   - id: nocturnal
     term: nocturnal
@@ -425,6 +458,7 @@ terms:
       - toColleague: His seizures are purely [nocturnal]; he's never had one in the daytime.
       - toColleague: Those [nocturnal] leg cramps are ruining his sleep.
     translations: { es: nocturno, pt: noturno, fr: nocturne, de: nächtlich, ru: ночной, it: notturno, tr: gece ortaya çıkan, pl: nocny, hi: रात में होने वाला, ko: 야간의, vi: về đêm, id: nokturnal, ar: ليلي }
+    picture: scene nocturnal
 
   - id: fortnight
     term: fortnight
@@ -437,3 +471,4 @@ terms:
       - toPatient: These fourteen daily tablets will last you a [fortnight].
       - toColleague: She injects adalimumab once a [fortnight], every other Friday.
     translations: { es: dos semanas, pt: duas semanas, fr: quinze jours, de: vierzehn Tage, ru: две недели, it: due settimane, tr: iki hafta, pl: dwa tygodnie, hi: पखवाड़ा, ko: 2주, vi: hai tuần, id: dua minggu, ar: أسبوعان }
+    picture: calendar days=1-14 text=14 colour=green
