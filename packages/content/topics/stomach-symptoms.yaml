@@ -3,7 +3,7 @@ order: 14
 group: history
 roles: [doctor, nurse, student]
 exams: [OET, NCLEX, USMLE, PLAB]
-coverTermId: heartburn
+coverTermId: nausea
 titles: { en: Stomach and swallowing symptoms, es: Síntomas de estómago y deglución, pt: Sintomas do estômago e da deglutição, fr: Troubles de l'estomac et de la déglutition, de: Magen- und Schluckbeschwerden, ru: Жалобы на желудок и глотание, it: Disturbi di stomaco e deglutizione, tr: Mide ve yutma belirtileri, pl: Objawy żołądkowe i połykanie, hi: पेट और निगलने के लक्षण, ko: 위장과 삼킴 증상, vi: Triệu chứng dạ dày và nuốt, id: Gejala lambung dan menelan, ar: أعراض المعدة والبلع }
 terms:
   - id: nausea
@@ -18,6 +18,7 @@ terms:
       - inNotes: Ondansetron given for [nausea]; has not actually vomited.
       - fromPatient: A wave of [nausea] hits me whenever I smell food cooking.
     translations: { es: náuseas, pt: náusea, fr: nausées, de: Übelkeit, ru: тошнота, it: nausea, tr: bulantı, pl: nudności, hi: मतली, ko: 메스꺼움, vi: buồn nôn, id: mual, ar: غثيان }
+    picture: patient(face=sick,hand=mouth,complexion=green,clothes=purple) stomach(tint=green)+dizzy
 
   - id: vomit
     term: vomit
@@ -31,6 +32,7 @@ terms:
       - toColleague: She [vomited] her whole breakfast, and her tablets came up with it.
       - inNotes: Child has [vomited] three times since the head injury; CT requested.
     translations: { es: vomitar, pt: vomitar, fr: vomir, de: erbrechen, ru: рвать, it: vomitare, tr: kusmak, pl: wymiotować, hi: उल्टी करना, ko: 구토하다, vi: nôn, id: muntah, ar: يتقيأ }
+    picture: scene vomit background=purple
 
   - id: abdominal-pain
     term: abdominal pain
@@ -44,6 +46,7 @@ terms:
       - toColleague: He's clutching his belly with severe [abdominal pain].
       - toPatient: If you get bad [abdominal pain] or a swollen tummy after the colonoscopy, ring us.
     translations: { es: dolor abdominal, pt: dor abdominal, fr: douleur abdominale, de: Bauchschmerzen, ru: боль в животе, it: dolore addominale, tr: karın ağrısı, pl: ból brzucha, hi: पेट दर्द, ko: 복통, vi: đau bụng, id: nyeri perut, ar: ألم في البطن }
+    picture: patient(pose=doubled-over).abdomen+pain
 
   - id: appetite
     term: appetite
@@ -55,6 +58,7 @@ terms:
       - fromPatient: These steroids have given me an enormous [appetite].
       - inNotes: Good [appetite] today; finished lunch and asked for seconds.
     translations: { es: apetito, pt: apetite, fr: appétit, de: Appetit, ru: аппетит, it: appetito, tr: iştah, pl: apetyt, hi: भूख, ko: 식욕, vi: cảm giác thèm ăn, id: nafsu makan, ar: شهية }
+    picture: scene appetite
 
   - id: heartburn
     term: heartburn
@@ -67,6 +71,7 @@ terms:
       - toPatient: An antacid should settle the [heartburn] in your chest.
       - inNotes: 34 weeks pregnant; [heartburn] behind the sternum whenever she lies down after meals.
     translations: { es: acidez, pt: azia, fr: brûlures d'estomac, de: Sodbrennen, ru: изжога, it: bruciore di stomaco, tr: mide yanması, pl: zgaga, hi: सीने में जलन, ko: 속쓰림, vi: ợ nóng, id: rasa panas di dada, ar: حرقة المعدة }
+    picture: patient(face=wince,hand=abdomen,clothes=navy).chest+burning
 
   - id: nauseous
     term: nauseous
@@ -81,6 +86,7 @@ terms:
       - toColleague: Mrs Wong still feels [nauseous] despite the antiemetic.
       - toPatient: If the morphine makes you [nauseous], we can give you something for the sickness.
     translations: { es: con náuseas, pt: nauseado, fr: nauséeux, de: übel, ru: испытывающий тошноту, it: nauseato, tr: midesi bulanan, pl: mający mdłości, hi: जी मिचलाता हुआ, ko: 속이 메스꺼운, vi: thấy buồn nôn, id: merasa mual, ar: يشعر بالغثيان }
+    picture: patient(face=sick,complexion=green,hand=hold-both,age=older)+on(sick-bowl)@held+sweat
 
   - id: bloated
     term: bloated
@@ -93,6 +99,7 @@ terms:
       - toPatient: Trapped gas can make you feel [bloated].
       - inNotes: Says she feels [bloated] like a balloon, though abdomen is flat on examination.
     translations: { es: hinchado, pt: estufado, fr: ballonné, de: aufgebläht, ru: с ощущением вздутия, it: con la pancia gonfia, tr: şişkin, pl: wzdęty, hi: पेट फूला हुआ, ko: 더부룩한, vi: đầy hơi, id: kembung, ar: منتفخ البطن }
+    picture: scene bloated
 
   - id: indigestion
     term: indigestion
@@ -105,6 +112,7 @@ terms:
       - toColleague: He blamed a heavy dinner for his [indigestion], but the ECG shows an infarct.
       - toPatient: How often do you buy antacids or other [indigestion] remedies?
     translations: { es: indigestión, pt: má digestão, fr: digestion difficile, de: Verdauungsbeschwerden, ru: несварение, it: cattiva digestione, tr: hazımsızlık, pl: niestrawność, hi: बदहज़मी, ko: 소화불량, vi: khó tiêu, id: gangguan pencernaan, ar: عسر الهضم }
+    picture: scene indigestion
 
   - id: loss-of-appetite
     term: loss of appetite
@@ -118,6 +126,7 @@ terms:
       - inNotes: Marked [loss of appetite] since her husband died; no interest in meals.
       - toColleague: His [loss of appetite] explains the untouched meal trays.
     translations: { es: pérdida de apetito, pt: perda de apetite, fr: perte d'appétit, de: Appetitlosigkeit, ru: потеря аппетита, it: inappetenza, tr: iştahsızlık, pl: utrata apetytu, hi: भूख न लगना, ko: 식욕 부진, vi: chán ăn, id: hilang nafsu makan, ar: فقدان الشهية }
+    picture: scene loss-of-appetite
 
   - id: dysphagia
     term: dysphagia
@@ -131,6 +140,7 @@ terms:
       - inNotes: Worsening [dysphagia] to solids; bread and meat stick behind the sternum.
       - toPatient: The stroke has weakened your father's swallow, a problem known as [dysphagia].
     translations: { es: disfagia, pt: disfagia, fr: dysphagie, de: Schluckstörung, ru: дисфагия, it: disfagia, tr: yutma güçlüğü, pl: dysfagia, hi: निगलने में कठिनाई, ko: 연하곤란, vi: khó nuốt, id: disfagia, ar: عسر البلع }
+    picture: scene dysphagia
 
   - id: distended
     term: distended
@@ -144,6 +154,7 @@ terms:
       - toColleague: His [distended] abdomen is as tight as a drum.
       - toPatient: Your tummy looks [distended] because several litres of fluid have collected inside.
     translations: { es: distendido, pt: distendido, fr: distendu, de: aufgetrieben, ru: вздутый, it: disteso, tr: distandü, pl: rozdęty, hi: फूला और तना हुआ, ko: 팽만한, vi: chướng, id: mengalami distensi, ar: متمدد }
+    picture: scene distended
 
   - id: jaundice
     term: jaundice
@@ -156,6 +167,7 @@ terms:
       - inNotes: Painless [jaundice] with pale stools and dark urine; bilirubin 180.
       - fromPatient: My first baby had [jaundice] and spent two days under the blue lights.
     translations: { es: ictericia, pt: icterícia, fr: ictère, de: Gelbsucht, ru: желтуха, it: ittero, tr: sarılık, pl: żółtaczka, hi: पीलिया, ko: 황달, vi: vàng da, id: ikterus, ar: يرقان }
+    picture: patient(complexion=yellow,face=worried) liver
 
   - id: gastrointestinal
     term: gastrointestinal
@@ -170,6 +182,7 @@ terms:
       - inNotes: No [gastrointestinal] symptoms; specifically denies nausea, vomiting and diarrhoea.
       - toPatient: The capsule camera takes pictures as it travels through your [gastrointestinal] tract.
     translations: { es: gastrointestinal, pt: gastrointestinal, fr: gastro-intestinal, de: gastrointestinal, ru: желудочно-кишечный, it: gastrointestinale, tr: gastrointestinal, pl: żołądkowo-jelitowy, hi: पेट और आँतों से संबंधित, ko: 위장관의, vi: thuộc đường tiêu hóa, id: saluran cerna, ar: معدي معوي }
+    picture: digestive-system
 
   - id: wind
     term: wind
@@ -183,6 +196,7 @@ terms:
       - fromPatient: Beans and cabbage give me terrible [wind], and it's so embarrassing.
       - toColleague: Her pain was just trapped [wind]; it went after a good burp.
     translations: { es: gases, pt: gases, fr: gaz, de: Blähungen, ru: газы, it: aria nella pancia, tr: gaz, pl: wiatry, hi: पेट की गैस, ko: 배 속 가스, vi: hơi trong bụng, id: angin di perut, ar: غازات }
+    picture: scene wind
 
   - id: epigastric
     term: epigastric
@@ -196,6 +210,7 @@ terms:
       - toColleague: He points just below his breastbone, so I've charted it as [epigastric] pain.
       - toColleague: Pancreatitis usually causes severe [epigastric] pain.
     translations: { es: epigástrico, pt: epigástrico, fr: épigastrique, de: epigastrisch, ru: эпигастральный, it: epigastrico, tr: epigastrik, pl: w nadbrzuszu, hi: पेट के ऊपरी मध्य भाग का, ko: 명치 부위의, vi: vùng thượng vị, id: di ulu hati, ar: شرسوفي }
+    picture: scene epigastric
 
   - id: haematemesis
     term: haematemesis
@@ -211,6 +226,7 @@ terms:
       - inNotes: Known oesophageal varices; bright red [haematemesis] twice today, for emergency endoscopy.
       - toColleague: A bleeding stomach ulcer caused her [haematemesis].
     translations: { es: hematemesis, pt: hematêmese, fr: hématémèse, de: Bluterbrechen, ru: кровавая рвота, it: ematemesi, tr: hematemez, pl: krwawe wymioty, hi: खून की उल्टी, ko: 토혈, vi: nôn ra máu, id: muntah darah, ar: قيء دموي }
+    picture: scene haematemesis
 
   - id: retch
     term: retch
@@ -225,6 +241,7 @@ terms:
       - toColleague: His stomach is empty now, yet he continues to [retch] over the bowl.
       - inNotes: Nauseated after anaesthetic and [retched] several times without vomiting.
     translations: { es: tener arcadas, pt: ter ânsia de vômito, fr: avoir des haut-le-cœur, de: trocken würgen, ru: испытывать рвотные позывы, it: avere conati di vomito, tr: öğürmek, pl: mieć suche torsje, hi: सूखी उबकाई आना, ko: 헛구역질하다, vi: nôn khan, id: muntah kering, ar: يتهوع }
+    picture: scene retch
 
   - id: burp
     term: burp
@@ -236,6 +253,7 @@ terms:
       - toPatient: We put air into your stomach during the test, so you may [burp] afterwards.
       - inNotes: Baby settled once he had [burped] over his mother's shoulder.
     translations: { es: eructar, pt: arrotar, fr: roter, de: aufstoßen, ru: отрыгивать, it: ruttare, tr: geğirmek, pl: bekać, hi: डकार लेना, ko: 트림하다, vi: ợ hơi, id: bersendawa, ar: يتجشأ }
+    picture: scene burp
 
   - id: coffee-ground-vomit
     term: coffee-ground vomit
@@ -249,6 +267,7 @@ terms:
       - inNotes: On warfarin; one dark, granular [coffee-ground vomit] overnight but no fresh blood.
       - toPatient: Old blood in the stomach comes up as [coffee-ground vomit].
     translations: { es: vómito en posos de café, pt: vômito em borra de café, fr: vomissement marc de café, de: Kaffeesatzerbrechen, ru: рвота кофейной гущей, it: vomito caffeano, tr: kahve telvesi şeklinde kusma, pl: fusowate wymioty, hi: कॉफ़ी के चूरे जैसी उल्टी, ko: 커피 찌꺼기 같은 구토물, vi: chất nôn như bã cà phê, id: muntah seperti ampas kopi, ar: قيء كطحل القهوة }
+    picture: vomit-coffee-ground hot-beverage
 
   - id: go-down-the-wrong-way
     term: go down the wrong way
@@ -261,6 +280,7 @@ terms:
       - toPatient: Do drinks ever [go down the wrong way]?
       - toPatient: Food that [goes down the wrong way] can reach your lungs and cause pneumonia.
     translations: { es: irse por el otro lado, pt: descer pelo lugar errado, fr: passer de travers, de: in die falsche Kehle geraten, ru: попасть не в то горло, it: andare di traverso, tr: genzine kaçmak, pl: wpaść nie w tę dziurkę, hi: साँस की नली में चला जाना, ko: 사레들리다, vi: bị sặc, id: masuk ke saluran yang salah, ar: يدخل في مجرى النفس }
+    picture: scene go-down-the-wrong-way
 
   - id: hiccups
     term: hiccups
@@ -272,6 +292,7 @@ terms:
       - toPatient: Those rhythmic little jumps mean your baby has [hiccups].
       - inNotes: Tumour irritating the diaphragm; three days of [hiccups] are preventing sleep.
     translations: { es: hipo, pt: soluço, fr: hoquet, de: Schluckauf, ru: икота, it: singhiozzo, tr: hıçkırık, pl: czkawka, hi: हिचकी, ko: 딸꾹질, vi: nấc cụt, id: cegukan, ar: فواق }
+    picture: scene hiccups
 
   - id: bile
     term: bile
@@ -283,6 +304,7 @@ terms:
       - toPatient: Your gallbladder stores the [bile] that your liver makes.
       - toColleague: The drain fluid has turned green since her cholecystectomy; could it be a [bile] leak?
     translations: { es: bilis, pt: bile, fr: bile, de: Galle, ru: желчь, it: bile, tr: safra, pl: żółć, hi: पित्त, ko: 담즙, vi: dịch mật, id: empedu, ar: العصارة الصفراوية }
+    picture: scene bile background=amber
 
   - id: bilious
     term: bilious
@@ -295,6 +317,7 @@ terms:
       - inNotes: Nasogastric tube drained 600 mL of green [bilious] fluid overnight.
       - toColleague: Was the baby's vomit milky or [bilious]?
     translations: { es: bilioso, pt: bilioso, fr: bilieux, de: gallig, ru: с примесью желчи, it: biliare, tr: safralı, pl: żółciowy, hi: पित्तयुक्त, ko: 담즙성의, vi: lẫn dịch mật, id: bercampur empedu, ar: صفراوي }
+    picture: vomit-bilious gallbladder
 
   - id: emesis
     term: emesis
@@ -308,6 +331,7 @@ terms:
       - toColleague: He's about to throw up; pass me the [emesis] basin.
       - toColleague: Has she had any more [emesis] since the ondansetron?
     translations: { es: vómito, pt: êmese, fr: vomissement, de: Erbrechen, ru: рвота, it: emesi, tr: kusma, pl: wymioty, hi: वमन, ko: 구토, vi: sự nôn ói, id: muntahan, ar: قيء }
+    picture: scene emesis
 
   - id: digest
     term: digest
@@ -319,6 +343,7 @@ terms:
       - toPatient: Your pancreas makes the enzymes that help you to [digest] your meals.
       - inNotes: Vomit contained partly [digested] food eaten the previous evening.
     translations: { es: digerir, pt: digerir, fr: digérer, de: verdauen, ru: переваривать, it: digerire, tr: sindirmek, pl: trawić, hi: पचाना, ko: 소화하다, vi: tiêu hóa, id: mencerna, ar: يهضم }
+    picture: scene digest
 
   - id: gag
     term: gag
@@ -330,6 +355,7 @@ terms:
       - fromPatient: I [gag] whenever the toothbrush touches the back of my tongue.
       - toColleague: He's waking up and [gagging] on the oral airway, so let's take it out.
     translations: { es: tener reflejo nauseoso, pt: ter reflexo de vômito, fr: avoir un réflexe nauséeux, de: würgen, ru: давиться, it: avere il riflesso del vomito, tr: öğürme refleksi göstermek, pl: mieć odruch wymiotny, hi: उबकाई आना, ko: 구역 반사가 일어나다, vi: bị ọe, id: refleks ingin muntah, ar: يصاب بمنعكس التقيؤ }
+    picture: scene gag
 
   - id: regurgitate
     term: regurgitate
@@ -343,6 +369,7 @@ terms:
       - toPatient: Most babies [regurgitate] a little milk.
       - toColleague: She hasn't fasted, so she could silently [regurgitate] and aspirate under anaesthetic.
     translations: { es: regurgitar, pt: regurgitar, fr: régurgiter, de: regurgitieren, ru: срыгивать, it: rigurgitare, tr: yediği ağzına gelmek, pl: ulewać, hi: खाना वापस मुँह में आना, ko: 게우다, vi: trớ, id: mengalami regurgitasi, ar: يرتجع الطعام إلى فمه }
+    picture: scene regurgitate
 
   - id: projectile
     term: projectile
@@ -355,6 +382,7 @@ terms:
       - inNotes: Five-week-old with [projectile] milky vomits after every feed; possible pyloric stenosis.
       - toPatient: Was the vomiting [projectile] or just a dribble?
     translations: { es: en proyectil, pt: em jato, fr: en jet, de: schwallartig, ru: фонтаном, it: a getto, tr: fışkırır tarzda, pl: chlustający, hi: फव्वारे जैसी, ko: 분출성의, vi: nôn vọt, id: menyembur, ar: قذفي }
+    picture: scene projectile
 
   - id: sour-taste
     term: sour taste
@@ -366,6 +394,7 @@ terms:
       - toPatient: Does the acid leave a [sour taste]?
       - inNotes: Heartburn and [sour taste] in mouth have both resolved on omeprazole.
     translations: { es: sabor agrio, pt: gosto azedo, fr: goût acide, de: saurer Geschmack, ru: кислый привкус, it: sapore acido, tr: ekşi tat, pl: kwaśny posmak, hi: खट्टा स्वाद, ko: 신맛, vi: vị chua, id: rasa asam, ar: طعم حامض }
+    picture: scene sour-taste
 
   - id: early-satiety
     term: early satiety
@@ -378,6 +407,7 @@ terms:
       - inNotes: Persistent bloating and [early satiety], with fullness after half a sandwich; pelvic ultrasound requested.
       - toColleague: A spleen pressing on the stomach causes [early satiety].
     translations: { es: saciedad precoz, pt: saciedade precoce, fr: satiété précoce, de: frühes Sättigungsgefühl, ru: раннее насыщение, it: sazietà precoce, tr: erken doyma, pl: wczesne uczucie sytości, hi: जल्दी पेट भर जाना, ko: 조기 포만감, vi: no sớm, id: cepat kenyang, ar: الشبع المبكر }
+    picture: scene early-satiety
 
   - id: postprandial
     term: postprandial
@@ -391,6 +421,7 @@ terms:
       - toColleague: We need both fasting and [postprandial] glucose readings.
       - toColleague: She's become afraid to eat because of the [postprandial] pain.
     translations: { es: posprandial, pt: pós-prandial, fr: postprandial, de: postprandial, ru: постпрандиальный, it: postprandiale, tr: yemek sonrası, pl: poposiłkowy, hi: भोजन के बाद का, ko: 식후의, vi: sau ăn, id: setelah makan, ar: تالٍ للأكل }
+    picture: scene postprandial
 
   - id: food-intolerance
     term: food intolerance
@@ -402,6 +433,7 @@ terms:
       - fromPatient: Could a [food intolerance] explain my cramps after eating bread?
       - inNotes: Allergy tests negative; dietitian to trial an elimination diet for suspected [food intolerance].
     translations: { es: intolerancia alimentaria, pt: intolerância alimentar, fr: intolérance alimentaire, de: Nahrungsmittelunverträglichkeit, ru: пищевая непереносимость, it: intolleranza alimentare, tr: gıda intoleransı, pl: nietolerancja pokarmowa, hi: खाद्य असहिष्णुता, ko: 음식 불내증, vi: không dung nạp thực phẩm, id: intoleransi makanan, ar: عدم تحمل الطعام }
+    picture: cause glass-of-milk patient(face=wince,hand=both-abdomen).abdomen+cramp
 
   - id: odynophagia
     term: odynophagia
@@ -415,6 +447,7 @@ terms:
       - inNotes: Burning [odynophagia] with each mouthful; endoscopy shows oesophageal thrush.
       - toColleague: His [odynophagia] makes even swallowing saliva painful.
     translations: { es: odinofagia, pt: odinofagia, fr: odynophagie, de: Odynophagie, ru: одинофагия, it: odinofagia, tr: odinofaji, pl: odynofagia, hi: निगलते समय दर्द, ko: 연하통, vi: nuốt đau, id: nyeri menelan, ar: ألم البلع }
+    picture: scene odynophagia
 
   - id: rumbling
     term: rumbling
@@ -426,6 +459,7 @@ terms:
       - toPatient: That [rumbling] means your bowel is waking up.
       - inNotes: Reports wind and noisy abdominal [rumbling] within an hour of drinking milk.
     translations: { es: ruido de tripas, pt: ronco na barriga, fr: gargouillis, de: Magenknurren, ru: урчание, it: brontolio, tr: guruldama, pl: burczenie, hi: गुड़गुड़ाहट, ko: 꼬르륵 소리, vi: sôi bụng, id: bunyi keroncongan, ar: قرقرة البطن }
+    picture: scene rumbling
 
   - id: motion-sickness
     term: motion sickness
@@ -438,3 +472,4 @@ terms:
       - toPatient: Facing backwards in the ambulance can bring on [motion sickness], so here's a bowl.
       - inNotes: History of [motion sickness] on car journeys; higher risk of vomiting after anaesthetic.
     translations: { es: mareo por movimiento, pt: enjoo de movimento, fr: mal des transports, de: Reisekrankheit, ru: укачивание, it: cinetosi, tr: taşıt tutması, pl: choroba lokomocyjna, hi: सफ़र में जी मिचलाना, ko: 멀미, vi: say tàu xe, id: mabuk perjalanan, ar: دوار الحركة }
+    picture: scene motion-sickness
