@@ -3,7 +3,7 @@ order: 21
 group: ward
 roles: [nurse, student, other]
 exams: [OET, NCLEX, PLAB]
-coverTermId: bandage
+coverTermId: suture
 titles: { en: "Wounds, dressings and pressure care", es: "Heridas, curas y úlceras por presión", pt: "Feridas, curativos e lesões por pressão", fr: "Plaies, pansements et escarres", de: "Wunden, Verbände und Dekubituspflege", ru: "Раны, перевязки и пролежни", it: "Ferite, medicazioni e lesioni da pressione", tr: "Yara, pansuman ve bası bakımı", pl: "Rany, opatrunki i odleżyny", hi: "घाव, मरहम-पट्टी और दबाव से बचाव", ko: "상처, 드레싱과 욕창 간호", vi: "Vết thương, thay băng và loét tì đè", id: "Luka, balutan, dan luka tekan", ar: الجروح والضمادات وقرح الضغط }
 terms:
   - id: wound
@@ -17,6 +17,7 @@ terms:
       - inNotes: Abdominal [wound] clean on day three after surgery, with edges well together.
       - toColleague: He fell through a window, and there may still be glass deep in the [wound].
     translations: { es: herida, pt: ferida, fr: plaie, de: Wunde, ru: рана, it: ferita, tr: yara, pl: rana, hi: घाव, ko: 상처, vi: vết thương, id: luka, ar: جرح }
+    picture: open-wound
 
   - id: dressing
     term: dressing
@@ -29,6 +30,7 @@ terms:
       - inNotes: Burn cleaned and covered with a non-adherent silicone [dressing].
       - toColleague: Give her analgesia before the [dressing] change, because peeling the old one off hurts.
     translations: { es: apósito, pt: curativo, fr: pansement, de: Wundauflage, ru: повязка, it: medicazione, tr: pansuman, pl: opatrunek, hi: मरहम-पट्टी, ko: 드레싱, vi: băng vết thương, id: balutan, ar: ضمادة }
+    picture: dressing
 
   - id: stitches
     term: stitches
@@ -41,6 +43,7 @@ terms:
       - toPatient: Your [stitches] are made of dissolving thread, so nobody has to take them out.
       - fromPatient: The midwife sewed me up after the birth; I had six [stitches].
     translations: { es: puntos, pt: pontos, fr: points de suture, de: Fäden, ru: швы, it: punti, tr: dikişler, pl: szwy, hi: टाँके, ko: 실밥, vi: mũi khâu, id: jahitan, ar: غرز }
+    picture: stitched-wound
 
   - id: heal
     term: heal
@@ -52,6 +55,7 @@ terms:
       - fromPatient: I've had this sore on my lip for two months, and it just won't [heal].
       - inNotes: X-ray shows that the fracture has [healed] in a good position.
     translations: { es: cicatrizar, pt: cicatrizar, fr: cicatriser, de: heilen, ru: заживать, it: rimarginarsi, tr: iyileşmek, pl: goić się, hi: घाव भरना, ko: 아물다, vi: lành, id: sembuh, ar: يلتئم }
+    picture: change laceration skin-intact hourglass-not-done
 
   - id: bandage
     term: bandage
@@ -63,6 +67,7 @@ terms:
       - fromPatient: The [bandage] is wrapped so tightly that my fingers are going numb.
       - inNotes: Wool and crêpe [bandage] applied in a spiral from toe to knee.
     translations: { es: venda, pt: atadura, fr: bandage, de: Binde, ru: бинт, it: benda, tr: sargı, pl: bandaż, hi: पट्टी, ko: 붕대, vi: băng cuộn, id: perban, ar: رباط }
+    picture: bandage
 
   - id: pressure-ulcer
     term: pressure ulcer
@@ -77,6 +82,7 @@ terms:
       - toPatient: Lying in one position can cause a [pressure ulcer].
       - toColleague: His tight oxygen tubing has caused [pressure ulcers] behind both ears.
     translations: { es: úlcera por presión, pt: lesão por pressão, fr: escarre, de: Dekubitus, ru: пролежень, it: lesione da pressione, tr: bası yarası, pl: odleżyna, hi: दबाव से बना घाव, ko: 욕창, vi: loét tì đè, id: luka tekan, ar: قرحة الضغط }
+    picture: scene pressure-ulcer
 
   - id: redness
     term: redness
@@ -89,6 +95,7 @@ terms:
       - toColleague: "[Redness] is harder to see on dark skin."
       - fromPatient: The [redness] round my cut has faded from scarlet to pale pink.
     translations: { es: enrojecimiento, pt: vermelhidão, fr: rougeur, de: Rötung, ru: покраснение, it: arrossamento, tr: kızarıklık, pl: zaczerwienienie, hi: लालिमा, ko: 발적, vi: vết đỏ, id: kemerahan, ar: احمرار }
+    picture: scene redness background=blue
 
   - id: intact
     term: intact
@@ -101,6 +108,7 @@ terms:
       - toColleague: Her heel is red, but the skin is still [intact], with no open areas.
       - toPatient: I'll leave this small blister [intact] rather than burst it.
     translations: { es: íntegro, pt: íntegro, fr: intact, de: intakt, ru: неповреждённый, it: integro, tr: bütünlüğü korunmuş, pl: nieuszkodzony, hi: अक्षत, ko: 손상되지 않은, vi: nguyên vẹn, id: utuh, ar: سليم }
+    picture: skin-intact+tick
 
   - id: gauze
     term: gauze
@@ -112,6 +120,7 @@ terms:
       - toColleague: Open another packet of sterile [gauze] squares; cotton wool leaves fibres in the wound.
       - inNotes: Severed fingertip wrapped in damp [gauze] and sent with patient to the hand unit.
     translations: { es: gasa, pt: gaze, fr: compresse de gaze, de: Mull, ru: марля, it: garza, tr: gazlı bez, pl: gaza, hi: गॉज़, ko: 거즈, vi: gạc, id: kasa, ar: شاش }
+    picture: gauze
 
   - id: pus
     term: pus
@@ -123,6 +132,7 @@ terms:
       - toPatient: An abscess is a pocket of [pus].
       - inNotes: Both tonsils inflamed and dotted with [pus]; throat swab taken.
     translations: { es: pus, pt: pus, fr: pus, de: Eiter, ru: гной, it: pus, tr: irin, pl: ropa, hi: मवाद, ko: 고름, vi: mủ, id: nanah, ar: قيح }
+    picture: pus-drop
 
   - id: ooze
     term: ooze
@@ -135,6 +145,7 @@ terms:
       - toPatient: The tooth socket may [ooze] a little tonight.
       - inNotes: Small amount of blood [oozed] from between the staples; settled with gentle pressure.
     translations: { es: rezumar, pt: exsudar, fr: suinter, de: sickern, ru: сочиться, it: trasudare, tr: sızmak, pl: sączyć się, hi: रिसना, ko: 스며 나오다, vi: rỉ, id: merembes, ar: ينزّ }
+    picture: scene ooze background=green
 
   - id: pressure-areas
     term: pressure areas
@@ -147,6 +158,7 @@ terms:
       - inNotes: All [pressure areas] inspected, including sacrum, hips and elbows; no marking seen.
       - toPatient: While you're on your side, I'll look at your [pressure areas], where bedsores usually start.
     translations: { es: zonas de presión, pt: áreas de pressão, fr: points d'appui, de: dekubitusgefährdete Stellen, ru: зоны риска пролежней, it: zone di pressione, tr: bası bölgeleri, pl: miejsca narażone na ucisk, hi: दबाव पड़ने वाले हिस्से, ko: 욕창 호발 부위, vi: các vùng tì đè, id: area tertekan, ar: مناطق الضغط }
+    picture: scene pressure-areas
 
   - id: drain
     term: drain
@@ -158,6 +170,7 @@ terms:
       - toColleague: Her [drain] has lost its vacuum, so I'm changing the bottle.
       - inNotes: Only 10 mL in 24 hours; anchoring stitch cut and [drain] removed, tip intact.
     translations: { es: tubo de drenaje, pt: dreno, fr: drain, de: Wunddrainage, ru: дренаж, it: tubo di drenaggio, tr: dren, pl: dren, hi: निकास नली, ko: 배액관, vi: ống dẫn lưu, id: selang drainase, ar: أنبوب تصريف }
+    picture: wound-drain
 
   - id: drainage
     term: drainage
@@ -170,6 +183,7 @@ terms:
       - toPatient: Have you noticed any [drainage] coming from your incision?
       - toColleague: The [drainage] in her abdominal tube has turned green, so I'm worried about bile leaking.
     translations: { es: líquido drenado, pt: secreção drenada, fr: écoulement, de: Drainageflüssigkeit, ru: отделяемое, it: liquido drenato, tr: akıntı, pl: wydzielina, hi: स्राव, ko: 배액, vi: dịch dẫn lưu, id: cairan drainase, ar: نزح }
+    picture: scene drainage
 
   - id: suture
     term: suture
@@ -182,6 +196,7 @@ terms:
       - toColleague: Cut each [suture] just below the knot.
       - toColleague: Pass me a finer [suture] on a curved needle, please.
     translations: { es: sutura, pt: sutura, fr: suture, de: Naht, ru: хирургический шов, it: sutura, tr: sütür, pl: szew chirurgiczny, hi: सर्जिकल टाँका, ko: 봉합사, vi: chỉ khâu, id: benang jahit bedah, ar: خيط جراحي }
+    picture: suture
 
   - id: ulcer
     term: ulcer
@@ -193,6 +208,7 @@ terms:
       - toPatient: The camera showed a bleeding [ulcer] in your stomach.
       - toColleague: The spot on his ear has broken down into an [ulcer] with a rolled edge.
     translations: { es: úlcera, pt: úlcera, fr: ulcère, de: Geschwür, ru: язва, it: ulcera, tr: ülser, pl: owrzodzenie, hi: अल्सर, ko: 궤양, vi: vết loét, id: ulkus, ar: قرحة }
+    picture: ulcer
 
   - id: scar
     term: scar
@@ -204,6 +220,7 @@ terms:
       - inNotes: Old, well-healed appendicectomy [scar] in the right iliac fossa.
       - toPatient: Over a year or two, your [scar] should fade to a thin, pale line.
     translations: { es: cicatriz, pt: cicatriz, fr: cicatrice, de: Narbe, ru: рубец, it: cicatrice, tr: yara izi, pl: blizna, hi: घाव का निशान, ko: 흉터, vi: sẹo, id: bekas luka, ar: ندبة }
+    picture: scar
 
   - id: tape
     term: tape
@@ -215,6 +232,7 @@ terms:
       - toPatient: I'll stick the gauze down with paper [tape], which is gentler on your skin.
       - inNotes: Nasogastric tube secured to cheek with a length of hypoallergenic [tape].
     translations: { es: esparadrapo, pt: esparadrapo, fr: sparadrap, de: Rollenpflaster, ru: лейкопластырь, it: nastro adesivo, tr: flaster, pl: przylepiec, hi: टेप, ko: 의료용 테이프, vi: băng dính, id: plester gulung, ar: شريط لاصق }
+    picture: tape
 
   - id: staples
     term: staples
@@ -227,6 +245,7 @@ terms:
       - toPatient: A special tool bends the [staples] open.
       - inNotes: Scalp wound closed with seven steel [staples]; remover sent home for the practice nurse.
     translations: { es: grapas, pt: grampos, fr: agrafes, de: Klammern, ru: скобы, it: punti metallici, tr: cilt zımbaları, pl: zszywki, hi: स्टेपल, ko: 피부 스테이플, vi: ghim da, id: staples bedah, ar: دبابيس جراحية }
+    picture: staples
 
   - id: exudate
     term: exudate
@@ -239,6 +258,7 @@ terms:
       - inNotes: Moderate amount of clear, amber [exudate] from wound bed; no odour.
       - toPatient: The fluid your wound makes is called [exudate], and a little is normal.
     translations: { es: exudado, pt: exsudato, fr: exsudat, de: Exsudat, ru: экссудат, it: essudato, tr: eksüda, pl: wysięk, hi: घाव का रिसाव, ko: 삼출물, vi: dịch tiết, id: eksudat, ar: نضحة }
+    picture: scene exudate background=blue
 
   - id: soak-through
     term: soak through
@@ -250,6 +270,7 @@ terms:
       - toPatient: Call us if blood starts to [soak through] the dressing.
       - fromPatient: My leg weeps so much that it's [soaking through] my trousers by lunchtime.
     translations: { es: calar, pt: encharcar, fr: transpercer, de: durchnässen, ru: пропитывать насквозь, it: inzuppare, tr: ıslatıp dışına geçmek, pl: przesiąkać, hi: भिगोकर बाहर आना, ko: 흠뻑 배어 나오다, vi: thấm qua, id: merembes tembus, ar: ينفذ عبر الضمادة }
+    picture: scene soak-through background=green
 
   - id: sticking-plaster
     term: sticking plaster
@@ -262,6 +283,7 @@ terms:
       - fromPatient: Can I have the dinosaur [sticking plaster] after my injection?
       - toColleague: Cover that paper cut with a waterproof [sticking plaster] before you start your shift.
     translations: { es: tirita, pt: curativo adesivo, fr: pansement adhésif, de: Pflaster, ru: пластырь, it: cerotto, tr: yara bandı, pl: plaster z opatrunkiem, hi: चिपकने वाली पट्टी, ko: 반창고, vi: băng cá nhân, id: plester luka, ar: لصقة جروح }
+    picture: sticking-plaster
 
   - id: scab
     term: scab
@@ -273,6 +295,7 @@ terms:
       - fromPatient: I knocked the crusty [scab] off my knee, and it started bleeding again.
       - inNotes: All chickenpox blisters have dried and formed [scabs]; no longer infectious.
     translations: { es: costra, pt: casca de ferida, fr: croûte, de: Schorf, ru: корочка, it: crosta, tr: yara kabuğu, pl: strup, hi: पपड़ी, ko: 딱지, vi: vảy, id: keropeng, ar: قشرة الجرح }
+    picture: scab
 
   - id: moist
     term: moist
@@ -285,6 +308,7 @@ terms:
       - toColleague: This gel keeps the wound bed [moist].
       - inNotes: Well hydrated, with pink, [moist] mucous membranes.
     translations: { es: húmedo, pt: úmido, fr: humide, de: feucht, ru: влажный, it: umido, tr: nemli, pl: wilgotny, hi: नम, ko: 촉촉한, vi: ẩm, id: lembap, ar: رطب }
+    picture: scene moist background=purple
 
   - id: purulent
     term: purulent
@@ -297,6 +321,7 @@ terms:
       - toColleague: His sputum has turned green and [purulent].
       - toColleague: The fluid from her knee was frankly [purulent], so we're treating it as septic arthritis.
     translations: { es: purulento, pt: purulento, fr: purulent, de: eitrig, ru: гнойный, it: purulento, tr: pürülan, pl: ropny, hi: मवाद वाला, ko: 화농성의, vi: có mủ, id: bernanah, ar: قيحي }
+    picture: scene purulent background=blue
 
   - id: slough
     term: slough
@@ -308,6 +333,7 @@ terms:
       - toPatient: That yellow layer isn't pus; it's dead tissue called [slough].
       - toColleague: Hydrogel will soften and lift the [slough].
     translations: { es: esfacelo, pt: esfacelo, fr: fibrine, de: Fibrinbelag, ru: фибринозный налёт, it: tessuto fibrinoso, tr: sarı ölü doku, pl: martwica rozpływna, hi: पीला मृत ऊतक, ko: 부육, vi: giả mạc, id: jaringan mati lunak, ar: نسيج ميت رخو }
+    picture: sloughy-wound
 
   - id: necrotic
     term: necrotic
@@ -321,6 +347,7 @@ terms:
       - inNotes: Loop of bowel had lost its blood supply and was [necrotic]; 30 cm resected.
       - toPatient: The hard, dark patch on your heel is [necrotic], meaning the skin there has died.
     translations: { es: necrótico, pt: necrótico, fr: nécrosé, de: nekrotisch, ru: некротический, it: necrotico, tr: nekrotik, pl: martwiczy, hi: परिगलित, ko: 괴사한, vi: hoại tử, id: nekrotik, ar: نخري }
+    picture: necrotic-wound
 
   - id: granulation
     term: granulation
@@ -332,6 +359,7 @@ terms:
       - toPatient: Those little red bumps are [granulation], a sign that new flesh is growing.
       - toColleague: Negative pressure dressings encourage [granulation] in deep wounds.
     translations: { es: granulación, pt: granulação, fr: bourgeonnement, de: Granulation, ru: грануляция, it: granulazione, tr: granülasyon, pl: ziarninowanie, hi: नया दानेदार ऊतक बनना, ko: 육아 조직 형성, vi: sự lên mô hạt, id: granulasi, ar: تحبّب }
+    picture: granulating-wound
 
   - id: leg-ulcer
     term: leg ulcer
@@ -344,6 +372,7 @@ terms:
       - fromPatient: I knocked my shin last year, and it turned into a [leg ulcer].
       - inNotes: Varicose veins with recurrent [leg ulcers] above both ankles; Doppler assessment booked.
     translations: { es: úlcera de la pierna, pt: úlcera de perna, fr: ulcère de jambe, de: Ulcus cruris, ru: трофическая язва голени, it: ulcera della gamba, tr: bacak ülseri, pl: owrzodzenie podudzia, hi: टाँग का अल्सर, ko: 하지 궤양, vi: loét cẳng chân, id: ulkus tungkai, ar: قرحة الساق }
+    picture: leg-ulcer
 
   - id: skin-tear
     term: skin tear
@@ -355,6 +384,7 @@ terms:
       - toColleague: Ripping tape off can cause a [skin tear].
       - toPatient: Steroids have made your arms paper-thin, so even small knocks give you [skin tears].
     translations: { es: desgarro cutáneo, pt: lesão por fricção, fr: déchirure cutanée, de: Hauteinriss, ru: разрыв кожи, it: lacerazione cutanea, tr: deri yırtılması, pl: rozdarcie skóry, hi: त्वचा का फटना, ko: 피부 찢김, vi: vết rách da, id: robekan kulit, ar: تمزق جلدي }
+    picture: patient(age=older,hand=show-arm,sleeves=short,face=wince).forearm skin-tear
 
   - id: non-blanching
     term: non-blanching
@@ -368,6 +398,7 @@ terms:
       - toColleague: A [non-blanching] rash with fever is an emergency.
       - toPatient: If the spots stay visible when you press a glass on them, they're [non-blanching].
     translations: { es: no blanqueable, pt: não branqueável, fr: ne blanchissant pas à la pression, de: nicht wegdrückbar, ru: не бледнеющий при надавливании, it: non sbiancabile, tr: basmakla solmayan, pl: nieblednący pod uciskiem, hi: दबाने पर फीका न पड़ने वाला, ko: 눌러도 창백해지지 않는, vi: ấn không mất màu, id: tidak memucat saat ditekan, ar: لا يبيضّ بالضغط }
+    picture: scene non-blanching background=green
 
   - id: air-mattress
     term: air mattress
@@ -379,6 +410,7 @@ terms:
       - toColleague: Someone unplugged the pump, and her [air mattress] has gone flat.
       - inNotes: Very high risk of pressure damage; upgraded from foam to an alternating [air mattress].
     translations: { es: colchón de aire antiescaras, pt: colchão pneumático, fr: matelas à air, de: Wechseldruckmatratze, ru: противопролежневый матрас, it: materasso antidecubito ad aria, tr: havalı yatak, pl: materac zmiennociśnieniowy, hi: हवा वाला गद्दा, ko: 에어 매트리스, vi: đệm hơi chống loét, id: kasur angin antidekubitus, ar: مرتبة هوائية }
+    picture: air-mattress
 
   - id: irrigate
     term: irrigate
@@ -392,6 +424,7 @@ terms:
       - inNotes: Bleach splash to left eye; [irrigated] continuously until pH returned to normal.
       - toPatient: I'm going to [irrigate] the cut, squirting it with this syringe to remove the grit.
     translations: { es: irrigar, pt: irrigar, fr: irriguer, de: spülen, ru: промывать, it: irrigare, tr: irrige etmek, pl: przepłukiwać, hi: धार से धोना, ko: 세척하다, vi: tưới rửa, id: mengirigasi, ar: يغسل بالإرواء }
+    picture: scene irrigate background=purple
 
   - id: pack
     term: pack
@@ -403,6 +436,7 @@ terms:
       - inNotes: Nosebleed continued despite cautery; left nostril [packed] with a nasal tampon.
       - fromPatient: The nurse [packs] the hole with fresh dressing daily, so it heals from the bottom.
     translations: { es: taponar, pt: tamponar, fr: mécher, de: tamponieren, ru: тампонировать, it: zaffare, tr: tampon yerleştirmek, pl: tamponować, hi: घाव में पट्टी भरना, ko: 패킹하다, vi: nhét gạc, id: memasang tampon, ar: يحشو }
+    picture: scene pack background=blue
 
   - id: foul-smelling
     term: foul-smelling
@@ -415,6 +449,7 @@ terms:
       - inNotes: Fever and [foul-smelling] lochia five days after delivery; odour first noticed yesterday.
       - toColleague: Charcoal dressings reduce the odour from [foul-smelling] wounds.
     translations: { es: maloliente, pt: fétido, fr: malodorant, de: übelriechend, ru: зловонный, it: maleodorante, tr: kötü kokulu, pl: cuchnący, hi: बदबूदार, ko: 악취가 나는, vi: có mùi hôi, id: berbau busuk, ar: كريه الرائحة }
+    picture: scene foul-smelling
 
   - id: serous
     term: serous
@@ -428,6 +463,7 @@ terms:
       - toColleague: The drain fluid has changed from bloody to [serous].
       - toColleague: The blister holds only clear [serous] fluid, with no pus.
     translations: { es: seroso, pt: seroso, fr: séreux, de: serös, ru: серозный, it: sieroso, tr: seröz, pl: surowiczy, hi: सीरम जैसा, ko: 장액성의, vi: dạng thanh dịch, id: serosa, ar: مصلي }
+    picture: scene serous background=blue
 
   - id: wound-closure-strips
     term: wound closure strips
@@ -440,6 +476,7 @@ terms:
       - toPatient: The [wound closure strips] will peel off by themselves.
       - inNotes: Shallow forehead cut held with three adhesive [wound closure strips]; suturing not needed.
     translations: { es: tiras de aproximación, pt: fitas de sutura adesiva, fr: sutures adhésives, de: Wundnahtstreifen, ru: полоски для сведения краёв раны, it: cerotti per sutura, tr: yara kapatma bantları, pl: paski do zamykania ran, hi: घाव बंद करने की पट्टियाँ, ko: 피부 봉합 테이프, vi: băng dán khép vết thương, id: plester perapat luka, ar: شرائط إغلاق الجروح }
+    picture: wound-closure-strips
 
   - id: debridement
     term: debridement
@@ -451,6 +488,7 @@ terms:
       - inNotes: Sharp [debridement] of foot ulcer performed with a scalpel, down to healthy, bleeding tissue.
       - toColleague: She's too frail for theatre, so we're using sterile maggots for [debridement].
     translations: { es: desbridamiento, pt: desbridamento, fr: détersion, de: Débridement, ru: удаление омертвевших тканей, it: sbrigliamento, tr: debridman, pl: opracowanie rany, hi: मृत ऊतक हटाना, ko: 변연 절제술, vi: cắt lọc, id: debridemen, ar: إنضار }
+    picture: scene debridement background=green
 
   - id: macerated
     term: macerated
@@ -463,6 +501,7 @@ terms:
       - toColleague: The damp skin between his toes is [macerated].
       - toPatient: The edges are [macerated], like your fingertips after a long bath.
     translations: { es: macerado, pt: macerado, fr: macéré, de: mazeriert, ru: мацерированный, it: macerato, tr: masere, pl: zmacerowany, hi: नमी से गला हुआ, ko: 짓무른, vi: bợt do ẩm, id: mengalami maserasi, ar: متعطن }
+    picture: macerated-skin
 
   - id: dehiscence
     term: dehiscence
@@ -475,3 +514,4 @@ terms:
       - toColleague: He coughed and felt his stitches pop, and now there's complete abdominal [dehiscence].
       - toColleague: Removing the staples too early risks [dehiscence].
     translations: { es: dehiscencia, pt: deiscência, fr: déhiscence, de: Wunddehiszenz, ru: расхождение краёв раны, it: deiscenza, tr: yara ayrışması, pl: rozejście się rany, hi: सिले घाव का खुल जाना, ko: 상처 벌어짐, vi: bục vết mổ, id: dehisensi, ar: تفزّر الجرح }
+    picture: dehisced-wound
