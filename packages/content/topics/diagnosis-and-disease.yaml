@@ -3,7 +3,7 @@ order: 23
 group: core
 roles: [doctor, student]
 exams: [OET, USMLE, PLAB, IELTS]
-coverTermId: stenosis
+coverTermId: diagnose
 titles: { en: Talking about diagnosis and disease, es: Diagnóstico y enfermedad, pt: Diagnóstico e doença, fr: Diagnostic et maladie, de: Diagnose und Krankheit, ru: Диагноз и болезнь, it: Diagnosi e malattia, tr: Tanı ve hastalık, pl: Rozpoznanie i choroba, hi: निदान और रोग, ko: 진단과 질병, vi: Chẩn đoán và bệnh tật, id: Diagnosis dan penyakit, ar: التشخيص والمرض }
 terms:
   - id: diagnosis
@@ -19,6 +19,7 @@ terms:
       - fromPatient: I've seen five doctors and still have no [diagnosis]; I just want a name for it.
       - inNotes: "Final [diagnosis] at discharge: community-acquired pneumonia of the right lower lobe."
     translations: { es: diagnóstico, pt: diagnóstico, fr: diagnostic, de: Diagnose, ru: диагноз, it: diagnosi, tr: tanı, pl: rozpoznanie, hi: निदान, ko: 진단, vi: chẩn đoán, id: diagnosis, ar: تشخيص }
+    picture: scene diagnosis
 
   - id: disease
     term: disease
@@ -31,6 +32,7 @@ terms:
       - fromPatient: I was bitten by a tick; could this be Lyme [disease]?
       - inNotes: Staging CT shows widespread metastatic [disease] in liver and lungs.
     translations: { es: enfermedad, pt: doença, fr: maladie, de: Krankheit, ru: заболевание, it: malattia, tr: hastalık, pl: choroba, hi: रोग, ko: 질환, vi: bệnh, id: penyakit, ar: داء }
+    picture: scene disease
 
   - id: illness
     term: illness
@@ -42,6 +44,7 @@ terms:
       - toPatient: How many days of work have you missed through [illness] this year?
       - inNotes: Leg weakness began two weeks after a brief diarrhoeal [illness].
     translations: { es: dolencia, pt: enfermidade, fr: maladie, de: Erkrankung, ru: болезнь, it: malattia, tr: rahatsızlık, pl: choroba, hi: बीमारी, ko: 병, vi: đợt ốm, id: sakit, ar: مرض }
+    picture: patient(pose=sit-in-bed,face=sick,wear=thermometer,alsoWear=ice-pack)
 
   - id: diagnose
     term: diagnose
@@ -53,6 +56,7 @@ terms:
       - toPatient: We can't [diagnose] high blood pressure from just one reading.
       - inNotes: Newly [diagnosed] type 1 diabetes; first insulin teaching session today.
     translations: { es: diagnosticar, pt: diagnosticar, fr: diagnostiquer, de: diagnostizieren, ru: диагностировать, it: diagnosticare, tr: tanı koymak, pl: diagnozować, hi: निदान करना, ko: 진단하다, vi: chẩn đoán bệnh, id: mendiagnosis, ar: يشخّص }
+    picture: scene diagnose
 
   - id: rule-out
     term: rule out
@@ -65,6 +69,7 @@ terms:
       - toColleague: A normal ECG doesn't [rule out] a heart attack.
       - inNotes: Pulmonary embolism [ruled out] by negative CT; anticoagulant stopped.
     translations: { es: descartar, pt: descartar, fr: éliminer, de: ausschließen, ru: исключить, it: escludere, tr: dışlamak, pl: wykluczyć, hi: संभावना ख़ारिज करना, ko: 배제하다, vi: loại trừ, id: menyingkirkan kemungkinan, ar: يستبعد }
+    picture: scene rule-out
 
   - id: complication
     term: complication
@@ -76,6 +81,7 @@ terms:
       - inNotes: Long-standing diabetes with multiple [complications], including retinopathy and neuropathy.
       - fromPatient: The birth went smoothly, with no [complications], and we were home the next day.
     translations: { es: complicación, pt: complicação, fr: complication, de: Komplikation, ru: осложнение, it: complicanza, tr: komplikasyon, pl: powikłanie, hi: जटिलता, ko: 합병증, vi: biến chứng, id: komplikasi, ar: مضاعفة }
+    picture: scene complication
 
   - id: sign
     term: sign
@@ -88,6 +94,7 @@ terms:
       - toColleague: Pain is a symptom she reports, but a rash is a [sign] we can see.
       - inNotes: Tender in right upper quadrant, with a positive Murphy's [sign].
     translations: { es: signo, pt: sinal, fr: signe, de: Krankheitszeichen, ru: признак, it: segno, tr: klinik belirti, pl: objaw przedmiotowy, hi: रोग का संकेत, ko: 징후, vi: dấu hiệu, id: tanda, ar: علامة }
+    picture: scene sign
 
   - id: abnormal
     term: abnormal
@@ -99,6 +106,7 @@ terms:
       - toColleague: The computer marks any [abnormal] result in red.
       - inNotes: Liver function tests remain [abnormal], with raised ALT and low albumin.
     translations: { es: anormal, pt: alterado, fr: anormal, de: auffällig, ru: отклоняющийся от нормы, it: anomalo, tr: anormal, pl: nieprawidłowy, hi: असामान्य, ko: 비정상적인, vi: bất thường, id: tidak normal, ar: غير طبيعي }
+    picture: scene abnormal
 
   - id: suspect
     term: suspect
@@ -110,6 +118,7 @@ terms:
       - toColleague: Always [suspect] sepsis in a feverish chemotherapy patient.
       - inNotes: Scaphoid fracture strongly [suspected] although not visible on X-ray; MRI booked.
     translations: { es: sospechar, pt: suspeitar, fr: suspecter, de: vermuten, ru: подозревать, it: sospettare, tr: şüphelenmek, pl: podejrzewać, hi: संदेह करना, ko: 의심하다, vi: nghi ngờ, id: mencurigai, ar: يشتبه في }
+    picture: think doctor(hand=chin,face=suspicious) appendix+inflamed+question
 
   - id: inflammation
     term: inflammation
@@ -122,6 +131,7 @@ terms:
       - toColleague: A high CRP tells us there's [inflammation] somewhere, but not whether it's infection.
       - fromPatient: They said the steroids would calm the [inflammation] in my hot, red joints.
     translations: { es: inflamación, pt: inflamação, fr: inflammation, de: Entzündung, ru: воспаление, it: infiammazione, tr: iltihaplanma, pl: stan zapalny, hi: शोथ, ko: 염증, vi: viêm, id: peradangan, ar: التهاب }
+    picture: knee.kneecap+inflamed
 
   - id: underlying
     term: underlying
@@ -134,6 +144,7 @@ terms:
       - toColleague: Could these repeated clots point to an [underlying] cancer?
       - inNotes: Delirium cleared once the [underlying] urinary infection was treated.
     translations: { es: subyacente, pt: subjacente, fr: sous-jacent, de: zugrunde liegend, ru: лежащий в основе, it: sottostante, tr: altta yatan, pl: leżący u podłoża, hi: अंतर्निहित, ko: 기저의, vi: tiềm ẩn, id: yang mendasari, ar: كامن }
+    picture: scene underlying background=purple
 
   - id: finding
     term: finding
@@ -146,6 +157,7 @@ terms:
       - inNotes: "Operative [findings]: perforated appendix with pus in the pelvis."
       - toPatient: Slight wear in the discs is a very common [finding] on back scans.
     translations: { es: hallazgo, pt: achado, fr: constatation, de: Befund, ru: находка, it: reperto, tr: bulgu, pl: stwierdzona zmiana, hi: जाँच का निष्कर्ष, ko: 소견, vi: phát hiện, id: temuan, ar: موجودة سريرية }
+    picture: scene finding
 
   - id: consistent-with
     term: consistent with
@@ -158,6 +170,7 @@ terms:
       - toColleague: These bruises aren't [consistent with] a simple fall.
       - toPatient: Everything you describe is [consistent with] migraine, though no test can prove it.
     translations: { es: compatible con, pt: compatível com, fr: compatible avec, de: vereinbar mit, ru: соответствует картине, it: compatibile con, tr: ile uyumlu, pl: odpowiadający obrazowi, hi: के अनुरूप, ko: 부합하는, vi: phù hợp với, id: sesuai dengan, ar: يتوافق مع }
+    picture: scene consistent-with
 
   - id: clinical
     term: clinical
@@ -169,6 +182,7 @@ terms:
       - toColleague: Trust your [clinical] judgement more than the score.
       - inNotes: Clear [clinical] improvement at the bedside, although blood results are lagging behind.
     translations: { es: clínico, pt: clínico, fr: clinique, de: klinisch, ru: клинический, it: clinico, tr: klinik, pl: kliniczny, hi: नैदानिक, ko: 임상적인, vi: lâm sàng, id: klinis, ar: سريري }
+    picture: scene clinical
 
   - id: disorder
     term: disorder
@@ -180,6 +194,7 @@ terms:
       - toPatient: Does anyone in your family have a bleeding [disorder], such as haemophilia?
       - inNotes: Falls asleep at work and acts out dreams; sleep [disorder] likely.
     translations: { es: trastorno, pt: distúrbio, fr: trouble, de: Störung, ru: расстройство, it: disturbo, tr: bozukluk, pl: zaburzenie, hi: विकार, ko: 장애, vi: rối loạn, id: gangguan, ar: اضطراب }
+    picture: scene disorder
 
   - id: differential-diagnosis
     term: differential diagnosis
@@ -193,6 +208,7 @@ terms:
       - toColleague: Chest pain has a very wide [differential diagnosis].
       - toColleague: He's just back from India, so add typhoid to your [differential diagnosis].
     translations: { es: diagnóstico diferencial, pt: diagnóstico diferencial, fr: diagnostic différentiel, de: Differenzialdiagnose, ru: дифференциальный диагноз, it: diagnosi differenziale, tr: ayırıcı tanı, pl: rozpoznanie różnicowe, hi: विभेदक निदान, ko: 감별 진단, vi: chẩn đoán phân biệt, id: diagnosis banding, ar: تشخيص تفريقي }
+    picture: choice doctor(face=think,hand=chin) heart+question lungs+question stomach+question
 
   - id: prognosis
     term: prognosis
@@ -206,6 +222,7 @@ terms:
       - toPatient: Early testicular cancer has an excellent [prognosis].
       - inNotes: Family told that [prognosis] is poor and he is unlikely to survive the week.
     translations: { es: pronóstico, pt: prognóstico, fr: pronostic, de: Prognose, ru: прогноз, it: prognosi, tr: prognoz, pl: rokowanie, hi: रोग का पूर्वानुमान, ko: 예후, vi: tiên lượng, id: prognosis, ar: مآل المرض }
+    picture: scene prognosis
 
   - id: work-up
     term: work-up
@@ -218,6 +235,7 @@ terms:
       - inNotes: Extensive cardiac [work-up] negative, including ECG, troponin, echo and stress test.
       - toPatient: The stool sample is one of several tests in the [work-up] for your anaemia.
     translations: { es: estudio diagnóstico, pt: investigação diagnóstica, fr: bilan, de: diagnostische Abklärung, ru: комплексное обследование, it: iter diagnostico, tr: tanısal tetkikler, pl: diagnostyka, hi: पूरी जाँच-पड़ताल, ko: 정밀 검사, vi: bộ xét nghiệm chẩn đoán, id: rangkaian pemeriksaan, ar: استقصاءات تشخيصية }
+    picture: scene work-up
 
   - id: abnormality
     term: abnormality
@@ -229,6 +247,7 @@ terms:
       - toPatient: The twenty-week scan checks for any [abnormalities] in how your baby has formed.
       - toColleague: The only [abnormality] in her bloods is a slightly low sodium.
     translations: { es: anomalía, pt: anormalidade, fr: anomalie, de: Auffälligkeit, ru: отклонение от нормы, it: anomalia, tr: anormallik, pl: nieprawidłowość, hi: असामान्यता, ko: 이상, vi: điểm bất thường, id: kelainan, ar: شذوذ }
+    picture: scene abnormality
 
   - id: screening
     term: screening
@@ -240,6 +259,7 @@ terms:
       - fromPatient: I felt perfectly well; they only found it at my routine breast [screening].
       - toColleague: Everyone with diabetes is invited for regular eye [screening], even with perfect vision.
     translations: { es: cribado, pt: rastreamento, fr: dépistage, de: Früherkennung, ru: скрининг, it: esame di screening, tr: tarama, pl: badanie przesiewowe, hi: स्क्रीनिंग जाँच, ko: 선별 검사, vi: sàng lọc, id: skrining, ar: فحص الكشف المبكر }
+    picture: scene screening
 
   - id: asymptomatic
     term: asymptomatic
@@ -252,6 +272,7 @@ terms:
       - toPatient: Chlamydia is often [asymptomatic], so you can have it without knowing.
       - inNotes: Gallstones remain [asymptomatic] and need no surgery.
     translations: { es: asintomático, pt: assintomático, fr: asymptomatique, de: asymptomatisch, ru: бессимптомный, it: asintomatico, tr: asemptomatik, pl: bezobjawowy, hi: लक्षणरहित, ko: 무증상의, vi: không triệu chứng, id: tanpa gejala, ar: عديم الأعراض }
+    picture: scene asymptomatic
 
   - id: lesion
     term: lesion
@@ -265,6 +286,7 @@ terms:
       - toColleague: Her MRI shows three new white matter [lesions].
       - toPatient: In the report, [lesion] only means a patch that looks different; it needn't be cancer.
     translations: { es: lesión, pt: lesão, fr: lésion, de: Läsion, ru: очаг поражения, it: lesione, tr: lezyon, pl: zmiana chorobowa, hi: विक्षति, ko: 병변, vi: tổn thương, id: lesi, ar: آفة }
+    picture: scene lesion background=green
 
   - id: syndrome
     term: syndrome
@@ -276,6 +298,7 @@ terms:
       - toColleague: Oedema, heavy proteinuria and low albumin together make this nephrotic [syndrome].
       - toPatient: That urge to move at night is typical of restless legs [syndrome].
     translations: { es: síndrome, pt: síndrome, fr: syndrome, de: Syndrom, ru: синдром, it: sindrome, tr: sendrom, pl: zespół, hi: सिंड्रोम, ko: 증후군, vi: hội chứng, id: sindrom, ar: متلازمة }
+    picture: scene syndrome
 
   - id: haemorrhage
     term: haemorrhage
@@ -290,6 +313,7 @@ terms:
       - fromPatient: My father died of a brain [haemorrhage].
       - inNotes: Arterial [haemorrhage] from thigh wound controlled with a tourniquet at the scene.
     translations: { es: hemorragia, pt: hemorragia, fr: hémorragie, de: Hämorrhagie, ru: кровотечение, it: emorragia, tr: hemoraji, pl: krwotok, hi: भारी रक्तस्राव, ko: 출혈, vi: xuất huyết, id: perdarahan, ar: نزف }
+    picture: scene haemorrhage background=blue
 
   - id: obstruction
     term: obstruction
@@ -303,6 +327,7 @@ terms:
       - toColleague: An inhaled grape can cause complete airway [obstruction].
       - toPatient: A stone is stuck in your bile duct, and we need to clear the [obstruction].
     translations: { es: obstrucción, pt: obstrução, fr: obstruction, de: Obstruktion, ru: непроходимость, it: ostruzione, tr: tıkanıklık, pl: niedrożność, hi: रुकावट, ko: 폐색, vi: tắc nghẽn, id: sumbatan, ar: انسداد }
+    picture: scene obstruction background=blue
 
   - id: enlarged
     term: enlarged
@@ -314,6 +339,7 @@ terms:
       - inNotes: Heart [enlarged] on X-ray, filling over half the width of the chest.
       - toColleague: His spleen is so [enlarged] that I can feel its edge at the navel.
     translations: { es: agrandado, pt: aumentado, fr: augmenté de volume, de: vergrößert, ru: увеличенный, it: ingrossato, tr: büyümüş, pl: powiększony, hi: बढ़ा हुआ, ko: 비대해진, vi: phì đại, id: membesar, ar: متضخم }
+    picture: scene enlarged
 
   - id: borderline
     term: borderline
@@ -325,6 +351,7 @@ terms:
       - toColleague: A potassium of 3.5 is [borderline] low.
       - fromPatient: They said I was [borderline] diabetic, not quite over the limit yet.
     translations: { es: en el límite, pt: limítrofe, fr: limite, de: grenzwertig, ru: пограничный, it: al limite, tr: sınırda, pl: graniczny, hi: सीमा रेखा पर, ko: 경계선상의, vi: ở mức ranh giới, id: di ambang batas, ar: حدّي }
+    picture: gauge level=borderline
 
   - id: impairment
     term: impairment
@@ -337,6 +364,7 @@ terms:
       - inNotes: Memory testing suggests mild cognitive [impairment]; still manages her own affairs.
       - toPatient: Loud machinery can cause permanent hearing [impairment].
     translations: { es: deterioro, pt: comprometimento, fr: déficience, de: Beeinträchtigung, ru: нарушение, it: compromissione, tr: yeti kaybı, pl: upośledzenie, hi: क्षमता में कमी, ko: 기능 저하, vi: suy giảm, id: penurunan fungsi, ar: قصور }
+    picture: level patient(age=older,hand=ear,face=confused) value=2 text=40%
 
   - id: deficiency
     term: deficiency
@@ -349,6 +377,7 @@ terms:
       - inNotes: Strict vegan with tingling feet; bloods confirm B12 [deficiency].
       - fromPatient: He's so short for his age; could it be a growth hormone [deficiency]?
     translations: { es: carencia, pt: deficiência, fr: carence, de: Mangel, ru: дефицит, it: carenza, tr: eksiklik, pl: niedobór, hi: कमी, ko: 결핍, vi: thiếu hụt, id: defisiensi, ar: عوز }
+    picture: lab vitamin-bottle level=very-low
 
   - id: provisional
     term: provisional
@@ -360,6 +389,7 @@ terms:
       - toColleague: That CT report is only [provisional]; the consultant radiologist will finalise it tomorrow.
       - toPatient: This operation date is [provisional] and may change.
     translations: { es: provisional, pt: provisório, fr: provisoire, de: vorläufig, ru: предварительный, it: provvisorio, tr: geçici, pl: wstępny, hi: अनंतिम, ko: 잠정적인, vi: sơ bộ, id: sementara, ar: مبدئي }
+    picture: scene provisional
 
   - id: inconclusive
     term: inconclusive
@@ -372,6 +402,7 @@ terms:
       - inNotes: Ultrasound [inconclusive], as appendix hidden by bowel gas; proceed to CT.
       - fromPatient: Three tests, all [inconclusive], and still nobody can tell me yes or no.
     translations: { es: no concluyente, pt: inconclusivo, fr: non concluant, de: nicht eindeutig, ru: неинформативный, it: non dirimente, tr: kesin sonuç vermeyen, pl: nierozstrzygający, hi: अनिर्णायक, ko: 결론이 나지 않은, vi: chưa kết luận được, id: tidak konklusif, ar: غير حاسم }
+    picture: scene inconclusive
 
   - id: non-specific
     term: non-specific
@@ -385,6 +416,7 @@ terms:
       - toColleague: A raised D-dimer is [non-specific]; infection, pregnancy and surgery all push it up.
       - inNotes: ECG shows only minor, [non-specific] T-wave changes.
     translations: { es: inespecífico, pt: inespecífico, fr: non spécifique, de: unspezifisch, ru: неспецифический, it: aspecifico, tr: özgül olmayan, pl: nieswoisty, hi: अविशिष्ट, ko: 비특이적인, vi: không đặc hiệu, id: tidak spesifik, ar: غير نوعي }
+    picture: scene non-specific
 
   - id: incidental
     term: incidental
@@ -396,6 +428,7 @@ terms:
       - inNotes: "[Incidental] 6 mm lung nodule seen on trauma CT, unrelated to injuries."
       - toColleague: Whole-body scans often reveal harmless [incidental] findings.
     translations: { es: casual, pt: achado ao acaso, fr: fortuit, de: zufällig entdeckt, ru: случайно выявленный, it: incidentale, tr: rastlantısal, pl: przypadkowo wykryty, hi: संयोग से मिला, ko: 우연히 발견된, vi: tình cờ, id: insidental, ar: مكتشف بالصدفة }
+    picture: scene incidental
 
   - id: ischaemia
     term: ischaemia
@@ -409,6 +442,7 @@ terms:
       - inNotes: ST depression on exercise, resolving with rest; indicates reversible myocardial [ischaemia].
       - toPatient: Not enough blood is getting to your bowel, which doctors call [ischaemia].
     translations: { es: isquemia, pt: isquemia, fr: ischémie, de: Ischämie, ru: ишемия, it: ischemia, tr: iskemi, pl: niedokrwienie, hi: रक्त आपूर्ति की कमी, ko: 허혈, vi: thiếu máu cục bộ, id: iskemia, ar: نقص التروية }
+    picture: scene ischaemia
 
   - id: cyst
     term: cyst
@@ -420,6 +454,7 @@ terms:
       - inNotes: Ultrasound shows a simple, thin-walled 4 cm [cyst] on the left ovary.
       - fromPatient: They drained the [cyst] on my wrist, but it filled up with jelly again.
     translations: { es: quiste, pt: cisto, fr: kyste, de: Zyste, ru: киста, it: cisti, tr: kist, pl: torbiel, hi: सिस्ट, ko: 낭종, vi: u nang, id: kista, ar: كيسة }
+    picture: cyst
 
   - id: stenosis
     term: stenosis
@@ -433,6 +468,7 @@ terms:
       - toPatient: Spinal [stenosis] means the canal around your nerves has become too narrow.
       - toColleague: Her mitral [stenosis] followed childhood rheumatic fever.
     translations: { es: estenosis, pt: estenose, fr: sténose, de: Stenose, ru: стеноз, it: stenosi, tr: darlık, pl: zwężenie, hi: संकीर्णता, ko: 협착, vi: chứng hẹp, id: stenosis, ar: تضيّق }
+    picture: scene stenosis background=blue
 
   - id: rupture
     term: rupture
@@ -446,6 +482,7 @@ terms:
       - fromPatient: I [ruptured] my Achilles playing squash; it snapped with a bang.
       - toColleague: His spleen has [ruptured], and his abdomen is full of blood.
     translations: { es: romperse, pt: romper-se, fr: se rompre, de: rupturieren, ru: разрываться, it: rompersi, tr: rüptüre olmak, pl: pękać, hi: फटना, ko: 파열되다, vi: vỡ, id: pecah, ar: يتمزق }
+    picture: scene rupture background=blue
 
   - id: dysfunction
     term: dysfunction
@@ -458,6 +495,7 @@ terms:
       - toPatient: Some antidepressants cause sexual [dysfunction], so tell me if things aren't working as usual.
       - toColleague: Her ears won't pop after that cold, so it's probably Eustachian tube [dysfunction].
     translations: { es: disfunción, pt: disfunção, fr: dysfonction, de: Funktionsstörung, ru: дисфункция, it: disfunzione, tr: işlev bozukluğu, pl: dysfunkcja, hi: कार्य में गड़बड़ी, ko: 기능 장애, vi: rối loạn chức năng, id: disfungsi, ar: خلل وظيفي }
+    picture: scene dysfunction
 
   - id: degenerative
     term: degenerative
@@ -471,6 +509,7 @@ terms:
       - toPatient: This is a [degenerative] tear, from years of wear rather than one injury.
       - toColleague: Huntington's is a [degenerative] disease, in which brain cells gradually die.
     translations: { es: degenerativo, pt: degenerativo, fr: dégénératif, de: degenerativ, ru: дегенеративный, it: degenerativo, tr: dejeneratif, pl: zwyrodnieniowy, hi: अपक्षयी, ko: 퇴행성의, vi: thoái hóa, id: degeneratif, ar: تنكسي }
+    picture: scene degenerative background=purple
 
   - id: diffuse
     term: diffuse
@@ -484,6 +523,7 @@ terms:
       - inNotes: "[Diffuse] wheeze heard throughout both lung fields."
       - inNotes: Smooth, [diffuse] enlargement of the whole thyroid, without any separate nodules.
     translations: { es: difuso, pt: difuso, fr: diffus, de: diffus, ru: диффузный, it: diffuso, tr: yaygın, pl: rozlany, hi: फैला हुआ, ko: 미만성의, vi: lan tỏa, id: difus, ar: منتشر }
+    picture: scene diffuse
 
   - id: all-clear
     term: all-clear
@@ -495,6 +535,7 @@ terms:
       - toPatient: Don't drive until your surgeon gives you the [all-clear].
       - toColleague: His scan was normal, so he's been given the [all-clear] and is celebrating.
     translations: { es: confirmación de que todo está bien, pt: confirmação de que está tudo bem, fr: feu vert, de: Entwarnung, ru: "подтверждение, что всё чисто", it: via libera, tr: temiz raporu, pl: "potwierdzenie, że wszystko w porządku", hi: सब ठीक होने की पुष्टि, ko: 이상 없음 판정, vi: xác nhận không còn bệnh, id: pernyataan bebas penyakit, ar: تأكيد السلامة }
+    picture: scene all-clear
 
   - id: self-limiting
     term: self-limiting
@@ -508,6 +549,7 @@ terms:
       - toColleague: Viral gastroenteritis is usually mild and [self-limiting].
       - inNotes: One [self-limiting] seizure, which stopped after 40 seconds with no medication.
     translations: { es: autolimitado, pt: autolimitado, fr: spontanément résolutif, de: selbstlimitierend, ru: проходящий самостоятельно, it: autolimitante, tr: kendini sınırlayan, pl: samoograniczający się, hi: अपने आप ठीक होने वाला, ko: 저절로 낫는, vi: tự giới hạn, id: sembuh sendiri, ar: محدود ذاتيًا }
+    picture: change patient(face=sneeze,hand=nose,wear=blanket) patient(face=happy,hand=thumbs-up) pill+prohibited
 
   - id: false-positive
     term: false positive
@@ -520,6 +562,7 @@ terms:
       - toColleague: Contaminated blood cultures can give a [false positive].
       - fromPatient: I've never taken heroin; could poppy seeds cause a [false positive] on the drug test?
     translations: { es: falso positivo, pt: falso positivo, fr: faux positif, de: falsch positiver Befund, ru: ложноположительный результат, it: falso positivo, tr: yanlış pozitif, pl: wynik fałszywie dodatni, hi: ग़लत पॉज़िटिव नतीजा, ko: 위양성, vi: dương tính giả, id: positif palsu, ar: نتيجة إيجابية كاذبة }
+    picture: scene false-positive
 
   - id: idiopathic
     term: idiopathic
@@ -532,3 +575,4 @@ terms:
       - inNotes: No gallstones, alcohol or drug trigger identified; pancreatitis labelled [idiopathic].
       - toColleague: Most teenage scoliosis is [idiopathic], but her night pain makes me look for a cause.
     translations: { es: idiopático, pt: idiopático, fr: idiopathique, de: idiopathisch, ru: идиопатический, it: idiopatico, tr: idiyopatik, pl: idiopatyczny, hi: अज्ञात कारण वाला, ko: 특발성의, vi: vô căn, id: idiopatik, ar: مجهول السبب }
+    picture: scene idiopathic
