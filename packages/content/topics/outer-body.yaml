@@ -3,7 +3,7 @@ order: 26
 group: anatomy
 roles: [nurse, student, other]
 exams: [OET, PLAB, IELTS]
-coverTermId: chest
+coverTermId: hand
 titles: { en: The body from the outside, es: El cuerpo por fuera, pt: O corpo por fora, fr: Le corps vu de l'extérieur, de: Der Körper von außen, ru: Внешние части тела, it: Il corpo visto da fuori, tr: Vücudun dış bölümleri, pl: Zewnętrzne części ciała, hi: शरीर के बाहरी अंग, ko: 몸의 겉 부위, vi: Các bộ phận bên ngoài cơ thể, id: Bagian luar tubuh, ar: أجزاء الجسم الخارجية }
 terms:
   - id: chest
@@ -16,6 +16,7 @@ terms:
       - inNotes: Cough and fever; [chest] X-ray shows right lower lobe pneumonia.
       - toColleague: For compressions, put your hands in the centre of his [chest].
     translations: { es: pecho, pt: peito, fr: poitrine, de: Brustkorb, ru: грудная клетка, it: torace, tr: göğüs, pl: klatka piersiowa, hi: छाती, ko: 가슴, vi: ngực, id: dada, ar: الصدر }
+    picture: scene chest
 
   - id: abdomen
     term: abdomen
@@ -30,6 +31,7 @@ terms:
       - toColleague: Please feel all four quadrants of the [abdomen].
       - toPatient: The scan of your [abdomen] will show your liver, gallbladder and kidneys.
     translations: { es: abdomen, pt: abdome, fr: abdomen, de: Bauch, ru: живот, it: addome, tr: karın, pl: brzuch, hi: उदर, ko: 복부, vi: vùng bụng, id: perut, ar: البطن }
+    picture: abdomen
 
   - id: back
     term: back
@@ -41,6 +43,7 @@ terms:
       - fromPatient: I hurt my lower [back] lifting a heavy box.
       - toColleague: Let's log roll him so I can inspect his [back] and feel down the spine.
     translations: { es: espalda, pt: costas, fr: dos, de: Rücken, ru: спина, it: schiena, tr: sırt, pl: plecy, hi: पीठ, ko: 등, vi: lưng, id: punggung, ar: الظهر }
+    picture: torso-back
 
   - id: arm
     term: arm
@@ -52,6 +55,7 @@ terms:
       - toColleague: She needs to keep that [arm] in a sling.
       - fromPatient: The pain went from my chest all the way down my left [arm].
     translations: { es: brazo, pt: braço, fr: bras, de: Arm, ru: рука, it: braccio, tr: kol, pl: ramię, hi: बाँह, ko: 팔, vi: cánh tay, id: lengan, ar: الذراع }
+    picture: arm
 
   - id: leg
     term: leg
@@ -63,6 +67,7 @@ terms:
       - toPatient: Please don't sit with your [legs] crossed.
       - inNotes: Left [leg] shortened and externally rotated after fall; hip fracture suspected.
     translations: { es: pierna, pt: perna, fr: jambe, de: Bein, ru: нога, it: gamba, tr: bacak, pl: noga, hi: टाँग, ko: 다리, vi: chân, id: tungkai, ar: الرِّجل }
+    picture: leg
 
   - id: head
     term: head
@@ -74,6 +79,7 @@ terms:
       - toPatient: Just nod your [head] for yes.
       - inNotes: Cyclist, no helmet, now drowsy; urgent CT [head] to exclude a brain bleed.
     translations: { es: cabeza, pt: cabeça, fr: tête, de: Kopf, ru: голова, it: testa, tr: baş, pl: głowa, hi: सिर, ko: 머리, vi: đầu, id: kepala, ar: الرأس }
+    picture: head-profile
 
   - id: hand
     term: hand
@@ -85,6 +91,7 @@ terms:
       - fromPatient: I'm frightened; will you hold my [hand] while they do it?
       - toColleague: Wash your [hands] with soap and water after you take your gloves off.
     translations: { es: mano, pt: mão, fr: main, de: Hand, ru: кисть руки, it: mano, tr: el, pl: ręka, hi: हाथ, ko: 손, vi: bàn tay, id: tangan, ar: اليد }
+    picture: hand
 
   - id: skin
     term: skin
@@ -96,6 +103,7 @@ terms:
       - toPatient: Use plenty of moisturiser on your dry [skin].
       - fromPatient: Years of steroids have left my [skin] as thin as paper.
     translations: { es: piel, pt: pele, fr: peau, de: Haut, ru: кожа, it: pelle, tr: cilt, pl: skóra, hi: त्वचा, ko: 피부, vi: da, id: kulit, ar: الجلد }
+    picture: scene skin
 
   - id: foot
     term: foot
@@ -107,6 +115,7 @@ terms:
       - toPatient: Take your sock off and I'll check your [foot] from heel to toes.
       - inNotes: Right [foot] cold and pale, with no pedal pulses; vascular team called.
     translations: { es: pie, pt: pé, fr: pied, de: Fuß, ru: стопа, it: piede, tr: ayak, pl: stopa, hi: पैर, ko: 발, vi: bàn chân, id: kaki, ar: القدم }
+    picture: foot
 
   - id: neck
     term: neck
@@ -118,6 +127,7 @@ terms:
       - toPatient: This collar will keep your [neck] still.
       - inNotes: Swelling at front of [neck] moves on swallowing; probably thyroid.
     translations: { es: cuello, pt: pescoço, fr: cou, de: Hals, ru: шея, it: collo, tr: boyun, pl: szyja, hi: गर्दन, ko: 목, vi: cổ, id: leher, ar: الرقبة }
+    picture: neck
 
   - id: knee
     term: knee
@@ -129,6 +139,7 @@ terms:
       - toColleague: Her leg was amputated just below the [knee].
       - inNotes: Left [knee] hot and swollen, with fluid around the patella.
     translations: { es: rodilla, pt: joelho, fr: genou, de: Knie, ru: колено, it: ginocchio, tr: diz, pl: kolano, hi: घुटना, ko: 무릎, vi: đầu gối, id: lutut, ar: الركبة }
+    picture: knee.kneecap
 
   - id: hip
     term: hip
@@ -140,6 +151,7 @@ terms:
       - toColleague: The pelvic X-ray shows arthritis in both [hips].
       - inNotes: Breech baby with a clicky left [hip]; ultrasound booked to exclude dysplasia.
     translations: { es: cadera, pt: quadril, fr: hanche, de: Hüfte, ru: тазобедренная область, it: anca, tr: kalça, pl: biodro, hi: कूल्हा, ko: 고관절, vi: hông, id: pinggul, ar: الورك }
+    picture: scene hip
 
   - id: shoulder
     term: shoulder
@@ -151,6 +163,7 @@ terms:
       - toColleague: He has torn the rotator cuff in his [shoulder].
       - inNotes: Dislocated right [shoulder] reduced; humeral head back in position on X-ray.
     translations: { es: hombro, pt: ombro, fr: épaule, de: Schulter, ru: плечо, it: spalla, tr: omuz, pl: bark, hi: कंधा, ko: 어깨, vi: vai, id: bahu, ar: الكتف }
+    picture: scene shoulder
 
   - id: ankle
     term: ankle
@@ -162,6 +175,7 @@ terms:
       - toPatient: Do your [ankles] swell over the tops of your shoes?
       - inNotes: Inversion injury to left [ankle]; tender over the lateral malleolus.
     translations: { es: tobillo, pt: tornozelo, fr: cheville, de: Fußknöchel, ru: лодыжка, it: caviglia, tr: ayak bileği, pl: kostka, hi: टखना, ko: 발목, vi: cổ chân, id: pergelangan kaki, ar: الكاحل }
+    picture: scene ankle
 
   - id: groin
     term: groin
@@ -173,6 +187,7 @@ terms:
       - fromPatient: A lump pops out in my [groin], at the top of my leg, when I cough.
       - inNotes: Renal colic, with pain radiating from left loin to [groin].
     translations: { es: ingle, pt: virilha, fr: aine, de: Leiste, ru: пах, it: inguine, tr: kasık, pl: pachwina, hi: पेट और जाँघ का जोड़, ko: 서혜부, vi: bẹn, id: lipat paha, ar: الأربية }
+    picture: scene groin background=purple
 
   - id: calf
     term: calf
@@ -184,6 +199,7 @@ terms:
       - toPatient: I'll squeeze your [calf] muscle to test whether the Achilles tendon is torn.
       - fromPatient: I get night cramps in my [calf], at the back, below the knee.
     translations: { es: pantorrilla, pt: panturrilha, fr: mollet, de: Wade, ru: икра, it: polpaccio, tr: baldır, pl: łydka, hi: पिंडली, ko: 종아리, vi: bắp chân, id: betis, ar: ربلة الساق }
+    picture: scene calf
 
   - id: wrist
     term: wrist
@@ -195,6 +211,7 @@ terms:
       - inNotes: Fell on outstretched hand; right [wrist] deformed, with a distal radius fracture.
       - fromPatient: My [wrist] is so swollen that I can't do up my watch.
     translations: { es: muñeca, pt: punho, fr: poignet, de: Handgelenk, ru: запястье, it: polso, tr: el bileği, pl: nadgarstek, hi: कलाई, ko: 손목, vi: cổ tay, id: pergelangan tangan, ar: المعصم }
+    picture: scene wrist
 
   - id: face
     term: face
@@ -206,6 +223,7 @@ terms:
       - toPatient: I'm going to put this mask over your [face].
       - inNotes: Butterfly-shaped rash on [face], across the nose and both cheeks.
     translations: { es: cara, pt: rosto, fr: visage, de: Gesicht, ru: лицо, it: viso, tr: yüz, pl: twarz, hi: चेहरा, ko: 얼굴, vi: mặt, id: wajah, ar: الوجه }
+    picture: scene face
 
   - id: finger
     term: finger
@@ -217,6 +235,7 @@ terms:
       - toPatient: How many [fingers] am I holding up now?
       - inNotes: Tip of left little [finger] crushed in a car door.
     translations: { es: dedo de la mano, pt: dedo da mão, fr: doigt, de: Finger, ru: палец руки, it: dito della mano, tr: parmak, pl: palec ręki, hi: उँगली, ko: 손가락, vi: ngón tay, id: jari tangan, ar: إصبع اليد }
+    picture: finger
 
   - id: thigh
     term: thigh
@@ -228,6 +247,7 @@ terms:
       - toColleague: Babies have their vaccines in the outer [thigh], midway between hip and knee.
       - inNotes: Marked quadriceps wasting; left [thigh] measures 4 cm less than right.
     translations: { es: muslo, pt: coxa, fr: cuisse, de: Oberschenkel, ru: бедро, it: coscia, tr: uyluk, pl: udo, hi: जाँघ, ko: 허벅지, vi: đùi, id: paha, ar: الفخذ }
+    picture: scene thigh
 
   - id: elbow
     term: elbow
@@ -239,6 +259,7 @@ terms:
       - fromPatient: How can I have tennis [elbow] when I've never played?
       - inNotes: Fell onto point of right [elbow]; X-ray shows olecranon fracture.
     translations: { es: codo, pt: cotovelo, fr: coude, de: Ellenbogen, ru: локоть, it: gomito, tr: dirsek, pl: łokieć, hi: कोहनी, ko: 팔꿈치, vi: khuỷu tay, id: siku, ar: المرفق }
+    picture: elbow.tip
 
   - id: breast
     term: breast
@@ -250,6 +271,7 @@ terms:
       - fromPatient: I found a lump in my left [breast], just above the nipple.
       - inNotes: Baby latched well and fed from both [breasts].
     translations: { es: mama, pt: mama, fr: sein, de: Brust, ru: молочная железа, it: seno, tr: meme, pl: pierś, hi: स्तन, ko: 유방, vi: vú, id: payudara, ar: الثدي }
+    picture: breast.contour
 
   - id: heel
     term: heel
@@ -261,6 +283,7 @@ terms:
       - toPatient: Try walking [heel] to toe along this line.
       - fromPatient: The back of my new shoe rubbed a blister on my [heel].
     translations: { es: talón, pt: calcanhar, fr: talon, de: Ferse, ru: пятка, it: tallone, tr: topuk, pl: pięta, hi: एड़ी, ko: 발뒤꿈치, vi: gót chân, id: tumit, ar: العقب }
+    picture: scene heel
 
   - id: buttock
     term: buttock
@@ -273,6 +296,7 @@ terms:
       - inNotes: Skin red and sore across both [buttocks] from sitting in wet pads.
       - toColleague: The baby has nappy rash on both [buttocks].
     translations: { es: nalga, pt: nádega, fr: fesse, de: Gesäßbacke, ru: ягодица, it: natica, tr: kaba et, pl: pośladek, hi: नितंब, ko: 엉덩이, vi: mông, id: bokong, ar: الألية }
+    picture: scene buttock
 
   - id: toe
     term: toe
@@ -284,6 +308,7 @@ terms:
       - fromPatient: I stubbed my little [toe] on the bed.
       - inNotes: Below-knee cast checked; all five [toes] pink, warm and moving.
     translations: { es: dedo del pie, pt: dedo do pé, fr: orteil, de: Zehe, ru: палец ноги, it: dito del piede, tr: ayak parmağı, pl: palec u nogi, hi: पैर की उँगली, ko: 발가락, vi: ngón chân, id: jari kaki, ar: إصبع القدم }
+    picture: scene toe background=green
 
   - id: limb
     term: limb
@@ -297,6 +322,7 @@ terms:
       - inNotes: Arms strong, but power reduced in both lower [limbs].
       - toPatient: Once the stump has healed, you'll be fitted with an artificial [limb].
     translations: { es: miembro, pt: membro, fr: membre, de: Gliedmaße, ru: конечность, it: arto, tr: uzuv, pl: kończyna, hi: बाँह या टाँग, ko: 팔다리, vi: chi, id: anggota gerak, ar: طرف }
+    picture: body-regions.limbs
 
   - id: forearm
     term: forearm
@@ -309,6 +335,7 @@ terms:
       - inNotes: Scald to inner left [forearm], extending from wrist to elbow.
       - toColleague: His dialysis fistula is in the left [forearm].
     translations: { es: antebrazo, pt: antebraço, fr: avant-bras, de: Unterarm, ru: предплечье, it: avambraccio, tr: ön kol, pl: przedramię, hi: अग्रबाहु, ko: 아래팔, vi: cẳng tay, id: lengan bawah, ar: الساعد }
+    picture: scene forearm
 
   - id: flank
     term: flank
@@ -321,6 +348,7 @@ terms:
       - inNotes: Large bruise on right [flank], between lower ribs and iliac crest.
       - toPatient: The tube from your kidney will come out at your side, through your [flank].
     translations: { es: flanco, pt: flanco, fr: flanc, de: Flanke, ru: бок, it: fianco, tr: böğür, pl: bok, hi: कमर का बगल वाला हिस्सा, ko: 옆구리, vi: vùng hông lưng, id: sisi pinggang, ar: الخاصرة }
+    picture: scene flank
 
   - id: armpit
     term: armpit
@@ -333,6 +361,7 @@ terms:
       - fromPatient: My new deodorant has irritated both [armpits].
       - toPatient: During the breast operation, we'll also sample a lymph node from your [armpit].
     translations: { es: axila, pt: axila, fr: aisselle, de: Achselhöhle, ru: подмышка, it: ascella, tr: koltuk altı, pl: pacha, hi: काँख, ko: 겨드랑이, vi: nách, id: ketiak, ar: الإبط }
+    picture: armpit.hollow
 
   - id: shin
     term: shin
@@ -344,6 +373,7 @@ terms:
       - toColleague: Press over the [shin] bone to check for oedema.
       - inNotes: Skin tear on left [shin], over the tibia, from wheelchair footplate.
     translations: { es: espinilla, pt: canela, fr: devant de la jambe, de: Schienbein, ru: передняя часть голени, it: stinco, tr: incik, pl: goleń, hi: पिंडली का अगला भाग, ko: 정강이, vi: ống chân, id: tulang kering, ar: مقدمة الساق }
+    picture: scene shin
 
   - id: thumb
     term: thumb
@@ -355,6 +385,7 @@ terms:
       - fromPatient: He's seven and still sucks his [thumb]; will it damage his teeth?
       - inNotes: Carpal tunnel symptoms, with numbness of right [thumb], index and middle fingers.
     translations: { es: pulgar, pt: polegar, fr: pouce, de: Daumen, ru: большой палец руки, it: pollice, tr: başparmak, pl: kciuk, hi: अँगूठा, ko: 엄지손가락, vi: ngón tay cái, id: ibu jari, ar: الإبهام }
+    picture: scene thumb
 
   - id: forehead
     term: forehead
@@ -366,6 +397,7 @@ terms:
       - fromPatient: I don't own a thermometer, but her [forehead] felt very hot.
       - inNotes: Cut on [forehead], 2 cm above left eyebrow, closed with skin glue.
     translations: { es: frente, pt: testa, fr: front, de: Stirn, ru: лоб, it: fronte, tr: alın, pl: czoło, hi: माथा, ko: 이마, vi: trán, id: dahi, ar: الجبهة }
+    picture: scene forehead
 
   - id: extremity
     term: extremity
@@ -377,6 +409,7 @@ terms:
       - toColleague: Her trunk is warm but her [extremities] are cold.
       - toPatient: In shock, blood moves away from the [extremities], so hands and feet turn pale.
     translations: { es: extremidad, pt: extremidade, fr: extrémité, de: Extremität, ru: конечность, it: estremità, tr: ekstremite, pl: kończyna, hi: हाथ-पैर, ko: 사지, vi: tứ chi, id: ekstremitas, ar: أحد الأطراف }
+    picture: scene extremity
 
   - id: scalp
     term: scalp
@@ -388,6 +421,7 @@ terms:
       - fromPatient: My [scalp] is so tender that it hurts to comb my hair.
       - inNotes: Hair parted to reveal a 4 cm [scalp] laceration; closed with staples.
     translations: { es: cuero cabelludo, pt: couro cabeludo, fr: cuir chevelu, de: Kopfhaut, ru: кожа головы, it: cuoio capelluto, tr: saçlı deri, pl: skóra głowy, hi: सिर की त्वचा, ko: 두피, vi: da đầu, id: kulit kepala, ar: فروة الرأس }
+    picture: scene scalp
 
   - id: palm
     term: palm
@@ -399,6 +433,7 @@ terms:
       - fromPatient: I grabbed a hot pan handle and burnt the [palm] of my hand.
       - inNotes: Mouth ulcers, plus small blisters on [palms] and soles.
     translations: { es: palma de la mano, pt: palma da mão, fr: paume, de: Handfläche, ru: ладонь, it: palmo, tr: avuç içi, pl: dłoń, hi: हथेली, ko: 손바닥, vi: lòng bàn tay, id: telapak tangan, ar: راحة اليد }
+    picture: palm.palm+pointer
 
   - id: sole
     term: sole
@@ -411,6 +446,7 @@ terms:
       - inNotes: Trod on a nail; puncture wound in middle of left [sole].
       - toPatient: Use a mirror to check the [soles] of your feet.
     translations: { es: planta del pie, pt: planta do pé, fr: plante du pied, de: Fußsohle, ru: подошва, it: pianta del piede, tr: ayak tabanı, pl: podeszwa stopy, hi: तलवा, ko: 발바닥, vi: lòng bàn chân, id: telapak kaki, ar: باطن القدم }
+    picture: sole
 
   - id: cheek
     term: cheek
@@ -422,6 +458,7 @@ terms:
       - fromPatient: I bit the inside of my [cheek] while my mouth was still numb.
       - toColleague: Since the stroke, food collects in her left [cheek], so check after meals.
     translations: { es: mejilla, pt: bochecha, fr: joue, de: Wange, ru: щека, it: guancia, tr: yanak, pl: policzek, hi: गाल, ko: 뺨, vi: má, id: pipi, ar: الخد }
+    picture: scene cheek
 
   - id: chin
     term: chin
@@ -433,6 +470,7 @@ terms:
       - toColleague: Open the airway with a head tilt and [chin] lift.
       - inNotes: Fell off scooter; cut on point of [chin], well below the lower lip.
     translations: { es: barbilla, pt: queixo, fr: menton, de: Kinn, ru: подбородок, it: mento, tr: çene ucu, pl: podbródek, hi: ठोड़ी, ko: 턱끝, vi: cằm, id: dagu, ar: الذقن }
+    picture: scene chin
 
   - id: waist
     term: waist
@@ -444,6 +482,7 @@ terms:
       - fromPatient: My trousers won't do up because my [waist] has grown by two inches.
       - inNotes: Central obesity, with a [waist] circumference of 112 cm.
     translations: { es: cintura, pt: cintura, fr: taille, de: Taille, ru: талия, it: vita, tr: bel, pl: talia, hi: कमर, ko: 허리, vi: eo, id: pinggang, ar: الخصر }
+    picture: scene waist
 
   - id: navel
     term: navel
@@ -456,6 +495,7 @@ terms:
       - toPatient: The cord stump will drop off your baby's [navel].
       - toPatient: An umbilical hernia is a soft bulge that pushes your [navel] outwards.
     translations: { es: ombligo, pt: umbigo, fr: nombril, de: Nabel, ru: пупок, it: ombelico, tr: göbek deliği, pl: pępek, hi: नाभि, ko: 배꼽, vi: rốn, id: pusar, ar: السرة }
+    picture: scene navel
 
   - id: nipple
     term: nipple
@@ -467,6 +507,7 @@ terms:
       - toPatient: Have you seen any discharge from either [nipple], or stains inside your bra?
       - inNotes: Hard lump behind left areola, with a newly inverted [nipple].
     translations: { es: pezón, pt: mamilo, fr: mamelon, de: Brustwarze, ru: сосок, it: capezzolo, tr: meme ucu, pl: brodawka sutkowa, hi: निप्पल, ko: 유두, vi: núm vú, id: puting, ar: الحلمة }
+    picture: scene nipple
 
   - id: trunk
     term: trunk
@@ -478,6 +519,7 @@ terms:
       - inNotes: Hives over entire [trunk], covering chest, abdomen and back; arms and legs spared.
       - toColleague: His [trunk] muscles are too weak for him to sit upright unsupported.
     translations: { es: tronco, pt: tronco, fr: tronc, de: Rumpf, ru: туловище, it: tronco, tr: gövde, pl: tułów, hi: धड़, ko: 몸통, vi: thân mình, id: batang tubuh, ar: الجذع }
+    picture: scene trunk
 
   - id: big-toe
     term: big toe
@@ -491,6 +533,7 @@ terms:
       - fromPatient: My bunion is pushing my [big toe] sideways into the others.
       - inNotes: Plantar reflex abnormal on the left, with the [big toe] moving upwards.
     translations: { es: dedo gordo del pie, pt: dedão do pé, fr: gros orteil, de: Großzehe, ru: большой палец ноги, it: alluce, tr: ayak başparmağı, pl: paluch, hi: पैर का अँगूठा, ko: 엄지발가락, vi: ngón chân cái, id: ibu jari kaki, ar: إبهام القدم }
+    picture: scene big-toe background=purple
 
   - id: index-finger
     term: index finger
@@ -503,6 +546,7 @@ terms:
       - fromPatient: I've cut my [index finger], the one I point with.
       - inNotes: Dog bite in the web space between right thumb and [index finger].
     translations: { es: dedo índice, pt: dedo indicador, fr: index, de: Zeigefinger, ru: указательный палец, it: indice, tr: işaret parmağı, pl: palec wskazujący, hi: तर्जनी, ko: 검지, vi: ngón trỏ, id: jari telunjuk, ar: السبابة }
+    picture: scene index-finger background=green
 
   - id: temple
     term: temple
@@ -514,6 +558,7 @@ terms:
       - toPatient: Does rubbing your [temples] ease the headache?
       - inNotes: Thickened, tender artery at left [temple]; giant cell arteritis suspected.
     translations: { es: sien, pt: têmpora, fr: tempe, de: Schläfe, ru: висок, it: tempia, tr: şakak, pl: skroń, hi: कनपटी, ko: 관자놀이, vi: thái dương, id: pelipis, ar: الصدغ }
+    picture: scene temple
 
   - id: knuckle
     term: knuckle
@@ -525,6 +570,7 @@ terms:
       - fromPatient: My rings won't slide over my swollen [knuckles].
       - fromPatient: Is it true that cracking your [knuckles] gives you arthritis?
     translations: { es: nudillo, pt: nó do dedo, fr: jointure du doigt, de: Fingerknöchel, ru: костяшка пальца, it: nocca, tr: parmak eklemi, pl: knykieć, hi: उँगली का जोड़, ko: 손가락 마디, vi: khớp ngón tay, id: buku jari, ar: مفصل الإصبع }
+    picture: scene knuckle
 
   - id: small-of-the-back
     term: small of the back
@@ -537,6 +583,7 @@ terms:
       - fromPatient: It aches in the [small of the back], just where my belt sits.
       - toPatient: The epidural needle goes in low down, in the [small of the back].
     translations: { es: zona lumbar, pt: região lombar, fr: creux des reins, de: Kreuz, ru: поясница, it: zona lombare, tr: bel çukuru, pl: krzyż, hi: पीठ का निचला हिस्सा, ko: 등허리, vi: thắt lưng, id: punggung bawah, ar: أسفل الظهر }
+    picture: scene small-of-the-back
 
   - id: nape
     term: nape
@@ -548,3 +595,4 @@ terms:
       - inNotes: Newborn has a pink stork mark on the [nape], just below the hairline.
       - fromPatient: The headache starts at the [nape] of my neck.
     translations: { es: nuca, pt: nuca, fr: nuque, de: Nacken, ru: задняя часть шеи, it: nuca, tr: ense, pl: kark, hi: गुद्दी, ko: 목덜미, vi: gáy, id: tengkuk, ar: القفا }
+    picture: scene nape
