@@ -17,6 +17,7 @@ terms:
       - toPatient: Is the [headache] in one temple or both?
       - inNotes: Dull frontal [headaches] most afternoons after screen work, relieved by paracetamol.
     translations: { es: dolor de cabeza, pt: dor de cabeça, fr: mal de tête, de: Kopfschmerzen, ru: головная боль, it: mal di testa, tr: baş ağrısı, pl: ból głowy, hi: सिरदर्द, ko: 두통, vi: đau đầu, id: sakit kepala, ar: صداع }
+    picture: scene headache
 
   - id: dizzy
     term: dizzy
@@ -28,6 +29,7 @@ terms:
       - fromPatient: I got so [dizzy] that the floor swayed.
       - toColleague: Mrs Nair felt [dizzy] in the shower, so we sat her down until it passed.
     translations: { es: mareado, pt: tonto, fr: pris de vertiges, de: schwindelig, ru: испытывающий головокружение, it: con la testa che gira, tr: başı dönen, pl: mający zawroty głowy, hi: सिर चकराता हुआ, ko: 어지러운, vi: chóng mặt, id: pusing, ar: مصاب بالدوخة }
+    picture: patient(face=dizzy,hand=head)+dizzy
 
   - id: numbness
     term: numbness
@@ -39,6 +41,7 @@ terms:
       - toPatient: The [numbness] will go when the local anaesthetic wears off.
       - inNotes: New saddle [numbness]; cannot feel toilet paper when wiping. Emergency MRI requested.
     translations: { es: entumecimiento, pt: dormência, fr: engourdissement, de: Taubheitsgefühl, ru: онемение, it: intorpidimento, tr: uyuşma, pl: drętwienie, hi: सुन्नपन, ko: 무감각, vi: tê bì, id: rasa baal, ar: خدر }
+    picture: hand+numb
 
   - id: tingling
     term: tingling
@@ -52,6 +55,7 @@ terms:
       - toPatient: Breathing too fast can cause [tingling] around your mouth.
       - inNotes: Tapping over the wrist sends electric [tingling] into thumb and index finger.
     translations: { es: hormigueo, pt: formigamento, fr: picotements, de: Kribbeln, ru: покалывание, it: formicolio, tr: karıncalanma, pl: mrowienie, hi: झनझनाहट, ko: 찌릿찌릿한 느낌, vi: cảm giác châm chích, id: kesemutan, ar: تنميل }
+    picture: palm+tingling@finger
 
   - id: seizure
     term: seizure
@@ -64,6 +68,7 @@ terms:
       - toPatient: Missing your epilepsy tablets could trigger a [seizure].
       - fromPatient: I always bite my tongue during my [seizures], and I'm confused for ages afterwards.
     translations: { es: crisis convulsiva, pt: crise convulsiva, fr: crise convulsive, de: Krampfanfall, ru: судорожный приступ, it: crisi convulsiva, tr: nöbet, pl: napad drgawkowy, hi: दौरा, ko: 발작, vi: cơn co giật, id: kejang, ar: نوبة اختلاج }
+    picture: scene seizure
 
   - id: dizziness
     term: dizziness
@@ -76,6 +81,7 @@ terms:
       - inNotes: Describes her [dizziness] as "swimmy" and faint, with no true spinning.
       - toColleague: His [dizziness] on getting out of bed turned out to be postural hypotension.
     translations: { es: mareo, pt: tontura, fr: étourdissements, de: Schwindel, ru: головокружение, it: capogiro, tr: baş dönmesi, pl: zawroty głowy, hi: चक्कर, ko: 어지럼증, vi: cảm giác chóng mặt, id: rasa pusing, ar: دوخة }
+    picture: scene dizziness
 
   - id: numb
     term: numb
@@ -87,6 +93,7 @@ terms:
       - fromPatient: My left cheek has gone [numb]; I can't even feel myself touching it.
       - toColleague: Her legs are still [numb] from the epidural, so she won't notice any rubbing.
     translations: { es: entumecido, pt: dormente, fr: engourdi, de: taub, ru: онемевший, it: intorpidito, tr: uyuşmuş, pl: zdrętwiały, hi: सुन्न, ko: 감각이 없는, vi: tê, id: mati rasa, ar: فاقد الإحساس }
+    picture: scene numb
 
   - id: sensation
     term: sensation
@@ -99,6 +106,7 @@ terms:
       - toPatient: The contrast may give you a warm [sensation].
       - fromPatient: I get an odd crawling [sensation] in my calves every evening.
     translations: { es: sensibilidad, pt: sensibilidade, fr: sensibilité, de: Empfindung, ru: чувствительность, it: sensibilità, tr: duyu, pl: czucie, hi: संवेदना, ko: 감각, vi: cảm giác, id: sensasi, ar: إحساس }
+    picture: scene sensation
 
   - id: neurological
     term: neurological
@@ -112,6 +120,7 @@ terms:
       - toColleague: He needs regular [neurological] observations after that head injury.
       - fromPatient: My GP thinks it's something [neurological], maybe MS, so she's ordered a brain scan.
     translations: { es: neurológico, pt: neurológico, fr: neurologique, de: neurologisch, ru: неврологический, it: neurologico, tr: nörolojik, pl: neurologiczny, hi: तंत्रिका संबंधी, ko: 신경학적, vi: thuộc thần kinh, id: neurologis, ar: عصبي }
+    picture: scene neurological
 
   - id: slurred-speech
     term: slurred speech
@@ -124,6 +133,7 @@ terms:
       - toColleague: Her [slurred speech] makes her hard to understand.
       - inNotes: Sudden [slurred speech] at 07:30, words running together; stroke team called.
     translations: { es: habla arrastrada, pt: fala enrolada, fr: parole pâteuse, de: verwaschene Sprache, ru: невнятная речь, it: parola biascicata, tr: peltek konuşma, pl: bełkotliwa mowa, hi: लड़खड़ाती ज़बान, ko: 어눌한 말, vi: nói líu lưỡi, id: bicara pelo, ar: ثقل في الكلام }
+    picture: scene slurred-speech
 
   - id: facial-droop
     term: facial droop
@@ -135,6 +145,7 @@ terms:
       - inNotes: Left [facial droop] with flattened nasolabial fold; forehead spared.
       - toPatient: Your [facial droop] is from Bell's palsy, and your smile should gradually even out.
     translations: { es: caída de un lado de la cara, pt: desvio da rima labial, fr: affaissement du visage, de: hängende Gesichtshälfte, ru: перекос лица, it: deviazione della rima orale, tr: yüzde kayma, pl: opadanie połowy twarzy, hi: चेहरे का एक ओर लटकना, ko: 안면 처짐, vi: méo mặt, id: wajah mencong, ar: تدلي جانب الوجه }
+    picture: scene facial-droop
 
   - id: tremor
     term: tremor
@@ -147,6 +158,7 @@ terms:
       - fromPatient: My [tremor] makes the cup rattle on the saucer.
       - toColleague: She's on lithium and has a coarse [tremor] in both hands, so check her level.
     translations: { es: temblor, pt: tremor, fr: tremblement, de: Tremor, ru: тремор, it: tremore, tr: tremor, pl: drżenie, hi: कंपन, ko: 떨림, vi: chứng run, id: tremor, ar: رعاش }
+    picture: scene tremor
 
   - id: vertigo
     term: vertigo
@@ -159,6 +171,7 @@ terms:
       - toPatient: Loose crystals in your inner ear are causing this [vertigo].
       - inNotes: Attacks of rotational [vertigo] with tinnitus and hearing loss; possible Ménière's disease.
     translations: { es: vértigo, pt: vertigem, fr: vertige rotatoire, de: Drehschwindel, ru: системное головокружение, it: vertigine, tr: vertigo, pl: układowe zawroty głowy, hi: सब कुछ घूमता लगना, ko: 현훈, vi: chóng mặt xoay tròn, id: pusing berputar, ar: دوار }
+    picture: scene vertigo background=purple
 
   - id: memory-loss
     term: memory loss
@@ -171,6 +184,7 @@ terms:
       - toPatient: Not all [memory loss] in old age means dementia.
       - inNotes: "[Memory loss] for the two hours after the crash; first recollection is the ambulance."
     translations: { es: pérdida de memoria, pt: perda de memória, fr: perte de mémoire, de: Gedächtnisverlust, ru: потеря памяти, it: perdita di memoria, tr: hafıza kaybı, pl: utrata pamięci, hi: याददाश्त खोना, ko: 기억 상실, vi: mất trí nhớ, id: hilang ingatan, ar: فقدان الذاكرة }
+    picture: scene memory-loss
 
   - id: syncope
     term: syncope
@@ -183,6 +197,7 @@ terms:
       - toColleague: He has aortic stenosis and blacked out while running, so this is exertional [syncope].
       - toPatient: "[Syncope] is just our word for fainting."
     translations: { es: síncope, pt: síncope, fr: syncope, de: Synkope, ru: обморок, it: sincope, tr: senkop, pl: omdlenie, hi: मूर्छा, ko: 실신, vi: cơn ngất, id: sinkop, ar: إغماء }
+    picture: patient(pose=collapsed,complexion=pale) brain+with(blood-drop) blood-pressure-cuff+down
 
   - id: deficit
     term: deficit
@@ -194,6 +209,7 @@ terms:
       - toColleague: Did the old stroke leave any residual [deficit]?
       - toColleague: Her sensory [deficit] now reaches the waist; this morning it only reached the knees.
     translations: { es: déficit, pt: déficit, fr: déficit, de: Ausfall, ru: неврологический дефицит, it: deficit, tr: defisit, pl: ubytek neurologiczny, hi: तंत्रिका कार्य में कमी, ko: 결손, vi: khiếm khuyết, id: defisit, ar: عجز }
+    picture: scene deficit
 
   - id: spasm
     term: spasm
@@ -206,6 +222,7 @@ terms:
       - toPatient: Baclofen relaxes the muscles, so it should ease those painful, gripping leg [spasms].
       - inNotes: Calcium low after thyroid surgery; hands locked in [spasm] when cuff inflated.
     translations: { es: espasmo, pt: espasmo, fr: spasme, de: Spasmus, ru: спазм, it: spasmo, tr: spazm, pl: skurcz, hi: ऐंठन, ko: 연축, vi: co thắt, id: spasme, ar: تشنج }
+    picture: scene spasm
 
   - id: altered-mental-status
     term: altered mental status
@@ -220,6 +237,7 @@ terms:
       - toColleague: Check the glucose in anyone with [altered mental status].
       - toColleague: He's confused and hard to wake; could the opioids explain his [altered mental status]?
     translations: { es: alteración del estado mental, pt: alteração do estado mental, fr: altération de l'état mental, de: Bewusstseinsstörung, ru: нарушение сознания, it: alterazione dello stato mentale, tr: bilinç değişikliği, pl: zaburzenia świadomości, hi: मानसिक स्थिति में बदलाव, ko: 의식 변화, vi: thay đổi tri giác, id: perubahan status mental, ar: تغير الحالة الذهنية }
+    picture: change inpatient(age=older,face=smile,hand=read) inpatient(age=older,face=confused,hand=head) tangled-thoughts
 
   - id: neck-stiffness
     term: neck stiffness
@@ -232,6 +250,7 @@ terms:
       - inNotes: Bends head forward freely, with no [neck stiffness].
       - toPatient: I'm lifting your head to check for [neck stiffness], which can mean meningitis.
     translations: { es: rigidez de nuca, pt: rigidez de nuca, fr: raideur de la nuque, de: Nackensteifigkeit, ru: ригидность затылочных мышц, it: rigidità nucale, tr: ense sertliği, pl: sztywność karku, hi: गर्दन की अकड़न, ko: 경부 강직, vi: cứng gáy, id: kaku kuduk, ar: تيبس الرقبة }
+    picture: scene neck-stiffness
 
   - id: photophobia
     term: photophobia
@@ -245,6 +264,7 @@ terms:
       - toColleague: His [photophobia] is so bad that he can't bear my pen torch.
       - toColleague: Dim the lights, because she has [photophobia].
     translations: { es: fotofobia, pt: fotofobia, fr: photophobie, de: Lichtscheu, ru: светобоязнь, it: fotofobia, tr: fotofobi, pl: światłowstręt, hi: रोशनी सहन न होना, ko: 광선 공포증, vi: chứng sợ ánh sáng, id: fotofobia, ar: رهاب الضوء }
+    picture: scene photophobia background=blue
 
   - id: paralysis
     term: paralysis
@@ -256,6 +276,7 @@ terms:
       - toPatient: Damage to the spinal cord can cause permanent [paralysis].
       - fromPatient: I sometimes wake up unable to move at all; is that sleep [paralysis]?
     translations: { es: parálisis, pt: paralisia, fr: paralysie, de: Lähmung, ru: паралич, it: paralisi, tr: felç, pl: porażenie, hi: लकवा, ko: 마비, vi: liệt, id: kelumpuhan, ar: شلل }
+    picture: scene paralysis
 
   - id: aphasia
     term: aphasia
@@ -269,6 +290,7 @@ terms:
       - inNotes: Receptive [aphasia] after left-hemisphere stroke; speech fluent but meaningless, cannot follow commands.
       - toPatient: "[Aphasia] affects your language, not your intelligence."
     translations: { es: afasia, pt: afasia, fr: aphasie, de: Aphasie, ru: афазия, it: afasia, tr: afazi, pl: afazja, hi: वाचाघात, ko: 실어증, vi: mất ngôn ngữ, id: afasia, ar: حبسة كلامية }
+    picture: scene aphasia
 
   - id: postictal
     term: postictal
@@ -281,6 +303,7 @@ terms:
       - inNotes: Two-minute convulsion followed by a [postictal] phase of half an hour.
       - toColleague: There was no [postictal] confusion, which makes a faint more likely than epilepsy.
     translations: { es: poscrítico, pt: pós-ictal, fr: postcritique, de: postiktal, ru: постиктальный, it: post-critico, tr: postiktal, pl: ponapadowy, hi: दौरे के बाद की अवस्था में, ko: 발작 후의, vi: sau cơn co giật, id: pascakejang, ar: تالٍ للنوبة }
+    picture: scene postictal
 
   - id: aura
     term: aura
@@ -294,6 +317,7 @@ terms:
       - toPatient: Do your migraines ever begin with an [aura]?
       - inNotes: Seizures preceded by an [aura] of déjà vu and a smell of burning.
     translations: { es: aura, pt: aura, fr: aura, de: Aura, ru: аура, it: aura, tr: aura, pl: aura, hi: पूर्वाभास, ko: 조짐, vi: tiền triệu, id: aura, ar: هالة منذرة }
+    picture: scene aura background=blue
 
   - id: paraesthesia
     term: paraesthesia
@@ -308,6 +332,7 @@ terms:
       - toColleague: Record her pins and needles as [paraesthesia].
       - inNotes: Leaning on elbow provokes [paraesthesia] in ring and little fingers, described as "buzzing".
     translations: { es: parestesia, pt: parestesia, fr: paresthésie, de: Parästhesie, ru: парестезия, it: parestesia, tr: parestezi, pl: parestezja, hi: अपसंवेदन, ko: 감각 이상, vi: dị cảm, id: parestesia, ar: مذل }
+    picture: scene paraesthesia background=purple
 
   - id: twitch
     term: twitch
@@ -320,6 +345,7 @@ terms:
       - toColleague: The corner of his mouth keeps [twitching]; could those tiny flickers be a focal seizure?
       - inNotes: Small patches of calf muscle seen [twitching] under the skin, without moving the leg.
     translations: { es: dar pequeñas contracciones, pt: tremelicar, fr: tressauter, de: zucken, ru: подёргиваться, it: guizzare, tr: seğirmek, pl: drgać, hi: फड़कना, ko: 씰룩거리다, vi: máy giật, id: berkedut, ar: يرفّ }
+    picture: scene twitch
 
   - id: jerk
     term: jerk
@@ -331,6 +357,7 @@ terms:
       - fromPatient: Some mornings my arm [jerks] so hard that my cereal flies across the kitchen.
       - inNotes: Witness saw her stiffen, then all four limbs [jerked] violently for a minute.
     translations: { es: dar sacudidas, pt: ter abalos, fr: avoir des secousses, de: ruckartig zucken, ru: резко дёргаться, it: muoversi a scatti, tr: sıçramak, pl: gwałtownie drgnąć, hi: झटके खाना, ko: 움찔하다, vi: giật mạnh, id: menyentak, ar: ينتفض }
+    picture: scene jerk
 
   - id: hemiparesis
     term: hemiparesis
@@ -345,6 +372,7 @@ terms:
       - toColleague: The stroke left her with a mild [hemiparesis].
       - toColleague: Stand on the side of his [hemiparesis], because that arm and leg are weak.
     translations: { es: hemiparesia, pt: hemiparesia, fr: hémiparésie, de: Hemiparese, ru: гемипарез, it: emiparesi, tr: hemiparezi, pl: niedowład połowiczy, hi: आधे शरीर की कमज़ोरी, ko: 반신 불완전 마비, vi: yếu nửa người, id: hemiparesis, ar: خزل شقي }
+    picture: scene hemiparesis background=blue
 
   - id: word-finding-difficulty
     term: word-finding difficulty
@@ -357,6 +385,7 @@ terms:
       - toColleague: Naming objects quickly reveals any [word-finding difficulty].
       - toColleague: Her pronunciation is clear, but she has [word-finding difficulty] and keeps saying "thingy".
     translations: { es: dificultad para encontrar palabras, pt: dificuldade para encontrar palavras, fr: manque du mot, de: Wortfindungsstörung, ru: трудности с подбором слов, it: difficoltà a trovare le parole, tr: kelime bulma güçlüğü, pl: trudności w doborze słów, hi: सही शब्द याद न आना, ko: 단어 찾기 어려움, vi: khó tìm từ, id: kesulitan menemukan kata, ar: صعوبة إيجاد الكلمات }
+    picture: scene word-finding-difficulty
 
   - id: dysarthria
     term: dysarthria
@@ -370,6 +399,7 @@ terms:
       - inNotes: Severe [dysarthria] from tongue weakness; writes full, correct sentences on a whiteboard.
       - toColleague: Saying "baby hippopotamus" brings out her [dysarthria].
     translations: { es: disartria, pt: disartria, fr: dysarthrie, de: Dysarthrie, ru: дизартрия, it: disartria, tr: dizartri, pl: dyzartria, hi: उच्चारण दोष, ko: 구음 장애, vi: rối loạn vận ngôn, id: disartria, ar: عسر التلفظ }
+    picture: scene dysarthria
 
   - id: brain-fog
     term: brain fog
@@ -382,6 +412,7 @@ terms:
       - toPatient: Does the [brain fog] make it hard to concentrate?
       - inNotes: Menopausal [brain fog] with slow, fuzzy thinking at work; formal memory testing normal.
     translations: { es: niebla mental, pt: névoa mental, fr: brouillard mental, de: Gehirnnebel, ru: туман в голове, it: nebbia mentale, tr: beyin sisi, pl: mgła mózgowa, hi: दिमाग़ी धुंध, ko: 머리가 멍한 증상, vi: sương mù não, id: kabut otak, ar: ضبابية الذهن }
+    picture: scene brain-fog background=purple
 
   - id: clumsy
     term: clumsy
@@ -393,6 +424,7 @@ terms:
       - toPatient: Have your fingers felt [clumsy], fumbling with keys or coins?
       - inNotes: Teacher reports he is increasingly [clumsy], bumping into desks and knocking things over.
     translations: { es: torpe, pt: desajeitado, fr: maladroit, de: ungeschickt, ru: неуклюжий, it: maldestro, tr: sakar, pl: niezdarny, hi: बेढंगा, ko: 동작이 서투른, vi: vụng về, id: kikuk, ar: أخرق الحركة }
+    picture: scene clumsy
 
   - id: thunderclap-headache
     term: thunderclap headache
@@ -405,6 +437,7 @@ terms:
       - inNotes: "[Thunderclap headache] while lifting weights, going from nothing to 10/10 in seconds."
       - toPatient: Pain that explodes instantly like that is a [thunderclap headache] and needs an urgent scan.
     translations: { es: cefalea en trueno, pt: cefaleia em trovoada, fr: céphalée en coup de tonnerre, de: Donnerschlagkopfschmerz, ru: громоподобная головная боль, it: cefalea a rombo di tuono, tr: gök gürültüsü baş ağrısı, pl: piorunujący ból głowy, hi: अचानक उठा भीषण सिरदर्द, ko: 벼락 두통, vi: đau đầu sét đánh, id: nyeri kepala seperti tersambar petir, ar: صداع رعدي }
+    picture: scene thunderclap-headache background=blue
 
   - id: ataxia
     term: ataxia
@@ -418,6 +451,7 @@ terms:
       - toColleague: His [ataxia] makes him stagger as if drunk.
       - toColleague: She overshoots on finger-to-nose testing, so there's limb [ataxia] on the left.
     translations: { es: ataxia, pt: ataxia, fr: ataxie, de: Ataxie, ru: атаксия, it: atassia, tr: ataksi, pl: ataksja, hi: गतिविभ्रम, ko: 운동 실조, vi: thất điều, id: ataksia, ar: رنح }
+    picture: scene ataxia
 
   - id: vacant
     term: vacant
@@ -430,6 +464,7 @@ terms:
       - inNotes: Frequent [vacant] episodes in class, mistaken for daydreaming; EEG shows absence epilepsy.
       - toColleague: He looked through me with a [vacant] stare.
     translations: { es: ausente, pt: com olhar vago, fr: absent, de: abwesend, ru: с отсутствующим взглядом, it: assente, tr: boş bakan, pl: nieobecny, hi: खोया-खोया, ko: 멍한, vi: đờ đẫn, id: bengong, ar: شارد النظرات }
+    picture: scene vacant
 
   - id: rigidity
     term: rigidity
@@ -443,6 +478,7 @@ terms:
       - toColleague: He's missed his levodopa, and the [rigidity] makes his arm feel like a lead pipe.
       - toColleague: Fever and muscle [rigidity] after haloperidol could be neuroleptic malignant syndrome.
     translations: { es: rigidez, pt: rigidez, fr: rigidité, de: Rigor, ru: ригидность, it: rigidità, tr: rijidite, pl: sztywność mięśniowa, hi: मांसपेशियों की कठोरता, ko: 경축, vi: cứng cơ, id: rigiditas, ar: صمل }
+    picture: scene rigidity
 
   - id: flaccid
     term: flaccid
@@ -456,6 +492,7 @@ terms:
       - toColleague: Don't let her [flaccid] arm hang down.
       - toColleague: In spinal shock the legs are [flaccid] at first and only later become spastic.
     translations: { es: flácido, pt: flácido, fr: flasque, de: schlaff, ru: вялый, it: flaccido, tr: flask, pl: wiotki, hi: शिथिल, ko: 이완성의, vi: mềm nhão, id: flaksid, ar: رخو }
+    picture: scene flaccid background=green
 
   - id: foot-drop
     term: foot drop
@@ -467,3 +504,4 @@ terms:
       - inNotes: Right [foot drop] with high-stepping gait after tight cast; peroneal nerve palsy suspected.
       - toPatient: This ankle splint will correct your [foot drop].
     translations: { es: pie caído, pt: pé caído, fr: pied tombant, de: Fußheberschwäche, ru: свисающая стопа, it: piede cadente, tr: düşük ayak, pl: opadająca stopa, hi: पंजे का लटकना, ko: 족하수, vi: bàn chân rủ, id: kaki terkulai, ar: سقوط القدم }
+    picture: scene foot-drop background=blue
