@@ -3,7 +3,7 @@ order: 28
 group: treatment
 roles: [doctor, nurse, student]
 exams: [OET, NCLEX, USMLE, PLAB, IELTS]
-coverTermId: care-plan
+coverTermId: treat
 titles: { en: Treatment plans and rehabilitation, es: Planes de tratamiento y rehabilitación, pt: Planos de tratamento e reabilitação, fr: Plans de traitement et réadaptation, de: Behandlungspläne und Rehabilitation, ru: План лечения и реабилитация, it: Piani di cura e riabilitazione, tr: Tedavi planları ve rehabilitasyon, pl: Plany leczenia i rehabilitacja, hi: इलाज की योजना और पुनर्वास, ko: 치료 계획과 재활, vi: Kế hoạch điều trị và phục hồi chức năng, id: Rencana pengobatan dan rehabilitasi, ar: خطط العلاج وإعادة التأهيل }
 terms:
   - id: treatment
@@ -18,6 +18,7 @@ terms:
       - fromPatient: Will it get better on its own without [treatment]?
       - inNotes: Cultures taken and antibiotic [treatment] started within the hour.
     translations: { es: tratamiento, pt: tratamento, fr: traitement, de: Behandlung, ru: лечение, it: trattamento, tr: tedavi, pl: leczenie, hi: इलाज, ko: 치료, vi: việc điều trị, id: pengobatan, ar: علاج }
+    picture: scene treatment
 
   - id: assess
     term: assess
@@ -31,6 +32,7 @@ terms:
       - toPatient: These questions help us to [assess] your memory.
       - inNotes: Seen by physiotherapist and [assessed] as safe on the stairs.
     translations: { es: valorar, pt: avaliar, fr: évaluer, de: beurteilen, ru: оценивать, it: valutare, tr: değerlendirmek, pl: oceniać, hi: आकलन करना, ko: 평가하다, vi: đánh giá, id: mengkaji, ar: يقيّم }
+    picture: scene assess
 
   - id: monitor
     term: monitor
@@ -44,6 +46,7 @@ terms:
       - toPatient: You'll need regular blood tests so we can [monitor] your liver over the coming months.
       - inNotes: Heart rhythm [monitored] continuously overnight; no pauses seen.
     translations: { es: monitorizar, pt: monitorar, fr: surveiller, de: überwachen, ru: контролировать, it: monitorare, tr: izlemek, pl: monitorować, hi: निगरानी करना, ko: 모니터링하다, vi: theo dõi, id: memantau, ar: يراقب }
+    picture: scene monitor
 
   - id: assessment
     term: assessment
@@ -56,6 +59,7 @@ terms:
       - toPatient: The occupational therapist will do a kitchen [assessment] to see how much you can manage.
       - inNotes: On initial [assessment] in triage, airway clear and patient alert.
     translations: { es: valoración, pt: avaliação, fr: évaluation, de: Beurteilung, ru: оценка состояния, it: valutazione, tr: değerlendirme, pl: ocena, hi: आकलन, ko: 평가, vi: sự đánh giá, id: pengkajian, ar: تقييم }
+    picture: scene assessment
 
   - id: procedure
     term: procedure
@@ -68,6 +72,7 @@ terms:
       - toPatient: A lumbar puncture is a short [procedure] that we can do at your bedside.
       - inNotes: Ascites drained under local anaesthetic; [procedure] took twenty minutes, with no complications.
     translations: { es: procedimiento, pt: procedimento, fr: geste médical, de: Eingriff, ru: процедура, it: procedura, tr: işlem, pl: zabieg, hi: चिकित्सा प्रक्रिया, ko: 시술, vi: thủ thuật, id: prosedur, ar: إجراء طبي }
+    picture: scene procedure
 
   - id: treat
     term: treat
@@ -80,6 +85,7 @@ terms:
       - toColleague: Don't wait for the results; [treat] her for meningitis now.
       - fromPatient: I was [treated] for TB as a teenager and took tablets for six months.
     translations: { es: tratar, pt: tratar, fr: traiter, de: behandeln, ru: лечить, it: trattare, tr: tedavi etmek, pl: leczyć, hi: इलाज करना, ko: 치료하다, vi: điều trị, id: mengobati, ar: يعالج }
+    picture: scene treat
 
   - id: manage
     term: manage
@@ -92,6 +98,7 @@ terms:
       - fromPatient: So far I've [managed] my diabetes with diet alone.
       - toColleague: Her asthma is mild enough for the GP to [manage] without a specialist.
     translations: { es: manejar, pt: manejar, fr: prendre en charge, de: unter Kontrolle halten, ru: вести заболевание, it: gestire, tr: yönetmek, pl: prowadzić leczenie, hi: नियंत्रण में रखना, ko: 관리하다, vi: kiểm soát, id: menatalaksana, ar: يدبّر الحالة }
+    picture: scene manage
 
   - id: care-plan
     term: care plan
@@ -103,6 +110,7 @@ terms:
       - inNotes: New nursing goals agreed with resident and added to his [care plan].
       - toPatient: We'll write your needs and wishes in a [care plan] that all the staff follow.
     translations: { es: plan de cuidados, pt: plano de cuidados, fr: plan de soins, de: Pflegeplan, ru: план ухода, it: piano assistenziale, tr: bakım planı, pl: plan opieki, hi: देखभाल योजना, ko: 간호 계획, vi: kế hoạch chăm sóc, id: rencana asuhan, ar: خطة الرعاية }
+    picture: care-plan
 
   - id: tolerate
     term: tolerate
@@ -115,6 +123,7 @@ terms:
       - toColleague: She couldn't [tolerate] statins because of muscle pain.
       - toColleague: He keeps pulling the CPAP mask off; he just isn't [tolerating] it.
     translations: { es: tolerar, pt: tolerar, fr: tolérer, de: vertragen, ru: переносить, it: tollerare, tr: tolere etmek, pl: tolerować, hi: सहन कर पाना, ko: 잘 견디다, vi: dung nạp, id: menoleransi, ar: يتحمل }
+    picture: scene tolerate
 
   - id: prevent
     term: prevent
@@ -126,6 +135,7 @@ terms:
       - fromPatient: What can I do to [prevent] another stroke from happening?
       - inNotes: Repositioned every two hours to [prevent] pressure damage; skin remains intact.
     translations: { es: prevenir, pt: prevenir, fr: prévenir, de: vorbeugen, ru: предотвращать, it: prevenire, tr: önlemek, pl: zapobiegać, hi: रोकथाम करना, ko: 예방하다, vi: phòng ngừa, id: mencegah, ar: يقي من }
+    picture: scene prevent
 
   - id: recovery
     term: recovery
@@ -138,6 +148,7 @@ terms:
       - fromPatient: I need to tell my boss; what's the [recovery] time after a hernia repair?
       - inNotes: Made an uneventful postoperative [recovery] and went home on day two.
     translations: { es: recuperación, pt: recuperação, fr: rétablissement, de: Genesung, ru: выздоровление, it: recupero, tr: iyileşme, pl: powrót do zdrowia, hi: स्वास्थ्य लाभ, ko: 회복, vi: sự hồi phục, id: pemulihan, ar: تعافٍ }
+    picture: scene recovery
 
   - id: respond
     term: respond
@@ -149,6 +160,7 @@ terms:
       - toPatient: The tumour has shrunk, so it's [responding] well to the chemotherapy.
       - inNotes: Cellulitis failed to [respond] to oral antibiotics; admitted for IV treatment.
     translations: { es: responder, pt: responder, fr: répondre au traitement, de: ansprechen, ru: отвечать на лечение, it: rispondere alla terapia, tr: yanıt vermek, pl: reagować na leczenie, hi: इलाज से सुधार दिखाना, ko: 치료에 반응하다, vi: đáp ứng, id: merespons, ar: يستجيب }
+    picture: change inpatient(face=sick,complexion=flushed,wear=cold-compress,hair=short) inpatient(face=happy,hand=thumbs-up,hair=short) iv-bag
 
   - id: therapy
     term: therapy
@@ -160,6 +172,7 @@ terms:
       - fromPatient: Since my stroke I've had speech [therapy] twice a week.
       - inNotes: Prostate cancer stable after two years of hormone [therapy].
     translations: { es: terapia, pt: terapia, fr: thérapie, de: Therapie, ru: терапия, it: terapia, tr: terapi, pl: terapia, hi: थेरेपी, ko: 요법, vi: liệu pháp, id: terapi, ar: معالجة }
+    picture: scene therapy
 
   - id: specialist
     term: specialist
@@ -172,6 +185,7 @@ terms:
       - fromPatient: My GP has run out of ideas, so could I see a skin [specialist]?
       - toColleague: Ask the diabetes nurse [specialist] to teach him about his new insulin.
     translations: { es: especialista, pt: especialista, fr: spécialiste, de: Facharzt, ru: специалист, it: specialista, tr: uzman, pl: specjalista, hi: विशेषज्ञ, ko: 전문의, vi: bác sĩ chuyên khoa, id: dokter spesialis, ar: طبيب اختصاصي }
+    picture: scene specialist
 
   - id: physiotherapy
     term: physiotherapy
@@ -186,6 +200,7 @@ terms:
       - toColleague: Chest [physiotherapy] should help him clear that sputum.
       - inNotes: Frozen shoulder; referred to [physiotherapy] for stretching and strengthening.
     translations: { es: fisioterapia, pt: fisioterapia, fr: kinésithérapie, de: Physiotherapie, ru: физическая терапия, it: fisioterapia, tr: fizyoterapi, pl: fizjoterapia, hi: फ़िज़ियोथेरेपी, ko: 물리치료, vi: vật lý trị liệu, id: fisioterapi, ar: علاج طبيعي }
+    picture: scene physiotherapy
 
   - id: rehabilitation
     term: rehabilitation
@@ -199,6 +214,7 @@ terms:
       - toPatient: Cardiac [rehabilitation] is a programme of exercise and education after your heart attack.
       - inNotes: Brain injury; will need months of [rehabilitation] to relearn walking, speaking and dressing.
     translations: { es: rehabilitación, pt: reabilitação, fr: réadaptation, de: Rehabilitation, ru: реабилитация, it: riabilitazione, tr: rehabilitasyon, pl: rehabilitacja, hi: पुनर्वास, ko: 재활, vi: phục hồi chức năng, id: rehabilitasi, ar: إعادة التأهيل }
+    picture: scene rehabilitation
 
   - id: effective
     term: effective
@@ -211,6 +227,7 @@ terms:
       - inNotes: Analgesia [effective]; pain score down from 8 to 2.
       - fromPatient: How [effective] is the implant at preventing pregnancy?
     translations: { es: eficaz, pt: eficaz, fr: efficace, de: wirksam, ru: эффективный, it: efficace, tr: etkili, pl: skuteczny, hi: असरदार, ko: 효과적인, vi: hiệu quả, id: efektif, ar: فعّال }
+    picture: change rash(skin=light) skin-intact(skin=light)+tick cream-tube
 
   - id: intervention
     term: intervention
@@ -222,6 +239,7 @@ terms:
       - toColleague: A perforated bowel needs urgent surgical [intervention].
       - fromPatient: I'd like a natural birth, with as little medical [intervention] as possible.
     translations: { es: intervención, pt: intervenção, fr: intervention, de: Maßnahme, ru: вмешательство, it: intervento, tr: müdahale, pl: interwencja, hi: चिकित्सीय हस्तक्षेप, ko: 중재, vi: can thiệp, id: intervensi, ar: تدخل }
+    picture: scene intervention
 
   - id: first-line
     term: first-line
@@ -234,6 +252,7 @@ terms:
       - toPatient: We start with metformin because it's the [first-line] medicine; other tablets come later.
       - inNotes: Cancer has progressed on [first-line] chemotherapy; second regimen to start next week.
     translations: { es: de primera línea, pt: de primeira linha, fr: de première intention, de: der ersten Wahl, ru: первой линии, it: di prima linea, tr: birinci basamak, pl: pierwszego rzutu, hi: पहली पसंद का, ko: 일차 선택의, vi: đầu tay, id: lini pertama, ar: من الخط الأول }
+    picture: steps pill syringe scalpel pick=1
 
   - id: conservative
     term: conservative
@@ -246,6 +265,7 @@ terms:
       - toColleague: Is the plan surgical or [conservative]?
       - toPatient: Before considering surgery, we'll try [conservative] measures such as exercises and painkillers.
     translations: { es: conservador, pt: conservador, fr: conservateur, de: konservativ, ru: консервативный, it: conservativo, tr: konservatif, pl: zachowawczy, hi: बिना ऑपरेशन का, ko: 보존적인, vi: bảo tồn, id: konservatif, ar: تحفظي }
+    picture: scene conservative
 
   - id: prophylaxis
     term: prophylaxis
@@ -258,6 +278,7 @@ terms:
       - inNotes: Antibiotic [prophylaxis] given before the incision to prevent wound infection.
       - toColleague: You may need HIV [prophylaxis] after that needlestick.
     translations: { es: profilaxis, pt: profilaxia, fr: prophylaxie, de: Prophylaxe, ru: профилактика, it: profilassi, tr: profilaksi, pl: profilaktyka, hi: रोगनिरोधी उपचार, ko: 예방 요법, vi: điều trị dự phòng, id: profilaksis, ar: علاج وقائي }
+    picture: drug syringe thrombus effect=blocks
 
   - id: adherence
     term: adherence
@@ -270,6 +291,7 @@ terms:
       - toColleague: A pill organiser might improve his [adherence].
       - toColleague: Before we raise the dose, check her [adherence]; is she really taking it?
     translations: { es: adherencia al tratamiento, pt: adesão ao tratamento, fr: observance, de: Therapietreue, ru: приверженность лечению, it: aderenza terapeutica, tr: tedaviye uyum, pl: przestrzeganie zaleceń, hi: इलाज का पालन, ko: 치료 순응도, vi: tuân thủ điều trị, id: kepatuhan berobat, ar: الالتزام بالعلاج }
+    picture: scene adherence
 
   - id: lifestyle-changes
     term: lifestyle changes
@@ -281,6 +303,7 @@ terms:
       - fromPatient: Can I try [lifestyle changes] before starting tablets?
       - inNotes: Has made major [lifestyle changes]; stopped smoking, swims weekly and drinks less.
     translations: { es: cambios en el estilo de vida, pt: mudanças no estilo de vida, fr: changements de mode de vie, de: Lebensstiländerungen, ru: изменение образа жизни, it: modifiche dello stile di vita, tr: yaşam tarzı değişiklikleri, pl: zmiany stylu życia, hi: जीवनशैली में बदलाव, ko: 생활 습관 개선, vi: thay đổi lối sống, id: perubahan gaya hidup, ar: تغييرات نمط الحياة }
+    picture: scene lifestyle-changes
 
   - id: undergo
     term: undergo
@@ -293,6 +316,7 @@ terms:
       - toColleague: Is he fit enough to [undergo] major surgery?
       - toColleague: She's currently [undergoing] chemotherapy, so put her in a side room.
     translations: { es: someterse a, pt: submeter-se a, fr: subir, de: sich unterziehen, ru: проходить лечение, it: sottoporsi a, tr: geçirmek, pl: poddać się, hi: से गुज़रना, ko: 치료를 받다, vi: trải qua, id: menjalani, ar: يخضع }
+    picture: scene undergo
 
   - id: cure
     term: cure
@@ -304,6 +328,7 @@ terms:
       - fromPatient: Is this operation a permanent [cure]?
       - toColleague: The cancer has spread, so we're aiming for comfort rather than [cure].
     translations: { es: cura, pt: cura, fr: guérison, de: Heilung, ru: излечение, it: cura definitiva, tr: kesin tedavi, pl: wyleczenie, hi: पक्का इलाज, ko: 완치, vi: cách chữa khỏi, id: penyembuhan tuntas, ar: علاج شافٍ }
+    picture: scene cure
 
   - id: take-it-easy
     term: take it easy
@@ -316,6 +341,7 @@ terms:
       - fromPatient: How can I [take it easy] with three small children?
       - toColleague: We told him to [take it easy], but he dug the garden and burst his stitches.
     translations: { es: tomárselo con calma, pt: pegar leve, fr: lever le pied, de: sich schonen, ru: поберечь себя, it: stare a riposo, tr: kendini yormamak, pl: oszczędzać się, hi: आराम करना, ko: 무리하지 않다, vi: nghỉ ngơi cho khỏe, id: beristirahat dulu, ar: لا يُجهد نفسه }
+    picture: scene take-it-easy
 
   - id: quality-of-life
     term: quality of life
@@ -328,6 +354,7 @@ terms:
       - toPatient: A new hip should greatly improve your [quality of life].
       - inNotes: Incontinence is harming her [quality of life]; has given up hobbies and seeing friends.
     translations: { es: calidad de vida, pt: qualidade de vida, fr: qualité de vie, de: Lebensqualität, ru: качество жизни, it: qualità della vita, tr: yaşam kalitesi, pl: jakość życia, hi: जीवन की गुणवत्ता, ko: 삶의 질, vi: chất lượng cuộc sống, id: kualitas hidup, ar: جودة الحياة }
+    picture: scene quality-of-life
 
   - id: alternative
     term: alternative
@@ -341,6 +368,7 @@ terms:
       - toColleague: She's allergic to penicillin, so can you suggest an [alternative]?
       - inNotes: Declined colonoscopy; CT offered as an [alternative] and accepted.
     translations: { es: alternativa, pt: alternativa, fr: autre option, de: Alternative, ru: альтернатива, it: alternativa, tr: alternatif, pl: alternatywa, hi: विकल्प, ko: 대안, vi: phương án thay thế, id: alternatif, ar: بديل }
+    picture: scene alternative
 
   - id: supportive-care
     term: supportive care
@@ -353,6 +381,7 @@ terms:
       - toColleague: Most babies with bronchiolitis only need [supportive care].
       - inNotes: Too frail for chemotherapy; oncology recommends best [supportive care].
     translations: { es: tratamiento de soporte, pt: tratamento de suporte, fr: soins de support, de: supportive Therapie, ru: поддерживающее лечение, it: terapia di supporto, tr: destek tedavisi, pl: leczenie wspomagające, hi: सहायक उपचार, ko: 지지 요법, vi: điều trị nâng đỡ, id: perawatan suportif, ar: رعاية داعمة }
+    picture: scene supportive-care
 
   - id: invasive
     term: invasive
@@ -364,6 +393,7 @@ terms:
       - fromPatient: Mum wouldn't want anything [invasive], so no tubes, needles or surgery, please.
       - toColleague: Let's try a scan before we put him through an [invasive] test like a biopsy.
     translations: { es: invasivo, pt: invasivo, fr: invasif, de: invasiv, ru: инвазивный, it: invasivo, tr: invaziv, pl: inwazyjny, hi: चीर-फाड़ वाला, ko: 침습적인, vi: xâm lấn, id: invasif, ar: باضع }
+    picture: scene invasive
 
   - id: outcome
     term: outcome
@@ -377,6 +407,7 @@ terms:
       - fromPatient: Would coming in earlier have changed the [outcome]?
       - inNotes: Six months after cataract surgery; delighted with the final visual [outcome].
     translations: { es: resultado clínico, pt: desfecho, fr: issue, de: Behandlungsergebnis, ru: исход, it: esito, tr: klinik sonuç, pl: wynik leczenia, hi: इलाज का नतीजा, ko: 치료 결과, vi: kết cục, id: luaran, ar: النتيجة النهائية }
+    picture: scene outcome
 
   - id: guideline
     term: guideline
@@ -388,6 +419,7 @@ terms:
       - toPatient: National [guidelines] say that everyone with diabetes should be offered regular eye screening.
       - inNotes: Fall on warfarin; CT requested in line with the NICE head injury [guideline].
     translations: { es: guía clínica, pt: diretriz, fr: recommandation de pratique, de: Leitlinie, ru: клинические рекомендации, it: linea guida, tr: kılavuz, pl: wytyczne, hi: दिशानिर्देश, ko: 진료 지침, vi: hướng dẫn điều trị, id: pedoman klinis, ar: دليل إرشادي }
+    picture: guideline-book
 
   - id: outweigh
     term: outweigh
@@ -400,6 +432,7 @@ terms:
       - inNotes: Frequent falls; bleeding risk now [outweighs] any benefit, so aspirin stopped.
       - fromPatient: For me, being able to walk again far [outweighs] having a scar.
     translations: { es: pesar más que, pt: superar, fr: l'emporter sur, de: überwiegen, ru: перевешивать, it: superare, tr: ağır basmak, pl: przeważać nad, hi: पर भारी पड़ना, ko: 능가하다, vi: vượt trội hơn, id: lebih besar daripada, ar: يفوق }
+    picture: scene outweigh
 
   - id: second-opinion
     term: second opinion
@@ -411,6 +444,7 @@ terms:
       - toColleague: I think this rash is shingles, but would you give me a [second opinion]?
       - inNotes: Parents disagree with the diagnosis; [second opinion] arranged at another hospital.
     translations: { es: segunda opinión, pt: segunda opinião, fr: deuxième avis, de: Zweitmeinung, ru: второе мнение, it: secondo parere, tr: ikinci görüş, pl: druga opinia, hi: दूसरे डॉक्टर की राय, ko: 다른 의사의 소견, vi: ý kiến thứ hai, id: pendapat kedua, ar: رأي طبي ثانٍ }
+    picture: scene second-opinion
 
   - id: watchful-waiting
     term: watchful waiting
@@ -423,6 +457,7 @@ terms:
       - inNotes: Slow-growing prostate cancer at 86; [watchful waiting] agreed, treating only if symptoms develop.
       - toColleague: His parents chose [watchful waiting] over immediate antibiotics.
     translations: { es: conducta expectante, pt: conduta expectante, fr: surveillance attentive, de: beobachtendes Abwarten, ru: выжидательная тактика, it: vigile attesa, tr: bekle-gör yaklaşımı, pl: baczna obserwacja, hi: नज़र रखते हुए इंतज़ार, ko: 경과 관찰, vi: theo dõi và chờ đợi, id: observasi tanpa terapi, ar: الانتظار اليقظ }
+    picture: scene watchful-waiting
 
   - id: self-care
     term: self-care
@@ -435,6 +470,7 @@ terms:
       - inNotes: Now changes stoma bag without help and is confident with [self-care].
       - toColleague: Teach him heart failure [self-care], like weighing himself and checking his own ankles.
     translations: { es: autocuidado, pt: autocuidado, fr: autosoins, de: Selbstpflege, ru: самопомощь, it: autocura, tr: öz bakım, pl: samoopieka, hi: स्व-देखभाल, ko: 자가 관리, vi: tự chăm sóc, id: perawatan mandiri, ar: الرعاية الذاتية }
+    picture: scene self-care
 
   - id: pace-yourself
     term: pace yourself
@@ -446,6 +482,7 @@ terms:
       - toPatient: Your energy will last longer if you [pace yourself].
       - toColleague: It's a twelve-hour shift, so [pace yourself] or you'll be exhausted by lunchtime.
     translations: { es: dosifique sus fuerzas, pt: vá no seu ritmo, fr: ménagez vos forces, de: teilen Sie sich Ihre Kräfte ein, ru: распределяйте силы, it: dosi le energie, tr: temponuzu ayarlayın, pl: proszę rozkładać siły, hi: रुक-रुक कर अपनी रफ़्तार से कीजिए, ko: 체력을 안배하세요, vi: hãy liệu sức mình, id: atur tenaga Anda, ar: وزّع جهدك }
+    picture: scene pace-yourself
 
   - id: clinical-trial
     term: clinical trial
@@ -458,6 +495,7 @@ terms:
       - fromPatient: If I join the [clinical trial], might I just get the placebo?
       - inNotes: Enrolled in a phase three [clinical trial]; inform the research nurse of any admission.
     translations: { es: ensayo clínico, pt: ensaio clínico, fr: essai clinique, de: klinische Studie, ru: клиническое исследование, it: sperimentazione clinica, tr: klinik araştırma, pl: badanie kliniczne, hi: क्लिनिकल ट्रायल, ko: 임상시험, vi: thử nghiệm lâm sàng, id: uji klinis, ar: تجربة سريرية }
+    picture: scene clinical-trial
 
   - id: refractory
     term: refractory
@@ -470,3 +508,4 @@ terms:
       - toColleague: His shock is [refractory] to fluids.
       - toColleague: Nothing has worked for her depression, so we're considering ECT for [refractory] illness.
     translations: { es: refractario, pt: refratário, fr: réfractaire, de: therapierefraktär, ru: рефрактерный, it: refrattario, tr: tedaviye dirençli, pl: oporny na leczenie, hi: इलाज से काबू न आने वाला, ko: 불응성의, vi: kháng trị, id: refrakter, ar: مستعصٍ على العلاج }
+    picture: scene refractory
