@@ -18,6 +18,7 @@ terms:
       - fromPatient: I rang my [call bell] twenty minutes ago, and nobody's come.
       - inNotes: Left sitting in chair with [call bell] within reach; knows to ring before standing.
     translations: { es: timbre de llamada, pt: campainha, fr: sonnette d'appel, de: Patientenklingel, ru: кнопка вызова, it: campanello di chiamata, tr: çağrı zili, pl: dzwonek przywoławczy, hi: नर्स को बुलाने की घंटी, ko: 호출 벨, vi: chuông gọi điều dưỡng, id: bel pemanggil perawat, ar: جرس النداء }
+    picture: call-bell
 
   - id: stethoscope
     term: stethoscope
@@ -29,6 +30,7 @@ terms:
       - toColleague: His wheeze is so loud that you can hear it without a [stethoscope].
       - fromPatient: The doctor let my little boy hear his own heartbeat through her [stethoscope].
     translations: { es: fonendoscopio, pt: estetoscópio, fr: stéthoscope, de: Stethoskop, ru: фонендоскоп, it: fonendoscopio, tr: stetoskop, pl: stetoskop, hi: स्टेथोस्कोप, ko: 청진기, vi: ống nghe, id: stetoskop, ar: سماعة الطبيب }
+    picture: stethoscope
 
   - id: thermometer
     term: thermometer
@@ -41,6 +43,7 @@ terms:
       - fromPatient: She felt boiling hot, and our [thermometer] at home said 39.4.
       - toColleague: He's so cold that the ear [thermometer] won't give a temperature at all.
     translations: { es: termómetro, pt: termômetro, fr: thermomètre, de: Fieberthermometer, ru: термометр, it: termometro, tr: ateş ölçer, pl: termometr, hi: थर्मामीटर, ko: 체온계, vi: nhiệt kế, id: termometer, ar: ميزان الحرارة }
+    picture: thermometer
 
   - id: cuff
     term: cuff
@@ -52,6 +55,7 @@ terms:
       - toColleague: A [cuff] that's too small will give a falsely high blood pressure.
       - fromPatient: That [cuff] pumped itself up every half hour and kept me awake all night.
     translations: { es: manguito, pt: manguito, fr: brassard, de: Manschette, ru: манжета, it: bracciale, tr: manşon, pl: mankiet, hi: बीपी कफ़, ko: 혈압계 커프, vi: băng quấn đo huyết áp, id: manset, ar: كفة جهاز الضغط }
+    picture: blood-pressure-cuff
 
   - id: pulse-oximeter
     term: pulse oximeter
@@ -66,6 +70,7 @@ terms:
       - toColleague: Dark nail varnish can stop the [pulse oximeter] from reading her saturation correctly.
       - fromPatient: I clip a [pulse oximeter] on my finger every morning, and today it showed 89%.
     translations: { es: pulsioxímetro, pt: oxímetro de pulso, fr: oxymètre de pouls, de: Pulsoximeter, ru: пульсоксиметр, it: saturimetro, tr: nabız oksimetresi, pl: pulsoksymetr, hi: पल्स ऑक्सीमीटर, ko: 맥박 산소 측정기, vi: máy đo độ bão hòa oxy, id: oksimeter nadi, ar: مقياس التأكسج النبضي }
+    picture: pulse-oximeter
 
   - id: oxygen-mask
     term: oxygen mask
@@ -77,6 +82,7 @@ terms:
       - toColleague: His sats drop every time he pulls the [oxygen mask] off his face.
       - fromPatient: How am I supposed to eat with an [oxygen mask] covering my mouth?
     translations: { es: mascarilla de oxígeno, pt: máscara de oxigênio, fr: masque à oxygène, de: Sauerstoffmaske, ru: кислородная маска, it: maschera per ossigeno, tr: oksijen maskesi, pl: maska tlenowa, hi: ऑक्सीजन मास्क, ko: 산소마스크, vi: mặt nạ oxy, id: masker oksigen, ar: قناع الأكسجين }
+    picture: oxygen-mask
 
   - id: nasal-cannula
     term: nasal cannula
@@ -91,6 +97,7 @@ terms:
       - fromPatient: This [nasal cannula] is drying out my nose.
       - inNotes: Weaned from face mask to low-flow oxygen via [nasal cannula]; saturation 96%.
     translations: { es: gafas nasales, pt: cateter nasal, fr: lunettes à oxygène, de: Nasenbrille, ru: носовая канюля, it: cannula nasale, tr: nazal kanül, pl: wąsy tlenowe, hi: नाक की ऑक्सीजन नली, ko: 비강 캐뉼라, vi: gọng kính oxy, id: kanula nasal, ar: قنية أنفية }
+    picture: nasal-cannula
 
   - id: bed-rails
     term: bed rails
@@ -104,6 +111,7 @@ terms:
       - toColleague: He's confused and might climb over the [bed rails], so leave them down.
       - inNotes: Frequent night seizures; [bed rails] raised and padded on both sides.
     translations: { es: barandillas de la cama, pt: grades do leito, fr: barrières de lit, de: Bettgitter, ru: боковые ограждения кровати, it: sponde del letto, tr: yatak korkulukları, pl: barierki łóżka, hi: बिस्तर की रेलिंग, ko: 침상 난간, vi: thanh chắn giường, id: pagar tempat tidur, ar: حواجز السرير }
+    picture: scene bed-rails background=amber
 
   - id: trolley
     term: trolley
@@ -117,6 +125,7 @@ terms:
       - fromPatient: I lay on a [trolley] in the corridor for eleven hours, waiting for a bed.
       - toPatient: The tea [trolley] comes round at three.
     translations: { es: carro, pt: carrinho, fr: chariot, de: Stationswagen, ru: тележка, it: carrello, tr: tekerlekli araba, pl: wózek, hi: ट्रॉली, ko: 카트, vi: xe đẩy, id: troli, ar: عربة }
+    picture: trolley
 
   - id: sick-bowl
     term: sick bowl
@@ -130,6 +139,7 @@ terms:
       - fromPatient: I threw up on the floor because I couldn't reach the [sick bowl] in time.
       - toPatient: Take a couple of [sick bowls] for the journey, in case you feel queasy.
     translations: { es: batea para vómitos, pt: bacia para vômito, fr: cuvette pour vomir, de: Brechschale, ru: ёмкость для рвоты, it: bacinella per il vomito, tr: kusma kabı, pl: miska na wymiociny, hi: उल्टी का बर्तन, ko: 구토 용기, vi: chậu đựng chất nôn, id: wadah muntah, ar: وعاء القيء }
+    picture: sick-bowl
 
   - id: cardiac-monitor
     term: cardiac monitor
@@ -143,6 +153,7 @@ terms:
       - toPatient: You'll stay wired to this [cardiac monitor] so we can watch your heartbeat all night.
       - inNotes: Potassium 6.8; attached to [cardiac monitor] for continuous rhythm observation.
     translations: { es: monitor cardíaco, pt: monitor cardíaco, fr: moniteur cardiaque, de: EKG-Monitor, ru: кардиомонитор, it: monitor cardiaco, tr: kardiyak monitör, pl: kardiomonitor, hi: कार्डियक मॉनिटर, ko: 심전도 모니터, vi: máy theo dõi điện tim, id: monitor jantung, ar: جهاز مراقبة القلب }
+    picture: cardiac-monitor
 
   - id: tubing
     term: tubing
@@ -154,6 +165,7 @@ terms:
       - fromPatient: I've got ten metres of [tubing] at home, so I can reach the kitchen on oxygen.
       - toPatient: The pump's beeping because there's a bubble in the [tubing] between the bag and you.
     translations: { es: tubuladura, pt: tubulação, fr: tubulure, de: Schlauch, ru: трубки, it: tubi di raccordo, tr: hortum, pl: dreny, hi: नलियाँ, ko: 연결관, vi: dây dẫn, id: selang, ar: أنابيب التوصيل }
+    picture: tubing
 
   - id: suction
     term: suction
@@ -165,6 +177,7 @@ terms:
       - toPatient: I'll use gentle [suction], like a tiny vacuum cleaner, to clear your throat.
       - inNotes: Tracheostomy needed [suction] hourly overnight to remove thick secretions.
     translations: { es: aspiración, pt: aspiração, fr: aspiration, de: Absaugung, ru: отсасывание, it: aspirazione, tr: aspirasyon, pl: odsysanie, hi: सक्शन, ko: 흡인, vi: hút dịch, id: pengisapan, ar: شفط }
+    picture: suction-unit
 
   - id: scales
     term: scales
@@ -177,6 +190,7 @@ terms:
       - fromPatient: Your [scales] must be wrong; I'm three kilos lighter at home!
       - inNotes: Unable to stand, so weighed on chair [scales] at 58.2 kg.
     translations: { es: báscula, pt: balança, fr: pèse-personne, de: Waage, ru: весы, it: bilancia, tr: tartı, pl: waga, hi: वज़न तौलने की मशीन, ko: 체중계, vi: cái cân, id: timbangan, ar: ميزان }
+    picture: scales
 
   - id: oxygen-cylinder
     term: oxygen cylinder
@@ -189,6 +203,7 @@ terms:
       - toPatient: Never smoke anywhere near your [oxygen cylinder].
       - inNotes: Switched from wall supply to a full portable [oxygen cylinder] for transfer.
     translations: { es: bombona de oxígeno, pt: cilindro de oxigênio, fr: bouteille d'oxygène, de: Sauerstoffflasche, ru: кислородный баллон, it: bombola di ossigeno, tr: oksijen tüpü, pl: butla tlenowa, hi: ऑक्सीजन सिलेंडर, ko: 산소통, vi: bình oxy, id: tabung oksigen, ar: أسطوانة الأكسجين }
+    picture: oxygen-cylinder
 
   - id: probe
     term: probe
@@ -202,6 +217,7 @@ terms:
       - toColleague: Her fingers are too cold, so try the sats [probe] on her earlobe.
       - inNotes: Core temperature monitored during surgery with an oesophageal [probe].
     translations: { es: sonda, pt: sensor, fr: capteur, de: Messsonde, ru: датчик, it: sonda, tr: prob, pl: czujnik, hi: प्रोब, ko: 탐촉자, vi: đầu dò, id: sensor alat, ar: مسبار }
+    picture: ultrasound-probe
 
   - id: electrode
     term: electrode
@@ -215,6 +231,7 @@ terms:
       - toColleague: That isn't asystole; an [electrode] has come unstuck.
       - fromPatient: After the EEG, it took days to wash the [electrode] glue out of my hair.
     translations: { es: electrodo, pt: eletrodo, fr: électrode, de: Elektrode, ru: электрод, it: elettrodo, tr: elektrot, pl: elektroda, hi: इलेक्ट्रोड, ko: 전극, vi: điện cực, id: elektroda, ar: قطب كهربائي }
+    picture: electrode
 
   - id: go-off
     term: go off
@@ -226,6 +243,7 @@ terms:
       - fromPatient: That machine keeps [going off], and the beeping is driving me mad.
       - toColleague: Whose monitor alarm just [went off]?
     translations: { es: saltar la alarma, pt: disparar, fr: se mettre à sonner, de: Alarm schlagen, ru: срабатывать, it: mettersi a suonare, tr: alarm vermek, pl: włączać alarm, hi: बज उठना, ko: 경보가 울리다, vi: kêu báo động, id: berbunyi, ar: ينطلق الإنذار }
+    picture: scene go-off background=amber
 
   - id: examination-couch
     term: examination couch
@@ -238,6 +256,7 @@ terms:
       - toColleague: Pull fresh paper over the [examination couch] before you call the next patient in.
       - inNotes: Seen in her wheelchair, as unable to climb onto the clinic's [examination couch].
     translations: { es: camilla de exploración, pt: maca de exame, fr: table d'examen, de: Untersuchungsliege, ru: смотровая кушетка, it: lettino da visita, tr: muayene masası, pl: kozetka, hi: जाँच की मेज़, ko: 진찰대, vi: giường khám, id: meja periksa, ar: سرير الفحص }
+    picture: examination-couch
 
   - id: bedside-locker
     term: bedside locker
@@ -250,6 +269,7 @@ terms:
       - toPatient: You can keep your clothes and washbag inside this [bedside locker].
       - toColleague: When I emptied his [bedside locker], I found tablets hidden at the back.
     translations: { es: mesilla, pt: mesa de cabeceira, fr: table de chevet, de: Nachtschrank, ru: прикроватная тумбочка, it: comodino, tr: komodin, pl: szafka przyłóżkowa, hi: बिस्तर के पास की अलमारी, ko: 상두대, vi: tủ đầu giường, id: nakas, ar: خزانة بجانب السرير }
+    picture: bedside-locker
 
   - id: overbed-table
     term: overbed table
@@ -261,6 +281,7 @@ terms:
       - toColleague: Never leave urine bottles on the [overbed table].
       - inNotes: Positioned for pleural tap sitting forward, with arms resting on the [overbed table].
     translations: { es: mesa auxiliar de cama, pt: mesa de refeição, fr: table de lit, de: Betttisch, ru: надкроватный столик, it: tavolino servitore, tr: hasta yemek masası, pl: stolik nadłóżkowy, hi: बिस्तर के ऊपर लगने वाली मेज़, ko: 침상 테이블, vi: bàn ăn tại giường, id: meja makan pasien, ar: طاولة فوق السرير }
+    picture: overbed-table
 
   - id: backrest
     term: backrest
@@ -273,6 +294,7 @@ terms:
       - toColleague: Set the [backrest] to 45 degrees so I can see his neck veins.
       - fromPatient: Can you lower the [backrest]? I'd like to lie flat and sleep.
     translations: { es: respaldo, pt: encosto, fr: dossier, de: Rückenlehne, ru: спинка, it: schienale, tr: sırtlık, pl: oparcie, hi: पीठ की टेक, ko: 등받이, vi: tựa lưng, id: sandaran punggung, ar: مسند الظهر }
+    picture: scene backrest background=green
 
   - id: pen-torch
     term: pen torch
@@ -285,6 +307,7 @@ terms:
       - toPatient: This [pen torch] from my pocket is quite bright, so try not to blink.
       - toColleague: On nights I read the charts by [pen torch] to avoid waking the whole bay.
     translations: { es: linterna de exploración, pt: lanterna clínica, fr: lampe stylo, de: Pupillenleuchte, ru: диагностический фонарик, it: lucciola diagnostica, tr: ışık kalemi, pl: latarka diagnostyczna, hi: पेन टॉर्च, ko: 펜라이트, vi: đèn soi đồng tử, id: senter pena, ar: مصباح قلمي }
+    picture: pen-torch
 
   - id: flowmeter
     term: flowmeter
@@ -297,6 +320,7 @@ terms:
       - toPatient: Please don't adjust the oxygen [flowmeter] yourself.
       - inNotes: Mask found connected to the air [flowmeter] instead of oxygen; incident reported.
     translations: { es: caudalímetro, pt: fluxômetro, fr: débitmètre, de: Durchflussmesser, ru: ротаметр, it: flussimetro, tr: akış ölçer, pl: przepływomierz, hi: फ़्लोमीटर, ko: 유량계, vi: lưu lượng kế, id: pengukur aliran, ar: مقياس التدفق }
+    picture: flowmeter
 
   - id: tape-measure
     term: tape measure
@@ -308,6 +332,7 @@ terms:
       - toColleague: Get a [tape measure] and compare her calves; the left looks several centimetres bigger.
       - fromPatient: The midwife stretched a [tape measure] over my bump and said the baby's growing well.
     translations: { es: cinta métrica, pt: fita métrica, fr: mètre ruban, de: Maßband, ru: сантиметровая лента, it: metro a nastro, tr: mezura, pl: taśma miernicza, hi: नापने का फ़ीता, ko: 줄자, vi: thước dây, id: pita ukur, ar: شريط القياس }
+    picture: tape-measure
 
   - id: kidney-dish
     term: kidney dish
@@ -321,6 +346,7 @@ terms:
       - toPatient: Hold this curved [kidney dish] against your cheek while I wash out your eye.
       - toColleague: Rest the end of the catheter in the [kidney dish] to catch the first urine.
     translations: { es: riñonera, pt: cuba rim, fr: haricot, de: Nierenschale, ru: почкообразный лоток, it: bacinella reniforme, tr: böbrek küvet, pl: miska nerkowata, hi: किडनी ट्रे, ko: 곡반, vi: khay hạt đậu, id: bengkok, ar: حوض كلوي }
+    picture: kidney-dish
 
   - id: tongue-depressor
     term: tongue depressor
@@ -333,6 +359,7 @@ terms:
       - toColleague: I can't see his tonsils without a [tongue depressor]; is there a box of them?
       - toPatient: This [tongue depressor] is just like a lolly stick, Ella, only without the lolly.
     translations: { es: depresor lingual, pt: abaixador de língua, fr: abaisse-langue, de: Mundspatel, ru: шпатель, it: abbassalingua, tr: dil basacağı, pl: szpatułka laryngologiczna, hi: जीभ दबाने की पट्टी, ko: 설압자, vi: que đè lưỡi, id: spatel lidah, ar: خافض اللسان }
+    picture: tongue-depressor
 
   - id: lubricant
     term: lubricant
@@ -345,6 +372,7 @@ terms:
       - toColleague: For the rectal examination I need gloves, tissues and a sachet of [lubricant].
       - inNotes: Vaginal dryness making sex painful; water-based [lubricant] discussed.
     translations: { es: lubricante, pt: lubrificante, fr: lubrifiant, de: Gleitmittel, ru: лубрикант, it: lubrificante, tr: kayganlaştırıcı, pl: lubrykant, hi: चिकनाई वाला जेल, ko: 윤활제, vi: chất bôi trơn, id: pelumas, ar: مزلّق }
+    picture: lubricant
 
   - id: otoscope
     term: otoscope
@@ -357,6 +385,7 @@ terms:
       - toColleague: Pull an adult's ear up and back before you insert the [otoscope].
       - inNotes: Green bead seen through [otoscope], lodged deep in the left ear canal.
     translations: { es: otoscopio, pt: otoscópio, fr: otoscope, de: Otoskop, ru: отоскоп, it: otoscopio, tr: otoskop, pl: otoskop, hi: ओटोस्कोप, ko: 이경, vi: đèn soi tai, id: otoskop, ar: منظار الأذن }
+    picture: scene otoscope background=green
 
   - id: ophthalmoscope
     term: ophthalmoscope
@@ -369,6 +398,7 @@ terms:
       - toPatient: I'll come very close with the [ophthalmoscope] to see the back of your eye.
       - inNotes: Dense cataract; optic disc not visible with the direct [ophthalmoscope].
     translations: { es: oftalmoscopio, pt: oftalmoscópio, fr: ophtalmoscope, de: Augenspiegel, ru: офтальмоскоп, it: oftalmoscopio, tr: oftalmoskop, pl: oftalmoskop, hi: ऑफ़्थैल्मोस्कोप, ko: 검안경, vi: đèn soi đáy mắt, id: oftalmoskop, ar: منظار العين }
+    picture: ophthalmoscope
 
   - id: reflex-hammer
     term: reflex hammer
@@ -380,6 +410,7 @@ terms:
       - toColleague: Let the [reflex hammer] swing loosely from your wrist onto the Achilles tendon.
       - fromPatient: My leg kicked out by itself when she hit it with the [reflex hammer].
     translations: { es: martillo de reflejos, pt: martelo de reflexos, fr: marteau à réflexes, de: Reflexhammer, ru: неврологический молоточек, it: martelletto per riflessi, tr: refleks çekici, pl: młotek neurologiczny, hi: रिफ़्लेक्स हथौड़ी, ko: 반사 망치, vi: búa phản xạ, id: palu refleks, ar: مطرقة المنعكسات }
+    picture: reflex-hammer
 
   - id: out-of-order
     term: out of order
@@ -391,3 +422,4 @@ terms:
       - toPatient: That toilet won't flush and is [out of order], so please use the next one.
       - inNotes: CT scanner [out of order] and awaiting repair; patient transferred to neighbouring hospital.
     translations: { es: fuera de servicio, pt: fora de serviço, fr: en panne, de: außer Betrieb, ru: не работает, it: fuori servizio, tr: arızalı, pl: nieczynny, hi: ख़राब है, ko: 고장 난, vi: bị hỏng, id: rusak, ar: معطّل }
+    picture: scene out-of-order background=purple
