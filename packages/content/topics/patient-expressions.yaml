@@ -80,9 +80,9 @@ terms:
     variants: [us: feel sick to my stomach]
     synonymIds: [nauseous, queasy, nausea]
     examples:
-      - fromPatient: The smell of food makes me [feel sick].
-      - toPatient: If you [feel sick] after the anaesthetic, there's a bowl on your table.
-      - toColleague: Mrs Doyle is still [feeling sick] despite the antiemetic, but she hasn't vomited.
+      - fromPatient: I [feel sick], but nothing comes up.
+      - toPatient: Have you actually vomited since the anaesthetic, or do you just [feel sick]?
+      - toColleague: Mrs Doyle is still [feeling sick] despite the antiemetic, though her bowl has stayed empty.
     translations: { es: tener ganas de vomitar, pt: sentir enjoo, fr: avoir mal au cœur, de: Übelkeit verspüren, ru: чувствовать тошноту, it: avere la nausea, tr: midesi bulanmak, pl: mieć mdłości, hi: जी मिचलाना, ko: 속이 메스껍다, vi: buồn nôn, id: merasa mual, ar: يشعر بالغثيان }
     picture: think patient(face=sick,hand=mouth,complexion=green) vomit
 
@@ -106,7 +106,7 @@ terms:
     definition: To empty the bladder; an informal word, also used for the liquid itself.
     synonymIds: [urinate, pass-urine, void, urine]
     examples:
-      - toPatient: Can you [pee] into this pot for me?
+      - toPatient: Please [pee] into this pot for a urine test.
       - fromPatient: Since starting the water tablets I've been [peeing] every hour.
       - toColleague: Mr Osei hasn't [peed] since his catheter came out, so I'll scan his bladder.
     translations: { es: hacer pis, pt: fazer xixi, fr: faire pipi, de: pinkeln, ru: ходить по-маленькому, it: fare la pipì, tr: çiş yapmak, pl: siusiać, hi: पेशाब करना, ko: 오줌을 누다, vi: đi tè, id: kencing, ar: يتبول }
@@ -123,7 +123,7 @@ terms:
       - toPatient: Iron tablets can turn your [poo] black.
       - fromPatient: I'm so constipated, I haven't done a [poo] since Sunday.
       - toColleague: Mum says the [poo] in his last nappy was pale, almost like clay.
-    translations: { es: caca, pt: cocô, fr: caca, de: Kacka, ru: какашки, it: cacca, tr: kaka, pl: kupa, hi: पॉटी, ko: 똥, vi: phân, id: tahi, ar: براز }
+    translations: { es: caca, pt: cocô, fr: caca, de: Kacka, ru: какашки, it: cacca, tr: kaka, pl: kupa, hi: पॉटी, ko: 똥, vi: phân, id: pup, ar: براز }
     picture: scene poo
 
   - id: belly
@@ -146,9 +146,9 @@ terms:
     definition: To fall unconscious for a moment because too little blood reaches the brain.
     synonymIds: [syncope, black-out, keel-over, collapse]
     examples:
-      - fromPatient: The sight of blood makes me [faint].
+      - fromPatient: I lie down for blood tests because I sometimes [faint].
       - toColleague: A student [fainted] in theatre but came round as soon as we raised her legs.
-      - inNotes: "[Fainted] after standing in a hot queue; unconscious for ten seconds, rapid recovery."
+      - inNotes: "[Fainted] while queuing in the heat; unconscious for ten seconds, rapid recovery."
     translations: { es: desmayarse, pt: desmaiar, fr: s'évanouir, de: ohnmächtig werden, ru: упасть в обморок, it: svenire, tr: bayılmak, pl: zemdleć, hi: गश खाना, ko: 기절하다, vi: ngất xỉu, id: jatuh pingsan, ar: يُغمى عليه }
     picture: scene faint
 
@@ -315,7 +315,7 @@ terms:
     synonymIds: [syncope, collapse]
     examples:
       - fromPatient: I must have [blacked out], because I remember nothing about the crash.
-      - toPatient: Did the knock on your head make you [black out]?
+      - toPatient: Did you [black out], or do you remember falling?
       - toColleague: He's [blacked out] twice with no warning, and his ECG shows complete heart block.
     translations: { es: perder el sentido, pt: apagar, fr: perdre connaissance, de: das Bewusstsein verlieren, ru: отключиться, it: perdere conoscenza, tr: bilincini kaybetmek, pl: stracić świadomość, hi: होश खो देना, ko: 의식을 잃다, vi: ngất lịm, id: hilang kesadaran, ar: يغيب عن الوعي }
     picture: scene black-out
@@ -341,7 +341,7 @@ terms:
     synonymIds: [unwell, poorly, ill, run-down]
     examples:
       - fromPatient: It's nothing specific, I'm just a bit [under the weather], like before a cold.
-      - toPatient: The flu jab may leave you [under the weather].
+      - toPatient: Do you feel really ill or just [under the weather]?
       - toColleague: She only feels [under the weather], but she's on chemotherapy, so check her temperature now.
     translations: { es: pachucho, pt: meio indisposto, fr: patraque, de: angeschlagen, ru: нездоровится, it: poco in forma, tr: keyifsiz, pl: niedysponowany, hi: तबीयत थोड़ी ढीली, ko: 몸이 좀 안 좋은, vi: khó ở trong người, id: kurang enak badan, ar: متوعك }
     picture: scene under-the-weather
@@ -366,7 +366,7 @@ terms:
     partOfSpeech: adjective
     definition: Blocked, either in the nose or in the bowels; informal UK use.
     variants: [us: stuffed up, us: backed up]
-    synonymIds: [congested]
+    synonymIds: [congested, constipated]
     examples:
       - fromPatient: My nose is too [bunged up] to smell anything.
       - toPatient: Codeine slows the bowel, so tell us if you get [bunged up].
@@ -459,6 +459,6 @@ terms:
     examples:
       - fromPatient: A [charley horse] in my calf woke me up.
       - toPatient: When you get a [charley horse], does stretching loosen the knot in the muscle?
-      - toColleague: Mr Brooks from Ohio says he gets [charley horses] during dialysis; he means leg cramps.
+      - toColleague: Mr Brooks gets [charley horses] in both calves when we take off too much fluid.
     translations: { es: calambre en la pierna, pt: cãibra na perna, fr: crampe à la jambe, de: Wadenkrampf, ru: судорога в ноге, it: crampo alla gamba, tr: bacak krampı, pl: skurcz łydki, hi: पैर की नस चढ़ना, ko: 다리에 나는 쥐, vi: chuột rút ở chân, id: kram betis, ar: شد عضلي في الساق }
     picture: scene charley-horse
