@@ -21,8 +21,16 @@ captureFlow('premium: purchase', { learner: '10-learned' }, async ({ page, captu
   await page.getByTestId('plan-monthly').click();
   await page.getByTestId('paywall-purchase').click();
   await captureScreen('premium-purchased');
-  await page.reload();
-  await openPaywall(page);
+});
+
+captureFlow('premium: subscriber', { learner: 'premium' }, async ({ page, captureScreen }) => {
+  await page.getByTestId('tab-profile').click();
+  for (const name of ['disclaimer', 'credits']) {
+    await page.getByTestId(`open-${name}`).click();
+    await captureScreen(`document-${name}`);
+    await page.getByTestId('navigation-back').click();
+  }
+  await page.getByTestId('open-paywall').click();
   await page.getByTestId('plan-lifetime').click();
   await captureScreen('paywall-change-plan');
   await page.getByTestId('paywall-purchase').click();

@@ -7,10 +7,11 @@ export const premiumMessages = {
     restore: 'Restore purchases',
     restoring: 'Restoring…',
     freePlan: 'Free plan',
+    upgradeTitle: 'Learn without limits',
     upgradeMessage: 'Premium removes the daily limit and opens all five games.',
     // A badge: the learner has Premium now.
     active: 'Premium',
-    activeMessage: 'No daily limit, and all five games are open.',
+    activeMessage: 'No daily limit. All five games.',
     periodEnd: 'Current period ends on {{date}}',
     changePlan: 'Change plan',
     manageSubscriptions: 'Manage subscriptions',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../components/common/AppText';
 import { FittedText } from '../../../components/common/FittedText';
@@ -11,12 +12,19 @@ import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 
 const BENEFITS = ['noLimit', 'allGames'] as const;
 
+/** Below this safe-area height, the pictures push the last plan out of the viewport. */
+const MINIMUM_HEIGHT_FOR_PICTURES = 730;
+
 export function PremiumBenefits(): ReactElement {
   const { t } = useTranslation();
   const isShortWindow = useIsShortWindow();
+  const { height, fontScale } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const showsPictures = (height - top - bottom) / fontScale >= MINIMUM_HEIGHT_FOR_PICTURES;
+
   return (
     <View style={[styles.container, { gap: isShortWindow ? SPACING.sm : SPACING.lg }]}>
-      {!isShortWindow && <PictureFan pictures={['bronchoscopy', 'triage', 'nephrectomy']} />}
+      {showsPictures && <PictureFan pictures={['bronchoscopy', 'triage', 'nephrectomy']} />}
       <FittedText role="heading" variant={isShortWindow ? 'heading' : 'title'} align="center">
         {t('premium.title')}
       </FittedText>

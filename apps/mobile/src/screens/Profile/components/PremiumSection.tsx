@@ -24,6 +24,7 @@ function PlanCard(): ReactElement {
   const { formatDate } = useFormatters();
   const today = useToday();
   const { premium, productType, expiresAt } = useLearnerStore((state) => state.learner.entitlement);
+  const planName = productType ? t(`planNames.${productType}`) : t('premium.title');
 
   function getDescription(): string {
     if (!premium) return t('premium.upgradeMessage');
@@ -43,7 +44,7 @@ function PlanCard(): ReactElement {
             <Badge label={t('premium.freePlan')} />
           )}
           <AppText role="heading" variant="subheading" fontSize={20} color="onHero">
-            {productType ? t(`planNames.${productType}`) : t('premium.title')}
+            {premium ? planName : t('premium.upgradeTitle')}
           </AppText>
           <AppText variant="small" color="onHero">
             {getDescription()}
