@@ -98,7 +98,7 @@ terms:
     definition: The number of beats in one minute, often read from a monitor.
     variants: [abbreviation: HR]
     examples:
-      - toColleague: The ECG monitor shows a [heart rate] of 140.
+      - toColleague: The cardiac monitor shows a [heart rate] of 76.
       - fromPatient: My watch says my resting [heart rate] is about sixty beats a minute.
       - toPatient: Beta blockers slow your [heart rate], so you may feel tired at first.
     translations: { es: frecuencia cardíaca, pt: frequência cardíaca, fr: fréquence cardiaque, de: Herzfrequenz, ru: частота сердечных сокращений, it: frequenza cardiaca, tr: kalp hızı, pl: częstość akcji serca, hi: हृदय गति, ko: 심박수, vi: tần số tim, id: frekuensi jantung, ar: معدل ضربات القلب }
@@ -169,7 +169,7 @@ terms:
     wordParts: [hypo-, -tension]
     examples:
       - inNotes: Persistent [hypotension] at 78/44 despite two fluid boluses.
-      - toColleague: Heavy blood loss causes a fast pulse and [hypotension].
+      - toColleague: We've stopped her blood pressure tablets because of [hypotension].
       - toPatient: An epidural can make your blood pressure fall, so we watch closely for [hypotension].
     translations: { es: hipotensión, pt: hipotensão, fr: hypotension artérielle, de: Hypotonie, ru: артериальная гипотензия, it: ipotensione, tr: hipotansiyon, pl: niedociśnienie tętnicze, hi: निम्न रक्तचाप, ko: 저혈압, vi: hạ huyết áp, id: hipotensi, ar: انخفاض ضغط الدم }
     picture: gauge patient(wear=cuff,face=dizzy,complexion=pale)+dizzy level=very-low text=80/50
@@ -262,7 +262,7 @@ terms:
     examples:
       - toColleague: Mrs Silva is still [febrile] at 38.9.
       - inNotes: Hot, flushed and [febrile] on arrival; blood cultures sent.
-      - toColleague: Any [febrile] baby under three months needs urgent review, even at just 38 degrees.
+      - toColleague: This baby is six weeks old and [febrile] at 38.2, so she needs urgent review.
     translations: { es: febril, pt: febril, fr: fébrile, de: febril, ru: лихорадящий, it: febbrile, tr: ateşli, pl: gorączkujący, hi: ज्वरग्रस्त, ko: 열이 있는, vi: có sốt, id: febris, ar: محموم }
     picture: patient(wear=cold-compress,complexion=flushed,face=tired)+sweat+hot
 
@@ -316,7 +316,7 @@ terms:
     layTerm: the top number
     examples:
       - toPatient: We call the top number your [systolic] pressure.
-      - toColleague: She was 120 over 70, but her [systolic] pressure has fallen by thirty to 90.
+      - toColleague: I could only get a [systolic] pressure by palpation, and it was 80.
       - toColleague: The first tapping sound you hear as the cuff deflates gives the [systolic] value.
     translations: { es: sistólico, pt: sistólico, fr: systolique, de: systolisch, ru: систолический, it: sistolico, tr: sistolik, pl: skurczowy, hi: सिस्टोलिक, ko: 수축기의, vi: tâm thu, id: sistolik, ar: انقباضي }
     picture: scene systolic
@@ -330,7 +330,7 @@ terms:
     layTerm: the bottom number
     examples:
       - fromPatient: Is the bottom number called the [diastolic] pressure?
-      - toColleague: She's 36 weeks pregnant and 150 over 110; that [diastolic] pressure of 110 worries me.
+      - toColleague: She's 135 over 105, so it's the [diastolic] pressure that worries me.
       - toPatient: The [diastolic] reading shows the pressure while your heart rests between beats.
     translations: { es: diastólico, pt: diastólico, fr: diastolique, de: diastolisch, ru: диастолический, it: diastolico, tr: diyastolik, pl: rozkurczowy, hi: डायस्टोलिक, ko: 이완기의, vi: tâm trương, id: diastolik, ar: انبساطي }
     picture: scene diastolic
@@ -411,7 +411,7 @@ terms:
     definition: The formal word for a high body temperature, common in UK notes.
     layTerm: a high temperature
     wordParts: [pyr-]
-    synonymIds: [fever]
+    synonymIds: [fever, temperature]
     examples:
       - inNotes: Three weeks of [pyrexia] of unknown origin, peaking at 39.2 most evenings.
       - toColleague: He has a low-grade [pyrexia] of 37.9.
