@@ -18,6 +18,7 @@ terms:
       - fromPatient: If I have to undress, I'd prefer a female doctor to [examine] me.
       - toColleague: I've taken his history, but I haven't [examined] him yet.
     translations: { es: explorar, pt: examinar, fr: examiner, de: untersuchen, ru: обследовать, it: visitare, tr: muayene etmek, pl: badać, hi: जाँच करना, ko: 진찰하다, vi: khám, id: memeriksa, ar: يفحص }
+    picture: scene examine
 
   - id: examination
     term: examination
@@ -32,6 +33,7 @@ terms:
       - toPatient: Would you like a chaperone during the breast [examination]?
       - toColleague: Start with a history and physical [examination] before you order any scans.
     translations: { es: exploración, pt: exame, fr: examen, de: Untersuchung, ru: осмотр, it: esame obiettivo, tr: muayene, pl: badanie, hi: शारीरिक परीक्षण, ko: 진찰, vi: sự thăm khám, id: pemeriksaan, ar: فحص }
+    picture: scene examination
 
   - id: tenderness
     term: tenderness
@@ -44,6 +46,7 @@ terms:
       - inNotes: Winces on palpation; maximal [tenderness] over McBurney's point.
       - toPatient: Is there any [tenderness] when I press here?
     translations: { es: dolor a la palpación, pt: dor à palpação, fr: douleur à la palpation, de: Druckschmerz, ru: болезненность при пальпации, it: dolorabilità, tr: hassasiyet, pl: tkliwość, hi: दबाने पर दर्द, ko: 압통, vi: đau khi ấn, id: nyeri tekan, ar: إيلام بالجس }
+    picture: scene tenderness background=green
 
   - id: unremarkable
     term: unremarkable
@@ -57,6 +60,7 @@ terms:
       - toPatient: When the report says your liver is [unremarkable], that's good news; it means normal.
       - toColleague: I found nothing wrong at all; her neurological exam was completely [unremarkable].
     translations: { es: sin hallazgos, pt: sem alterações, fr: sans particularité, de: unauffällig, ru: без особенностей, it: nella norma, tr: özellik göstermeyen, pl: bez odchyleń, hi: बिना किसी असामान्यता के, ko: 특이 소견 없는, vi: không ghi nhận bất thường, id: tidak ada kelainan, ar: خالٍ من الموجودات المرضية }
+    picture: scene unremarkable
 
   - id: palpate
     term: palpate
@@ -69,6 +73,7 @@ terms:
       - inNotes: Neck [palpated] with fingertips from behind; no lumps felt.
       - toColleague: I can't [palpate] her foot pulses with my fingers, so I'll try the Doppler.
     translations: { es: palpar, pt: palpar, fr: palper, de: abtasten, ru: пальпировать, it: palpare, tr: palpe etmek, pl: badać palpacyjnie, hi: टटोलकर जाँचना, ko: 촉진하다, vi: sờ nắn, id: melakukan palpasi, ar: يجس }
+    picture: hand-palpating
 
   - id: non-tender
     term: non-tender
@@ -82,6 +87,7 @@ terms:
       - toColleague: The lump is [non-tender]; she didn't flinch however hard I pressed.
       - toColleague: Both of his calves are soft and [non-tender].
     translations: { es: no doloroso a la palpación, pt: indolor à palpação, fr: indolore à la palpation, de: nicht druckschmerzhaft, ru: безболезненный при пальпации, it: non dolorabile, tr: hassasiyet göstermeyen, pl: niebolesny, hi: दबाने पर दर्द रहित, ko: 압통이 없는, vi: ấn không đau, id: tidak nyeri tekan, ar: غير مؤلم بالجس }
+    picture: scene non-tender background=blue
 
   - id: crackles
     term: crackles
@@ -94,6 +100,7 @@ terms:
       - inNotes: Velcro-like inspiratory [crackles] suggest pulmonary fibrosis.
       - toPatient: I can hear little pops, called [crackles], where the infection is in your lung.
     translations: { es: crepitantes, pt: estertores crepitantes, fr: crépitants, de: Rasselgeräusche, ru: влажные хрипы, it: crepitii, tr: ral, pl: trzeszczenia, hi: फेफड़ों में चटचटाहट, ko: 수포음, vi: ran nổ, id: ronki basah, ar: خراخر فرقعية }
+    picture: scene crackles background=purple
 
   - id: breath-sounds
     term: breath sounds
@@ -106,6 +113,7 @@ terms:
       - toColleague: There are no [breath sounds] over the left lung.
       - toPatient: Keep breathing through your mouth while I listen to your [breath sounds].
     translations: { es: ruidos respiratorios, pt: sons respiratórios, fr: bruits respiratoires, de: Atemgeräusche, ru: дыхательные шумы, it: rumori respiratori, tr: solunum sesleri, pl: szmery oddechowe, hi: श्वसन ध्वनियाँ, ko: 호흡음, vi: tiếng thở, id: suara napas, ar: أصوات التنفس }
+    picture: scene breath-sounds background=blue
 
   - id: heart-sounds
     term: heart sounds
@@ -118,6 +126,7 @@ terms:
       - toColleague: Muffled [heart sounds] can mean fluid in the pericardium.
       - toPatient: That lub-dub you can hear is your [heart sounds], made by the valves closing.
     translations: { es: ruidos cardíacos, pt: bulhas cardíacas, fr: bruits du cœur, de: Herztöne, ru: тоны сердца, it: toni cardiaci, tr: kalp sesleri, pl: tony serca, hi: हृदय ध्वनियाँ, ko: 심음, vi: tiếng tim, id: bunyi jantung, ar: أصوات القلب }
+    picture: scene heart-sounds background=green
 
   - id: bowel-sounds
     term: bowel sounds
@@ -131,6 +140,7 @@ terms:
       - inNotes: Distended abdomen with high-pitched, tinkling [bowel sounds]; obstruction likely.
       - toPatient: I'm listening to your tummy for [bowel sounds].
     translations: { es: ruidos intestinales, pt: ruídos hidroaéreos, fr: bruits hydroaériques, de: Darmgeräusche, ru: кишечные шумы, it: rumori intestinali, tr: bağırsak sesleri, pl: szmery perystaltyczne, hi: आँतों की आवाज़ें, ko: 장음, vi: tiếng nhu động ruột, id: bising usus, ar: أصوات الأمعاء }
+    picture: scene bowel-sounds background=blue
 
   - id: auscultate
     term: auscultate
@@ -143,6 +153,7 @@ terms:
       - inNotes: Fetal heart [auscultated] for one minute after each contraction.
       - toColleague: It's too noisy here to [auscultate] his chest.
     translations: { es: auscultar, pt: auscultar, fr: ausculter, de: auskultieren, ru: выслушивать, it: auscultare, tr: oskülte etmek, pl: osłuchiwać, hi: स्टेथोस्कोप से सुनना, ko: 청진하다, vi: nghe bằng ống nghe, id: melakukan auskultasi, ar: يتسمّع }
+    picture: scene auscultate background=amber
 
   - id: air-entry
     term: air entry
@@ -155,6 +166,7 @@ terms:
       - toColleague: The tube's probably in too far; there's no [air entry] on the left.
       - toColleague: Her chest was almost silent, but [air entry] has improved with the nebulisers.
     translations: { es: entrada de aire, pt: entrada de ar, fr: murmure vésiculaire, de: Lungenbelüftung, ru: проведение дыхания, it: ingresso aereo, tr: akciğere hava girişi, pl: szmer pęcherzykowy, hi: फेफड़ों में वायु प्रवेश, ko: 폐의 공기 유입, vi: thông khí phổi, id: aliran udara masuk paru, ar: دخول الهواء }
+    picture: scene air-entry background=amber
 
   - id: palpable
     term: palpable
@@ -167,6 +179,7 @@ terms:
       - toColleague: The tumour shows on the mammogram, but it's too small to be [palpable].
       - toColleague: Both of her foot pulses are easily [palpable].
     translations: { es: palpable, pt: palpável, fr: palpable, de: tastbar, ru: пальпируемый, it: palpabile, tr: ele gelen, pl: wyczuwalny, hi: छूकर महसूस होने वाला, ko: 만져지는, vi: sờ thấy được, id: teraba, ar: مجسوس }
+    picture: scene palpable background=purple
 
   - id: murmur
     term: murmur
@@ -179,6 +192,7 @@ terms:
       - inNotes: Loud ejection systolic [murmur] in the aortic area; echo requested.
       - fromPatient: The doctor listened to my son's heart and said he has an innocent [murmur].
     translations: { es: soplo cardíaco, pt: sopro cardíaco, fr: souffle cardiaque, de: Herzgeräusch, ru: шум в сердце, it: soffio cardiaco, tr: kalp üfürümü, pl: szmer serca, hi: दिल का मर्मर, ko: 심잡음, vi: tiếng thổi ở tim, id: bising jantung, ar: نفخة قلبية }
+    picture: scene murmur background=blue
 
   - id: mass
     term: mass
@@ -192,6 +206,7 @@ terms:
       - toColleague: A pulsatile abdominal [mass] could be an aneurysm.
       - toPatient: The scan shows a [mass] on your kidney; we don't yet know if it's cancer.
     translations: { es: masa, pt: massa, fr: masse, de: Raumforderung, ru: объёмное образование, it: massa, tr: kitle, pl: guz, hi: गाँठ, ko: 종괴, vi: khối bất thường, id: massa, ar: كتلة }
+    picture: abdomen+lump@left-lower-quadrant+question
 
   - id: guarding
     term: guarding
@@ -205,6 +220,7 @@ terms:
       - inNotes: Mild epigastric tenderness, but abdomen stays soft, with no [guarding] or rebound.
       - toColleague: Involuntary abdominal [guarding] makes me worry about peritonitis.
     translations: { es: defensa abdominal, pt: defesa abdominal, fr: défense abdominale, de: Abwehrspannung, ru: защитное напряжение мышц, it: difesa addominale, tr: defans, pl: obrona mięśniowa, hi: छूने पर पेट का कड़ा होना, ko: 근성 방어, vi: phản ứng thành bụng, id: defans muskular, ar: دفاع عضلي }
+    picture: scene guarding background=green
 
   - id: inspect
     term: inspect
@@ -217,6 +233,7 @@ terms:
       - toPatient: Use a mirror to [inspect] your feet for cuts.
       - inNotes: Dressing lifted and wound [inspected] under good light; edges look healthy.
     translations: { es: inspeccionar, pt: inspecionar, fr: inspecter, de: inspizieren, ru: осматривать, it: ispezionare, tr: gözle muayene etmek, pl: oglądać, hi: निरीक्षण करना, ko: 시진하다, vi: quan sát, id: melakukan inspeksi, ar: يعاين }
+    picture: scene inspect
 
   - id: reflex
     term: reflex
@@ -228,6 +245,7 @@ terms:
       - inNotes: Ankle [reflexes] absent bilaterally, even with reinforcement.
       - toColleague: He is deeply unconscious and has no gag [reflex].
     translations: { es: reflejo, pt: reflexo, fr: réflexe, de: Reflex, ru: рефлекс, it: riflesso, tr: refleks, pl: odruch, hi: प्रतिवर्ती क्रिया, ko: 반사, vi: phản xạ, id: refleks, ar: منعكس }
+    picture: scene reflex background=purple
 
   - id: reactive
     term: reactive
@@ -239,6 +257,7 @@ terms:
       - toColleague: Call neurosurgery; his left pupil is dilated and no longer [reactive].
       - toColleague: Her pupils are small but still [reactive]; I saw them constrict with the torch.
     translations: { es: reactivo, pt: fotorreagente, fr: réactif, de: lichtreagibel, ru: реагирующий на свет, it: fotoreagente, tr: ışığa yanıtlı, pl: reagujący na światło, hi: रोशनी पर प्रतिक्रिया करने वाली, ko: 빛에 반응하는, vi: có phản xạ ánh sáng, id: bereaksi terhadap cahaya, ar: متفاعل مع الضوء }
+    picture: scene reactive
 
   - id: gait
     term: gait
@@ -251,6 +270,7 @@ terms:
       - toColleague: He has the shuffling [gait] of Parkinson's disease.
       - inNotes: Broad-based, unsteady [gait]; unable to walk heel to toe.
     translations: { es: marcha, pt: marcha, fr: démarche, de: Gangbild, ru: походка, it: andatura, tr: yürüyüş, pl: chód, hi: चाल, ko: 걸음걸이, vi: dáng đi, id: gaya berjalan, ar: مشية }
+    picture: scene gait
 
   - id: range-of-motion
     term: range of motion
@@ -264,6 +284,7 @@ terms:
       - toPatient: Lift your arm as far as it goes, so I can check your [range of motion].
       - toColleague: Her elbow has regained a full [range of motion].
     translations: { es: amplitud de movimiento, pt: amplitude de movimento, fr: amplitude articulaire, de: Bewegungsumfang, ru: объём движений, it: escursione articolare, tr: eklem hareket açıklığı, pl: zakres ruchu, hi: जोड़ की गति सीमा, ko: 관절 가동 범위, vi: tầm vận động, id: rentang gerak, ar: مدى الحركة }
+    picture: scene range-of-motion background=blue
 
   - id: pitting
     term: pitting
@@ -276,6 +297,7 @@ terms:
       - inNotes: Bilateral [pitting] oedema to mid-shin, with indentations 4 mm deep.
       - toColleague: Heart failure usually causes soft, [pitting] oedema.
     translations: { es: con fóvea, pt: com cacifo, fr: prenant le godet, de: eindrückbar, ru: оставляющий ямку при надавливании, it: improntabile, tr: gode bırakan, pl: ciastowaty, hi: दबाने पर गड्ढा पड़ने वाली, ko: 함요성의, vi: ấn lõm, id: cekung saat ditekan, ar: انطباعي }
+    picture: pitting-oedema
 
   - id: diminished
     term: diminished
@@ -289,6 +311,7 @@ terms:
       - toColleague: Are his foot pulses absent or just [diminished]?
       - toColleague: She can feel the pin, but only faintly; sensation is [diminished] up to the ankles.
     translations: { es: disminuido, pt: diminuído, fr: diminué, de: abgeschwächt, ru: ослабленный, it: ridotto, tr: azalmış, pl: osłabiony, hi: घटा हुआ, ko: 감소된, vi: giảm, id: melemah, ar: خافت }
+    picture: scene diminished background=amber
 
   - id: lymphadenopathy
     term: lymphadenopathy
@@ -304,6 +327,7 @@ terms:
       - toPatient: The swollen glands in your neck are what your letter calls [lymphadenopathy].
       - toColleague: Please check both armpits for [lymphadenopathy].
     translations: { es: adenopatías, pt: linfonodomegalia, fr: adénopathie, de: Lymphknotenschwellung, ru: лимфаденопатия, it: linfoadenopatia, tr: lenfadenopati, pl: limfadenopatia, hi: लसीका ग्रंथियों का बढ़ना, ko: 림프절병증, vi: hạch to, id: limfadenopati, ar: تضخم العقد اللمفية }
+    picture: scene lymphadenopathy background=blue
 
   - id: rebound-tenderness
     term: rebound tenderness
@@ -316,6 +340,7 @@ terms:
       - inNotes: Sharp pain on sudden release in right lower quadrant; [rebound tenderness] present.
       - toColleague: Lift your hand quickly to check for [rebound tenderness].
     translations: { es: dolor de rebote, pt: dor à descompressão brusca, fr: douleur à la décompression, de: Loslassschmerz, ru: симптом Щёткина — Блюмберга, it: dolore di rimbalzo, tr: rebound hassasiyeti, pl: objaw Blumberga, hi: दबाव हटाने पर दर्द, ko: 반발통, vi: phản ứng dội, id: nyeri lepas, ar: إيلام ارتدادي }
+    picture: scene rebound-tenderness background=purple
 
   - id: power
     term: power
@@ -328,6 +353,7 @@ terms:
       - toPatient: Push against me as hard as you can, so I can test your muscle [power].
       - toColleague: She has full [power] in all four limbs.
     translations: { es: fuerza muscular, pt: força muscular, fr: force musculaire, de: Muskelkraft, ru: мышечная сила, it: forza muscolare, tr: kas gücü, pl: siła mięśniowa, hi: मांसपेशियों की ताकत, ko: 근력, vi: sức cơ, id: kekuatan otot, ar: القوة العضلية }
+    picture: scene power
 
   - id: muscle-tone
     term: muscle tone
@@ -339,6 +365,7 @@ terms:
       - toColleague: This floppy baby has very poor [muscle tone].
       - inNotes: Right leg stiff on passive movement; increased [muscle tone] since his stroke.
     translations: { es: tono muscular, pt: tônus muscular, fr: tonus musculaire, de: Muskeltonus, ru: мышечный тонус, it: tono muscolare, tr: kas tonusu, pl: napięcie mięśniowe, hi: मांसपेशियों का तनाव, ko: 근긴장도, vi: trương lực cơ, id: tonus otot, ar: المقوية العضلية }
+    picture: scene muscle-tone background=green
 
   - id: percuss
     term: percuss
@@ -351,6 +378,7 @@ terms:
       - inNotes: Chest [percussed] posteriorly; note stony dull at the left base.
       - toColleague: "[Percuss] his flanks to check for shifting dullness."
     translations: { es: percutir, pt: percutir, fr: percuter, de: perkutieren, ru: перкутировать, it: percuotere, tr: perküsyon yapmak, pl: opukiwać, hi: उँगली से ठोककर जाँचना, ko: 타진하다, vi: gõ khám, id: melakukan perkusi, ar: يقرع }
+    picture: hand-percussing
 
   - id: brisk
     term: brisk
@@ -362,6 +390,7 @@ terms:
       - inNotes: Fingers pink, with [brisk] capillary refill of about one second.
       - toColleague: Was the pupil response [brisk] or sluggish?
     translations: { es: vivo, pt: vivo, fr: vif, de: lebhaft, ru: живой, it: vivace, tr: canlı, pl: żywy, hi: तेज़ और फुर्तीला, ko: 반응이 활발한, vi: nhanh nhạy, id: cepat dan kuat, ar: نشط }
+    picture: scene brisk background=amber
 
   - id: supple
     term: supple
@@ -374,6 +403,7 @@ terms:
       - toColleague: He can put his chin on his chest easily, so the neck is [supple].
       - toPatient: Daily stretching will keep your joints [supple].
     translations: { es: flexible, pt: flexível, fr: souple, de: frei beweglich, ru: без ригидности, it: flessibile, tr: esnek, pl: bez sztywności, hi: लचीला, ko: 경직 없이 유연한, vi: mềm, id: lentur, ar: ليّن }
+    picture: scene supple
 
   - id: rhonchi
     term: rhonchi
@@ -387,6 +417,7 @@ terms:
       - toColleague: Those snoring noises in his chest are [rhonchi].
       - toColleague: The rumbling [rhonchi] disappeared once I'd suctioned the thick sputum from her tube.
     translations: { es: roncus, pt: roncos, fr: ronchi, de: Brummen, ru: сухие жужжащие хрипы, it: ronchi, tr: ronküs, pl: furczenia, hi: छाती में खर्राटे जैसी आवाज़ें, ko: 건성 수포음, vi: ran ngáy, id: ronki kering, ar: خراخر غطيطية }
+    picture: scene rhonchi background=purple
 
   - id: jugular-venous-pressure
     term: jugular venous pressure
@@ -399,6 +430,7 @@ terms:
       - toColleague: Recline him to 45 degrees and turn his head to see the [jugular venous pressure].
       - toColleague: Her [jugular venous pressure] is up to her earlobe.
     translations: { es: presión venosa yugular, pt: pressão venosa jugular, fr: pression veineuse jugulaire, de: Jugularvenendruck, ru: давление в яремных венах, it: pressione venosa giugulare, tr: juguler venöz basınç, pl: ciśnienie w żyłach szyjnych, hi: गर्दन की शिरा का दबाव, ko: 경정맥압, vi: áp lực tĩnh mạch cảnh, id: tekanan vena jugularis, ar: الضغط الوريدي الوداجي }
+    picture: scene jugular-venous-pressure background=green
 
   - id: hepatomegaly
     term: hepatomegaly
@@ -412,6 +444,7 @@ terms:
       - toPatient: The scan mentions [hepatomegaly], which means that your liver is enlarged.
       - toColleague: His liver metastases have caused massive [hepatomegaly].
     translations: { es: hepatomegalia, pt: hepatomegalia, fr: hépatomégalie, de: Hepatomegalie, ru: гепатомегалия, it: epatomegalia, tr: hepatomegali, pl: powiększenie wątroby, hi: लिवर का बढ़ना, ko: 간비대, vi: gan to, id: hepatomegali, ar: تضخم الكبد }
+    picture: liver+enlarged
 
   - id: splenomegaly
     term: splenomegaly
@@ -425,6 +458,7 @@ terms:
       - toColleague: Feel under her left ribs for [splenomegaly].
       - toColleague: He has glandular fever with [splenomegaly], so a rugby tackle could cause a rupture.
     translations: { es: esplenomegalia, pt: esplenomegalia, fr: splénomégalie, de: Splenomegalie, ru: спленомегалия, it: splenomegalia, tr: splenomegali, pl: powiększenie śledziony, hi: तिल्ली का बढ़ना, ko: 비장비대, vi: lách to, id: splenomegali, ar: تضخم الطحال }
+    picture: spleen+enlarged
 
   - id: clubbing
     term: clubbing
@@ -436,6 +470,7 @@ terms:
       - inNotes: Lifelong smoker with new finger [clubbing] and weight loss; urgent chest X-ray.
       - toColleague: Those drumstick fingertips show advanced [clubbing].
     translations: { es: acropaquia, pt: baqueteamento digital, fr: hippocratisme digital, de: Trommelschlägelfinger, ru: симптом барабанных палочек, it: ippocratismo digitale, tr: çomak parmak, pl: palce pałeczkowate, hi: उँगलियों की क्लबिंग, ko: 곤봉지, vi: ngón tay dùi trống, id: jari tabuh, ar: تعجر الأصابع }
+    picture: scene clubbing background=blue
 
   - id: wasting
     term: wasting
@@ -449,6 +484,7 @@ terms:
       - toPatient: Your calf looks thin because six weeks in plaster causes some muscle [wasting].
       - toColleague: His shrunken hand muscles show severe [wasting].
     translations: { es: atrofia muscular, pt: atrofia muscular, fr: amyotrophie, de: Muskelschwund, ru: атрофия мышц, it: ipotrofia muscolare, tr: kas erimesi, pl: zanik mięśni, hi: मांसपेशियों का सूखना, ko: 근위축, vi: teo cơ, id: penyusutan otot, ar: ضمور عضلي }
+    picture: scene wasting background=green
 
   - id: crepitus
     term: crepitus
@@ -462,6 +498,7 @@ terms:
       - inNotes: Osteoarthritic right shoulder, with coarse [crepitus] felt throughout passive movement.
       - toColleague: There's [crepitus] around his chest drain, like bubble wrap under the skin.
     translations: { es: crepitación, pt: crepitação, fr: crépitation, de: Krepitation, ru: крепитация, it: scroscio, tr: krepitasyon, pl: krepitacja, hi: जोड़ में किरकिराहट, ko: 염발음, vi: tiếng lạo xạo, id: krepitasi, ar: فرقعة }
+    picture: scene crepitus background=purple
 
   - id: digital-rectal-examination
     term: digital rectal examination
@@ -475,6 +512,7 @@ terms:
       - inNotes: Prostate felt smooth and enlarged on [digital rectal examination]; chaperone present.
       - toColleague: A [digital rectal examination] will show his anal tone.
     translations: { es: tacto rectal, pt: toque retal, fr: toucher rectal, de: digital-rektale Untersuchung, ru: пальцевое ректальное исследование, it: esplorazione rettale, tr: rektal tuşe, pl: badanie per rectum, hi: उँगली से मलाशय की जाँच, ko: 직장수지검사, vi: thăm trực tràng, id: colok dubur, ar: فحص المستقيم بالإصبع }
+    picture: scene digital-rectal-examination background=green
 
   - id: bruit
     term: bruit
@@ -487,6 +525,7 @@ terms:
       - inNotes: Dialysis fistula working well, with a palpable thrill and an audible [bruit].
       - toPatient: Hold your breath while I listen to your neck artery for a whoosh, or [bruit].
     translations: { es: soplo vascular, pt: sopro vascular, fr: souffle vasculaire, de: Strömungsgeräusch, ru: сосудистый шум, it: soffio vascolare, tr: damar üfürümü, pl: szmer naczyniowy, hi: धमनी में सरसराहट की आवाज़, ko: 혈관 잡음, vi: tiếng thổi mạch máu, id: bising pembuluh darah, ar: لغط وعائي }
+    picture: scene bruit background=blue
 
   - id: straight-leg-raise
     term: straight leg raise
@@ -499,6 +538,7 @@ terms:
       - toPatient: For the [straight leg raise], lie flat and let me lift your heel off the couch.
       - toColleague: A positive [straight leg raise] suggests a slipped disc.
     translations: { es: maniobra de Lasègue, pt: teste de elevação da perna estendida, fr: manœuvre de Lasègue, de: Lasègue-Test, ru: проба Ласега, it: manovra di Lasègue, tr: düz bacak kaldırma testi, pl: test Lasègue'a, hi: सीधी टाँग उठाने की जाँच, ko: 하지 직거상 검사, vi: nghiệm pháp nâng thẳng chân, id: tes Lasègue, ar: اختبار رفع الساق المستقيمة }
+    picture: scene straight-leg-raise
 
   - id: pleural-rub
     term: pleural rub
@@ -511,3 +551,4 @@ terms:
       - inNotes: Creaking [pleural rub] heard over the right lower ribs, where breathing hurts.
       - toColleague: The scratching stops when she holds her breath, so it's a [pleural rub], not pericardial.
     translations: { es: roce pleural, pt: atrito pleural, fr: frottement pleural, de: Pleurareiben, ru: шум трения плевры, it: sfregamento pleurico, tr: plevral frotman, pl: tarcie opłucnowe, hi: फेफड़े की झिल्ली की रगड़, ko: 흉막 마찰음, vi: tiếng cọ màng phổi, id: bunyi gesek pleura, ar: احتكاك جنبي }
+    picture: scene pleural-rub background=amber
