@@ -3,7 +3,7 @@ order: 33
 group: treatment
 roles: [doctor, nurse, student]
 exams: [OET, NCLEX, USMLE, PLAB]
-coverTermId: blood-test
+coverTermId: bloods
 titles: { en: Blood tests and samples, es: Análisis de sangre y muestras, pt: Exames de sangue e amostras, fr: Analyses de sang et prélèvements, de: Bluttests und Proben, ru: Анализы крови и образцы, it: Esami del sangue e campioni, tr: Kan tahlilleri ve numuneler, pl: Badania krwi i próbki, hi: ख़ून की जाँच और नमूने, ko: 혈액 검사와 검체, vi: Xét nghiệm máu và bệnh phẩm, id: Tes darah dan sampel, ar: تحاليل الدم والعينات }
 terms:
   - id: blood-test
@@ -17,6 +17,7 @@ terms:
       - fromPatient: My last [blood test] left a huge bruise because they missed the vein.
       - inNotes: Needle phobia; has avoided all [blood tests] for six years, giving urine samples only.
     translations: { es: análisis de sangre, pt: exame de sangue, fr: analyse de sang, de: Blutuntersuchung, ru: анализ крови, it: esame del sangue, tr: kan tahlili, pl: badanie krwi, hi: ख़ून की जाँच, ko: 혈액 검사, vi: xét nghiệm máu, id: tes darah, ar: تحليل دم }
+    picture: scene blood-test
 
   - id: results
     term: results
@@ -28,6 +29,7 @@ terms:
       - toPatient: Good news, Mr Amin; your test [results] are back and they're all normal.
       - inNotes: Swabs sent today; patient prefers to receive her [results] by text message.
     translations: { es: resultados, pt: resultados, fr: résultats, de: Ergebnisse, ru: результаты, it: risultati, tr: sonuçlar, pl: wyniki, hi: जाँच के नतीजे, ko: 검사 결과, vi: kết quả, id: hasil, ar: نتائج }
+    picture: lab-report
 
   - id: sample
     term: sample
@@ -40,6 +42,7 @@ terms:
       - fromPatient: I've brought my stool [sample] in the little pot you gave me.
       - toColleague: The tube was only half full, so the lab wants another blood [sample].
     translations: { es: muestra, pt: amostra, fr: échantillon, de: Probe, ru: проба, it: campione, tr: örnek, pl: próbka, hi: नमूना, ko: 샘플, vi: mẫu, id: sampel, ar: عينة }
+    picture: blood-tube
 
   - id: bloods
     term: bloods
@@ -52,6 +55,7 @@ terms:
       - inNotes: Routine [bloods] sent from cannula, including FBC, U&Es and CRP.
       - fromPatient: I have my [bloods] done every month, so my veins are getting hard to find.
     translations: { es: analítica, pt: exames laboratoriais, fr: bilan sanguin, de: Blutwerte, ru: анализы, it: esami ematici, tr: kan tetkikleri, pl: badania laboratoryjne, hi: ख़ून की जाँचें, ko: 피검사, vi: các xét nghiệm máu, id: pemeriksaan darah, ar: تحاليل الدم }
+    picture: blood-tubes
 
   - id: take-blood
     term: take blood
@@ -64,6 +68,7 @@ terms:
       - toPatient: I've come to [take blood]; I only need to fill three small tubes.
       - fromPatient: They've [taken blood] every day this week, and I feel like a pincushion.
     translations: { es: sacar sangre, pt: colher sangue, fr: faire une prise de sang, de: Blut abnehmen, ru: брать кровь, it: fare un prelievo, tr: kan almak, pl: pobrać krew, hi: ख़ून का नमूना लेना, ko: 채혈하다, vi: lấy máu, id: mengambil darah, ar: يسحب الدم }
+    picture: scene take-blood
 
   - id: full-blood-count
     term: full blood count
@@ -77,6 +82,7 @@ terms:
       - inNotes: "[Full blood count] shows anaemia, raised neutrophils and normal platelets."
       - toColleague: The [full blood count] goes in the purple tube.
     translations: { es: hemograma completo, pt: hemograma completo, fr: numération formule sanguine, de: Blutbild, ru: общий анализ крови, it: emocromo, tr: tam kan sayımı, pl: morfologia krwi, hi: पूर्ण रक्त गणना, ko: 전혈구 검사, vi: công thức máu, id: hitung darah lengkap, ar: تعداد الدم الكامل }
+    picture: scene full-blood-count
 
   - id: raised
     term: raised
@@ -90,6 +96,7 @@ terms:
       - inNotes: Amylase markedly [raised] at ten times the upper limit.
       - toColleague: Steroids can cause a [raised] glucose level.
     translations: { es: elevado, pt: elevado, fr: augmenté, de: erhöht, ru: повышенный, it: aumentato, tr: yükselmiş, pl: podwyższony, hi: बढ़ा हुआ, ko: 상승한, vi: tăng, id: meningkat, ar: مرتفع }
+    picture: scene raised
 
   - id: laboratory
     term: laboratory
@@ -103,6 +110,7 @@ terms:
       - toColleague: The [laboratory] has phoned with a critical result.
       - inNotes: Bedside meter read "high"; venous sample taken to the biochemistry [laboratory] for confirmation.
     translations: { es: laboratorio, pt: laboratório, fr: laboratoire, de: Labor, ru: лаборатория, it: laboratorio, tr: laboratuvar, pl: laboratorium, hi: प्रयोगशाला, ko: 검사실, vi: phòng xét nghiệm, id: laboratorium, ar: مختبر }
+    picture: scene laboratory
 
   - id: swab
     term: swab
@@ -114,6 +122,7 @@ terms:
       - toColleague: Roll the tip of the [swab] over the wound, then push it into its tube.
       - fromPatient: They twirled that [swab] so far up my nose that my eyes watered.
     translations: { es: hisopo, pt: cotonete de coleta, fr: écouvillon, de: Abstrich, ru: мазок, it: tampone, tr: sürüntü, pl: wymaz, hi: स्वैब, ko: 검체 채취용 면봉, vi: que phết, id: usap, ar: مسحة }
+    picture: swab
 
   - id: haemoglobin
     term: haemoglobin
@@ -127,6 +136,7 @@ terms:
       - toPatient: Your body needs iron to make [haemoglobin].
       - inNotes: Anaemia improving on treatment; [haemoglobin] up from 88 to 112 g/L.
     translations: { es: hemoglobina, pt: hemoglobina, fr: hémoglobine, de: Hämoglobin, ru: гемоглобин, it: emoglobina, tr: hemoglobin, pl: hemoglobina, hi: हीमोग्लोबिन, ko: 혈색소, vi: huyết sắc tố, id: hemoglobin, ar: الهيموغلوبين }
+    picture: scene haemoglobin
 
   - id: white-cell-count
     term: white cell count
@@ -139,6 +149,7 @@ terms:
       - toPatient: Chemotherapy lowers your [white cell count], so you catch infections more easily.
       - inNotes: Extremely high [white cell count] with blasts suggests leukaemia.
     translations: { es: recuento de leucocitos, pt: contagem de leucócitos, fr: numération des globules blancs, de: Leukozytenzahl, ru: количество лейкоцитов, it: conta dei globuli bianchi, tr: lökosit sayısı, pl: liczba leukocytów, hi: श्वेत रक्त कोशिका गणना, ko: 백혈구 수치, vi: số lượng bạch cầu, id: jumlah leukosit, ar: تعداد الكريات البيض }
+    picture: scene white-cell-count
 
   - id: platelets
     term: platelets
@@ -151,6 +162,7 @@ terms:
       - toColleague: Her [platelets] are only eight, which explains all the bruises and nosebleeds.
       - inNotes: Severe thrombocytopenia; one pool of [platelets] transfused before lumbar puncture.
     translations: { es: plaquetas, pt: plaquetas, fr: plaquettes, de: Thrombozyten, ru: тромбоциты, it: piastrine, tr: trombositler, pl: płytki krwi, hi: प्लेटलेट्स, ko: 혈소판, vi: tiểu cầu, id: trombosit, ar: الصفائح الدموية }
+    picture: platelets
 
   - id: electrolytes
     term: electrolytes
@@ -166,6 +178,7 @@ terms:
       - toColleague: Check her urea and [electrolytes] before prescribing more fluids.
       - inNotes: Refeeding syndrome with several deranged [electrolytes]; phosphate and magnesium being replaced.
     translations: { es: electrolitos, pt: eletrólitos, fr: électrolytes, de: Elektrolyte, ru: электролиты, it: elettroliti, tr: elektrolitler, pl: elektrolity, hi: इलेक्ट्रोलाइट्स, ko: 전해질, vi: chất điện giải, id: elektrolit, ar: الشوارد }
+    picture: scene electrolytes
 
   - id: potassium
     term: potassium
@@ -178,6 +191,7 @@ terms:
       - toPatient: Bananas and potatoes are high in [potassium].
       - inNotes: Hypokalaemia on furosemide; oral [potassium] replacement started.
     translations: { es: potasio, pt: potássio, fr: potassium, de: Kalium, ru: калий, it: potassio, tr: potasyum, pl: potas, hi: पोटैशियम, ko: 칼륨, vi: kali, id: kalium, ar: البوتاسيوم }
+    picture: scene potassium background=blue
 
   - id: sodium
     term: sodium
@@ -190,6 +204,7 @@ terms:
       - toPatient: Most of the [sodium] you eat comes from salt.
       - inNotes: Hyponatraemia correcting slowly; [sodium] now 129 mmol/L and confusion improving.
     translations: { es: sodio, pt: sódio, fr: sodium, de: Natrium, ru: натрий, it: sodio, tr: sodyum, pl: sód, hi: सोडियम, ko: 나트륨, vi: natri, id: natrium, ar: الصوديوم }
+    picture: scene sodium
 
   - id: creatinine
     term: creatinine
@@ -202,6 +217,7 @@ terms:
       - toPatient: Big muscles can push up your [creatinine] even when your kidneys are healthy.
       - toColleague: Check her [creatinine] before she has contrast.
     translations: { es: creatinina, pt: creatinina, fr: créatinine, de: Kreatinin, ru: креатинин, it: creatinina, tr: kreatinin, pl: kreatynina, hi: क्रिएटिनिन, ko: 크레아티닌, vi: creatinin, id: kreatinin, ar: الكرياتينين }
+    picture: scene creatinine
 
   - id: c-reactive-protein
     term: C-reactive protein
@@ -215,6 +231,7 @@ terms:
       - inNotes: Pneumonia responding to antibiotics; [C-reactive protein] down from 240 to 60 mg/L.
       - toColleague: Both her inflammatory markers are up, the ESR and the [C-reactive protein].
     translations: { es: proteína C reactiva, pt: proteína C reativa, fr: protéine C réactive, de: C-reaktives Protein, ru: С-реактивный белок, it: proteina C reattiva, tr: C-reaktif protein, pl: białko C-reaktywne, hi: सी-रिएक्टिव प्रोटीन, ko: C-반응 단백, vi: protein phản ứng C, id: protein C-reaktif, ar: البروتين المتفاعل سي }
+    picture: scene c-reactive-protein
 
   - id: blood-culture
     term: blood culture
@@ -226,6 +243,7 @@ terms:
       - inNotes: Both [blood culture] bottles, aerobic and anaerobic, grew Staphylococcus aureus.
       - toPatient: The [blood cultures] will show whether bacteria have spread into your circulation.
     translations: { es: hemocultivo, pt: hemocultura, fr: hémoculture, de: Blutkultur, ru: посев крови, it: emocoltura, tr: kan kültürü, pl: posiew krwi, hi: ब्लड कल्चर, ko: 혈액 배양 검사, vi: cấy máu, id: kultur darah, ar: مزرعة دم }
+    picture: blood-culture-bottles bacteria
 
   - id: fasting
     term: fasting
@@ -237,6 +255,7 @@ terms:
       - inNotes: "[Fasting] glucose 7.8 mmol/L after ten hours without food; repeat arranged."
       - toColleague: He's just had a milky coffee, so this can't count as a [fasting] sample.
     translations: { es: en ayunas, pt: em jejum, fr: à jeun, de: nüchtern, ru: натощак, it: a digiuno, tr: aç karnına, pl: na czczo, hi: ख़ाली पेट, ko: 공복의, vi: lúc đói, id: puasa, ar: على الريق }
+    picture: scene fasting
 
   - id: specimen
     term: specimen
@@ -248,6 +267,7 @@ terms:
       - inNotes: Gallbladder removed whole; surgical [specimen] placed in formalin and sent to histology.
       - toPatient: For the sputum [specimen], we need phlegm from deep in your chest, not saliva.
     translations: { es: muestra biológica, pt: material para exame, fr: prélèvement, de: Untersuchungsmaterial, ru: биоматериал, it: campione biologico, tr: numune, pl: materiał do badania, hi: जाँच का नमूना, ko: 검체, vi: bệnh phẩm, id: spesimen, ar: عينة مخبرية }
+    picture: specimen-pot microscope
 
   - id: dipstick
     term: dipstick
@@ -260,6 +280,7 @@ terms:
       - toColleague: Hold the [dipstick] flat and compare its pads with the colour chart on the bottle.
       - toPatient: I'll pop a [dipstick] into your sample, and we'll know in two minutes.
     translations: { es: tira reactiva de orina, pt: fita reagente de urina, fr: bandelette urinaire, de: Urinteststreifen, ru: тест-полоска для мочи, it: stick urinario, tr: idrar stribi, pl: test paskowy moczu, hi: पेशाब जाँचने की पट्टी, ko: 소변 시험지, vi: que thử nước tiểu, id: carik celup, ar: شريط فحص البول }
+    picture: dipstick
 
   - id: cholesterol
     term: cholesterol
@@ -271,6 +292,7 @@ terms:
       - toPatient: LDL is the bad kind of [cholesterol], the kind that furs up your arteries.
       - inNotes: Total [cholesterol] 9.4 mmol/L; father had a heart attack at 41.
     translations: { es: colesterol, pt: colesterol, fr: cholestérol, de: Cholesterin, ru: холестерин, it: colesterolo, tr: kolesterol, pl: cholesterol, hi: कोलेस्ट्रॉल, ko: 콜레스테롤, vi: cholesterol máu, id: kolesterol, ar: الكوليسترول }
+    picture: arterial-plaque butter
 
   - id: liver-function-tests
     term: liver function tests
@@ -283,6 +305,7 @@ terms:
       - inNotes: "[Liver function tests] deranged after paracetamol overdose, with ALT over 3,000."
       - toPatient: Your [liver function tests] have returned to normal since you gave up alcohol.
     translations: { es: pruebas de función hepática, pt: provas de função hepática, fr: bilan hépatique, de: Leberwerte, ru: печёночные пробы, it: esami di funzionalità epatica, tr: karaciğer fonksiyon testleri, pl: próby wątrobowe, hi: लिवर फ़ंक्शन टेस्ट, ko: 간 기능 검사, vi: xét nghiệm chức năng gan, id: tes fungsi hati, ar: اختبارات وظائف الكبد }
+    picture: scene liver-function-tests
 
   - id: troponin
     term: troponin
@@ -295,6 +318,7 @@ terms:
       - toPatient: Your [troponin] was normal, so there's no sign of damage to your heart muscle.
       - inNotes: Chest pain with normal ECG; high-sensitivity [troponin] to be repeated in three hours.
     translations: { es: troponina, pt: troponina, fr: troponine, de: Troponin, ru: тропонин, it: troponina, tr: troponin, pl: troponina, hi: ट्रोपोनिन, ko: 트로포닌, vi: men tim troponin, id: troponin, ar: التروبونين }
+    picture: scene troponin
 
   - id: inr
     term: INR
@@ -307,6 +331,7 @@ terms:
       - fromPatient: The anticoagulant clinic says my [INR] is too high, so my blood's too thin.
       - inNotes: Vitamin K given last night; [INR] has fallen from 8.2 to 2.9.
     translations: { es: índice internacional normalizado, pt: razão normalizada internacional, fr: rapport normalisé international, de: INR-Wert, ru: МНО, it: rapporto internazionale normalizzato, tr: uluslararası normalleştirilmiş oran, pl: wskaźnik INR, hi: आईएनआर, ko: 국제 표준화 비율, vi: chỉ số INR, id: rasio normalisasi internasional, ar: النسبة المعيارية الدولية }
+    picture: scene inr
 
   - id: arterial-blood-gas
     term: arterial blood gas
@@ -320,6 +345,7 @@ terms:
       - toPatient: For an [arterial blood gas], the needle goes into your wrist, where I feel the pulse.
       - inNotes: Drowsy on oxygen; [arterial blood gas] taken to check for carbon dioxide retention.
     translations: { es: gasometría arterial, pt: gasometria arterial, fr: gaz du sang artériel, de: arterielle Blutgasanalyse, ru: газы артериальной крови, it: emogasanalisi arteriosa, tr: arter kan gazı, pl: gazometria tętnicza, hi: धमनी रक्त गैस जाँच, ko: 동맥혈 가스 분석, vi: khí máu động mạch, id: analisis gas darah arteri, ar: غازات الدم الشرياني }
+    picture: scene arterial-blood-gas
 
   - id: finger-prick
     term: finger prick
@@ -332,6 +358,7 @@ terms:
       - fromPatient: With this sensor on my arm, I no longer need six [finger pricks] a day.
       - toColleague: Warm her hand before the [finger prick], or you won't get a big enough drop.
     translations: { es: pinchazo en el dedo, pt: picada no dedo, fr: piqûre au bout du doigt, de: Fingerstich, ru: прокол пальца, it: puntura del polpastrello, tr: parmak delme, pl: nakłucie palca, hi: उँगली में सुई चुभोना, ko: 손끝 채혈, vi: chích máu đầu ngón tay, id: tusuk jari, ar: وخز الإصبع }
+    picture: scene finger-prick background=green
 
   - id: midstream-urine
     term: midstream urine
@@ -344,6 +371,7 @@ terms:
       - inNotes: "[Midstream urine] grew E. coli, confirming cystitis."
       - toColleague: She can't hold a pot halfway through weeing, so a [midstream urine] will be difficult.
     translations: { es: orina de chorro medio, pt: urina de jato médio, fr: urine de milieu de jet, de: Mittelstrahlurin, ru: средняя порция мочи, it: urina da mitto intermedio, tr: orta akım idrarı, pl: mocz ze środkowego strumienia, hi: बीच की धार का पेशाब, ko: 중간뇨, vi: nước tiểu giữa dòng, id: urine porsi tengah, ar: بول منتصف التدفق }
+    picture: scene midstream-urine background=blue
 
   - id: urinalysis
     term: urinalysis
@@ -358,6 +386,7 @@ terms:
       - toColleague: As soon as he pees, send some for [urinalysis]; I suspect a kidney stone.
       - toPatient: Every antenatal visit includes [urinalysis], so please bring a fresh pot of wee.
     translations: { es: análisis de orina, pt: exame de urina, fr: analyse d'urine, de: Urinuntersuchung, ru: общий анализ мочи, it: esame delle urine, tr: idrar tahlili, pl: badanie ogólne moczu, hi: मूत्र परीक्षण, ko: 소변 검사, vi: tổng phân tích nước tiểu, id: urinalisis, ar: تحليل البول }
+    picture: scene urinalysis
 
   - id: lactate
     term: lactate
@@ -369,6 +398,7 @@ terms:
       - inNotes: Shock improving with fluids; [lactate] on repeat gas down from 5.1 to 1.8.
       - toPatient: Your [lactate] rose because your muscles worked so hard during the seizure, like a sprinter's.
     translations: { es: lactato, pt: lactato, fr: lactates, de: Laktat, ru: лактат, it: lattato, tr: laktat, pl: mleczany, hi: लैक्टेट, ko: 젖산, vi: lactat, id: laktat, ar: اللاكتات }
+    picture: scene lactate
 
   - id: urea
     term: urea
@@ -381,6 +411,7 @@ terms:
       - toPatient: Your liver turns waste from protein into [urea].
       - inNotes: CURB-65 score is 2, for confusion and [urea] above 7 mmol/L.
     translations: { es: urea, pt: ureia, fr: urée, de: Harnstoff, ru: мочевина, it: azotemia, tr: üre, pl: mocznik, hi: यूरिया, ko: 요소, vi: urê, id: ureum, ar: اليوريا }
+    picture: scene urea
 
   - id: egfr
     term: eGFR
@@ -394,6 +425,7 @@ terms:
       - inNotes: Stage 4 chronic kidney disease, with [eGFR] falling from 28 to 21 this year.
       - toColleague: Her [eGFR] is too low for metformin, so the renal team has stopped it.
     translations: { es: filtrado glomerular estimado, pt: taxa de filtração glomerular estimada, fr: débit de filtration glomérulaire estimé, de: geschätzte glomeruläre Filtrationsrate, ru: расчётная скорость клубочковой фильтрации, it: filtrato glomerulare stimato, tr: tahmini glomerüler filtrasyon hızı, pl: szacunkowy współczynnik filtracji kłębuszkowej, hi: गुर्दों की अनुमानित छनन दर, ko: 추정 사구체 여과율, vi: mức lọc cầu thận ước tính, id: estimasi laju filtrasi glomerulus, ar: معدل الترشيح الكبيبي المقدر }
+    picture: scene egfr
 
   - id: calcium
     term: calcium
@@ -406,6 +438,7 @@ terms:
       - toColleague: Her lips are tingling after the thyroidectomy, so check her [calcium] now.
       - inNotes: Bone metastases with thirst and confusion; albumin-adjusted [calcium] 3.3 mmol/L.
     translations: { es: calcio, pt: cálcio, fr: calcium, de: Kalzium, ru: кальций, it: calcio, tr: kalsiyum, pl: wapń, hi: कैल्शियम, ko: 칼슘, vi: canxi, id: kalsium, ar: الكالسيوم }
+    picture: scene calcium background=purple
 
   - id: blood-group
     term: blood group
@@ -418,6 +451,7 @@ terms:
       - toPatient: As you're rhesus negative, we'll check your baby's [blood group] from the cord.
       - toColleague: The bag says A positive, but his [blood group] is B; don't hang it!
     translations: { es: grupo sanguíneo, pt: tipo sanguíneo, fr: groupe sanguin, de: Blutgruppe, ru: группа крови, it: gruppo sanguigno, tr: kan grubu, pl: grupa krwi, hi: रक्त समूह, ko: 혈액형, vi: nhóm máu, id: golongan darah, ar: فصيلة الدم }
+    picture: scene blood-group
 
   - id: crossmatch
     term: crossmatch
@@ -430,6 +464,7 @@ terms:
       - toPatient: You have unusual antibodies, so it takes longer to [crossmatch] blood for your transfusion.
       - inNotes: Emergency O negative given while the lab [crossmatched] compatible red cells.
     translations: { es: hacer pruebas cruzadas, pt: fazer prova cruzada, fr: compatibiliser, de: Blut kreuzen, ru: проводить пробу на совместимость, it: eseguire le prove crociate, tr: çapraz karşılaştırma yapmak, pl: wykonać próbę krzyżową, hi: ख़ून का मिलान करना, ko: 교차 시험을 하다, vi: làm phản ứng chéo, id: melakukan uji silang serasi, ar: يجري اختبار توافق الدم }
+    picture: scene crossmatch
 
   - id: d-dimer
     term: D-dimer
@@ -441,6 +476,7 @@ terms:
       - inNotes: Calf swollen, Wells score 1; leg ultrasound only if [D-dimer] is positive.
       - toPatient: Your [D-dimer] is high, so we need a scan to look for a lung clot.
     translations: { es: dímero D, pt: dímero D, fr: D-dimères, de: D-Dimere, ru: Д-димер, it: D-dimero, tr: D-dimer, pl: D-dimery, hi: डी-डाइमर, ko: 디다이머, vi: chỉ số D-dimer, id: D-dimer, ar: دي دايمر }
+    picture: scene d-dimer background=purple
 
   - id: bilirubin
     term: bilirubin
@@ -453,6 +489,7 @@ terms:
       - inNotes: Baby's [bilirubin] now below the treatment line; phototherapy stopped.
       - toColleague: His jaundice is fading and his [bilirubin] has halved since they stented the bile duct.
     translations: { es: bilirrubina, pt: bilirrubina, fr: bilirubine, de: Bilirubin, ru: билирубин, it: bilirubina, tr: bilirubin, pl: bilirubina, hi: बिलीरुबिन, ko: 빌리루빈, vi: sắc tố mật bilirubin, id: bilirubin, ar: البيليروبين }
+    picture: scene bilirubin background=blue
 
   - id: magnesium
     term: magnesium
@@ -465,6 +502,7 @@ terms:
       - inNotes: Eclamptic seizure at 14:20; [magnesium] sulphate infusion started and reflexes monitored.
       - toPatient: Years of omeprazole have lowered your [magnesium], which may explain the cramps.
     translations: { es: magnesio, pt: magnésio, fr: magnésium, de: Magnesium, ru: магний, it: magnesio, tr: magnezyum, pl: magnez, hi: मैग्नीशियम, ko: 마그네슘, vi: magiê, id: magnesium, ar: المغنيسيوم }
+    picture: scene magnesium background=amber
 
   - id: haematocrit
     term: haematocrit
@@ -478,6 +516,7 @@ terms:
       - inNotes: Polycythaemia, with [haematocrit] still above the 45% target; further venesection booked.
       - toPatient: Your [haematocrit] tells us what percentage of your blood is red cells.
     translations: { es: hematocrito, pt: hematócrito, fr: hématocrite, de: Hämatokrit, ru: гематокрит, it: ematocrito, tr: hematokrit, pl: hematokryt, hi: हीमैटोक्रिट, ko: 적혈구 용적률, vi: dung tích hồng cầu, id: hematokrit, ar: الهيماتوكريت }
+    picture: scene haematocrit
 
   - id: reference-range
     term: reference range
@@ -490,6 +529,7 @@ terms:
       - toColleague: Our lab's [reference range] for sodium is 135 to 145.
       - inNotes: Alkaline phosphatase flagged as high, but within the [reference range] for a growing child.
     translations: { es: intervalo de referencia, pt: valores de referência, fr: valeurs de référence, de: Referenzbereich, ru: референсные значения, it: intervallo di riferimento, tr: referans aralığı, pl: zakres referencyjny, hi: संदर्भ सीमा, ko: 참고 범위, vi: khoảng tham chiếu, id: nilai rujukan, ar: المدى المرجعي }
+    picture: scene reference-range
 
   - id: sensitivities
     term: sensitivities
@@ -502,6 +542,7 @@ terms:
       - inNotes: "[Sensitivities] show resistance to trimethoprim; switched to nitrofurantoin."
       - toPatient: We've found the bug, and tomorrow's [sensitivities] will tell us which antibiotic works against it.
     translations: { es: antibiograma, pt: antibiograma, fr: antibiogramme, de: Antibiogramm, ru: чувствительность к антибиотикам, it: antibiogramma, tr: antibiyogram, pl: antybiogram, hi: एंटीबायोटिक संवेदनशीलता, ko: 항생제 감수성 결과, vi: kháng sinh đồ, id: hasil uji kepekaan antibiotik, ar: نتائج التحسس للمضادات الحيوية }
+    picture: scene sensitivities
 
   - id: haemolysed
     term: haemolysed
@@ -515,3 +556,4 @@ terms:
       - toPatient: The cells in your first tube burst, so it was [haemolysed] and I need another.
       - toColleague: Don't force the blood through a tiny needle, or it'll come back [haemolysed].
     translations: { es: hemolizado, pt: hemolisado, fr: hémolysé, de: hämolytisch, ru: гемолизированный, it: emolizzato, tr: hemolizli, pl: zhemolizowany, hi: हीमोलाइज़्ड, ko: 용혈된, vi: bị vỡ hồng cầu, id: mengalami hemolisis, ar: منحلّ الدم }
+    picture: scene haemolysed
