@@ -115,7 +115,7 @@ terms:
     partOfSpeech: phrase
     definition: To shout, ring or press an alarm so that other people come quickly.
     examples:
-      - toColleague: If he doesn't respond, stay with him and [call for help] loudly.
+      - toColleague: If he doesn't respond, [call for help] and open his airway.
       - toPatient: Pull this red cord to [call for help].
       - fromPatient: I lay on the bathroom floor [calling for help] until my neighbour heard.
     translations: { es: pedir ayuda, pt: chamar ajuda, fr: appeler à l'aide, de: Hilfe rufen, ru: позвать на помощь, it: chiamare aiuto, tr: yardım çağırmak, pl: wezwać pomoc, hi: मदद के लिए बुलाना, ko: 도움을 요청하다, vi: gọi người giúp, id: memanggil bantuan, ar: يطلب النجدة }
@@ -168,7 +168,7 @@ terms:
       - toColleague: Can you [give me a hand] turning Mrs Ali?
       - fromPatient: I can't reach my socks; would you [give me a hand], love?
       - toPatient: Moving you takes two people, so I'll ask Joy to [give me a hand].
-    translations: { es: echarme una mano, pt: me dar uma mão, fr: me donner un coup de main, de: mir kurz helfen, ru: помочь мне, it: darmi una mano, tr: bana bir el atmak, pl: pomóc mi, hi: मेरा हाथ बँटाना, ko: 좀 거들어 주다, vi: giúp tôi một tay, id: bantu saya sebentar, ar: يمد لي يد العون }
+    translations: { es: echarme una mano, pt: me dar uma mão, fr: me donner un coup de main, de: mir kurz helfen, ru: помочь мне, it: darmi una mano, tr: bana yardım etmek, pl: pomóc mi, hi: मेरा हाथ बँटाना, ko: 좀 거들어 주다, vi: giúp tôi một tay, id: bantu saya sebentar, ar: يمد لي يد العون }
     picture: scene give-me-a-hand
 
   - id: i-didnt-catch-that
@@ -228,7 +228,7 @@ terms:
     definition: To manage to contact a person, often after several tries.
     examples:
       - toColleague: I've rung three times, but I can't [get hold of] the registrar.
-      - toPatient: What's the best number to [get hold of] your son?
+      - toPatient: What's the best way to [get hold of] your son?
       - fromPatient: Has anyone [got hold of] my wife? She never hears her phone.
     translations: { es: localizar a, pt: conseguir falar com, fr: réussir à joindre, de: erreichen, ru: дозвониться до, it: riuscire a contattare, tr: birine ulaşmak, pl: dodzwonić się do, hi: संपर्क कर पाना, ko: 연락이 닿다, vi: liên lạc được với, id: berhasil menghubungi, ar: يتمكن من الاتصال بشخص }
     picture: scene get-hold-of
@@ -251,10 +251,10 @@ terms:
     partOfSpeech: verb
     definition: To say aloud what you have just written down, so the speaker can check it.
     examples:
-      - toColleague: Let me [read back] what I've written down.
+      - toColleague: Listen while I [read back] what I've written down.
       - toColleague: This is the lab; please [read back] the result so I know you heard correctly.
       - toPatient: I'll [read back] the list you gave me; stop me if anything's wrong.
-    translations: { es: leer de vuelta, pt: ler de volta, fr: relire pour confirmer, de: zur Kontrolle vorlesen, ru: зачитать для сверки, it: rileggere per conferma, tr: geri okumak, pl: odczytać dla potwierdzenia, hi: पुष्टि के लिए पढ़कर सुनाना, ko: 되읽어 확인하다, vi: đọc lại để xác nhận, id: membacakan kembali, ar: يعيد القراءة للتأكيد }
+    translations: { es: releer para confirmar, pt: ler de volta, fr: relire pour confirmer, de: zur Kontrolle vorlesen, ru: зачитать для сверки, it: rileggere per conferma, tr: geri okumak, pl: odczytać dla potwierdzenia, hi: पुष्टि के लिए पढ़कर सुनाना, ko: 되읽어 확인하다, vi: đọc lại để xác nhận, id: membacakan kembali, ar: يعيد القراءة للتأكيد }
     picture: scene read-back
 
   - id: could-you-slow-down
@@ -275,7 +275,7 @@ terms:
     partOfSpeech: phrase
     definition: Asked when you need to hear a name or word letter by letter.
     examples:
-      - toColleague: Was it hydralazine or hydroxyzine? Letter by letter, [how do you spell that]?
+      - toColleague: I'm typing in the organism now; [how do you spell that]?
       - toPatient: Thank you, Mrs Clarke; [how do you spell that], with or without an E?
       - fromPatient: "[How do you spell that] long drug name?"
     translations: { es: "¿cómo se escribe?", pt: "como se escreve?", fr: "comment ça s'écrit ?", de: "wie schreibt man das?", ru: "как это пишется?", it: "come si scrive?", tr: "nasıl yazılıyor?", pl: "jak to się pisze?", hi: "इसकी स्पेलिंग क्या है?", ko: "철자가 어떻게 되나요?", vi: "từ đó đánh vần thế nào?", id: "bagaimana ejaannya?", ar: كيف تُهجّى هذه الكلمة؟ }
@@ -302,7 +302,7 @@ terms:
     examples:
       - toColleague: I'm only a first-year doctor, and I think she needs a [senior review].
       - inNotes: Not improving after fluids; [senior review] requested from the consultant on call.
-      - toColleague: Every feverish baby needs a [senior review] before discharge.
+      - toColleague: Feverish babies need a [senior review] by the registrar.
     translations: { es: valoración por un médico adjunto, pt: avaliação por médico mais experiente, fr: avis d'un médecin senior, de: oberärztliche Beurteilung, ru: осмотр старшим врачом, it: valutazione di un medico esperto, tr: kıdemli hekim değerlendirmesi, pl: ocena przez starszego lekarza, hi: वरिष्ठ डॉक्टर द्वारा जाँच, ko: 상급 의사의 진찰, vi: bác sĩ cấp trên khám lại, id: evaluasi oleh dokter senior, ar: تقييم من طبيب أقدم }
     picture: scene senior-review
 
@@ -315,7 +315,7 @@ terms:
     examples:
       - toColleague: Unexplained weight loss is a [red flag] for cancer.
       - inNotes: Simple back pain with no [red flags]; bladder, bowels and leg power normal.
-      - toPatient: A rash that doesn't fade is a [red flag], so bring her straight back.
+      - toPatient: One [red flag] to watch for is a rash that doesn't fade when pressed.
     translations: { es: signo de alarma, pt: sinal de alarme, fr: signe d'alerte, de: Warnzeichen, ru: тревожный признак, it: segnale d'allarme, tr: alarm bulgusu, pl: objaw alarmowy, hi: खतरे का संकेत, ko: 위험 징후, vi: dấu hiệu cảnh báo, id: tanda bahaya, ar: علامة إنذار }
     picture: scene red-flag
 
