@@ -51,10 +51,10 @@ terms:
     definition: Said in the UK as a warning just before a needle goes in.
     variants: [us: little pinch]
     examples:
-      - toPatient: The needle will feel like a [sharp scratch].
+      - toPatient: You'll just feel a [sharp scratch] from the needle.
       - fromPatient: You lot always say "[sharp scratch]", but that cannula really hurt.
       - toColleague: Warn him about the [sharp scratch] before you take blood, or he'll jump.
-    translations: { es: un pinchacito, pt: uma picadinha, fr: attention je pique, de: ein kleiner Piks, ru: сейчас уколю, it: una punturina, tr: hafif bir batma, pl: małe ukłucie, hi: हल्की-सी चुभन होगी, ko: 따끔합니다, vi: hơi nhói một chút, id: sakit sedikit ya, ar: وخزة خفيفة }
+    translations: { es: un pinchacito, pt: uma picadinha, fr: "attention, je pique", de: ein kleiner Piks, ru: сейчас уколю, it: una punturina, tr: hafif bir batma, pl: małe ukłucie, hi: हल्की-सी चुभन होगी, ko: 따끔합니다, vi: hơi nhói một chút, id: sakit sedikit ya, ar: وخزة خفيفة }
     picture: scene sharp-scratch
 
   - id: lie-down
@@ -76,7 +76,7 @@ terms:
     definition: To raise the top half of your body after lying flat.
     examples:
       - toPatient: I'll raise the head of the bed so you can [sit up] for lunch.
-      - fromPatient: Can you help me [sit up] in bed?
+      - fromPatient: Can you help me [sit up] against the pillows?
       - inNotes: "[Sat up] on the edge of the bed for ten minutes; not yet standing."
     translations: { es: incorporarse, pt: sentar-se na cama, fr: se redresser, de: sich aufsetzen, ru: сесть в постели, it: mettersi seduto, tr: doğrulup oturmak, pl: podnieść się do siadu, hi: उठकर बैठना, ko: 일어나 앉다, vi: ngồi dậy, id: bangun untuk duduk, ar: يعتدل جالسًا }
     picture: scene sit-up
@@ -125,7 +125,7 @@ terms:
     definition: Said when you need someone to keep the air in their lungs for a few seconds.
     examples:
       - toPatient: Fill your lungs, then [hold your breath] until the X-ray machine beeps.
-      - fromPatient: My lungs are too bad to [hold my breath].
+      - fromPatient: I can't [hold my breath] for that long.
       - inNotes: CT chest images blurred; patient too breathless to [hold her breath] for ten seconds.
     translations: { es: aguante la respiración, pt: prenda a respiração, fr: bloquez votre respiration, de: halten Sie die Luft an, ru: задержите дыхание, it: trattenga il respiro, tr: nefesinizi tutun, pl: proszę wstrzymać oddech, hi: साँस रोकिए, ko: 숨을 참으세요, vi: nín thở, id: tahan napas, ar: احبس نفسك }
     picture: scene hold-your-breath
@@ -138,7 +138,7 @@ terms:
     examples:
       - toPatient: "[Lean forward], away from the pillows, so I can listen to your back."
       - inNotes: Sharp chest pain, worse lying flat and eased by [leaning forward]; likely pericarditis.
-      - toColleague: Help him [lean forward] while I wash his back.
+      - toColleague: Help him [lean forward] over the sick bowl.
     translations: { es: inclínese hacia delante, pt: incline-se para a frente, fr: penchez-vous en avant, de: beugen Sie sich vor, ru: наклонитесь вперёд, it: si pieghi in avanti, tr: öne eğilin, pl: proszę pochylić się do przodu, hi: आगे झुकिए, ko: 몸을 앞으로 숙이세요, vi: cúi người về phía trước, id: condongkan badan ke depan, ar: انحنِ إلى الأمام }
     picture: scene lean-forward
 
@@ -246,7 +246,7 @@ terms:
     examples:
       - toPatient: "[Close your eyes], no peeking, and say yes when you feel the cotton wool."
       - toColleague: He stands steadily until he [closes his eyes], so Romberg's test is positive.
-      - fromPatient: Can I [close my eyes] inside the scanner?
+      - fromPatient: I don't want to watch, so I'll [close my eyes].
     translations: { es: cierre los ojos, pt: feche os olhos, fr: fermez les yeux, de: schließen Sie die Augen, ru: закройте глаза, it: chiuda gli occhi, tr: gözlerinizi kapatın, pl: proszę zamknąć oczy, hi: आँखें बंद कीजिए, ko: 눈을 감으세요, vi: nhắm mắt lại, id: pejamkan mata Anda, ar: أغمض عينيك }
     picture: scene close-your-eyes
 
@@ -306,7 +306,7 @@ terms:
     examples:
       - toPatient: Before I take your blood pressure, [uncross your legs] and put both feet flat.
       - toColleague: Her ankles were hooked together, so I asked her to [uncross her legs].
-      - fromPatient: Must I [uncross my legs] for the blood pressure reading?
+      - fromPatient: Do I need to [uncross my legs] for the ECG?
     translations: { es: descruce las piernas, pt: descruze as pernas, fr: décroisez les jambes, de: stellen Sie die Beine nebeneinander, ru: не скрещивайте ноги, it: non accavalli le gambe, tr: bacak bacak üstüne atmayın, pl: proszę nie krzyżować nóg, hi: पैर पर से पैर हटाइए, ko: 꼰 다리를 풀어 주세요, vi: đừng bắt chéo chân, id: jangan silangkan kaki Anda, ar: لا تضع ساقًا على ساق }
     picture: scene uncross-your-legs background=amber
 
