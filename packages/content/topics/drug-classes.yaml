@@ -19,6 +19,7 @@ terms:
       - toColleague: Which [antibiotic] is this E. coli sensitive to?
       - inNotes: Sepsis suspected; blood cultures taken and broad-spectrum [antibiotics] given.
     translations: { es: antibiótico, pt: antibiótico, fr: antibiotique, de: Antibiotikum, ru: антибиотик, it: antibiotico, tr: antibiyotik, pl: antybiotyk, hi: एंटीबायोटिक, ko: 항생제, vi: kháng sinh, id: antibiotik, ar: مضاد حيوي }
+    picture: drug pill bacteria+prohibited
 
   - id: painkiller
     term: painkiller
@@ -32,6 +33,7 @@ terms:
       - toPatient: Have you taken any [painkillers] for the headache?
       - toPatient: Paracetamol is the [painkiller] we usually try first for aches during pregnancy.
     translations: { es: calmante, pt: remédio para dor, fr: antidouleur, de: Schmerzmittel, ru: обезболивающее, it: antidolorifico, tr: ağrı kesici, pl: lek przeciwbólowy, hi: दर्द की दवा, ko: 진통제, vi: thuốc giảm đau, id: obat pereda nyeri, ar: مسكّن }
+    picture: change patient(face=pain,hand=head)+pain@temple patient(face=happy) blister-pack
 
   - id: analgesic
     term: analgesic
@@ -46,6 +48,7 @@ terms:
       - toColleague: Which [analgesic] works best for nerve pain?
       - toColleague: On the pain ladder, you start with a simple [analgesic] such as paracetamol.
     translations: { es: analgésico, pt: analgésico, fr: antalgique, de: Analgetikum, ru: анальгетик, it: analgesico, tr: analjezik, pl: analgetyk, hi: दर्द निवारक, ko: 진통제, vi: thuốc giảm đau, id: analgesik, ar: مسكّن للألم }
+    picture: drug vial pain-scale effect=lowers
 
   - id: anticoagulant
     term: anticoagulant
@@ -60,6 +63,7 @@ terms:
       - inNotes: Pulmonary embolism confirmed; will need an [anticoagulant] for at least three months.
       - toPatient: Atrial fibrillation lets clots form in the heart, so we recommend an [anticoagulant].
     translations: { es: anticoagulante, pt: anticoagulante, fr: anticoagulant, de: Antikoagulans, ru: антикоагулянт, it: anticoagulante, tr: antikoagülan, pl: lek przeciwzakrzepowy, hi: थक्कारोधी दवा, ko: 항응고제, vi: thuốc chống đông, id: antikoagulan, ar: مضاد تخثر }
+    picture: drug syringe blood-clot+prohibited
 
   - id: blood-thinner
     term: blood thinner
@@ -72,6 +76,7 @@ terms:
       - fromPatient: Since I started the [blood thinner], even a shaving cut bleeds for ages.
       - fromPatient: They put me on [blood thinners] after the clot in my leg.
     translations: { es: medicamento para licuar la sangre, pt: remédio para afinar o sangue, fr: fluidifiant sanguin, de: Blutverdünner, ru: кроворазжижающее, it: fluidificante del sangue, tr: kan sulandırıcı, pl: lek rozrzedzający krew, hi: खून पतला करने की दवा, ko: 피를 묽게 하는 약, vi: thuốc làm loãng máu, id: pengencer darah, ar: مميّع للدم }
+    picture: scene blood-thinner
 
   - id: steroid
     term: steroid
@@ -86,6 +91,7 @@ terms:
       - fromPatient: These [steroids] have made my face go round.
       - toColleague: Never stop a long-term [steroid] suddenly, or she could have an adrenal crisis.
     translations: { es: corticoide, pt: corticoide, fr: corticoïde, de: Kortisonpräparat, ru: кортикостероид, it: cortisonico, tr: kortikosteroid, pl: steryd, hi: स्टेरॉयड, ko: 스테로이드, vi: thuốc corticoid, id: kortikosteroid, ar: ستيرويد }
+    picture: scene steroid
 
   - id: laxative
     term: laxative
@@ -98,6 +104,7 @@ terms:
       - inNotes: Bowels not opened for four days; stimulant [laxative] added at bedtime.
       - fromPatient: That [laxative] worked rather too well; I've been on the toilet with diarrhoea all morning.
     translations: { es: laxante, pt: laxante, fr: laxatif, de: Abführmittel, ru: слабительное, it: lassativo, tr: müshil, pl: środek przeczyszczający, hi: जुलाब, ko: 완하제, vi: thuốc nhuận tràng, id: obat pencahar, ar: مليّن }
+    picture: scene laxative
 
   - id: antiemetic
     term: antiemetic
@@ -111,6 +118,7 @@ terms:
       - toPatient: This [antiemetic] should stop you from feeling sick.
       - inNotes: Nauseated in recovery; IV [antiemetic] given and now tolerating sips.
     translations: { es: antiemético, pt: antiemético, fr: antiémétique, de: Antiemetikum, ru: противорвотное, it: antiemetico, tr: antiemetik, pl: lek przeciwwymiotny, hi: उल्टी रोकने की दवा, ko: 항구토제, vi: thuốc chống nôn, id: antiemetik, ar: مضاد للقيء }
+    picture: scene antiemetic
 
   - id: diuretic
     term: diuretic
@@ -124,6 +132,7 @@ terms:
       - inNotes: Ankle oedema improving and weight down 3 kg on IV [diuretics].
       - toColleague: Furosemide is a loop [diuretic], so keep an eye on his potassium.
     translations: { es: diurético, pt: diurético, fr: diurétique, de: Diuretikum, ru: мочегонное, it: diuretico, tr: diüretik, pl: lek moczopędny, hi: मूत्रवर्धक दवा, ko: 이뇨제, vi: thuốc lợi tiểu, id: diuretik, ar: مدر للبول }
+    picture: scene diuretic background=blue
 
   - id: opioid
     term: opioid
@@ -136,6 +145,7 @@ terms:
       - toPatient: Oxycodone is an [opioid], like morphine, so it can be addictive.
       - inNotes: Woke immediately after naloxone, so drowsiness was probably due to [opioids].
     translations: { es: opioide, pt: opioide, fr: opioïde, de: Opioid, ru: опиоид, it: oppioide, tr: opioid, pl: opioid, hi: ओपिऑइड, ko: 마약성 진통제, vi: thuốc nhóm opioid, id: opioid, ar: دواء أفيوني }
+    picture: scene opioid
 
   - id: anti-inflammatory
     term: anti-inflammatory
@@ -149,6 +159,7 @@ terms:
       - fromPatient: I take [anti-inflammatories] for my swollen joints.
       - toColleague: Paracetamol eases the ache, but that hot, gouty toe needs a proper [anti-inflammatory].
     translations: { es: antiinflamatorio, pt: anti-inflamatório, fr: anti-inflammatoire, de: Entzündungshemmer, ru: противовоспалительное, it: antinfiammatorio, tr: antienflamatuvar, pl: lek przeciwzapalny, hi: सूजन कम करने की दवा, ko: 소염제, vi: thuốc kháng viêm, id: obat antiradang, ar: مضاد للالتهاب }
+    picture: change knee.kneecap+inflamed knee pill
 
   - id: nsaid
     term: NSAID
@@ -162,6 +173,7 @@ terms:
       - inNotes: Gastric ulcer attributed to long-term [NSAID] use; diclofenac stopped.
       - toColleague: Ibuprofen and other [NSAIDs] can harm the kidneys.
     translations: { es: antiinflamatorio no esteroideo, pt: anti-inflamatório não esteroide, fr: anti-inflammatoire non stéroïdien, de: nichtsteroidales Antirheumatikum, ru: нестероидное противовоспалительное средство, it: antinfiammatorio non steroideo, tr: steroid olmayan antienflamatuvar ilaç, pl: niesteroidowy lek przeciwzapalny, hi: गैर-स्टेरॉयड सूजनरोधी दवा, ko: 비스테로이드성 소염제, vi: thuốc kháng viêm không steroid, id: obat antiinflamasi nonsteroid, ar: مضاد التهاب غير ستيرويدي }
+    picture: scene nsaid background=blue
 
   - id: antihypertensive
     term: antihypertensive
@@ -176,6 +188,7 @@ terms:
       - inNotes: Still 165/100 on ramipril and amlodipine; third [antihypertensive] added.
       - toColleague: Which [antihypertensive] do we use for pre-eclampsia?
     translations: { es: antihipertensivo, pt: anti-hipertensivo, fr: antihypertenseur, de: Blutdrucksenker, ru: гипотензивное средство, it: antipertensivo, tr: antihipertansif, pl: lek hipotensyjny, hi: रक्तचाप कम करने की दवा, ko: 항고혈압제, vi: thuốc hạ huyết áp, id: antihipertensi, ar: خافض لضغط الدم }
+    picture: scene antihypertensive
 
   - id: beta-blocker
     term: beta blocker
@@ -187,6 +200,7 @@ terms:
       - toColleague: Drug names ending in olol are usually [beta blockers].
       - inNotes: Wheezy since starting propranolol; has asthma, so avoid any [beta blocker] in future.
     translations: { es: betabloqueante, pt: betabloqueador, fr: bêtabloquant, de: Betablocker, ru: бета-блокатор, it: betabloccante, tr: beta bloker, pl: beta-bloker, hi: बीटा ब्लॉकर, ko: 베타 차단제, vi: thuốc chẹn beta, id: penyekat beta, ar: حاصر بيتا }
+    picture: scene beta-blocker
 
   - id: statin
     term: statin
@@ -199,6 +213,7 @@ terms:
       - inNotes: LDL remains above target despite a high-intensity [statin]; ezetimibe added.
       - toColleague: His lipids are perfect now, but he blames the [statin] for his aching muscles.
     translations: { es: estatina, pt: estatina, fr: statine, de: Statin, ru: статин, it: statina, tr: statin, pl: statyna, hi: स्टैटिन, ko: 스타틴, vi: thuốc nhóm statin, id: statin, ar: ستاتين }
+    picture: scene statin
 
   - id: ace-inhibitor
     term: ACE inhibitor
@@ -211,6 +226,7 @@ terms:
       - toPatient: Names ending in pril, like lisinopril, tell you that it's an [ACE inhibitor].
       - inNotes: Tongue swelling on enalapril; must never have another [ACE inhibitor].
     translations: { es: inhibidor de la ECA, pt: inibidor da ECA, fr: inhibiteur de l'enzyme de conversion, de: ACE-Hemmer, ru: ингибитор АПФ, it: ACE-inibitore, tr: ACE inhibitörü, pl: inhibitor konwertazy angiotensyny, hi: एसीई अवरोधक, ko: 안지오텐신 전환효소 억제제, vi: thuốc ức chế men chuyển, id: penghambat ACE, ar: مثبط الإنزيم المحول للأنجيوتنسين }
+    picture: scene ace-inhibitor
 
   - id: antihistamine
     term: antihistamine
@@ -224,6 +240,7 @@ terms:
       - inNotes: Itchy hives after contrast, airway unaffected; settled with an oral [antihistamine].
       - toPatient: Loratadine is a newer [antihistamine], so it's less likely to make you sleepy.
     translations: { es: antihistamínico, pt: anti-histamínico, fr: antihistaminique, de: Antihistaminikum, ru: антигистаминное, it: antistaminico, tr: antihistaminik, pl: lek przeciwhistaminowy, hi: एंटीहिस्टामिन, ko: 항히스타민제, vi: thuốc kháng histamin, id: antihistamin, ar: مضاد هيستامين }
+    picture: scene antihistamine
 
   - id: sedative
     term: sedative
@@ -237,6 +254,7 @@ terms:
       - fromPatient: Can I have a [sedative] to calm me down?
       - inNotes: Too agitated to lie still for CT; mild [sedative] given and scan completed.
     translations: { es: sedante, pt: sedativo, fr: sédatif, de: Beruhigungsmittel, ru: седативное, it: sedativo, tr: sakinleştirici, pl: lek uspokajający, hi: शामक दवा, ko: 진정제, vi: thuốc an thần, id: obat penenang, ar: مهدئ }
+    picture: scene sedative
 
   - id: antidepressant
     term: antidepressant
@@ -249,6 +267,7 @@ terms:
       - fromPatient: Since starting the [antidepressant], I cry less and I've begun to enjoy things again.
       - inNotes: Mood no better after eight weeks of sertraline; switching to another [antidepressant].
     translations: { es: antidepresivo, pt: antidepressivo, fr: antidépresseur, de: Antidepressivum, ru: антидепрессант, it: antidepressivo, tr: antidepresan, pl: lek przeciwdepresyjny, hi: अवसादरोधी दवा, ko: 항우울제, vi: thuốc chống trầm cảm, id: antidepresan, ar: مضاد اكتئاب }
+    picture: scene antidepressant
 
   - id: proton-pump-inhibitor
     term: proton pump inhibitor
@@ -262,6 +281,7 @@ terms:
       - inNotes: Bleeding duodenal ulcer clipped at endoscopy; IV [proton pump inhibitor] started.
       - toColleague: Add a [proton pump inhibitor] to protect her stomach.
     translations: { es: inhibidor de la bomba de protones, pt: inibidor da bomba de prótons, fr: inhibiteur de la pompe à protons, de: Protonenpumpenhemmer, ru: ингибитор протонной помпы, it: inibitore di pompa protonica, tr: proton pompa inhibitörü, pl: inhibitor pompy protonowej, hi: प्रोटॉन पंप अवरोधक, ko: 양성자 펌프 억제제, vi: thuốc ức chế bơm proton, id: penghambat pompa proton, ar: مثبط مضخة البروتون }
+    picture: scene proton-pump-inhibitor
 
   - id: antiplatelet
     term: antiplatelet
@@ -275,6 +295,7 @@ terms:
       - toColleague: Clopidogrel is an [antiplatelet] rather than an anticoagulant.
       - inNotes: TIA in sinus rhythm; allergic to aspirin, so a different [antiplatelet] was chosen.
     translations: { es: antiagregante plaquetario, pt: antiagregante plaquetário, fr: antiagrégant plaquettaire, de: Thrombozytenaggregationshemmer, ru: антиагрегант, it: antiaggregante piastrinico, tr: antiagregan, pl: lek przeciwpłytkowy, hi: एंटीप्लेटलेट दवा, ko: 항혈소판제, vi: thuốc chống kết tập tiểu cầu, id: antitrombosit, ar: مضاد للصفيحات }
+    picture: scene antiplatelet background=purple
 
   - id: bronchodilator
     term: bronchodilator
@@ -289,6 +310,7 @@ terms:
       - inNotes: Spirometry improved by 15% after an inhaled [bronchodilator], supporting asthma.
       - toColleague: His COPD needs a long-acting [bronchodilator].
     translations: { es: broncodilatador, pt: broncodilatador, fr: bronchodilatateur, de: Bronchodilatator, ru: бронхолитик, it: broncodilatatore, tr: bronkodilatör, pl: lek rozszerzający oskrzela, hi: श्वासनली खोलने की दवा, ko: 기관지 확장제, vi: thuốc giãn phế quản, id: bronkodilator, ar: موسع قصبات }
+    picture: scene bronchodilator
 
   - id: sleeping-pill
     term: sleeping pill
@@ -300,6 +322,7 @@ terms:
       - toColleague: She's still groggy from last night's [sleeping pill].
       - toPatient: Let's work on your bedtime routine before we treat the insomnia with [sleeping pills].
     translations: { es: pastilla para dormir, pt: remédio para dormir, fr: somnifère, de: Schlaftablette, ru: снотворное, it: sonnifero, tr: uyku hapı, pl: tabletka nasenna, hi: नींद की गोली, ko: 수면제, vi: thuốc ngủ, id: obat tidur, ar: حبة منومة }
+    picture: scene sleeping-pill
 
   - id: antipyretic
     term: antipyretic
@@ -313,6 +336,7 @@ terms:
       - toColleague: A regular [antipyretic] could be hiding his fever.
       - toPatient: Paracetamol is also an [antipyretic], so it will lower her temperature too.
     translations: { es: antipirético, pt: antitérmico, fr: antipyrétique, de: Fiebersenker, ru: жаропонижающее, it: antipiretico, tr: ateş düşürücü, pl: lek przeciwgorączkowy, hi: बुखार उतारने की दवा, ko: 해열제, vi: thuốc hạ sốt, id: antipiretik, ar: خافض للحرارة }
+    picture: scene antipyretic
 
   - id: antacid
     term: antacid
@@ -326,6 +350,7 @@ terms:
       - toPatient: This chalky liquid is an [antacid]; it should ease the indigestion within minutes.
       - toColleague: The magnesium in her [antacid] stops the doxycycline from being absorbed.
     translations: { es: antiácido, pt: antiácido, fr: antiacide, de: Antazidum, ru: антацид, it: antiacido, tr: antiasit, pl: lek zobojętniający, hi: एंटासिड, ko: 제산제, vi: thuốc trung hòa axit, id: antasida, ar: مضاد حموضة }
+    picture: scene antacid background=blue
 
   - id: vitamin
     term: vitamin
@@ -337,6 +362,7 @@ terms:
       - inNotes: Newborn given [vitamin] K by injection, with parents' consent.
       - fromPatient: I'm vegan, so I take B12 and a few other [vitamins].
     translations: { es: vitamina, pt: vitamina, fr: vitamine, de: Vitamin, ru: витамин, it: vitamina, tr: vitamin, pl: witamina, hi: विटामिन, ko: 비타민, vi: vitamin, id: vitamin, ar: فيتامين }
+    picture: vitamin-bottle
 
   - id: calcium-channel-blocker
     term: calcium channel blocker
@@ -349,6 +375,7 @@ terms:
       - toColleague: Verapamil and diltiazem are both [calcium channel blockers].
       - inNotes: Raynaud's attacks most days; trial of a [calcium channel blocker] such as nifedipine suggested.
     translations: { es: antagonista del calcio, pt: bloqueador dos canais de cálcio, fr: inhibiteur calcique, de: Kalziumantagonist, ru: блокатор кальциевых каналов, it: calcio-antagonista, tr: kalsiyum kanal blokeri, pl: bloker kanału wapniowego, hi: कैल्शियम चैनल ब्लॉकर, ko: 칼슘 통로 차단제, vi: thuốc chẹn kênh canxi, id: penyekat kanal kalsium, ar: حاصر قنوات الكالسيوم }
+    picture: scene calcium-channel-blocker
 
   - id: benzodiazepine
     term: benzodiazepine
@@ -362,6 +389,7 @@ terms:
       - toPatient: Diazepam is a [benzodiazepine], and your body can come to depend on it within weeks.
       - inNotes: Tremulous and sweating from alcohol withdrawal; reducing course of a [benzodiazepine] started.
     translations: { es: benzodiacepina, pt: benzodiazepínico, fr: benzodiazépine, de: Benzodiazepin, ru: бензодиазепин, it: benzodiazepina, tr: benzodiazepin, pl: benzodiazepina, hi: बेंज़ोडायज़ेपीन, ko: 벤조디아제핀, vi: thuốc nhóm benzodiazepin, id: benzodiazepin, ar: بنزوديازيبين }
+    picture: scene benzodiazepine
 
   - id: antipsychotic
     term: antipsychotic
@@ -374,6 +402,7 @@ terms:
       - inNotes: Schizophrenia stable on a monthly depot [antipsychotic]; no delusions elicited.
       - toColleague: Like many [antipsychotics], olanzapine causes weight gain, so check his glucose and lipids.
     translations: { es: antipsicótico, pt: antipsicótico, fr: antipsychotique, de: Antipsychotikum, ru: антипсихотик, it: antipsicotico, tr: antipsikotik, pl: lek przeciwpsychotyczny, hi: मनोविकृतिरोधी दवा, ko: 항정신병약, vi: thuốc chống loạn thần, id: antipsikotik, ar: مضاد ذهان }
+    picture: scene antipsychotic
 
   - id: anticonvulsant
     term: anticonvulsant
@@ -387,6 +416,7 @@ terms:
       - inNotes: Seizure-free for two years on a single [anticonvulsant], lamotrigine.
       - toPatient: Missing your [anticonvulsant], even for a day, could bring on a fit.
     translations: { es: anticonvulsivo, pt: anticonvulsivante, fr: anticonvulsivant, de: Antikonvulsivum, ru: противосудорожное, it: anticonvulsivante, tr: antikonvülzan, pl: lek przeciwdrgawkowy, hi: दौरे रोकने की दवा, ko: 항경련제, vi: thuốc chống co giật, id: antikonvulsan, ar: مضاد اختلاج }
+    picture: scene anticonvulsant
 
   - id: antiviral
     term: antiviral
@@ -399,6 +429,7 @@ terms:
       - toColleague: Aciclovir is the [antiviral] we use for herpes.
       - inNotes: Influenza A confirmed in a pregnant patient; oral [antiviral] started today.
     translations: { es: antivírico, pt: antiviral, fr: antiviral, de: Virostatikum, ru: противовирусное, it: antivirale, tr: antiviral ilaç, pl: lek przeciwwirusowy, hi: एंटीवायरल दवा, ko: 항바이러스제, vi: thuốc kháng vi-rút, id: antivirus, ar: مضاد فيروسات }
+    picture: drug capsule virus(tint=purple)+prohibited
 
   - id: antifungal
     term: antifungal
@@ -411,6 +442,7 @@ terms:
       - inNotes: Candida grown in blood cultures; line removed and IV [antifungal] started.
       - fromPatient: Antibiotics always give me thrush, so could I have an [antifungal] as well?
     translations: { es: antifúngico, pt: antifúngico, fr: antifongique, de: Antimykotikum, ru: противогрибковое, it: antimicotico, tr: mantar ilacı, pl: lek przeciwgrzybiczy, hi: फफूंदरोधी दवा, ko: 항진균제, vi: thuốc kháng nấm, id: antijamur, ar: مضاد فطريات }
+    picture: drug cream-tube fungus+crossed-out
 
   - id: antiseptic
     term: antiseptic
@@ -423,6 +455,7 @@ terms:
       - toColleague: Let the [antiseptic] dry before you pierce the skin.
       - inNotes: Allergic to chlorhexidine; iodine used as the skin [antiseptic] instead.
     translations: { es: antiséptico, pt: antisséptico, fr: antiseptique, de: Antiseptikum, ru: антисептик, it: antisettico, tr: antiseptik, pl: środek antyseptyczny, hi: एंटीसेप्टिक, ko: 소독약, vi: thuốc sát trùng, id: antiseptik, ar: مطهّر }
+    picture: scene antiseptic
 
   - id: stool-softener
     term: stool softener
@@ -435,6 +468,7 @@ terms:
       - toColleague: Docusate works mainly as a [stool softener].
       - inNotes: Hard motions keep reopening the anal fissure; [stool softener] prescribed.
     translations: { es: ablandador de heces, pt: emoliente fecal, fr: laxatif émollient, de: Stuhlweichmacher, ru: средство для размягчения стула, it: emolliente fecale, tr: dışkı yumuşatıcı, pl: środek zmiękczający stolec, hi: मल नरम करने की दवा, ko: 대변 연화제, vi: thuốc làm mềm phân, id: pelunak tinja, ar: مطرّي البراز }
+    picture: scene stool-softener
 
   - id: immunosuppressant
     term: immunosuppressant
@@ -448,6 +482,7 @@ terms:
       - toColleague: The transplant team chose tacrolimus as his main [immunosuppressant].
       - inNotes: Live vaccine not given, as she takes an [immunosuppressant] for Crohn's disease.
     translations: { es: inmunosupresor, pt: imunossupressor, fr: immunosuppresseur, de: Immunsuppressivum, ru: иммунодепрессант, it: immunosoppressore, tr: immünsüpresan, pl: lek immunosupresyjny, hi: प्रतिरक्षा दबाने की दवा, ko: 면역억제제, vi: thuốc ức chế miễn dịch, id: imunosupresan, ar: مثبط مناعة }
+    picture: scene immunosuppressant
 
   - id: muscle-relaxant
     term: muscle relaxant
@@ -460,6 +495,7 @@ terms:
       - toColleague: Which [muscle relaxant] do you want for the intubation, rocuronium or suxamethonium?
       - toPatient: Baclofen is a [muscle relaxant] for your stiff legs.
     translations: { es: relajante muscular, pt: relaxante muscular, fr: myorelaxant, de: Muskelrelaxans, ru: миорелаксант, it: miorilassante, tr: kas gevşetici, pl: lek zwiotczający mięśnie, hi: मांसपेशियाँ ढीली करने की दवा, ko: 근이완제, vi: thuốc giãn cơ, id: pelemas otot, ar: مرخٍ للعضلات }
+    picture: scene muscle-relaxant
 
   - id: decongestant
     term: decongestant
@@ -472,6 +508,7 @@ terms:
       - fromPatient: My sinuses are so blocked; can I use a [decongestant] before my flight?
       - toColleague: His cold remedy contains the [decongestant] pseudoephedrine, which can raise blood pressure.
     translations: { es: descongestionante, pt: descongestionante, fr: décongestionnant, de: abschwellendes Mittel, ru: средство от заложенности носа, it: decongestionante, tr: dekonjestan, pl: lek udrażniający nos, hi: बंद नाक खोलने की दवा, ko: 비충혈 제거제, vi: thuốc thông mũi, id: dekongestan, ar: مزيل احتقان }
+    picture: scene decongestant
 
   - id: cough-suppressant
     term: cough suppressant
@@ -483,6 +520,7 @@ terms:
       - toPatient: You need to bring that phlegm up, so a [cough suppressant] isn't a good idea.
       - toColleague: Dextromethorphan is a common [cough suppressant].
     translations: { es: antitusivo, pt: antitussígeno, fr: antitussif, de: Hustenstiller, ru: противокашлевое, it: sedativo della tosse, tr: öksürük kesici, pl: lek przeciwkaszlowy, hi: खाँसी दबाने की दवा, ko: 진해제, vi: thuốc giảm ho, id: obat penekan batuk, ar: مثبط للسعال }
+    picture: scene cough-suppressant
 
   - id: antispasmodic
     term: antispasmodic
@@ -496,3 +534,4 @@ terms:
       - inNotes: Irritable bowel with colicky pain; trial of the [antispasmodic] mebeverine.
       - toColleague: His catheter is giving him painful bladder cramps; could you prescribe an [antispasmodic]?
     translations: { es: antiespasmódico, pt: antiespasmódico, fr: antispasmodique, de: Spasmolytikum, ru: спазмолитик, it: antispastico, tr: spazm giderici, pl: lek rozkurczowy, hi: मरोड़ की दवा, ko: 진경제, vi: thuốc chống co thắt, id: antispasmodik, ar: مضاد تشنج }
+    picture: change bowel+cramp bowel tablet
