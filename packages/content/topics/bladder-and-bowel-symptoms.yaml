@@ -3,7 +3,7 @@ order: 30
 group: history
 roles: [doctor, nurse, student]
 exams: [OET, NCLEX, USMLE, PLAB]
-coverTermId: diarrhoea
+coverTermId: urgency
 titles: { en: Bladder and bowel symptoms, es: Síntomas urinarios e intestinales, pt: Sintomas urinários e intestinais, fr: Troubles urinaires et intestinaux, de: Blasen- und Darmbeschwerden, ru: Нарушения мочеиспускания и стула, it: Disturbi urinari e intestinali, tr: Mesane ve bağırsak belirtileri, pl: Objawy ze strony pęcherza i jelit, hi: पेशाब और मल के लक्षण, ko: 배뇨와 배변 증상, vi: Triệu chứng tiểu tiện và đại tiện, id: Gejala kandung kemih dan usus, ar: أعراض المثانة والأمعاء }
 terms:
   - id: diarrhoea
@@ -20,6 +20,7 @@ terms:
       - fromPatient: I've had [diarrhoea] since that takeaway; it's pouring out of me like water.
       - inNotes: Profuse [diarrhoea] after a course of antibiotics; stool sent for C. diff.
     translations: { es: diarrea, pt: diarreia, fr: diarrhée, de: Durchfall, ru: диарея, it: diarrea, tr: ishal, pl: biegunka, hi: दस्त, ko: 설사, vi: tiêu chảy, id: diare, ar: إسهال }
+    picture: scene diarrhoea background=blue
 
   - id: constipation
     term: constipation
@@ -33,6 +34,7 @@ terms:
       - inNotes: Long history of [constipation]; passes hard pellets about once a week.
       - fromPatient: I've tried prunes and bran for my [constipation], but I still can't go.
     translations: { es: estreñimiento, pt: prisão de ventre, fr: constipation, de: Verstopfung, ru: запор, it: stitichezza, tr: kabızlık, pl: zaparcie, hi: कब्ज़, ko: 변비, vi: táo bón, id: sembelit, ar: إمساك }
+    picture: scene constipation background=blue
 
   - id: stool
     term: stool
@@ -46,6 +48,7 @@ terms:
       - inNotes: Bowels opened this morning; soft, formed, brown [stool].
       - toPatient: Iron tablets can turn your [stools] black.
     translations: { es: deposición, pt: fezes, fr: selles, de: Stuhl, ru: стул, it: feci, tr: gaita, pl: stolec, hi: मल, ko: 대변, vi: phân, id: tinja, ar: براز }
+    picture: stool-formed
 
   - id: urinate
     term: urinate
@@ -60,6 +63,7 @@ terms:
       - fromPatient: My bladder is bursting, but I can't [urinate] at all.
       - toColleague: He hasn't [urinated] since we took his catheter out six hours ago.
     translations: { es: orinar, pt: urinar, fr: uriner, de: urinieren, ru: мочиться, it: urinare, tr: idrar yapmak, pl: oddawać mocz, hi: पेशाब करना, ko: 소변을 보다, vi: đi tiểu, id: buang air kecil, ar: يتبول }
+    picture: scene urinate background=green
 
   - id: urinary
     term: urinary
@@ -73,6 +77,7 @@ terms:
       - toPatient: Your kidneys and bladder are both part of your [urinary] system.
       - toColleague: A [urinary] catheter will drain his bladder.
     translations: { es: urinario, pt: urinário, fr: urinaire, de: die Harnwege betreffend, ru: мочевой, it: urinario, tr: üriner, pl: moczowy, hi: मूत्र संबंधी, ko: 비뇨기의, vi: thuộc tiết niệu, id: terkait saluran kemih, ar: بولي }
+    picture: locator urinary-system at=pelvis
 
   - id: loose
     term: loose
@@ -86,6 +91,7 @@ terms:
       - toColleague: I've held her laxative because she had three mushy, [loose] stools overnight.
       - fromPatient: It's not exactly diarrhoea, but metformin makes my bowels a bit [loose].
     translations: { es: suelto, pt: amolecido, fr: mou, de: breiig, ru: неоформленный, it: molle, tr: cıvık, pl: luźny, hi: पतला, ko: 묽은, vi: lỏng, id: lembek, ar: رخو }
+    picture: scene loose background=green
 
   - id: incontinence
     term: incontinence
@@ -98,6 +104,7 @@ terms:
       - inNotes: Seizure with tongue biting and urinary [incontinence]; trousers wet on arrival.
       - toPatient: Losing control of your bladder or bowel is called [incontinence], and it's often treatable.
     translations: { es: incontinencia, pt: incontinência, fr: incontinence, de: Inkontinenz, ru: недержание, it: incontinenza, tr: inkontinans, pl: nietrzymanie, hi: मल-मूत्र असंयम, ko: 실금, vi: tiêu tiểu không tự chủ, id: inkontinensia, ar: سلس }
+    picture: scene incontinence background=blue
 
   - id: dysuria
     term: dysuria
@@ -111,6 +118,7 @@ terms:
       - toColleague: It no longer burns when she pees, so the [dysuria] has settled.
       - toColleague: His [dysuria] makes him dread passing urine.
     translations: { es: disuria, pt: disúria, fr: brûlures mictionnelles, de: Dysurie, ru: болезненное мочеиспускание, it: disuria, tr: dizüri, pl: dyzuria, hi: पेशाब में जलन, ko: 배뇨통, vi: tiểu buốt, id: disuria, ar: حرقة البول }
+    picture: scene dysuria background=purple
 
   - id: frequency
     term: frequency
@@ -123,6 +131,7 @@ terms:
       - toColleague: Fifteen toilet trips a day definitely counts as [frequency].
       - toPatient: Needing to wee more often is called [frequency], and it's common in early pregnancy.
     translations: { es: polaquiuria, pt: polaciúria, fr: pollakiurie, de: Pollakisurie, ru: учащённое мочеиспускание, it: pollachiuria, tr: sık idrara çıkma, pl: częstomocz, hi: बार-बार पेशाब आना, ko: 빈뇨, vi: tiểu nhiều lần, id: sering berkemih, ar: تكرار التبول }
+    picture: scene frequency background=green
 
   - id: urgency
     term: urgency
@@ -135,6 +144,7 @@ terms:
       - inNotes: Colitis flare with faecal [urgency]; gets less than a minute's warning.
       - toColleague: Her [urgency] makes her rush to the commode.
     translations: { es: necesidad imperiosa, pt: urgência miccional, fr: besoin impérieux, de: imperativer Drang, ru: императивный позыв, it: stimolo impellente, tr: ani sıkışma hissi, pl: parcie naglące, hi: अचानक तेज़ हाजत, ko: 절박뇨, vi: tiểu gấp, id: desakan buang air, ar: إلحاح }
+    picture: scene urgency background=amber
 
   - id: urinary-retention
     term: urinary retention
@@ -147,6 +157,7 @@ terms:
       - inNotes: Unable to void since spinal anaesthetic; catheterised for acute [urinary retention].
       - toColleague: A tense, palpable bladder suggests [urinary retention].
     translations: { es: retención urinaria, pt: retenção urinária, fr: rétention urinaire, de: Harnverhalt, ru: задержка мочи, it: ritenzione urinaria, tr: idrar retansiyonu, pl: zatrzymanie moczu, hi: पेशाब रुकना, ko: 요정체, vi: bí tiểu, id: retensi urine, ar: احتباس البول }
+    picture: scene urinary-retention background=blue
 
   - id: haematuria
     term: haematuria
@@ -161,6 +172,7 @@ terms:
       - toColleague: His catheter bag shows frank [haematuria] with clots.
       - toPatient: The dipstick found a trace of blood, which we call microscopic [haematuria].
     translations: { es: hematuria, pt: hematúria, fr: hématurie, de: Hämaturie, ru: гематурия, it: ematuria, tr: hematüri, pl: krwiomocz, hi: पेशाब में खून, ko: 혈뇨, vi: tiểu ra máu, id: hematuria, ar: بيلة دموية }
+    picture: urine-bloody
 
   - id: bowel-habit
     term: bowel habit
@@ -173,6 +185,7 @@ terms:
       - inNotes: Usual [bowel habit] is one formed stool every morning.
       - toColleague: Her [bowel habit] swings between constipation and diarrhoea, which would fit with IBS.
     translations: { es: ritmo intestinal, pt: hábito intestinal, fr: transit intestinal, de: Stuhlgewohnheiten, ru: характер стула, it: alvo, tr: dışkılama alışkanlığı, pl: rytm wypróżnień, hi: मल त्याग की आदत, ko: 배변 습관, vi: thói quen đại tiện, id: pola buang air besar, ar: عادات التبرز }
+    picture: scene bowel-habit background=purple
 
   - id: watery
     term: watery
@@ -184,6 +197,7 @@ terms:
       - fromPatient: His poo is so [watery] that it soaks into the nappy like wee.
       - toPatient: Is the diarrhoea mushy or completely [watery]?
     translations: { es: acuoso, pt: aquoso, fr: aqueux, de: wässrig, ru: водянистый, it: acquoso, tr: sulu, pl: wodnisty, hi: पानी जैसा, ko: 물 같은, vi: toàn nước, id: cair, ar: مائي }
+    picture: scene watery background=blue
 
   - id: constipated
     term: constipated
@@ -197,6 +211,7 @@ terms:
       - toColleague: Is she still [constipated] despite the laxatives?
       - toPatient: Plenty of fibre and water will keep your stools soft, so you don't get [constipated].
     translations: { es: estreñido, pt: com intestino preso, fr: constipé, de: obstipiert, ru: страдающий запором, it: stitico, tr: kabız, pl: mający zaparcie, hi: कब्ज़ से परेशान, ko: 변비가 있는, vi: bị táo bón, id: mengalami sembelit, ar: مصاب بالإمساك }
+    picture: calendar patient(pose=sit-toilet,face=sad,hand=chin) crossed=8-13 colour=amber
 
   - id: straining
     term: straining
@@ -209,6 +224,7 @@ terms:
       - inNotes: Passed one small, hard stool after ten minutes of [straining].
       - fromPatient: My baby goes red in the face with all the grunting and [straining].
     translations: { es: esfuerzo al defecar, pt: esforço para evacuar, fr: efforts de poussée, de: Pressen, ru: натуживание, it: ponzamento, tr: ıkınma, pl: silne parcie, hi: ज़ोर लगाना, ko: 힘주기, vi: rặn, id: mengejan, ar: الحزق }
+    picture: scene straining background=green
 
   - id: rectal-bleeding
     term: rectal bleeding
@@ -222,6 +238,7 @@ terms:
       - toPatient: Piles are a common cause of [rectal bleeding].
       - toColleague: She's passing clots with her stool; the [rectal bleeding] began after her polyp was removed.
     translations: { es: rectorragia, pt: sangramento retal, fr: rectorragie, de: rektale Blutung, ru: ректальное кровотечение, it: rettorragia, tr: rektal kanama, pl: krwawienie z odbytu, hi: गुदा से खून आना, ko: 직장 출혈, vi: chảy máu trực tràng, id: perdarahan rektum, ar: نزف شرجي }
+    picture: scene rectal-bleeding background=blue
 
   - id: melaena
     term: melaena
@@ -236,6 +253,7 @@ terms:
       - inNotes: Bleeding duodenal ulcer; passed a large amount of [melaena] into the bedpan.
       - toColleague: Rectal examination showed black [melaena] on the glove.
     translations: { es: melena, pt: melena, fr: méléna, de: Meläna, ru: мелена, it: melena, tr: melena, pl: smolisty stolec, hi: खून के कारण काला मल, ko: 흑색변, vi: đi ngoài phân đen, id: melena, ar: تغوط أسود }
+    picture: stool-black stomach+bleeding
 
   - id: leak
     term: leak
@@ -247,6 +265,7 @@ terms:
       - toPatient: Do you ever [leak] into your underwear before you reach the toilet?
       - inNotes: Has been [leaking] small amounts of stool without noticing since giving birth.
     translations: { es: tener escapes, pt: ter escapes, fr: avoir des fuites, de: ungewollt verlieren, ru: подтекать, it: avere perdite, tr: kaçırmak, pl: popuszczać, hi: रिसना, ko: 새다, vi: són, id: merembes, ar: يسرّب }
+    picture: scene leak background=purple
 
   - id: nocturia
     term: nocturia
@@ -260,6 +279,7 @@ terms:
       - toColleague: Giving furosemide at bedtime will only cause [nocturia].
       - toPatient: Waking from sleep to pass water is called [nocturia], and evening drinks make it worse.
     translations: { es: nicturia, pt: noctúria, fr: nycturie, de: Nykturie, ru: ноктурия, it: nicturia, tr: noktüri, pl: nokturia, hi: रात में पेशाब के लिए उठना, ko: 야간뇨, vi: tiểu đêm, id: nokturia, ar: تكرار التبول ليلًا }
+    picture: scene nocturia background=blue
 
   - id: flatus
     term: flatus
@@ -272,6 +292,7 @@ terms:
       - toColleague: Her stoma bag has ballooned with [flatus].
       - toColleague: In complete obstruction they can't pass anything, not even [flatus].
     translations: { es: ventosidades, pt: flatos, fr: gaz intestinaux, de: Darmwinde, ru: кишечные газы, it: gas intestinali, tr: bağırsak gazı, pl: gazy jelitowe, hi: अपान वायु, ko: 방귀, vi: trung tiện, id: kentut, ar: ريح البطن }
+    picture: scene flatus background=amber
 
   - id: faeces
     term: faeces
@@ -286,6 +307,7 @@ terms:
       - toColleague: The X-ray shows a colon loaded with [faeces].
       - toPatient: This germ spreads through [faeces], so wash your hands well after every dirty nappy.
     translations: { es: heces, pt: fezes, fr: matières fécales, de: Kot, ru: кал, it: feci, tr: dışkı, pl: kał, hi: विष्ठा, ko: 분변, vi: phân, id: feses, ar: غائط }
+    picture: scene faeces background=green
 
   - id: cloudy
     term: cloudy
@@ -297,6 +319,7 @@ terms:
       - fromPatient: My wee has gone [cloudy], as if there's a drop of milk in it.
       - inNotes: Catheter draining [cloudy], offensive urine with white sediment.
     translations: { es: turbio, pt: turvo, fr: trouble, de: trüb, ru: мутный, it: torbido, tr: bulanık, pl: mętny, hi: धुंधला, ko: 탁한, vi: đục, id: keruh, ar: عكر }
+    picture: urine-cloudy background=purple
 
   - id: concentrated
     term: concentrated
@@ -309,6 +332,7 @@ terms:
       - inNotes: Urine amber and [concentrated] on admission; pale and dilute after IV fluids.
       - toColleague: Early morning urine is the most [concentrated].
     translations: { es: concentrado, pt: concentrado, fr: concentré, de: konzentriert, ru: концентрированный, it: concentrato, tr: konsantre, pl: zagęszczony, hi: गाढ़ा, ko: 농축된, vi: cô đặc, id: pekat, ar: مركّز }
+    picture: change urine-clear urine-dark fluid-drop+down
 
   - id: tarry
     term: tarry
@@ -321,6 +345,7 @@ terms:
       - inNotes: Two sticky, [tarry] stools today, suggesting an upper gastrointestinal bleed.
       - toPatient: A newborn's first poo is thick, dark and [tarry], and that's completely normal.
     translations: { es: alquitranado, pt: com aspecto de piche, fr: goudronneux, de: teerartig, ru: дёгтеобразный, it: piceo, tr: katran gibi, pl: smolisty, hi: तारकोल जैसा, ko: 타르 같은, vi: như hắc ín, id: seperti aspal, ar: زفتي }
+    picture: scene tarry background=amber
 
   - id: mucus
     term: mucus
@@ -333,6 +358,7 @@ terms:
       - inNotes: Stools mixed with blood and jelly-like [mucus] for three weeks.
       - toPatient: Even with a stoma, your rectum still makes clear [mucus], which you'll sometimes pass.
     translations: { es: moco, pt: muco, fr: glaires, de: Schleim, ru: слизь, it: muco, tr: mukus, pl: śluz, hi: आँव, ko: 점액, vi: chất nhầy, id: lendir, ar: مخاط }
+    picture: scene mucus background=purple
 
   - id: formed
     term: formed
@@ -345,6 +371,7 @@ terms:
       - toColleague: Was the stool liquid or fully [formed]?
       - toColleague: The lab only tests runny samples for C. diff and rejects [formed] ones.
     translations: { es: formado, pt: formado, fr: moulé, de: geformt, ru: оформленный, it: formato, tr: şekilli, pl: uformowany, hi: बँधा हुआ, ko: 형태가 잡힌, vi: thành khuôn, id: berbentuk, ar: متماسك }
+    picture: scene formed background=purple
 
   - id: stress-incontinence
     term: stress incontinence
@@ -359,6 +386,7 @@ terms:
       - inNotes: Wet only on coughing or jumping, with no urgency; pure [stress incontinence].
       - fromPatient: Since having the twins, my [stress incontinence] has kept me off the trampoline.
     translations: { es: incontinencia de esfuerzo, pt: incontinência de esforço, fr: incontinence d'effort, de: Belastungsinkontinenz, ru: стрессовое недержание мочи, it: incontinenza da sforzo, tr: stres tipi idrar kaçırma, pl: wysiłkowe nietrzymanie moczu, hi: दबाव पड़ने पर पेशाब निकलना, ko: 복압성 요실금, vi: són tiểu khi gắng sức, id: inkontinensia tekanan, ar: سلس البول الجهدي }
+    picture: scene stress-incontinence background=green
 
   - id: hesitancy
     term: hesitancy
@@ -371,6 +399,7 @@ terms:
       - toPatient: Waiting for the flow to start is called [hesitancy].
       - inNotes: Less [hesitancy] on tamsulosin; stream now begins within a few seconds.
     translations: { es: retardo miccional, pt: hesitação urinária, fr: retard au démarrage de la miction, de: verzögerter Miktionsbeginn, ru: затруднённое начало мочеиспускания, it: esitazione minzionale, tr: idrara başlamada güçlük, pl: wyczekiwanie na mikcję, hi: पेशाब शुरू होने में देरी, ko: 배뇨 지연, vi: tiểu ngập ngừng, id: sulit memulai berkemih, ar: تأخر بدء التبول }
+    picture: scene hesitancy background=blue
 
   - id: weak-stream
     term: weak stream
@@ -383,6 +412,7 @@ terms:
       - toPatient: Do you have a strong flow or a [weak stream]?
       - inNotes: Flow test confirms a [weak stream], peaking at only 7 mL per second.
     translations: { es: chorro débil, pt: jato fraco, fr: jet faible, de: schwacher Harnstrahl, ru: вялая струя мочи, it: getto debole, tr: zayıf idrar akımı, pl: słaby strumień moczu, hi: पेशाब की कमज़ोर धार, ko: 약한 소변 줄기, vi: tia tiểu yếu, id: pancaran kemih lemah, ar: ضعف تدفق البول }
+    picture: scene weak-stream background=purple
 
   - id: dribbling
     term: dribbling
@@ -395,6 +425,7 @@ terms:
       - inNotes: Enlarged prostate, with hesitancy, poor flow and terminal [dribbling].
       - toPatient: Do you get any [dribbling] after you finish?
     translations: { es: goteo posmiccional, pt: gotejamento terminal, fr: gouttes retardataires, de: Nachträufeln, ru: подкапывание мочи, it: gocciolamento, tr: damlama, pl: wykapywanie moczu, hi: बूँद-बूँद पेशाब टपकना, ko: 배뇨 후 요점적, vi: tiểu nhỏ giọt, id: kencing menetes, ar: تقطير البول }
+    picture: scene dribbling background=blue
 
   - id: incomplete-emptying
     term: incomplete emptying
@@ -408,6 +439,7 @@ terms:
       - toPatient: Some urine stays behind each time you go, and that [incomplete emptying] invites infection.
       - toColleague: Her post-void bladder scan confirms [incomplete emptying].
     translations: { es: vaciado incompleto, pt: esvaziamento incompleto, fr: vidange incomplète, de: unvollständige Blasenentleerung, ru: неполное опорожнение, it: svuotamento incompleto, tr: tam boşaltamama, pl: niepełne opróżnienie pęcherza, hi: मूत्राशय पूरा खाली न होना, ko: 잔뇨감, vi: tiểu không hết, id: berkemih tidak tuntas, ar: إفراغ غير كامل }
+    picture: scene incomplete-emptying background=amber
 
   - id: oliguria
     term: oliguria
@@ -421,6 +453,7 @@ terms:
       - toColleague: He's only made 300 mL of urine in 24 hours, which counts as [oliguria].
       - toColleague: Dehydration explains her dark urine and [oliguria].
     translations: { es: oliguria, pt: oligúria, fr: oligurie, de: Oligurie, ru: олигурия, it: oliguria, tr: oligüri, pl: skąpomocz, hi: पेशाब बहुत कम बनना, ko: 핍뇨, vi: thiểu niệu, id: oliguria, ar: قلة البول }
+    picture: scene oliguria background=blue
 
   - id: polyuria
     term: polyuria
@@ -434,6 +467,7 @@ terms:
       - inNotes: Marked [polyuria] since pituitary surgery; six litres of dilute urine in 24 hours.
       - toColleague: She passes huge volumes each time, so it's true [polyuria], not just frequency.
     translations: { es: poliuria, pt: poliúria, fr: polyurie, de: Polyurie, ru: полиурия, it: poliuria, tr: poliüri, pl: wielomocz, hi: बहुमूत्रता, ko: 다뇨, vi: đa niệu, id: poliuria, ar: بوال }
+    picture: scene polyuria background=green
 
   - id: faecal-impaction
     term: faecal impaction
@@ -448,6 +482,7 @@ terms:
       - toPatient: A big lump of dry poo has got stuck, which we call [faecal impaction].
       - toColleague: His [faecal impaction] may need manual evacuation.
     translations: { es: impactación fecal, pt: impactação fecal, fr: fécalome, de: Koprostase, ru: каловый завал, it: fecaloma, tr: dışkı tıkacı, pl: zaklinowanie stolca, hi: सख्त मल का फँस जाना, ko: 분변 매복, vi: nghẽn phân, id: impaksi feses, ar: انحشار البراز }
+    picture: scene faecal-impaction background=green
 
   - id: overflow
     term: overflow
@@ -459,6 +494,7 @@ terms:
       - inNotes: Chronic retention with [overflow]; constantly wet, and bladder palpable up to the umbilicus.
       - toPatient: Your son's soiling is [overflow] from severe constipation.
     translations: { es: rebosamiento, pt: transbordamento, fr: regorgement, de: Überlaufinkontinenz, ru: недержание от переполнения, it: incontinenza da rigurgito, tr: taşma tipi kaçırma, pl: nietrzymanie z przepełnienia, hi: अधिक भराव से रिसाव, ko: 범람성 실금, vi: són do tràn đầy, id: inkontinensia luapan, ar: سلس فيضي }
+    picture: scene overflow background=blue
 
   - id: tenesmus
     term: tenesmus
@@ -471,3 +507,4 @@ terms:
       - toColleague: The tumour makes his rectum feel permanently full, hence the [tenesmus].
       - toColleague: Her [tenesmus] keeps her straining with nothing to pass.
     translations: { es: tenesmo, pt: tenesmo, fr: ténesme, de: schmerzhafter Stuhldrang, ru: тенезмы, it: tenesmo, tr: tenezm, pl: bolesne parcie na stolec, hi: मल त्याग की झूठी हाजत, ko: 뒤무직, vi: mót rặn, id: tenesmus, ar: زحير }
+    picture: scene tenesmus background=pink
