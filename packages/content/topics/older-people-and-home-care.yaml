@@ -18,6 +18,7 @@ terms:
       - fromPatient: Dad's [dementia] has got worse over the years, and now he doesn't recognise me.
       - inNotes: Known vascular [dementia]; does not usually know the date or where she is.
     translations: { es: demencia, pt: demência, fr: démence, de: Demenz, ru: деменция, it: demenza, tr: demans, pl: otępienie, hi: डिमेंशिया, ko: 치매, vi: sa sút trí tuệ, id: demensia, ar: الخرف }
+    picture: scene dementia background=green
 
   - id: carer
     term: carer
@@ -30,6 +31,7 @@ terms:
       - toColleague: A [carer] comes every morning to wash and dress him.
       - inNotes: Daughter is sole [carer], providing help day and night, and is exhausted.
     translations: { es: cuidador, pt: cuidador, fr: aidant, de: Pflegeperson, ru: ухаживающий, it: assistente familiare, tr: bakım veren, pl: opiekun, hi: देखभालकर्ता, ko: 간병인, vi: người chăm sóc, id: pengasuh, ar: مقدم الرعاية }
+    picture: scene carer
 
   - id: delirium
     term: delirium
@@ -42,6 +44,7 @@ terms:
       - toPatient: Your father's [delirium] should clear as the infection improves.
       - inNotes: Inattentive and hallucinating since hip surgery, worse at night; postoperative [delirium] likely.
     translations: { es: síndrome confusional agudo, pt: estado confusional agudo, fr: syndrome confusionnel, de: Delir, ru: делирий, it: stato confusionale acuto, tr: deliryum, pl: majaczenie, hi: डेलिरियम, ko: 섬망, vi: mê sảng, id: delirium, ar: هذيان }
+    picture: scene delirium background=purple
 
   - id: care-home
     term: care home
@@ -55,6 +58,7 @@ terms:
       - toColleague: He lives in a residential [care home].
       - inNotes: Forty-bed [care home] has no nurses on site, so district nurse will give insulin.
     translations: { es: residencia de mayores, pt: casa de repouso, fr: maison de retraite, de: Altenheim, ru: пансионат для пожилых, it: casa di riposo, tr: huzurevi, pl: dom opieki, hi: वृद्ध देखभाल गृह, ko: 양로원, vi: nhà dưỡng lão, id: panti wreda, ar: دار رعاية المسنين }
+    picture: care-home
 
   - id: nursing-home
     term: nursing home
@@ -67,6 +71,7 @@ terms:
       - inNotes: Bedbound and tube-fed; has lived in a [nursing home] since her stroke.
       - toColleague: He's still waiting for a permanent [nursing home] place.
     translations: { es: residencia asistida, pt: instituição de longa permanência, fr: maison de retraite médicalisée, de: Pflegeheim, ru: дом сестринского ухода, it: residenza sanitaria assistenziale, tr: bakımevi, pl: zakład opiekuńczo-leczniczy, hi: दीर्घकालिक नर्सिंग देखभाल गृह, ko: 요양원, vi: viện điều dưỡng, id: panti perawatan lansia, ar: دار رعاية تمريضية }
+    picture: scene nursing-home background=green
 
   - id: care-package
     term: care package
@@ -80,6 +85,7 @@ terms:
       - inNotes: Social services to increase [care package] from two visits a day to four.
       - toPatient: We're arranging a [care package], so someone will come morning and evening to help you.
     translations: { es: plan de ayuda a domicilio, pt: plano de assistência domiciliar, fr: plan d'aide à domicile, de: häusliche Pflegeleistungen, ru: комплекс услуг по уходу на дому, it: piano di assistenza domiciliare, tr: evde bakım hizmet paketi, pl: pakiet usług opiekuńczych, hi: घर पर देखभाल सेवाओं की व्यवस्था, ko: 재가 돌봄 서비스, vi: gói chăm sóc tại nhà, id: paket layanan perawatan di rumah, ar: حزمة خدمات الرعاية المنزلية }
+    picture: scene care-package background=blue
 
   - id: activities-of-daily-living
     term: activities of daily living
@@ -93,6 +99,7 @@ terms:
       - toColleague: Was he independent in his [activities of daily living]?
       - toPatient: I'm here to assess your [activities of daily living], like bathing and getting dressed.
     translations: { es: actividades de la vida diaria, pt: atividades de vida diária, fr: activités de la vie quotidienne, de: Aktivitäten des täglichen Lebens, ru: повседневная активность, it: attività della vita quotidiana, tr: günlük yaşam aktiviteleri, pl: czynności życia codziennego, hi: दैनिक जीवन की गतिविधियाँ, ko: 일상생활 활동, vi: sinh hoạt hằng ngày, id: aktivitas hidup sehari-hari, ar: أنشطة الحياة اليومية }
+    picture: grid shower t-shirt fork-and-knife-with-plate toilet
 
   - id: alzheimers-disease
     term: Alzheimer's disease
@@ -105,6 +112,7 @@ terms:
       - inNotes: Gradual memory loss, with hippocampal atrophy on MRI; probable [Alzheimer's disease].
       - toColleague: He takes donepezil for his [Alzheimer's disease].
     translations: { es: enfermedad de Alzheimer, pt: doença de Alzheimer, fr: maladie d'Alzheimer, de: Alzheimer-Krankheit, ru: болезнь Альцгеймера, it: malattia di Alzheimer, tr: Alzheimer hastalığı, pl: choroba Alzheimera, hi: अल्ज़ाइमर रोग, ko: 알츠하이머병, vi: bệnh Alzheimer, id: penyakit Alzheimer, ar: مرض ألزهايمر }
+    picture: scene alzheimers-disease background=amber
 
   - id: resident
     term: resident
@@ -116,6 +124,7 @@ terms:
       - inNotes: Mrs Frost is a permanent [resident] at Oak Lodge.
       - toPatient: Would you like to have lunch in the dining room with the other [residents]?
     translations: { es: residente, pt: residente, fr: résident, de: Heimbewohner, ru: постоялец, it: ospite della struttura, tr: huzurevi sakini, pl: pensjonariusz, hi: देखभाल गृह का निवासी, ko: 입소자, vi: người sống ở nhà dưỡng lão, id: penghuni panti, ar: نزيل }
+    picture: scene resident background=blue
 
   - id: forgetful
     term: forgetful
@@ -128,6 +137,7 @@ terms:
       - toPatient: Has your husband become more [forgetful] about names?
       - inNotes: Fully oriented but increasingly [forgetful]; misplaces keys and misses appointments.
     translations: { es: olvidadizo, pt: esquecido, fr: sujet aux oublis, de: vergesslich, ru: забывчивый, it: smemorato, tr: unutkan, pl: zapominalski, hi: भुलक्कड़, ko: 건망증이 있는, vi: hay quên, id: pelupa, ar: كثير النسيان }
+    picture: think patient(age=older,hand=head,face=confused) key+question glasses
 
   - id: wander
     term: wander
@@ -139,6 +149,7 @@ terms:
       - fromPatient: Mum [wandered] out of the house in her nightdress and couldn't find her way back.
       - inNotes: Found [wandering] in the car park, lost; walked back to the ward with staff.
     translations: { es: deambular, pt: perambular, fr: déambuler, de: umherirren, ru: бесцельно бродить, it: vagare, tr: amaçsızca dolaşmak, pl: błąkać się, hi: भटकना, ko: 배회하다, vi: đi lang thang, id: berkeliaran, ar: يتجول بلا هدف }
+    picture: scene wander background=green
 
   - id: prompt
     term: prompt
@@ -151,6 +162,7 @@ terms:
       - inNotes: Forgets to drink, but does so willingly when verbally [prompted].
       - toPatient: The carers will [prompt] you to take your tablets.
     translations: { es: guiar con recordatorios, pt: dar um lembrete, fr: guider par des rappels, de: durch Erinnern anleiten, ru: подсказывать, it: sollecitare, tr: hatırlatarak yönlendirmek, pl: podpowiadać, hi: याद दिलाना, ko: 말로 일러 주다, vi: nhắc, id: mengingatkan, ar: يذكّر بلطف }
+    picture: scene prompt
 
   - id: supervision
     term: supervision
@@ -163,6 +175,7 @@ terms:
       - toColleague: He feeds himself but may choke, so he needs close [supervision] at meals.
       - toPatient: Your mother shouldn't use the cooker without [supervision].
     translations: { es: supervisión, pt: supervisão, fr: surveillance, de: Beaufsichtigung, ru: присмотр, it: supervisione, tr: gözetim, pl: nadzór, hi: देखरेख, ko: 곁에서 지켜봄, vi: sự giám sát, id: pengawasan, ar: إشراف }
+    picture: scene supervision
 
   - id: muddled
     term: muddled
@@ -176,6 +189,7 @@ terms:
       - toColleague: Elsie's a bit [muddled] this morning; she thinks it's Sunday and that I'm her niece.
       - toPatient: It's easy to get the days [muddled] when you've been in hospital so long.
     translations: { es: hecho un lío, pt: atrapalhado, fr: embrouillé, de: durcheinander, ru: путающийся в мыслях, it: un po' confuso, tr: kafası karışık, pl: skołowany, hi: उलझा हुआ, ko: 정신이 오락가락하는, vi: lẫn lộn, id: linglung, ar: مشوش }
+    picture: scene muddled
 
   - id: cognitive-decline
     term: cognitive decline
@@ -189,6 +203,7 @@ terms:
       - toColleague: Low B12 is a treatable cause of [cognitive decline].
       - toPatient: Your thinking has slowed, but mild [cognitive decline] doesn't always lead to dementia.
     translations: { es: deterioro cognitivo, pt: declínio cognitivo, fr: déclin cognitif, de: kognitiver Abbau, ru: когнитивное снижение, it: declino cognitivo, tr: bilişsel gerileme, pl: pogorszenie funkcji poznawczych, hi: सोचने-समझने की क्षमता में गिरावट, ko: 인지 기능 저하, vi: suy giảm nhận thức, id: penurunan kognitif, ar: تدهور معرفي }
+    picture: scene cognitive-decline
 
   - id: housebound
     term: housebound
@@ -202,6 +217,7 @@ terms:
       - toColleague: The district nurses visit all our [housebound] patients.
       - inNotes: Walks between rooms but is [housebound], so cannot attend the surgery.
     translations: { es: confinado en casa, pt: restrito ao domicílio, fr: confiné à domicile, de: ans Haus gebunden, ru: не выходящий из дома, it: costretto in casa, tr: eve bağımlı, pl: niewychodzący z domu, hi: घर से निकलने में असमर्थ, ko: 집 밖에 나가지 못하는, vi: không thể ra khỏi nhà, id: tidak mampu keluar rumah, ar: ملازم للمنزل }
+    picture: scene housebound background=blue
 
   - id: home-visit
     term: home visit
@@ -214,6 +230,7 @@ terms:
       - inNotes: On today's [home visit], flat was cold and fridge almost empty.
       - toColleague: Dr Ali is out on a [home visit].
     translations: { es: visita domiciliaria, pt: visita domiciliar, fr: visite à domicile, de: Hausbesuch, ru: посещение на дому, it: visita domiciliare, tr: ev ziyareti, pl: wizyta domowa, hi: घर जाकर मरीज़ को देखना, ko: 가정 방문, vi: thăm khám tại nhà, id: kunjungan rumah, ar: زيارة منزلية }
+    picture: scene home-visit background=green
 
   - id: frailty
     term: frailty
@@ -225,6 +242,7 @@ terms:
       - toPatient: With [frailty], your mother's body has little in reserve, so even a cold hits hard.
       - toColleague: Her clinical [frailty] score is seven.
     translations: { es: fragilidad, pt: fragilidade, fr: fragilité, de: Gebrechlichkeit, ru: старческая астения, it: fragilità, tr: kırılganlık, pl: zespół kruchości, hi: बुढ़ापे की दुर्बलता, ko: 노쇠, vi: hội chứng suy yếu, id: kerentaan, ar: وهن الشيخوخة }
+    picture: scene frailty
 
   - id: challenging-behaviour
     term: challenging behaviour
@@ -237,6 +255,7 @@ terms:
       - inNotes: One episode of [challenging behaviour] during washing; shouted and threw a cup.
       - toColleague: Noise often triggers her [challenging behaviour].
     translations: { es: alteración de la conducta, pt: comportamento desafiador, fr: troubles du comportement, de: herausforderndes Verhalten, ru: проблемное поведение, it: comportamento problematico, tr: zorlayıcı davranış, pl: trudne zachowania, hi: चुनौतीपूर्ण व्यवहार, ko: 문제 행동, vi: hành vi khó kiểm soát, id: perilaku yang sulit ditangani, ar: سلوك صعب }
+    picture: scene challenging-behaviour
 
   - id: redirect
     term: redirect
@@ -250,6 +269,7 @@ terms:
       - inNotes: Trying the exit doors at 16:00, but easily [redirected] to folding towels.
       - toPatient: Try to [redirect] her attention to something she enjoys.
     translations: { es: redirigir la atención, pt: redirecionar a atenção, fr: faire diversion, de: ablenken, ru: переключить внимание, it: spostare l'attenzione, tr: dikkatini başka yöne çekmek, pl: przekierować uwagę, hi: ध्यान दूसरी ओर ले जाना, ko: 주의를 돌리다, vi: chuyển hướng chú ý, id: mengalihkan perhatian, ar: يحوّل الانتباه }
+    picture: scene redirect
 
   - id: sundowning
     term: sundowning
@@ -262,6 +282,7 @@ terms:
       - inNotes: Calm all day but agitated from 17:00 most evenings, consistent with [sundowning].
       - toColleague: Her [sundowning] usually starts at dusk.
     translations: { es: síndrome del ocaso, pt: síndrome do pôr do sol, fr: syndrome crépusculaire, de: abendliche Unruhe bei Demenz, ru: закатный синдром, it: sindrome del tramonto, tr: gün batımı sendromu, pl: zespół zachodzącego słońca, hi: शाम को बढ़ने वाली बेचैनी, ko: 일몰 증후군, vi: hội chứng hoàng hôn, id: sindrom matahari terbenam, ar: متلازمة الغروب }
+    picture: scene sundowning background=purple
 
   - id: respite-care
     term: respite care
@@ -274,6 +295,7 @@ terms:
       - inNotes: Staying at Elm House for [respite care] while daughter is on holiday.
       - toColleague: Is her stay permanent or just for [respite care]?
     translations: { es: atención de respiro familiar, pt: cuidado temporário para descanso do cuidador, fr: accueil de répit, de: Kurzzeitpflege, ru: социальная передышка, it: ricovero di sollievo, tr: soluklanma bakımı, pl: opieka wytchnieniowa, hi: परिजनों को राहत देने वाली अस्थायी देखभाल, ko: 단기 보호, vi: chăm sóc thay thế tạm thời, id: perawatan pengganti sementara, ar: رعاية مؤقتة لإراحة الأسرة }
+    picture: scene respite-care
 
   - id: loneliness
     term: loneliness
@@ -285,6 +307,7 @@ terms:
       - toPatient: A weekly visitor might help with the [loneliness].
       - inNotes: Widowed, no family nearby and describes deep [loneliness]; referred to befriending service.
     translations: { es: soledad, pt: solidão, fr: solitude, de: Einsamkeit, ru: одиночество, it: solitudine, tr: yalnızlık, pl: samotność, hi: अकेलापन, ko: 외로움, vi: sự cô đơn, id: kesepian, ar: الشعور بالوحدة }
+    picture: scene loneliness background=blue
 
   - id: personal-alarm
     term: personal alarm
@@ -298,6 +321,7 @@ terms:
       - fromPatient: When I fell in the garden, I pressed my [personal alarm] and they rang my son.
       - inNotes: Lay on kitchen floor all night, as she was not wearing her [personal alarm].
     translations: { es: botón de teleasistencia, pt: botão de emergência pessoal, fr: médaillon de téléassistance, de: Hausnotruf, ru: тревожная кнопка, it: telesoccorso, tr: kişisel acil çağrı butonu, pl: przycisk życia, hi: पहनने वाला आपातकालीन अलार्म, ko: 휴대용 응급 호출기, vi: nút báo động cá nhân, id: tombol darurat pribadi, ar: جهاز إنذار شخصي }
+    picture: personal-alarm
 
   - id: household-chores
     term: household chores
@@ -310,6 +334,7 @@ terms:
       - fromPatient: Hoovering, ironing and the other [household chores] leave me completely breathless.
       - inNotes: Washes and dresses independently, but pays a cleaner to do the [household chores].
     translations: { es: tareas domésticas, pt: tarefas domésticas, fr: tâches ménagères, de: Hausarbeit, ru: домашние дела, it: faccende domestiche, tr: ev işleri, pl: prace domowe, hi: घर के कामकाज, ko: 집안일, vi: việc nhà, id: pekerjaan rumah tangga, ar: الأعمال المنزلية }
+    picture: scene household-chores background=green
 
   - id: sheltered-housing
     term: sheltered housing
@@ -323,6 +348,7 @@ terms:
       - inNotes: Lives independently in [sheltered housing]; warden calls each morning but provides no care.
       - toColleague: The warden at her [sheltered housing] called the ambulance.
     translations: { es: vivienda tutelada, pt: moradia assistida, fr: résidence autonomie, de: betreutes Wohnen, ru: социальный жилой дом для пожилых, it: alloggio protetto, tr: destekli yaşlı konutu, pl: mieszkanie chronione, hi: बुज़ुर्गों के लिए सहायता-युक्त आवास, ko: 노인 복지 주택, vi: nhà ở có hỗ trợ cho người già, id: hunian lansia dengan pengawas, ar: سكن مدعوم لكبار السن }
+    picture: scene sheltered-housing background=blue
 
   - id: day-centre
     term: day centre
@@ -335,6 +361,7 @@ terms:
       - inNotes: Attends a dementia [day centre] from nine to four while his wife works.
       - toPatient: You could make new friends at the [day centre].
     translations: { es: centro de día, pt: centro-dia, fr: accueil de jour, de: Tagespflege, ru: центр дневного пребывания, it: centro diurno, tr: gündüz bakım merkezi, pl: dom dziennego pobytu, hi: डे केयर केंद्र, ko: 주간 보호 센터, vi: trung tâm chăm sóc ban ngày, id: pusat layanan harian lansia, ar: مركز رعاية نهارية }
+    picture: scene day-centre
 
   - id: memory-clinic
     term: memory clinic
@@ -346,6 +373,7 @@ terms:
       - fromPatient: The [memory clinic] diagnosed Dad's Alzheimer's last spring.
       - inNotes: If still forgetful once delirium clears, GP to arrange dementia assessment at [memory clinic].
     translations: { es: unidad de memoria, pt: ambulatório de memória, fr: consultation mémoire, de: Gedächtnisambulanz, ru: клиника памяти, it: centro per i disturbi cognitivi, tr: bellek polikliniği, pl: poradnia zaburzeń pamięci, hi: मेमोरी क्लिनिक, ko: 기억력 클리닉, vi: phòng khám trí nhớ, id: klinik memori, ar: عيادة الذاكرة }
+    picture: scene memory-clinic
 
   - id: person-centred
     term: person-centred
@@ -358,6 +386,7 @@ terms:
       - inNotes: Life story, likes and dislikes gathered from family to make her care more [person-centred].
       - toPatient: A [person-centred] plan starts with what matters to you.
     translations: { es: centrado en la persona, pt: centrado na pessoa, fr: centré sur la personne, de: personzentriert, ru: ориентированный на человека, it: centrato sulla persona, tr: kişi merkezli, pl: skoncentrowany na osobie, hi: व्यक्ति-केंद्रित, ko: 인간 중심의, vi: lấy con người làm trung tâm, id: berpusat pada individu, ar: متمحور حول الشخص }
+    picture: scene person-centred background=purple
 
   - id: meals-on-wheels
     term: meals on wheels
@@ -369,6 +398,7 @@ terms:
       - toColleague: His dinners are delivered by [meals on wheels].
       - inNotes: Unsafe using the cooker and living on biscuits; [meals on wheels] arranged from Monday.
     translations: { es: comida a domicilio para mayores, pt: entrega de refeições para idosos, fr: portage de repas, de: Essen auf Rädern, ru: социальная доставка обедов, it: pasti a domicilio, tr: evlere sıcak yemek hizmeti, pl: dowóz posiłków dla seniorów, hi: घर पर भोजन पहुँचाने की सेवा, ko: 노인 식사 배달 서비스, vi: dịch vụ đưa cơm tận nhà, id: layanan antar makanan lansia, ar: خدمة توصيل الوجبات للمسنين }
+    picture: scene meals-on-wheels background=green
 
   - id: stairlift
     term: stairlift
@@ -381,6 +411,7 @@ terms:
       - inNotes: Only toilet is on the first floor and she cannot climb; awaiting [stairlift] installation.
       - toPatient: Fasten the [stairlift] seat belt, and stay seated until it stops at the top.
     translations: { es: silla salvaescaleras, pt: cadeira elevador para escada, fr: monte-escalier, de: Treppenlift, ru: лестничный подъёмник, it: montascale, tr: merdiven asansörü, pl: krzesełko schodowe, hi: सीढ़ियों की कुर्सी-लिफ़्ट, ko: 계단 승강기, vi: ghế nâng cầu thang, id: kursi lift tangga, ar: كرسي صعود الدرج }
+    picture: stairlift
 
   - id: key-safe
     term: key safe
@@ -393,3 +424,4 @@ terms:
       - toPatient: With a [key safe] on the wall outside, your carers can let themselves in.
       - inNotes: The [key safe] is beside the back door.
     translations: { es: caja de seguridad para llaves, pt: cofre para chaves, fr: boîte à clés sécurisée, de: Schlüsseltresor, ru: сейф для ключей, it: cassetta di sicurezza per chiavi, tr: şifreli anahtar kutusu, pl: sejf na klucze, hi: चाबी रखने का कोड वाला डिब्बा, ko: 열쇠 보관함, vi: hộp đựng chìa khóa có mã, id: kotak kunci berkode, ar: صندوق مفاتيح برمز سري }
+    picture: scene key-safe background=amber
