@@ -3,7 +3,7 @@ order: 39
 group: history
 roles: [doctor, nurse, student]
 exams: [OET, NCLEX, USMLE, PLAB]
-coverTermId: mood-swings
+coverTermId: anxiety
 titles: { en: Mood and mental state, es: Ánimo y estado mental, pt: Humor e estado mental, fr: Humeur et état mental, de: Stimmung und psychischer Zustand, ru: Настроение и психическое состояние, it: Umore e stato mentale, tr: Duygudurum ve ruhsal durum, pl: Nastrój i stan psychiczny, hi: मनोदशा और मानसिक स्थिति, ko: 기분과 정신 상태, vi: Tâm trạng và trạng thái tâm thần, id: Suasana hati dan status mental, ar: المزاج والحالة النفسية }
 terms:
   - id: mood
@@ -16,6 +16,7 @@ terms:
       - toColleague: Mr Ali is in a much better [mood] today.
       - inNotes: "[Mood] brighter since starting sertraline; describes feeling \"almost cheerful\"."
     translations: { es: estado de ánimo, pt: humor, fr: humeur, de: Stimmung, ru: настроение, it: umore, tr: duygudurum, pl: nastrój, hi: मनोदशा, ko: 기분, vi: tâm trạng, id: suasana hati, ar: مزاج }
+    picture: scene mood
 
   - id: anxious
     term: anxious
@@ -29,6 +30,7 @@ terms:
       - toColleague: She's extremely [anxious] that the lump is cancer.
       - inNotes: Appears [anxious], wringing hands and repeatedly asking whether he is going to die.
     translations: { es: ansioso, pt: ansioso, fr: anxieux, de: ängstlich, ru: тревожный, it: ansioso, tr: kaygılı, pl: zaniepokojony, hi: चिंतित, ko: 불안한, vi: lo lắng, id: cemas, ar: قلِق }
+    picture: patient(face=worried,hand=mouth)+sweat
 
   - id: anxiety
     term: anxiety
@@ -42,6 +44,7 @@ terms:
       - toPatient: Constant worrying is a typical sign of [anxiety].
       - inNotes: Marked health [anxiety]; checks pulse hourly and fears heart disease despite normal tests.
     translations: { es: ansiedad, pt: ansiedade, fr: anxiété, de: Angst, ru: тревога, it: ansia, tr: kaygı, pl: lęk, hi: चिंता, ko: 불안, vi: lo âu, id: kecemasan, ar: القلق }
+    picture: scene anxiety
 
   - id: low-mood
     term: low mood
@@ -55,6 +58,7 @@ terms:
       - toPatient: Does the [low mood] lift when something nice happens?
       - toColleague: She has some [low mood] since the fall, but not enough to diagnose depression.
     translations: { es: ánimo bajo, pt: humor deprimido, fr: baisse de moral, de: gedrückte Stimmung, ru: сниженное настроение, it: umore deflesso, tr: çökkün duygudurum, pl: obniżony nastrój, hi: उदासी, ko: 가라앉은 기분, vi: khí sắc trầm, id: suasana hati murung, ar: تدني المزاج }
+    picture: patient(face=sad)+gloom
 
   - id: stress
     term: stress
@@ -66,6 +70,7 @@ terms:
       - fromPatient: The [stress] of moving house and changing jobs made my psoriasis flare up.
       - inNotes: Main sources of [stress] are debt and caring for her mother.
     translations: { es: estrés, pt: estresse, fr: stress, de: Stress, ru: стресс, it: stress, tr: stres, pl: stres, hi: तनाव, ko: 스트레스, vi: sự căng thẳng, id: stres, ar: ضغط نفسي }
+    picture: scene stress
 
   - id: depressed
     term: depressed
@@ -78,6 +83,7 @@ terms:
       - fromPatient: I've been too [depressed] to get out of bed.
       - inNotes: Severely [depressed] despite two antidepressants; PHQ-9 score is 23.
     translations: { es: deprimido, pt: deprimido, fr: déprimé, de: depressiv, ru: в депрессии, it: depresso, tr: depresif, pl: w depresji, hi: अवसादग्रस्त, ko: 우울한, vi: trầm uất, id: mengalami depresi, ar: مكتئب }
+    picture: scene depressed
 
   - id: nervous
     term: nervous
@@ -89,6 +95,7 @@ terms:
       - fromPatient: Dentists make me [nervous]; I've had butterflies in my stomach all morning.
       - toColleague: I was so [nervous] giving my first injection that my hands shook.
     translations: { es: nervioso, pt: apreensivo, fr: nerveux, de: nervös, ru: взволнованный, it: in apprensione, tr: tedirgin, pl: stremowany, hi: घबराया हुआ, ko: 긴장한, vi: hồi hộp, id: gugup, ar: متوتر }
+    picture: scene nervous
 
   - id: tearful
     term: tearful
@@ -101,6 +108,7 @@ terms:
       - fromPatient: I'm so [tearful] lately that even adverts make me cry.
       - toPatient: Many new mothers feel [tearful] around day three.
     translations: { es: lloroso, pt: choroso, fr: au bord des larmes, de: weinerlich, ru: плаксивый, it: facile al pianto, tr: ağlamaklı, pl: płaczliwy, hi: रुआँसा, ko: 눈물을 글썽이는, vi: dễ khóc, id: mudah menangis, ar: سريع البكاء }
+    picture: patient(face=cry,crop=head)
 
   - id: stressed
     term: stressed
@@ -113,6 +121,7 @@ terms:
       - toPatient: Do you smoke more when you're [stressed], say with a deadline at work?
       - toColleague: Everyone's a bit [stressed] today because we're two nurses short and the inspectors are here.
     translations: { es: estresado, pt: estressado, fr: stressé, de: gestresst, ru: в стрессе, it: stressato, tr: stresli, pl: zestresowany, hi: तनावग्रस्त, ko: 스트레스를 받는, vi: bị căng thẳng, id: tertekan, ar: مضغوط نفسيًا }
+    picture: scene stressed
 
   - id: suicidal-thoughts
     term: suicidal thoughts
@@ -125,6 +134,7 @@ terms:
       - inNotes: Daily [suicidal thoughts] but no plan or intent to end his life; safety plan agreed.
       - toColleague: Asking directly about [suicidal thoughts] can save a life.
     translations: { es: ideas suicidas, pt: pensamentos suicidas, fr: idées suicidaires, de: Suizidgedanken, ru: суицидальные мысли, it: pensieri suicidari, tr: intihar düşünceleri, pl: myśli samobójcze, hi: आत्महत्या के विचार, ko: 자살 사고, vi: ý nghĩ tự sát, id: pikiran bunuh diri, ar: أفكار انتحارية }
+    picture: scene suicidal-thoughts
 
   - id: self-harm
     term: self-harm
@@ -137,6 +147,7 @@ terms:
       - fromPatient: My [self-harm] was never about wanting to die; hurting myself was how I coped.
       - toColleague: Was this injury an accident or [self-harm]?
     translations: { es: autolesión, pt: autolesão, fr: automutilation, de: Selbstverletzung, ru: самоповреждение, it: autolesionismo, tr: kendine zarar verme, pl: samookaleczenie, hi: ख़ुद को नुक़सान पहुँचाना, ko: 자해, vi: tự làm hại bản thân, id: melukai diri sendiri, ar: إيذاء النفس }
+    picture: scene self-harm
 
   - id: panic-attack
     term: panic attack
@@ -148,6 +159,7 @@ terms:
       - toPatient: A [panic attack] is frightening but passes within minutes.
       - inNotes: Ten-minute surges of dread with palpitations; heart tests normal, probably [panic attacks].
     translations: { es: ataque de pánico, pt: ataque de pânico, fr: attaque de panique, de: Panikattacke, ru: паническая атака, it: attacco di panico, tr: panik atak, pl: atak paniki, hi: घबराहट का दौरा, ko: 공황 발작, vi: cơn hoảng loạn, id: serangan panik, ar: نوبة هلع }
+    picture: scene panic-attack
 
   - id: aggressive
     term: aggressive
@@ -160,6 +172,7 @@ terms:
       - toColleague: Call security if he becomes physically [aggressive].
       - fromPatient: Dad was always gentle, but dementia has made him [aggressive]; yesterday he shoved my mum.
     translations: { es: agresivo, pt: agressivo, fr: agressif, de: aggressiv, ru: агрессивный, it: aggressivo, tr: saldırgan, pl: agresywny, hi: आक्रामक, ko: 공격적인, vi: hung hăng, id: agresif, ar: عدواني }
+    picture: scene aggressive
 
   - id: irritable
     term: irritable
@@ -172,6 +185,7 @@ terms:
       - toPatient: Nicotine withdrawal can make you [irritable] and impatient.
       - inNotes: Wife reports he is increasingly [irritable], getting cross about minor noises.
     translations: { es: irritable, pt: irritadiço, fr: irritable, de: reizbar, ru: раздражительный, it: irritabile, tr: çabuk sinirlenen, pl: drażliwy, hi: चिड़चिड़ा, ko: 짜증을 잘 내는, vi: dễ cáu gắt, id: mudah marah, ar: سريع الانفعال }
+    picture: scene irritable
 
   - id: overwhelmed
     term: overwhelmed
@@ -183,6 +197,7 @@ terms:
       - toPatient: You may feel [overwhelmed] by all this information.
       - toColleague: Our new nurse looks [overwhelmed] with twelve patients, so let's take some off her.
     translations: { es: desbordado, pt: sobrecarregado, fr: dépassé, de: überfordert, ru: не справляющийся с нагрузкой, it: sopraffatto, tr: bunalmış, pl: przytłoczony, hi: बोझ से दबा हुआ, ko: 감당하기 벅찬, vi: quá tải, id: kewalahan, ar: مثقل فوق طاقته }
+    picture: scene overwhelmed
 
   - id: withdrawn
     term: withdrawn
@@ -194,6 +209,7 @@ terms:
       - fromPatient: My son used to be so sociable, but now he's [withdrawn] and hardly speaks.
       - toPatient: Untreated deafness can make people socially [withdrawn].
     translations: { es: retraído, pt: retraído, fr: replié sur soi, de: zurückgezogen, ru: замкнутый, it: chiuso in sé, tr: içine kapanık, pl: wycofany, hi: गुमसुम, ko: 위축된, vi: thu mình, id: menarik diri, ar: منطوٍ }
+    picture: scene withdrawn
 
   - id: hallucination
     term: hallucination
@@ -206,6 +222,7 @@ terms:
       - fromPatient: Was that cat real, or was it a [hallucination]?
       - toColleague: He keeps answering someone who isn't there, so I suspect auditory [hallucinations].
     translations: { es: alucinación, pt: alucinação, fr: hallucination, de: Halluzination, ru: галлюцинация, it: allucinazione, tr: varsanı, pl: omam, hi: मतिभ्रम, ko: 환각, vi: ảo giác, id: halusinasi, ar: هلوسة }
+    picture: scene hallucination
 
   - id: hear-voices
     term: hear voices
@@ -217,6 +234,7 @@ terms:
       - fromPatient: I've been [hearing voices] again, two men who whisper about everything I do.
       - inNotes: "[Hears voices] calling him names, but they give no commands."
     translations: { es: oír voces, pt: ouvir vozes, fr: entendre des voix, de: Stimmen hören, ru: слышать голоса, it: sentire le voci, tr: sesler duymak, pl: słyszeć głosy, hi: आवाज़ें सुनाई देना, ko: 환청이 들리다, vi: nghe thấy tiếng nói trong đầu, id: mendengar bisikan, ar: يسمع أصواتًا }
+    picture: scene hear-voices
 
   - id: mood-swings
     term: mood swings
@@ -229,6 +247,7 @@ terms:
       - toPatient: Steroids can cause [mood swings], so you may feel emotionally up and down.
       - toPatient: Are the [mood swings] worse before your period?
     translations: { es: cambios de humor, pt: oscilações de humor, fr: sautes d'humeur, de: Stimmungsschwankungen, ru: перепады настроения, it: sbalzi d'umore, tr: duygudurum dalgalanmaları, pl: wahania nastroju, hi: मनोदशा में उतार-चढ़ाव, ko: 감정 기복, vi: tâm trạng thất thường, id: suasana hati naik turun, ar: تقلبات المزاج }
+    picture: cycle patient(face=happy) patient(face=angry) patient(face=cry)
 
   - id: poor-concentration
     term: poor concentration
@@ -241,6 +260,7 @@ terms:
       - toColleague: His [poor concentration] means he drifts off the subject, so keep teaching sessions short.
       - fromPatient: Her school report mentions fidgeting and [poor concentration].
     translations: { es: falta de concentración, pt: dificuldade de concentração, fr: troubles de la concentration, de: Konzentrationsschwäche, ru: снижение концентрации внимания, it: scarsa concentrazione, tr: odaklanma güçlüğü, pl: zaburzenia koncentracji, hi: एकाग्रता की कमी, ko: 집중력 저하, vi: kém tập trung, id: sulit berkonsentrasi, ar: ضعف التركيز }
+    picture: scene poor-concentration
 
   - id: hopeless
     term: hopeless
@@ -252,6 +272,7 @@ terms:
       - fromPatient: Everything seems [hopeless]; I can't see things ever changing.
       - inNotes: Less [hopeless] this week; now believes recovery is possible and is making plans.
     translations: { es: desesperanzado, pt: sem esperança, fr: sans espoir, de: hoffnungslos, ru: потерявший надежду, it: senza speranza, tr: umutsuz, pl: pozbawiony nadziei, hi: निराश, ko: 절망적인, vi: tuyệt vọng, id: putus asa, ar: يائس }
+    picture: scene hopeless
 
   - id: eye-contact
     term: eye contact
@@ -263,6 +284,7 @@ terms:
       - toColleague: Look up from the computer and make [eye contact].
       - fromPatient: I'm autistic, and I listen better if I don't have to hold [eye contact].
     translations: { es: contacto visual, pt: contato visual, fr: contact visuel, de: Blickkontakt, ru: зрительный контакт, it: contatto visivo, tr: göz teması, pl: kontakt wzrokowy, hi: नज़रें मिलाना, ko: 눈 맞춤, vi: giao tiếp bằng mắt, id: kontak mata, ar: تواصل بصري }
+    picture: scene eye-contact
 
   - id: paranoid
     term: paranoid
@@ -274,6 +296,7 @@ terms:
       - fromPatient: Cannabis made me so [paranoid] that I trusted nobody.
       - inNotes: Increasingly [paranoid]; keeps curtains shut, convinced that the neighbours are spying on him.
     translations: { es: paranoide, pt: paranoico, fr: paranoïaque, de: paranoid, ru: параноидный, it: paranoico, tr: paranoid, pl: paranoiczny, hi: शक और वहम से ग्रस्त, ko: 편집적인, vi: hoang tưởng bị hại, id: curiga berlebihan, ar: مصاب بجنون الارتياب }
+    picture: scene paranoid background=purple
 
   - id: delusion
     term: delusion
@@ -285,6 +308,7 @@ terms:
       - toColleague: You can't argue someone out of a [delusion].
       - toColleague: Her belief that the police implanted a chip is a [delusion]; no scan will convince her.
     translations: { es: idea delirante, pt: delírio, fr: idée délirante, de: Wahn, ru: бред, it: delirio, tr: sanrı, pl: urojenie, hi: भ्रांति, ko: 망상, vi: hoang tưởng, id: waham, ar: ضلالة }
+    picture: scene delusion
 
   - id: insight
     term: insight
@@ -296,6 +320,7 @@ terms:
       - toColleague: He has good [insight] into his illness.
       - toColleague: Her [insight] is returning, and she now recognises that the voices were a symptom.
     translations: { es: conciencia de enfermedad, pt: consciência da doença, fr: conscience du trouble, de: Krankheitseinsicht, ru: критика к своему состоянию, it: consapevolezza di malattia, tr: içgörü, pl: wgląd chorobowy, hi: अपनी बीमारी की समझ, ko: 병식, vi: nhận thức về bệnh, id: tilikan, ar: استبصار }
+    picture: scene insight
 
   - id: guilt
     term: guilt
@@ -307,6 +332,7 @@ terms:
       - inNotes: Excessive [guilt]; blames himself for all of the family's problems.
       - toPatient: Many survivors feel [guilt] although they did nothing wrong.
     translations: { es: culpa, pt: culpa, fr: culpabilité, de: Schuldgefühl, ru: чувство вины, it: senso di colpa, tr: suçluluk, pl: poczucie winy, hi: अपराधबोध, ko: 죄책감, vi: cảm giác tội lỗi, id: rasa bersalah, ar: الشعور بالذنب }
+    picture: scene guilt
 
   - id: worthless
     term: worthless
@@ -318,6 +344,7 @@ terms:
       - toPatient: Depression tells you that you're [worthless], but you matter very much to your family.
       - inNotes: Very low self-esteem; describes herself as completely [worthless].
     translations: { es: inútil, pt: sem valor, fr: bon à rien, de: wertlos, ru: никчёмный, it: privo di valore, tr: değersiz, pl: bezwartościowy, hi: नाकारा, ko: 쓸모없는, vi: vô dụng, id: tidak berharga, ar: عديم القيمة }
+    picture: scene worthless background=purple
 
   - id: lash-out
     term: lash out
@@ -329,6 +356,7 @@ terms:
       - inNotes: "[Lashed out] at a carer during washing, striking her on the arm."
       - fromPatient: I keep [lashing out] at my wife, yelling things I don't mean.
     translations: { es: arremeter, pt: explodir de raiva, fr: s'emporter, de: um sich schlagen, ru: срываться, it: scagliarsi, tr: aniden çıkışmak, pl: wybuchać agresją, hi: भड़क उठना, ko: 버럭 덤벼들다, vi: bất ngờ nổi nóng, id: mengamuk, ar: يثور فجأة }
+    picture: scene lash-out
 
   - id: bottle-up
     term: bottle up
@@ -340,6 +368,7 @@ terms:
       - fromPatient: I [bottled up] my grief for years and never told a soul.
       - toColleague: He says he's fine, but I think he's [bottling up] a lot of anger.
     translations: { es: guardarse dentro, pt: guardar para si, fr: garder pour soi, de: in sich hineinfressen, ru: держать в себе, it: tenersi dentro, tr: içine atmak, pl: dusić w sobie, hi: मन में दबाकर रखना, ko: 속으로 삭이다, vi: dồn nén, id: memendam, ar: يكبت }
+    picture: scene bottle-up
 
   - id: nightmare
     term: nightmare
@@ -351,6 +380,7 @@ terms:
       - toPatient: Beta blockers sometimes cause vivid dreams or even [nightmares].
       - inNotes: Afraid to fall asleep because of recurring [nightmares] about intensive care.
     translations: { es: pesadilla, pt: pesadelo, fr: cauchemar, de: Albtraum, ru: ночной кошмар, it: incubo, tr: kâbus, pl: koszmar senny, hi: डरावना सपना, ko: 악몽, vi: ác mộng, id: mimpi buruk, ar: كابوس }
+    picture: scene nightmare
 
   - id: flashback
     term: flashback
@@ -362,6 +392,7 @@ terms:
       - inNotes: Army veteran; fireworks trigger [flashbacks] in which he relives the explosion.
       - toPatient: Do you get daytime [flashbacks] of the attack?
     translations: { es: reviviscencia, pt: revivência do trauma, fr: reviviscence, de: Nachhallerinnerung, ru: флешбэк, it: riviviscenza del trauma, tr: yeniden yaşantılama, pl: ponowne przeżywanie traumy, hi: फ़्लैशबैक, ko: 플래시백, vi: hồi tưởng sang chấn, id: kilas balik, ar: استرجاع الصدمة }
+    picture: scene flashback
 
   - id: intrusive-thoughts
     term: intrusive thoughts
@@ -373,6 +404,7 @@ terms:
       - inNotes: Washes hands fifty times daily in response to unwanted [intrusive thoughts] about contamination.
       - toPatient: Unwanted [intrusive thoughts] are a key part of OCD.
     translations: { es: pensamientos intrusivos, pt: pensamentos intrusivos, fr: pensées intrusives, de: aufdringliche Gedanken, ru: навязчивые мысли, it: pensieri intrusivi, tr: girici düşünceler, pl: natrętne myśli, hi: बार-बार आते अनचाहे विचार, ko: 침투적 사고, vi: ý nghĩ xâm nhập, id: pikiran intrusif, ar: أفكار اقتحامية }
+    picture: scene intrusive-thoughts
 
   - id: unkempt
     term: unkempt
@@ -385,6 +417,7 @@ terms:
       - toColleague: He arrived looking [unkempt] and unshaven.
       - toColleague: Mrs Lane is usually so smart, but today she's [unkempt]; is she coping at home?
     translations: { es: desaliñado, pt: desleixado, fr: négligé, de: ungepflegt, ru: неопрятный, it: trasandato, tr: bakımsız, pl: zaniedbany, hi: अस्त-व्यस्त, ko: 용모가 단정치 못한, vi: nhếch nhác, id: tidak terawat, ar: مهمل المظهر }
+    picture: scene unkempt
 
   - id: anhedonia
     term: anhedonia
@@ -398,6 +431,7 @@ terms:
       - toColleague: To check for [anhedonia], ask whether she still enjoys her hobbies.
       - toPatient: Being unable to feel pleasure is called [anhedonia].
     translations: { es: anhedonia, pt: anedonia, fr: anhédonie, de: Anhedonie, ru: ангедония, it: anedonia, tr: anhedoni, pl: anhedonia, hi: आनंदहीनता, ko: 무쾌감증, vi: mất khả năng cảm nhận niềm vui, id: anhedonia, ar: انعدام التلذذ }
+    picture: think patient(face=blank,hand=cheek) guitar(tint=grey) soccer-ball(tint=grey) shortcake(tint=grey)
 
   - id: apathy
     term: apathy
@@ -411,6 +445,7 @@ terms:
       - toPatient: Your husband isn't being lazy; his lack of motivation is [apathy] caused by the dementia.
       - toColleague: Families often mistake [apathy] for laziness.
     translations: { es: apatía, pt: apatia, fr: apathie, de: Apathie, ru: апатия, it: apatia, tr: apati, pl: apatia, hi: उदासीनता, ko: 무의욕, vi: thờ ơ, id: apati, ar: لامبالاة }
+    picture: scene apathy
 
   - id: flat-affect
     term: flat affect
@@ -422,6 +457,7 @@ terms:
       - toColleague: She described her son's death with a completely [flat affect], as if reading a list.
       - toColleague: His [flat affect] makes his feelings hard to read.
     translations: { es: afecto aplanado, pt: afeto embotado, fr: affect abrasé, de: Affektverflachung, ru: уплощённый аффект, it: appiattimento affettivo, tr: düz duygulanım, pl: spłycony afekt, hi: भावशून्यता, ko: 둔마된 정동, vi: cảm xúc phẳng lặng, id: afek datar, ar: تسطح الوجدان }
+    picture: scene flat-affect
 
   - id: elated
     term: elated
@@ -434,6 +470,7 @@ terms:
       - toColleague: Manic patients can be irritable rather than [elated].
       - toPatient: Have you ever felt so [elated] and full of energy that you didn't need sleep?
     translations: { es: eufórico, pt: eufórico, fr: exalté, de: euphorisch, ru: в приподнятом настроении, it: euforico, tr: coşkulu, pl: euforyczny, hi: अति उल्लसित, ko: 기분이 들뜬, vi: hưng phấn, id: gembira berlebihan, ar: منتشٍ }
+    picture: scene elated
 
   - id: pressured-speech
     term: pressured speech
@@ -446,6 +483,7 @@ terms:
       - inNotes: Loud, rapid, [pressured speech] with flight of ideas; impossible to interrupt.
       - toColleague: "[Pressured speech] is a classic sign of mania."
     translations: { es: presión del habla, pt: pressão de fala, fr: logorrhée, de: Rededrang, ru: речевой напор, it: eloquio incalzante, tr: basınçlı konuşma, pl: słowotok, hi: बिना रुके तेज़ बोलना, ko: 언어 압박, vi: nói dồn dập, id: bicara cepat tanpa henti, ar: ضغط الكلام }
+    picture: scene pressured-speech
 
   - id: protective-factors
     term: protective factors
@@ -458,3 +496,4 @@ terms:
       - toColleague: A suicide risk assessment should also explore [protective factors].
       - toColleague: He's lost his job, his partner and his dog, so he has few [protective factors] left.
     translations: { es: factores protectores, pt: fatores de proteção, fr: facteurs protecteurs, de: Schutzfaktoren, ru: защитные факторы, it: fattori protettivi, tr: koruyucu faktörler, pl: czynniki ochronne, hi: सुरक्षात्मक कारक, ko: 보호 요인, vi: yếu tố bảo vệ, id: faktor pelindung, ar: عوامل الحماية }
+    picture: scene protective-factors
