@@ -17,6 +17,7 @@ terms:
       - toPatient: Once you've woken up in recovery, we'll take you back to your bed on the [ward].
       - inNotes: Norovirus in all four bays; entire [ward] closed to new admissions.
     translations: { es: planta de hospitalización, pt: enfermaria, fr: service d'hospitalisation, de: Station, ru: отделение стационара, it: reparto, tr: yataklı servis, pl: oddział, hi: वार्ड, ko: 병동, vi: khoa nội trú, id: bangsal, ar: جناح المرضى }
+    picture: ward
 
   - id: hospital
     term: hospital
@@ -28,6 +29,7 @@ terms:
       - toPatient: The ambulance will take you to the nearest [hospital] with an emergency department.
       - inNotes: No neurosurgery on this site; transfer to the university [hospital] arranged.
     translations: { es: hospital, pt: hospital, fr: hôpital, de: Krankenhaus, ru: больница, it: ospedale, tr: hastane, pl: szpital, hi: अस्पताल, ko: 병원, vi: bệnh viện, id: rumah sakit, ar: مستشفى }
+    picture: hospital
 
   - id: emergency-department
     term: emergency department
@@ -40,6 +42,7 @@ terms:
       - toPatient: If you vomit blood, go straight to the [emergency department], whatever the time of night.
       - inNotes: Brought to the [emergency department] by paramedics after a high-speed collision.
     translations: { es: servicio de urgencias, pt: pronto-socorro, fr: service des urgences, de: Notaufnahme, ru: отделение экстренной помощи, it: pronto soccorso, tr: acil servis, pl: szpitalny oddział ratunkowy, hi: आपातकालीन विभाग, ko: 응급실, vi: khoa cấp cứu, id: instalasi gawat darurat, ar: قسم الطوارئ }
+    picture: scene emergency-department
 
   - id: intensive-care-unit
     term: intensive care unit
@@ -52,6 +55,7 @@ terms:
       - inNotes: Septic shock with multi-organ failure; intubated and transferred to the [intensive care unit].
       - toColleague: Ventilated patients must go to the [intensive care unit].
     translations: { es: unidad de cuidados intensivos, pt: unidade de terapia intensiva, fr: service de réanimation, de: Intensivstation, ru: отделение реанимации, it: terapia intensiva, tr: yoğun bakım ünitesi, pl: oddział intensywnej terapii, hi: गहन चिकित्सा इकाई, ko: 중환자실, vi: khoa hồi sức tích cực, id: unit perawatan intensif, ar: وحدة العناية المركزة }
+    picture: scene intensive-care-unit background=purple
 
   - id: clinic
     term: clinic
@@ -63,6 +67,7 @@ terms:
       - toColleague: Dr Wu has twenty outpatients booked into her [clinic] this afternoon.
       - inNotes: Home today, with an outpatient [clinic] appointment in six weeks.
     translations: { es: consulta externa, pt: ambulatório, fr: consultation externe, de: Ambulanz, ru: амбулатория, it: ambulatorio, tr: poliklinik, pl: poradnia, hi: क्लिनिक, ko: 외래 진료실, vi: phòng khám, id: poliklinik, ar: عيادة }
+    picture: clinic
 
   - id: pharmacy
     term: pharmacy
@@ -76,6 +81,7 @@ terms:
       - fromPatient: Which [pharmacy] did you send my prescription to?
       - inNotes: Rifampicin not stocked on the ward; urgent supply ordered from [pharmacy].
     translations: { es: farmacia, pt: farmácia, fr: pharmacie, de: Apotheke, ru: аптека, it: farmacia, tr: eczane, pl: apteka, hi: फ़ार्मेसी, ko: 약국, vi: nhà thuốc, id: apotek, ar: صيدلية }
+    picture: pharmacy
 
   - id: bay
     term: bay
@@ -87,6 +93,7 @@ terms:
       - toPatient: You'll be sharing a [bay] with three other women.
       - inNotes: Moved from side room to a four-bedded [bay], where staff can see him easily.
     translations: { es: habitación compartida, pt: quarto coletivo, fr: chambre à plusieurs lits, de: Mehrbettzimmer, ru: общая палата, it: stanza a più letti, tr: çok yataklı oda, pl: sala wieloosobowa, hi: वार्ड का साझा हिस्सा, ko: 다인실, vi: buồng bệnh nhiều giường, id: kamar rawat bersama, ar: غرفة متعددة الأسرّة }
+    picture: scene bay background=green
 
   - id: side-room
     term: side room
@@ -100,6 +107,7 @@ terms:
       - toPatient: We've found your father a [side room], so the family can be with him in private.
       - inNotes: Mr Chen remains isolated in a [side room].
     translations: { es: habitación individual, pt: quarto individual, fr: chambre individuelle, de: Einzelzimmer, ru: одноместная палата, it: stanza singola, tr: tek kişilik oda, pl: sala jednoosobowa, hi: अलग कमरा, ko: 1인실, vi: phòng bệnh riêng, id: kamar tersendiri, ar: غرفة منفردة }
+    picture: side-room
 
   - id: nurses-station
     term: nurses' station
@@ -111,6 +119,7 @@ terms:
       - toColleague: I left her chart by the phone at the [nurses' station].
       - toColleague: Let's do handover at the [nurses' station].
     translations: { es: control de enfermería, pt: posto de enfermagem, fr: poste de soins, de: Pflegestützpunkt, ru: сестринский пост, it: postazione infermieristica, tr: hemşire bankosu, pl: dyżurka pielęgniarska, hi: नर्सिंग स्टेशन, ko: 간호사실, vi: quầy điều dưỡng, id: pos perawat, ar: محطة التمريض }
+    picture: scene nurses-station background=amber
 
   - id: waiting-room
     term: waiting room
@@ -122,6 +131,7 @@ terms:
       - toColleague: Every chair in the [waiting room] is taken.
       - inNotes: Called three times from the [waiting room] with no answer; presumed to have left.
     translations: { es: sala de espera, pt: sala de espera, fr: salle d'attente, de: Wartezimmer, ru: зал ожидания, it: sala d'attesa, tr: bekleme salonu, pl: poczekalnia, hi: प्रतीक्षालय, ko: 대기실, vi: phòng chờ, id: ruang tunggu, ar: غرفة الانتظار }
+    picture: waiting-room
 
   - id: reception
     term: reception
@@ -134,6 +144,7 @@ terms:
       - fromPatient: The lady on [reception] booked my next appointment as I was leaving.
       - toColleague: His taxi driver is at main [reception], just inside the front doors.
     translations: { es: recepción, pt: recepção, fr: accueil, de: Anmeldung, ru: регистратура, it: accettazione, tr: danışma, pl: rejestracja, hi: रिसेप्शन, ko: 접수처, vi: quầy tiếp đón, id: loket pendaftaran, ar: الاستقبال }
+    picture: scene reception
 
   - id: gp-surgery
     term: GP surgery
@@ -148,6 +159,7 @@ terms:
       - toPatient: The practice nurse at your [GP surgery] can take these stitches out.
       - fromPatient: I rang my [GP surgery] at eight, but my family doctor was fully booked.
     translations: { es: centro de salud, pt: consultório do médico de família, fr: cabinet de médecine générale, de: Hausarztpraxis, ru: кабинет врача общей практики, it: studio del medico di base, tr: aile sağlığı merkezi, pl: przychodnia lekarza rodzinnego, hi: फ़ैमिली डॉक्टर का क्लिनिक, ko: 동네 의원, vi: phòng khám bác sĩ gia đình, id: tempat praktik dokter umum, ar: عيادة طبيب الأسرة }
+    picture: scene gp-surgery background=green
 
   - id: radiology
     term: radiology
@@ -162,6 +174,7 @@ terms:
       - toPatient: We're still waiting for [radiology] to report your MRI.
       - inNotes: Ultrasound request discussed with [radiology]; scan slot given for 15:00.
     translations: { es: radiología, pt: radiologia, fr: radiologie, de: Radiologie, ru: лучевая диагностика, it: radiologia, tr: radyoloji, pl: radiologia, hi: रेडियोलॉजी, ko: 영상의학과, vi: khoa chẩn đoán hình ảnh, id: radiologi, ar: قسم الأشعة }
+    picture: scene radiology
 
   - id: cubicle
     term: cubicle
@@ -173,6 +186,7 @@ terms:
       - toPatient: You can undress in this little curtained [cubicle].
       - toColleague: Lower your voice; there's only a curtain between us and the next [cubicle].
     translations: { es: cubículo, pt: boxe de atendimento, fr: box d'examen, de: Untersuchungskabine, ru: смотровая кабина, it: box visita, tr: muayene kabini, pl: boks, hi: पर्देदार जाँच कक्ष, ko: 칸막이 진료 공간, vi: ô khám có rèm, id: bilik periksa, ar: مقصورة فحص }
+    picture: bed-curtains
 
   - id: treatment-room
     term: treatment room
@@ -184,6 +198,7 @@ terms:
       - toPatient: We do children's blood tests in the [treatment room], so their bed stays a safe place.
       - inNotes: Abscess drained and packed in the ward [treatment room]; no need for theatre.
     translations: { es: sala de curas, pt: sala de procedimentos, fr: salle de soins, de: Behandlungsraum, ru: процедурный кабинет, it: medicheria, tr: tedavi odası, pl: gabinet zabiegowy, hi: उपचार कक्ष, ko: 처치실, vi: phòng thủ thuật, id: ruang tindakan, ar: غرفة المعالجة }
+    picture: scene treatment-room background=purple
 
   - id: sluice
     term: sluice
@@ -196,6 +211,7 @@ terms:
       - toColleague: The macerator in the [sluice] is blocked again, and the used urine bottles are piling up.
       - inNotes: Soiled commode taken to the [sluice], disinfected and labelled as clean.
     translations: { es: cuarto de sucio, pt: expurgo, fr: local vidoir, de: unreiner Arbeitsraum, ru: санитарная комната, it: locale vuotatoio, tr: kirli malzeme odası, pl: brudownik, hi: बेडपैन धोने का कमरा, ko: 오물 처리실, vi: phòng xử lý đồ bẩn, id: ruang utilitas kotor, ar: غرفة الأدوات المتسخة }
+    picture: scene sluice background=green
 
   - id: cardiology
     term: cardiology
@@ -209,6 +225,7 @@ terms:
       - inNotes: Complete heart block; discussed with [cardiology] and listed for a pacemaker.
       - toPatient: I'm referring you to [cardiology] so the heart doctors can look into this murmur.
     translations: { es: cardiología, pt: cardiologia, fr: cardiologie, de: Kardiologie, ru: кардиология, it: cardiologia, tr: kardiyoloji, pl: kardiologia, hi: हृदय रोग विभाग, ko: 심장내과, vi: khoa tim mạch, id: kardiologi, ar: طب القلب }
+    picture: scene cardiology
 
   - id: paediatrics
     term: paediatrics
@@ -223,6 +240,7 @@ terms:
       - toColleague: I chose [paediatrics] because I love working with children.
       - inNotes: Wheezy three-year-old still needing oxygen; accepted by [paediatrics] for overnight observation.
     translations: { es: pediatría, pt: pediatria, fr: pédiatrie, de: Pädiatrie, ru: педиатрия, it: pediatria, tr: pediatri, pl: pediatria, hi: बाल रोग विभाग, ko: 소아청소년과, vi: khoa nhi, id: pediatri, ar: طب الأطفال }
+    picture: scene paediatrics
 
   - id: orthopaedics
     term: orthopaedics
@@ -237,6 +255,7 @@ terms:
       - fromPatient: I've been waiting a year for [orthopaedics] to replace my knee.
       - inNotes: Ankle X-ray reviewed by [orthopaedics]; for fixation with plate and screws tomorrow.
     translations: { es: traumatología y ortopedia, pt: ortopedia, fr: orthopédie, de: Orthopädie, ru: ортопедия, it: ortopedia, tr: ortopedi, pl: ortopedia, hi: हड्डी रोग विभाग, ko: 정형외과, vi: khoa chấn thương chỉnh hình, id: ortopedi, ar: جراحة العظام }
+    picture: scene orthopaedics background=amber
 
   - id: oncology
     term: oncology
@@ -250,6 +269,7 @@ terms:
       - inNotes: Biopsy confirms metastatic lung cancer; referred to [oncology] to discuss immunotherapy.
       - fromPatient: I'm under [oncology] for my breast cancer, and they told me to report any fever.
     translations: { es: oncología, pt: oncologia, fr: oncologie, de: Onkologie, ru: онкология, it: oncologia, tr: onkoloji, pl: onkologia, hi: कैंसर रोग विभाग, ko: 종양내과, vi: khoa ung bướu, id: onkologi, ar: طب الأورام }
+    picture: scene oncology
 
   - id: neurology
     term: neurology
@@ -264,6 +284,7 @@ terms:
       - fromPatient: I see [neurology] about my multiple sclerosis.
       - toColleague: His tremor and stiffness look like Parkinson's, so let's get a [neurology] opinion.
     translations: { es: neurología, pt: neurologia, fr: neurologie, de: Neurologie, ru: неврология, it: neurologia, tr: nöroloji, pl: neurologia, hi: तंत्रिका रोग विभाग, ko: 신경과, vi: khoa thần kinh, id: neurologi, ar: طب الأعصاب }
+    picture: scene neurology
 
   - id: gastroenterology
     term: gastroenterology
@@ -278,6 +299,7 @@ terms:
       - inNotes: Coeliac blood test positive; referred to [gastroenterology] for endoscopy and biopsy.
       - toPatient: Someone from [gastroenterology], the gut specialists, will come and talk about your colitis.
     translations: { es: gastroenterología, pt: gastroenterologia, fr: gastro-entérologie, de: Gastroenterologie, ru: гастроэнтерология, it: gastroenterologia, tr: gastroenteroloji, pl: gastroenterologia, hi: पेट और आँत रोग विभाग, ko: 소화기내과, vi: khoa tiêu hóa, id: gastroenterologi, ar: طب الجهاز الهضمي }
+    picture: scene gastroenterology
 
   - id: gynaecology
     term: gynaecology
@@ -292,6 +314,7 @@ terms:
       - toPatient: As your periods are still so heavy, I'll refer you to [gynaecology].
       - inNotes: Large fibroids on ultrasound; [gynaecology] to discuss hysterectomy and other options.
     translations: { es: ginecología, pt: ginecologia, fr: gynécologie, de: Gynäkologie, ru: гинекология, it: ginecologia, tr: jinekoloji, pl: ginekologia, hi: स्त्री रोग विभाग, ko: 부인과, vi: phụ khoa, id: ginekologi, ar: طب النساء }
+    picture: scene gynaecology
 
   - id: urology
     term: urology
@@ -305,6 +328,7 @@ terms:
       - inNotes: Stone blocking the left ureter; [urology] will insert a stent tonight.
       - toColleague: A twisted testicle needs immediate [urology] review.
     translations: { es: urología, pt: urologia, fr: urologie, de: Urologie, ru: урология, it: urologia, tr: üroloji, pl: urologia, hi: मूत्र रोग विभाग, ko: 비뇨의학과, vi: khoa tiết niệu, id: urologi, ar: جراحة المسالك البولية }
+    picture: scene urology
 
   - id: dermatology
     term: dermatology
@@ -319,6 +343,7 @@ terms:
       - inNotes: Psoriasis not controlled with creams; referred to [dermatology] for light treatment.
       - toColleague: None of us recognises this blistering rash, so [dermatology] is coming to look.
     translations: { es: dermatología, pt: dermatologia, fr: dermatologie, de: Dermatologie, ru: дерматология, it: dermatologia, tr: cildiye, pl: dermatologia, hi: त्वचा रोग विभाग, ko: 피부과, vi: khoa da liễu, id: dermatologi, ar: طب الجلدية }
+    picture: scene dermatology
 
   - id: psychiatry
     term: psychiatry
@@ -333,6 +358,7 @@ terms:
       - inNotes: Hearing voices and increasingly paranoid; urgent referral to liaison [psychiatry].
       - toColleague: Her bipolar disorder is managed by [psychiatry].
     translations: { es: psiquiatría, pt: psiquiatria, fr: psychiatrie, de: Psychiatrie, ru: психиатрия, it: psichiatria, tr: psikiyatri, pl: psychiatria, hi: मनोरोग विभाग, ko: 정신건강의학과, vi: khoa tâm thần, id: psikiatri, ar: الطب النفسي }
+    picture: talk patient(face=sad,hand=head) doctor(hand=write) tangled-thoughts
 
   - id: geriatrics
     term: geriatrics
@@ -345,6 +371,7 @@ terms:
       - inNotes: Aged 92, with falls, poor memory and fourteen medicines; [geriatrics] review requested.
       - toPatient: Dr Hale works in [geriatrics], so she's an expert in the health problems of old age.
     translations: { es: geriatría, pt: geriatria, fr: gériatrie, de: Geriatrie, ru: гериатрия, it: geriatria, tr: geriatri, pl: geriatria, hi: वृद्धावस्था चिकित्सा, ko: 노인의학, vi: lão khoa, id: geriatri, ar: طب الشيخوخة }
+    picture: scene geriatrics
 
   - id: ent
     term: ENT
@@ -357,6 +384,7 @@ terms:
       - inNotes: Hoarse for six weeks; urgent [ENT] referral to look at the vocal cords.
       - toPatient: An [ENT] surgeon will take her tonsils out.
     translations: { es: otorrinolaringología, pt: otorrinolaringologia, fr: oto-rhino-laryngologie, de: Hals-Nasen-Ohren-Heilkunde, ru: оториноларингология, it: otorinolaringoiatria, tr: kulak burun boğaz, pl: laryngologia, hi: कान-नाक-गला विभाग, ko: 이비인후과, vi: khoa tai mũi họng, id: telinga hidung tenggorokan, ar: الأنف والأذن والحنجرة }
+    picture: scene ent
 
   - id: labour-ward
     term: labour ward
@@ -370,6 +398,7 @@ terms:
       - toColleague: She's eight centimetres dilated and wants to push; get her to [labour ward] now.
       - inNotes: Baby born on [labour ward] at 04:12; both moved to postnatal at 07:00.
     translations: { es: paritorio, pt: centro obstétrico, fr: salle de naissance, de: Kreißsaal, ru: родильное отделение, it: blocco parto, tr: doğumhane, pl: blok porodowy, hi: प्रसव वार्ड, ko: 분만실, vi: khoa sinh, id: kamar bersalin, ar: جناح الولادة }
+    picture: scene labour-ward
 
   - id: neonatal-unit
     term: neonatal unit
@@ -384,6 +413,7 @@ terms:
       - inNotes: Born at 29 weeks, weighing 1.2 kg; admitted to the [neonatal unit] on CPAP.
       - toColleague: Premature twins are on the way; does the [neonatal unit] have two free cots?
     translations: { es: unidad neonatal, pt: unidade neonatal, fr: service de néonatologie, de: Neonatologie, ru: отделение неонатологии, it: reparto di neonatologia, tr: yenidoğan ünitesi, pl: oddział neonatologiczny, hi: नवजात शिशु इकाई, ko: 신생아 집중치료실, vi: khoa sơ sinh, id: unit perinatologi, ar: وحدة حديثي الولادة }
+    picture: scene neonatal-unit
 
   - id: high-dependency-unit
     term: high dependency unit
@@ -396,6 +426,7 @@ terms:
       - toPatient: The [high dependency unit] is one step below intensive care.
       - inNotes: Extubated yesterday; stepped down from ICU to the [high dependency unit].
     translations: { es: unidad de cuidados intermedios, pt: unidade semi-intensiva, fr: unité de surveillance continue, de: Überwachungsstation, ru: палата интенсивного наблюдения, it: terapia subintensiva, tr: ara yoğun bakım, pl: oddział wzmożonego nadzoru, hi: उच्च निर्भरता इकाई, ko: 준중환자실, vi: đơn vị chăm sóc bán tích cực, id: unit perawatan intermediet, ar: وحدة الرعاية المتوسطة }
+    picture: scene high-dependency-unit background=blue
 
   - id: acute-medical-unit
     term: acute medical unit
@@ -409,6 +440,7 @@ terms:
       - toColleague: New non-surgical admissions go to the [acute medical unit].
       - inNotes: Pneumonia, referred directly by GP to the [acute medical unit] for assessment by the physicians.
     translations: { es: unidad médica de agudos, pt: unidade de admissão clínica, fr: unité de médecine aiguë, de: internistische Aufnahmestation, ru: отделение неотложной терапии, it: medicina d'urgenza, tr: akut dahiliye ünitesi, pl: internistyczny oddział ostrych przyjęć, hi: एक्यूट मेडिकल यूनिट, ko: 급성기 내과 병동, vi: đơn vị nội khoa cấp tính, id: unit penyakit dalam akut, ar: وحدة الحالات الباطنية الحادة }
+    picture: scene acute-medical-unit
 
   - id: primary-care
     term: primary care
@@ -420,6 +452,7 @@ terms:
       - inNotes: No further hospital follow-up needed; discharged back to [primary care] for annual blood tests.
       - toPatient: Do you have a [primary care] doctor, someone you see first for everyday problems?
     translations: { es: atención primaria, pt: atenção primária, fr: soins primaires, de: Primärversorgung, ru: первичная медицинская помощь, it: cure primarie, tr: birinci basamak sağlık hizmeti, pl: podstawowa opieka zdrowotna, hi: प्राथमिक स्वास्थ्य सेवा, ko: 일차 의료, vi: chăm sóc sức khỏe ban đầu, id: pelayanan kesehatan primer, ar: الرعاية الصحية الأولية }
+    picture: scene primary-care background=green
 
   - id: urgent-care
     term: urgent care
@@ -432,6 +465,7 @@ terms:
       - toPatient: A minor sprain doesn't need the emergency department; [urgent care] can see you today.
       - inNotes: The cut was glued at [urgent care] on Sunday.
     translations: { es: atención de urgencias menores, pt: pronto atendimento, fr: soins non programmés, de: Bereitschaftspraxis, ru: пункт неотложной помощи, it: ambulatorio per urgenze minori, tr: ayakta acil bakım, pl: doraźna pomoc medyczna, hi: तत्काल उपचार केंद्र, ko: 경증 응급 진료소, vi: phòng khám khẩn cấp, id: klinik layanan segera, ar: مركز الرعاية العاجلة }
+    picture: scene urgent-care
 
   - id: pathology
     term: pathology
@@ -447,6 +481,7 @@ terms:
       - toColleague: Is the [pathology] report on her biopsy back?
       - inNotes: Appendix placed in formalin, labelled and sent to [pathology].
     translations: { es: anatomía patológica, pt: patologia, fr: anatomopathologie, de: Pathologie, ru: патоморфология, it: anatomia patologica, tr: patoloji, pl: patomorfologia, hi: पैथोलॉजी, ko: 병리과, vi: khoa giải phẫu bệnh, id: patologi, ar: قسم علم الأمراض }
+    picture: scene pathology
 
   - id: blood-bank
     term: blood bank
@@ -458,6 +493,7 @@ terms:
       - inNotes: Transfusion cancelled; unused bag of red cells returned to the [blood bank].
       - toPatient: You have a rare antibody, so the [blood bank] needs longer to find a match.
     translations: { es: banco de sangre, pt: banco de sangue, fr: banque de sang, de: Blutbank, ru: банк крови, it: centro trasfusionale, tr: kan bankası, pl: bank krwi, hi: ब्लड बैंक, ko: 혈액은행, vi: ngân hàng máu, id: bank darah, ar: بنك الدم }
+    picture: scene blood-bank background=blue
 
   - id: mortuary
     term: mortuary
@@ -470,3 +506,4 @@ terms:
       - toPatient: Your mother will rest in our [mortuary] until the funeral director comes for her.
       - inNotes: Death verified at 03:20; transferred to the [mortuary] once family had said goodbye.
     translations: { es: mortuorio, pt: necrotério, fr: chambre mortuaire, de: Leichenhalle, ru: морг, it: obitorio, tr: morg, pl: kostnica, hi: शवगृह, ko: 영안실, vi: nhà xác, id: kamar jenazah, ar: ثلاجة الموتى }
+    picture: scene mortuary background=blue
