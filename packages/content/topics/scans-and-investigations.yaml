@@ -17,6 +17,7 @@ terms:
       - toColleague: He's too unwell to leave the ward, so request a portable chest [X-ray].
       - inNotes: Coin clearly visible in the stomach on plain abdominal [X-ray].
     translations: { es: radiografía, pt: raio X, fr: radiographie, de: Röntgenaufnahme, ru: рентген, it: radiografia, tr: röntgen, pl: zdjęcie rentgenowskie, hi: एक्स-रे, ko: 엑스레이, vi: chụp X-quang, id: rontgen, ar: صورة أشعة سينية }
+    picture: chest-x-ray
 
   - id: scan
     term: scan
@@ -29,6 +30,7 @@ terms:
       - toPatient: Keep still during the [scan] so the pictures are clear.
       - fromPatient: We saw the baby moving on the screen at my twelve-week [scan].
     translations: { es: prueba de imagen, pt: exame de imagem, fr: examen d'imagerie, de: bildgebende Untersuchung, ru: сканирование, it: esame per immagini, tr: tarama, pl: badanie obrazowe, hi: स्कैन, ko: 스캔 검사, vi: chụp chiếu, id: pemindaian, ar: مسح تصويري }
+    picture: scene scan background=blue
 
   - id: ecg
     term: ECG
@@ -44,6 +46,7 @@ terms:
       - toPatient: I'll put ten stickers on your chest, arms and legs for the [ECG].
       - inNotes: Repeat [ECG] shows new ST elevation in the inferior leads.
     translations: { es: electrocardiograma, pt: eletrocardiograma, fr: électrocardiogramme, de: Elektrokardiogramm, ru: электрокардиограмма, it: elettrocardiogramma, tr: elektrokardiyogram, pl: elektrokardiogram, hi: ईसीजी, ko: 심전도, vi: điện tâm đồ, id: elektrokardiogram, ar: تخطيط كهربية القلب }
+    picture: scene ecg
 
   - id: ct-scan
     term: CT scan
@@ -56,6 +59,7 @@ terms:
       - toColleague: That head injury needs an urgent [CT scan].
       - inNotes: Abdominal [CT scan] with iodine contrast shows a perforated sigmoid colon.
     translations: { es: tomografía computarizada, pt: tomografia computadorizada, fr: scanner, de: Computertomografie, ru: компьютерная томография, it: tomografia computerizzata, tr: bilgisayarlı tomografi, pl: tomografia komputerowa, hi: सीटी स्कैन, ko: 컴퓨터 단층촬영, vi: chụp cắt lớp vi tính, id: pemindaian CT, ar: تصوير مقطعي محوسب }
+    picture: ct-scanner brain-scan
 
   - id: ultrasound
     term: ultrasound
@@ -70,6 +74,7 @@ terms:
       - toColleague: Pass me the [ultrasound] probe, and I'll look for a vein.
       - inNotes: Pregnant, so radiation avoided; bedside [ultrasound] shows several gallstones.
     translations: { es: ecografía, pt: ultrassom, fr: échographie, de: Ultraschall, ru: УЗИ, it: ecografia, tr: ultrason, pl: USG, hi: अल्ट्रासाउंड, ko: 초음파 검사, vi: siêu âm, id: ultrasonografi, ar: تصوير بالموجات فوق الصوتية }
+    picture: scene ultrasound background=green
 
   - id: mri
     term: MRI
@@ -82,6 +87,7 @@ terms:
       - fromPatient: The [MRI] was so noisy that I needed earplugs.
       - inNotes: Saddle numbness and retention; emergency spinal [MRI] to exclude cauda equina syndrome.
     translations: { es: resonancia magnética, pt: ressonância magnética, fr: IRM, de: Magnetresonanztomografie, ru: МРТ, it: risonanza magnetica, tr: manyetik rezonans görüntüleme, pl: rezonans magnetyczny, hi: एमआरआई, ko: 자기공명영상, vi: chụp cộng hưởng từ, id: pencitraan resonansi magnetik, ar: تصوير بالرنين المغناطيسي }
+    picture: mri-scanner
 
   - id: investigation
     term: investigation
@@ -95,6 +101,7 @@ terms:
       - inNotes: All [investigations] normal so far, including urine culture, lipase and ultrasound.
       - toPatient: We don't know the cause, so it needs further [investigation].
     translations: { es: prueba complementaria, pt: exame complementar, fr: examen complémentaire, de: diagnostische Untersuchung, ru: исследование, it: accertamento, tr: tetkik, pl: badanie diagnostyczne, hi: नैदानिक जाँच, ko: 진단 검사, vi: xét nghiệm cận lâm sàng, id: pemeriksaan penunjang, ar: استقصاء }
+    picture: scene investigation
 
   - id: biopsy
     term: biopsy
@@ -108,6 +115,7 @@ terms:
       - fromPatient: Did the [biopsy] find any cancer cells?
       - inNotes: Punch [biopsy] taken from edge of ulcer and sent for histology.
     translations: { es: biopsia, pt: biópsia, fr: biopsie, de: Biopsie, ru: биопсия, it: biopsia, tr: biyopsi, pl: biopsja, hi: बायोप्सी, ko: 조직검사, vi: sinh thiết, id: biopsi, ar: خزعة }
+    picture: scene biopsy background=blue
 
   - id: contrast
     term: contrast
@@ -121,6 +129,7 @@ terms:
       - toColleague: Do you want the CT with or without [contrast]?
       - inNotes: Developed hives in the scanner after iodinated [contrast] in 2019.
     translations: { es: medio de contraste, pt: contraste, fr: produit de contraste, de: Kontrastmittel, ru: контрастное вещество, it: mezzo di contrasto, tr: kontrast madde, pl: środek kontrastowy, hi: कॉन्ट्रास्ट डाई, ko: 조영제, vi: thuốc cản quang, id: zat kontras, ar: مادة ظليلة }
+    picture: scene contrast background=purple
 
   - id: imaging
     term: imaging
@@ -133,6 +142,7 @@ terms:
       - inNotes: All previous [imaging], including outside CT and MRI, sent to the radiologist for comparison.
       - toColleague: Simple back pain rarely needs X-rays or other [imaging].
     translations: { es: diagnóstico por imagen, pt: diagnóstico por imagem, fr: imagerie, de: Bildgebung, ru: визуализация, it: diagnostica per immagini, tr: görüntüleme, pl: diagnostyka obrazowa, hi: इमेजिंग, ko: 영상 검사, vi: chẩn đoán hình ảnh, id: pencitraan, ar: التصوير الطبي }
+    picture: grid chest-x-ray brain-scan ultrasound-image mri-scanner
 
   - id: echocardiogram
     term: echocardiogram
@@ -147,6 +157,7 @@ terms:
       - inNotes: Transthoracic [echocardiogram] shows an ejection fraction of 30%.
       - toColleague: With a fever and a new murmur, he needs an [echocardiogram] to look for vegetations.
     translations: { es: ecocardiograma, pt: ecocardiograma, fr: échocardiographie, de: Echokardiografie, ru: эхокардиография, it: ecocardiogramma, tr: ekokardiyografi, pl: echo serca, hi: इकोकार्डियोग्राम, ko: 심장 초음파, vi: siêu âm tim, id: ekokardiogram, ar: تخطيط صدى القلب }
+    picture: scene echocardiogram background=amber
 
   - id: endoscopy
     term: endoscopy
@@ -160,6 +171,7 @@ terms:
       - toColleague: He's vomiting blood and needs an emergency [endoscopy].
       - inNotes: Upper GI [endoscopy] found three oesophageal varices, which were banded.
     translations: { es: endoscopia, pt: endoscopia, fr: endoscopie, de: Endoskopie, ru: эндоскопия, it: endoscopia, tr: endoskopi, pl: endoskopia, hi: एंडोस्कोपी, ko: 내시경 검사, vi: nội soi, id: endoskopi, ar: تنظير داخلي }
+    picture: stomach+scope
 
   - id: colonoscopy
     term: colonoscopy
@@ -174,6 +186,7 @@ terms:
       - inNotes: Two sigmoid polyps removed at [colonoscopy]; caecum reached without difficulty.
       - fromPatient: They found blood in my poo test, so now I need a [colonoscopy].
     translations: { es: colonoscopia, pt: colonoscopia, fr: coloscopie, de: Darmspiegelung, ru: колоноскопия, it: colonscopia, tr: kolonoskopi, pl: kolonoskopia, hi: कोलोनोस्कोपी, ko: 대장 내시경, vi: nội soi đại tràng, id: kolonoskopi, ar: تنظير القولون }
+    picture: scene colonoscopy background=blue
 
   - id: tracing
     term: tracing
@@ -185,6 +198,7 @@ terms:
       - toColleague: One lead fell off, so the [tracing] went flat.
       - inNotes: Fetal heart [tracing] reassuring for thirty minutes; printout signed and filed.
     translations: { es: trazado, pt: traçado, fr: tracé, de: Kurvenaufzeichnung, ru: записанная кривая, it: tracciato, tr: trase, pl: zapis, hi: मशीन से बना ग्राफ़, ko: 파형 기록, vi: bản ghi sóng, id: grafik rekaman, ar: مخطط }
+    picture: ecg-strip
 
   - id: angiogram
     term: angiogram
@@ -199,6 +213,7 @@ terms:
       - toPatient: For the [angiogram], we thread a tube from your wrist and put dye into the arteries.
       - inNotes: Femoral puncture site dry after [angiogram]; no haematoma, and foot pulses present.
     translations: { es: angiografía, pt: angiografia, fr: angiographie, de: Angiografie, ru: ангиография, it: angiografia, tr: anjiyografi, pl: angiografia, hi: एंजियोग्राम, ko: 혈관 조영술, vi: chụp mạch máu, id: angiogram, ar: تصوير الأوعية }
+    picture: scene angiogram background=purple
 
   - id: lumbar-puncture
     term: lumbar puncture
@@ -211,6 +226,7 @@ terms:
       - toPatient: For the [lumbar puncture], curl up on your side so the needle can pass between vertebrae.
       - inNotes: Clear cerebrospinal fluid obtained at [lumbar puncture]; opening pressure normal.
     translations: { es: punción lumbar, pt: punção lombar, fr: ponction lombaire, de: Lumbalpunktion, ru: люмбальная пункция, it: puntura lombare, tr: lomber ponksiyon, pl: nakłucie lędźwiowe, hi: लम्बर पंक्चर, ko: 요추 천자, vi: chọc dò dịch não tủy, id: pungsi lumbal, ar: بزل قطني }
+    picture: scene lumbar-puncture background=green
 
   - id: mammogram
     term: mammogram
@@ -224,6 +240,7 @@ terms:
       - fromPatient: My breast cancer was found on a routine [mammogram].
       - inNotes: Recalled from screening after [mammogram] showed new microcalcifications in the left breast.
     translations: { es: mamografía, pt: mamografia, fr: mammographie, de: Mammografie, ru: маммография, it: mammografia, tr: mamografi, pl: mammografia, hi: मैमोग्राम, ko: 유방 촬영술, vi: chụp nhũ ảnh, id: mamogram, ar: تصوير الثدي الشعاعي }
+    picture: scene mammogram
 
   - id: doppler
     term: Doppler
@@ -236,6 +253,7 @@ terms:
       - toPatient: The [Doppler] checks the blood flow in your leg veins.
       - inNotes: Carotid [Doppler] shows high flow velocities, indicating a 75% stenosis.
     translations: { es: ecografía Doppler, pt: ultrassom com Doppler, fr: écho-Doppler, de: Dopplersonografie, ru: допплерография, it: ecodoppler, tr: Doppler ultrason, pl: badanie dopplerowskie, hi: डॉपलर जाँच, ko: 도플러 검사, vi: siêu âm Doppler, id: USG Doppler, ar: فحص دوبلر }
+    picture: doppler
 
   - id: diagnostic
     term: diagnostic
@@ -248,6 +266,7 @@ terms:
       - toPatient: Screening only estimates the chance; a [diagnostic] test gives you a definite answer.
       - inNotes: Cause of pelvic pain still unknown; listed for [diagnostic] laparoscopy.
     translations: { es: diagnóstico, pt: diagnóstico, fr: à visée diagnostique, de: diagnostisch, ru: диагностический, it: diagnostico, tr: tanısal, pl: diagnostyczny, hi: नैदानिक, ko: 진단용의, vi: để chẩn đoán, id: diagnostik, ar: تشخيصي }
+    picture: scene diagnostic
 
   - id: peak-flow
     term: peak flow
@@ -261,6 +280,7 @@ terms:
       - fromPatient: My best [peak flow] is 480, but this morning I only managed 250.
       - inNotes: Acute asthma; [peak flow] rose from 40% to 70% of best after nebulisers.
     translations: { es: flujo espiratorio máximo, pt: pico de fluxo expiratório, fr: débit de pointe, de: exspiratorischer Spitzenfluss, ru: пиковая скорость выдоха, it: picco di flusso espiratorio, tr: tepe akım hızı, pl: szczytowy przepływ wydechowy, hi: पीक फ़्लो, ko: 최대 호기 유속, vi: lưu lượng đỉnh, id: arus puncak ekspirasi, ar: ذروة الجريان الزفيري }
+    picture: scene peak-flow background=amber
 
   - id: spirometry
     term: spirometry
@@ -273,6 +293,7 @@ terms:
       - toPatient: For [spirometry], wear this nose clip and keep blowing until your lungs are completely empty.
       - inNotes: Obstructive pattern on [spirometry], with FEV1 at 55% of predicted.
     translations: { es: espirometría, pt: espirometria, fr: spirométrie, de: Spirometrie, ru: спирометрия, it: spirometria, tr: spirometri, pl: spirometria, hi: स्पाइरोमेट्री, ko: 폐활량 검사, vi: đo hô hấp ký, id: spirometri, ar: قياس التنفس }
+    picture: scene spirometry background=purple
 
   - id: consolidation
     term: consolidation
@@ -286,6 +307,7 @@ terms:
       - toColleague: That dense white area with air bronchograms is [consolidation].
       - toColleague: I can hear bronchial breathing at the left base, so I expect [consolidation] there.
     translations: { es: consolidación, pt: consolidação, fr: condensation pulmonaire, de: Konsolidierung, ru: уплотнение лёгочной ткани, it: addensamento polmonare, tr: konsolidasyon, pl: zagęszczenie miąższu płuc, hi: फेफड़े के हिस्से का ठोस होना, ko: 폐 경화, vi: đông đặc phổi, id: konsolidasi, ar: تكثف رئوي }
+    picture: scene consolidation background=purple
 
   - id: shadow
     term: shadow
@@ -298,6 +320,7 @@ terms:
       - fromPatient: They said there's a [shadow] on my X-ray; does that mean cancer?
       - inNotes: Faint, hazy [shadow] at right apex persists on repeat film; CT advised.
     translations: { es: mancha, pt: mancha, fr: tache, de: Schatten, ru: затемнение, it: ombra, tr: leke, pl: cień, hi: धब्बा, ko: 음영, vi: bóng mờ, id: bercak, ar: ظل }
+    picture: chest-x-ray-shadow+pointer@right-lung
 
   - id: nodule
     term: nodule
@@ -311,6 +334,7 @@ terms:
       - toPatient: Most thyroid [nodules] are harmless little lumps.
       - toColleague: It measures under three centimetres, so the report calls it a [nodule], not a mass.
     translations: { es: nódulo, pt: nódulo, fr: nodule, de: Knoten, ru: узелок, it: nodulo, tr: nodül, pl: guzek, hi: छोटी गाँठ, ko: 결절, vi: nốt, id: nodul, ar: عقيدة }
+    picture: scene nodule background=green
 
   - id: radiation
     term: radiation
@@ -322,6 +346,7 @@ terms:
       - toColleague: Put on a lead apron to protect yourself from the [radiation].
       - inNotes: Four CTs already this year; MRI chosen to limit her [radiation] exposure.
     translations: { es: radiación, pt: radiação, fr: rayonnement, de: Strahlung, ru: облучение, it: radiazioni, tr: radyasyon, pl: promieniowanie, hi: विकिरण, ko: 방사선, vi: bức xạ, id: radiasi, ar: إشعاع }
+    picture: scene radiation background=amber
 
   - id: claustrophobic
     term: claustrophobic
@@ -334,6 +359,7 @@ terms:
       - toPatient: Do you feel [claustrophobic] in lifts or other small spaces?
       - inNotes: Felt trapped and pressed the alarm; severely [claustrophobic], so rebooked for an open MRI.
     translations: { es: claustrofóbico, pt: claustrofóbico, fr: claustrophobe, de: klaustrophobisch, ru: страдающий клаустрофобией, it: claustrofobico, tr: kapalı alan korkusu olan, pl: cierpiący na klaustrofobię, hi: बंद जगह से घबराने वाला, ko: 폐소공포증이 있는, vi: sợ không gian kín, id: takut ruang sempit, ar: يعاني رهاب الأماكن المغلقة }
+    picture: scene claustrophobic background=blue
 
   - id: eeg
     term: EEG
@@ -348,6 +374,7 @@ terms:
       - inNotes: Sleep-deprived [EEG] shows left temporal spikes, supporting a diagnosis of epilepsy.
       - fromPatient: It took three washes to get the [EEG] glue out of my hair.
     translations: { es: electroencefalograma, pt: eletroencefalograma, fr: électroencéphalogramme, de: Elektroenzephalogramm, ru: электроэнцефалограмма, it: elettroencefalogramma, tr: elektroensefalografi, pl: elektroencefalogram, hi: ईईजी, ko: 뇌파 검사, vi: điện não đồ, id: elektroensefalogram, ar: تخطيط كهربية الدماغ }
+    picture: eeg-cap
 
   - id: holter-monitor
     term: Holter monitor
@@ -361,6 +388,7 @@ terms:
       - inNotes: Overnight pauses of four seconds recorded on the 24-hour [Holter monitor].
       - fromPatient: Of course, I had no palpitations at all while I was wearing the [Holter monitor].
     translations: { es: monitor Holter, pt: Holter, fr: holter ECG, de: Langzeit-EKG, ru: холтеровский монитор, it: Holter cardiaco, tr: ritim Holteri, pl: holter EKG, hi: होल्टर मॉनिटर, ko: 홀터 심전도, vi: máy Holter điện tim, id: monitor Holter, ar: جهاز هولتر }
+    picture: holter-monitor
 
   - id: stress-test
     term: stress test
@@ -373,6 +401,7 @@ terms:
       - inNotes: Exercise [stress test] stopped at five minutes for chest pain and ST depression.
       - fromPatient: I couldn't run fast enough to finish the [stress test].
     translations: { es: prueba de esfuerzo, pt: teste ergométrico, fr: épreuve d'effort, de: Belastungstest, ru: нагрузочная проба, it: test da sforzo, tr: efor testi, pl: próba wysiłkowa, hi: स्ट्रेस टेस्ट, ko: 심장 부하 검사, vi: nghiệm pháp gắng sức, id: uji latih jantung, ar: اختبار الجهد }
+    picture: scene stress-test background=green
 
   - id: bronchoscopy
     term: bronchoscopy
@@ -386,6 +415,7 @@ terms:
       - toColleague: The inhaled peanut was removed at [bronchoscopy].
       - inNotes: Left lung collapsed; large mucus plug cleared from the airway by bedside [bronchoscopy].
     translations: { es: broncoscopia, pt: broncoscopia, fr: bronchoscopie, de: Bronchoskopie, ru: бронхоскопия, it: broncoscopia, tr: bronkoskopi, pl: bronchoskopia, hi: ब्रोंकोस्कोपी, ko: 기관지 내시경, vi: nội soi phế quản, id: bronkoskopi, ar: تنظير القصبات }
+    picture: lungs+scope
 
   - id: cystoscopy
     term: cystoscopy
@@ -399,6 +429,7 @@ terms:
       - inNotes: Painless haematuria; flexible [cystoscopy] shows a small tumour near the left ureteric opening.
       - fromPatient: Is it normal for it to sting when I pee after the [cystoscopy]?
     translations: { es: cistoscopia, pt: cistoscopia, fr: cystoscopie, de: Blasenspiegelung, ru: цистоскопия, it: cistoscopia, tr: sistoskopi, pl: cystoskopia, hi: सिस्टोस्कोपी, ko: 방광경 검사, vi: nội soi bàng quang, id: sistoskopi, ar: تنظير المثانة }
+    picture: scene cystoscopy background=blue
 
   - id: pet-scan
     term: PET scan
@@ -411,6 +442,7 @@ terms:
       - toColleague: Two lymph nodes lit up on her [PET scan].
       - inNotes: Lymphoma shows a complete metabolic response on the end-of-treatment [PET scan].
     translations: { es: tomografía por emisión de positrones, pt: tomografia por emissão de pósitrons, fr: TEP, de: Positronenemissionstomografie, ru: позитронно-эмиссионная томография, it: tomografia a emissione di positroni, tr: PET taraması, pl: badanie PET, hi: पेट-सीटी स्कैन, ko: 양전자 방출 단층촬영, vi: chụp PET, id: pemindaian PET, ar: التصوير المقطعي بالإصدار البوزيتروني }
+    picture: scene pet-scan background=amber
 
   - id: bone-density-scan
     term: bone density scan
@@ -423,6 +455,7 @@ terms:
       - inNotes: Hip T-score of minus 2.8 on her latest [bone density scan].
       - toColleague: She's been on steroids for years and broke her wrist easily; request a [bone density scan].
     translations: { es: densitometría ósea, pt: densitometria óssea, fr: ostéodensitométrie, de: Knochendichtemessung, ru: денситометрия, it: densitometria ossea, tr: kemik yoğunluğu ölçümü, pl: densytometria, hi: हड्डियों के घनत्व की जाँच, ko: 골밀도 검사, vi: đo mật độ xương, id: tes kepadatan tulang, ar: فحص كثافة العظام }
+    picture: scene bone-density-scan background=blue
 
   - id: barium-swallow
     term: barium swallow
@@ -435,6 +468,7 @@ terms:
       - inNotes: The [barium swallow] shows a pharyngeal pouch.
       - fromPatient: My poo was white for two days after the [barium swallow].
     translations: { es: esofagograma con bario, pt: esofagograma baritado, fr: transit œsophagien baryté, de: Bariumbreischluck, ru: рентгеноскопия пищевода с барием, it: esofagogramma con bario, tr: baryumlu özofagus grafisi, pl: badanie przełyku z barytem, hi: बेरियम स्वैलो जाँच, ko: 바륨 식도 조영술, vi: chụp thực quản cản quang, id: esofagografi barium, ar: بلعة الباريوم }
+    picture: scene barium-swallow
 
   - id: sleep-study
     term: sleep study
@@ -446,6 +480,7 @@ terms:
       - fromPatient: I'm having a [sleep study] because of my snoring.
       - inNotes: Overnight [sleep study] recorded 42 apnoeas an hour; CPAP recommended.
     translations: { es: estudio del sueño, pt: polissonografia, fr: enregistrement du sommeil, de: Schlafuntersuchung, ru: полисомнография, it: polisonnografia, tr: uyku testi, pl: badanie snu, hi: नींद की जाँच, ko: 수면 검사, vi: đo đa ký giấc ngủ, id: polisomnografi, ar: دراسة النوم }
+    picture: scene sleep-study background=purple
 
   - id: artefact
     term: artefact
@@ -459,3 +494,4 @@ terms:
       - inNotes: The MRI pictures are blurred by movement [artefact].
       - toPatient: That spot wasn't in your lung at all; it was an [artefact] from a shirt button.
     translations: { es: artefacto, pt: artefato, fr: artéfact, de: Artefakt, ru: артефакт, it: artefatto, tr: artefakt, pl: artefakt, hi: आर्टिफ़ैक्ट, ko: 인공물, vi: xảo ảnh, id: artefak, ar: خادعة تصويرية }
+    picture: scene artefact background=green
