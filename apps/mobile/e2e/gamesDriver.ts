@@ -52,8 +52,8 @@ export async function getCenter(locator: Locator): Promise<{ x: number; y: numbe
 /** Leaves the mouse button pressed. */
 export async function startDrag(source: Locator, target: Locator): Promise<void> {
   const { mouse } = source.page();
-  const end = await getCenter(target);
   const start = await getCenter(source);
+  const end = await getCenter(target);
   await mouse.move(start.x, start.y);
   await mouse.down();
   await mouse.move(end.x, end.y, { steps: DRAG_STEP_COUNT });
@@ -220,8 +220,8 @@ const ANSWER_ACTIONS: Record<GameType, (driver: GameDriver) => Promise<void>> = 
   build: buildSentence,
 };
 
-/** Answers the remaining questions correctly, until the result shows. */
-export async function finishGame(driver: GameDriver, gameType: GameType): Promise<void> {
+/** Answers the remaining questions correctly, until the result shows. Returns the answer count. */
+export async function finishGame(driver: GameDriver, gameType: GameType): Promise<number> {
   const { page } = driver;
   const progress = page.getByTestId('game-progress');
   const [initialCount = 0, total = 0] = (await progress.innerText()).split('/').map(Number);
@@ -232,4 +232,5 @@ export async function finishGame(driver: GameDriver, gameType: GameType): Promis
       await page.getByTestId('game-continue').click();
   }
   await page.getByTestId('game-result').waitFor();
+  return total;
 }

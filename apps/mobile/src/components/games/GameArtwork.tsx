@@ -36,8 +36,8 @@ function Tile({
 
 interface DrawingProps {
   accent: string;
-  /** For text that is directly on the background. */
-  textColor: string;
+  /** Overrides the colour of the lines and text that are directly on the background. */
+  foreground?: string;
 }
 
 function MatchDrawing({ accent }: DrawingProps): ReactElement {
@@ -52,12 +52,12 @@ function MatchDrawing({ accent }: DrawingProps): ReactElement {
   );
 }
 
-function BlankDrawing({ accent }: DrawingProps): ReactElement {
+function BlankDrawing({ accent, foreground }: DrawingProps): ReactElement {
   return (
     <>
       <Path
         d="M20 30h24M116 30h24"
-        stroke={ARTWORK_COLORS.blankLine}
+        stroke={foreground ?? ARTWORK_COLORS.blankLine}
         strokeWidth={9}
         strokeLinecap="round"
       />
@@ -68,7 +68,7 @@ function BlankDrawing({ accent }: DrawingProps): ReactElement {
         height={26}
         rx={6}
         fill="none"
-        stroke={ARTWORK_COLORS.blankOutline}
+        stroke={foreground ?? ARTWORK_COLORS.blankOutline}
         strokeWidth={2}
         strokeDasharray="5 3"
       />
@@ -96,7 +96,10 @@ function CrosswordDrawing({ accent }: DrawingProps): ReactElement {
   );
 }
 
-function WordSearchDrawing({ accent, textColor }: DrawingProps): ReactElement {
+function WordSearchDrawing({
+  accent,
+  foreground = ARTWORK_COLORS.text,
+}: DrawingProps): ReactElement {
   return (
     <>
       <Rect x={26} y={38} width={108} height={24} rx={12} fill={accent} />
@@ -108,7 +111,7 @@ function WordSearchDrawing({ accent, textColor }: DrawingProps): ReactElement {
             x={41 + column * 26}
             y={24 + row * 26}
             fontSize={14}
-            color={row === 1 ? ARTWORK_COLORS.text : textColor}
+            color={row === 1 ? ARTWORK_COLORS.text : foreground}
           />
         )),
       )}
@@ -157,7 +160,7 @@ export function GameArtwork({ gameType, isOnHero = false, style }: GameArtworkPr
       ]}
     >
       <Svg width="100%" height="100%" viewBox="0 0 160 100">
-        <Drawing accent={accent} textColor={isOnHero ? colors.onHero : ARTWORK_COLORS.text} />
+        <Drawing accent={accent} foreground={isOnHero ? colors.onHero : undefined} />
       </Svg>
     </View>
   );

@@ -35,13 +35,14 @@ function findExample(term: Term, random: Random): Example | undefined {
 }
 
 export function createSentencePuzzle({ candidateTerms, random }: PuzzleSource): SentencePuzzle {
-  const questions: SentenceQuestion[] = [];
-  for (const term of candidateTerms) {
-    if (questions.length === QUESTION_COUNT) break;
+  const allQuestions = candidateTerms.flatMap((term) => {
     const example = findExample(term, random);
-    if (example)
-      questions.push({ term, example, tiles: reorderItems(splitWords(example), random) });
-  }
+    return example ? { term, example, tiles: reorderItems(splitWords(example), random) } : [];
+  });
+  const questions = [
+    ...allQuestions.filter(({ tiles }) => tiles.length <= PREFERRED_WORD_LIMIT),
+    ...allQuestions.filter(({ tiles }) => tiles.length > PREFERRED_WORD_LIMIT),
+  ].slice(0, QUESTION_COUNT);
   return { gameType: 'build', terms: questions.map(({ term }) => term), questions };
 }
 

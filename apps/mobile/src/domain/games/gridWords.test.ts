@@ -22,7 +22,7 @@ test.each([
 test('a short abbreviation contributes its full form', () => {
   const term = createTerm('Hx', { variants: [{ kind: 'fullForm', text: 'history' }] });
 
-  expect(findGridWord(term)?.letters).toBe('HISTORY');
+  expect(findGridWord(term)).toMatchObject({ letters: 'HISTORY', phrase: 'Hx = ____' });
 });
 
 test('a word with a digit is not an answer', () => {

@@ -16,7 +16,7 @@ export interface GridWord {
   letters: string;
   /** The letter count of each word in `letters`. */
   wordLengths: number[];
-  /** When `letters` is one word of a phrase: the phrase with that word blanked. */
+  /** When `letters` is not the whole term: its context, with a blank in place of `letters`. */
   phrase?: string;
 }
 
@@ -67,11 +67,12 @@ export function findGridWord(
   term: Term,
   maximumLength = MAXIMUM_LETTER_COUNT,
 ): GridWord | undefined {
-  const fullForm = term.variants?.find((variant) => variant.kind === 'fullForm');
-  return (
-    convertText(term, term.term, maximumLength) ??
-    (fullForm && convertText(term, fullForm.text, maximumLength))
-  );
+  const termWord = convertText(term, term.term, maximumLength);
+  if (termWord) return termWord;
+  // The catalog lists a Latin full form before the English one.
+  const fullForm = term.variants?.filter((variant) => variant.kind === 'fullForm').pop();
+  const word = fullForm && convertText(term, fullForm.text, maximumLength);
+  return word && { ...word, phrase: `${term.term} = ${word.phrase ?? BLANK}` };
 }
 
 function listWordsUpToLength(
@@ -107,7 +108,7 @@ export function formatWordPattern({ phrase, wordLengths }: GridWord): string {
 
 /** For example "HEART RATE", and "blood PRESSURE". */
 export function formatSolvedWord({ phrase, letters, wordLengths }: GridWord): string {
-  if (phrase) return phrase.replaceAll(BLANK, letters);
   const remainingLetters = [...letters];
-  return wordLengths.map((length) => remainingLetters.splice(0, length).join('')).join(' ');
+  const text = wordLengths.map((length) => remainingLetters.splice(0, length).join('')).join(' ');
+  return phrase ? phrase.replaceAll(BLANK, text) : text;
 }

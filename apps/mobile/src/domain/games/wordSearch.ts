@@ -3,6 +3,7 @@ import {
   type CellPosition,
   getCellPosition,
   type GridSize,
+  type GridWord,
   listGridWords,
   type PositionedWord,
 } from './gridWords';
@@ -11,7 +12,10 @@ import { type GameAnswer, hasAnswer } from './scoring';
 import type { PuzzleSource } from './termSelection';
 
 const WORD_COUNT = 6;
-const ROW_COUNT = 9;
+const CANDIDATE_WORD_COUNT = 12;
+const ROW_COUNT = 10;
+/** A word longer than `ROW_COUNT` can only be horizontal, which is the easiest to find. */
+const PREFERRED_LONG_WORD_LIMIT = 1;
 const MINIMUM_COLUMN_COUNT = 10;
 const SNAP_ANGLE = Math.PI / 4;
 
@@ -73,11 +77,20 @@ function findFreeLine(
   return undefined;
 }
 
+/** Sorted by descending length, since a longer word has fewer valid positions. */
+function selectWords(source: PuzzleSource): GridWord[] {
+  const words = listGridWords(source, CANDIDATE_WORD_COUNT);
+  const excessWords = words
+    .filter(({ letters }) => letters.length > ROW_COUNT)
+    .slice(PREFERRED_LONG_WORD_LIMIT);
+  return [...words.filter((word) => !excessWords.includes(word)), ...excessWords]
+    .slice(0, WORD_COUNT)
+    .sort((first, second) => second.letters.length - first.letters.length);
+}
+
 export function createWordSearchPuzzle(source: PuzzleSource): WordSearchPuzzle {
   const { random } = source;
-  const gridWords = listGridWords(source, WORD_COUNT).sort(
-    (first, second) => second.letters.length - first.letters.length,
-  );
+  const gridWords = selectWords(source);
   const columnCount = Math.max(MINIMUM_COLUMN_COUNT, gridWords[0]?.letters.length ?? 0);
   const size = { rowCount: ROW_COUNT, columnCount };
   const gridLetters = new Array<string>(ROW_COUNT * columnCount).fill('');

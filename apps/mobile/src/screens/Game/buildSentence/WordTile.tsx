@@ -1,7 +1,11 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  GestureDetector,
+  type PanGestureHandlerEventPayload,
+} from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -53,6 +57,17 @@ export function WordTile({
     offsetY.set(withSpring(y, MOVE_SPRING));
   }, [isDragging, x, y, offsetX, offsetY]);
 
+  const followPointer = ({ absoluteX, absoluteY }: PanGestureHandlerEventPayload): void => {
+    'worklet';
+    const dragPosition = {
+      x: pointerOffset.get().x + absoluteX,
+      y: pointerOffset.get().y + absoluteY,
+    };
+    offsetX.set(dragPosition.x);
+    offsetY.set(dragPosition.y);
+    scheduleOnRN(onDrag, dragPosition);
+  };
+
   const panGesture = Gesture.Pan()
     .enabled(!isDisabled)
     .minDistance(DRAG_ACTIVATION_DISTANCE)
@@ -61,16 +76,9 @@ export function WordTile({
       pressProgress.set(withTiming(1, PRESS_TIMING));
     })
     .onStart(() => scheduleOnRN(setIsDragging, true))
-    .onUpdate(({ absoluteX, absoluteY }) => {
-      const dragPosition = {
-        x: pointerOffset.get().x + absoluteX,
-        y: pointerOffset.get().y + absoluteY,
-      };
-      offsetX.set(dragPosition.x);
-      offsetY.set(dragPosition.y);
-      scheduleOnRN(onDrag, dragPosition);
-    })
-    .onEnd(() => {
+    .onUpdate(followPointer)
+    .onEnd((event, isCompleted) => {
+      if (isCompleted) followPointer(event);
       // The effect does not run when React batches the start and the end of a short drag.
       offsetX.set(withSpring(x, MOVE_SPRING));
       offsetY.set(withSpring(y, MOVE_SPRING));

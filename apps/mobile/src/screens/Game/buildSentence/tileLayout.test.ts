@@ -16,6 +16,7 @@ test('centre alignment indents a row by half its free width', () => {
 
 test.each([
   [{ x: -20, y: -10 }, 0],
+  [{ x: 40, y: 0 }, 0],
   [{ x: 70, y: 10 }, 1],
   [{ x: 150, y: 55 }, 3],
   [{ x: 0, y: 110 }, 3],

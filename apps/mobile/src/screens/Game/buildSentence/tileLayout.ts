@@ -1,4 +1,6 @@
-export const TILE_GAP = 6;
+const TILE_GAP = 6;
+/** Breaks the tie at the centre of a tile, so that a drop there inserts before that tile. */
+const INSERTION_BIAS = 16;
 
 export interface Point {
   x: number;
@@ -65,7 +67,7 @@ export function findInsertionIndex(
     );
     const { x, y } = positions.get(draggedTileIndex) ?? position;
     const rowDistance = Math.round(Math.abs(y - position.y) / metrics.rowHeight);
-    return rowDistance * metrics.boardWidth + Math.abs(x - position.x);
+    return rowDistance * metrics.boardWidth + Math.abs(x + INSERTION_BIAS - position.x);
   });
   const isBelowSentence =
     position.y > (layOutTiles(otherIndexes, metrics).rowCount - 0.5) * metrics.rowHeight;

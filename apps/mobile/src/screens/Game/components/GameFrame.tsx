@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
 import { NavigationBar } from '../../../components/common/NavigationBar';
@@ -26,6 +26,7 @@ interface GameFrameProps extends PropsWithChildren {
   footer?: ReactNode;
   isScrollable?: boolean;
   isInert?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
 }
 
 /** The progress, score, instruction and leave confirmation around every game. */

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/common/Button';
 import { IconButton } from '../../../components/common/IconButton';
+import { SPACING } from '../../../constants/theme';
 import type { CrosswordPuzzle } from '../../../domain/games/crossword';
 import {
   checkLetters,
@@ -119,6 +120,7 @@ export function CrosswordGame({
       }
       footer={footer}
       isInert={tapGuard.isActive}
+      contentStyle={styles.content}
     >
       <CrosswordGrid state={state} onSelectCell={handleSelectCell} />
     </GameFrame>
@@ -126,6 +128,7 @@ export function CrosswordGame({
 }
 
 const styles = StyleSheet.create({
+  content: { paddingTop: SPACING.xs, paddingBottom: 0 },
   tools: { flexDirection: 'row', justifyContent: 'space-evenly' },
   tool: { flexShrink: 1 },
 });

@@ -59,11 +59,16 @@ export function FillInBlankGame({
 
   const footer = isAnswered && (
     <FeedbackPanel answers={answers} onContinue={() => runGuarded(showNextQuestion)}>
-      {translation !== undefined && (
-        <AppText variant="label" language={language} align="language">
-          {translation}
+      <View style={styles.meaning}>
+        <AppText variant="label" language="en" style={styles.meaningText}>
+          {term.term}
         </AppText>
-      )}
+        {translation !== undefined && (
+          <AppText language={language} style={styles.meaningText}>
+            {translation}
+          </AppText>
+        )}
+      </View>
       {(translation === undefined || !isShortWindow) && (
         <AppText variant="small" language="en" align="language">
           {term.definition}
@@ -123,4 +128,6 @@ const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   choice: { flexBasis: '40%', flexGrow: 1, minHeight: 56 },
   tallChoice: { minHeight: 72 },
+  meaning: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  meaningText: { maxWidth: '100%' },
 });

@@ -29,6 +29,9 @@ export function ScoreCard({ answers, result, previousBestScore }: GameCompletion
   return (
     <HeroCard style={styles.card}>
       {(starCount === 3 || isNewBest) && <Confetti />}
+      <AppText variant="small" weight="600" color="onHero" align="center">
+        {t(`gameNames.${result.gameType}`)}
+      </AppText>
       <StarRating starCount={starCount} size={isShortWindow ? 48 : 76} />
       <FittedText role="heading" variant="heading" color="onHero" align="center">
         {t(`gameResult.title${starCount}`)}

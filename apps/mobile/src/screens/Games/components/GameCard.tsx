@@ -47,7 +47,9 @@ export function GameCard({ gameType, access, bestScore, onPress }: GameCardProps
       <Card style={styles.card}>
         <GameArtwork gameType={gameType} style={styles.artwork} />
         <View style={styles.details}>
-          <FittedText variant="label">{t(`gameNames.${gameType}`)}</FittedText>
+          <FittedText variant="small" weight="700">
+            {t(`gameNames.${gameType}`)}
+          </FittedText>
           {access === 'premiumRequired' && (
             <StatusLine icon="lock-closed" text={t('games.premium')} />
           )}
