@@ -16,6 +16,7 @@ terms:
       - toPatient: Heat, redness and pus are all signs of [infection] in a wound.
       - inNotes: Still febrile; source of [infection] unclear, so urine, sputum and blood cultured.
     translations: { es: infección, pt: infecção, fr: infection, de: Infektion, ru: инфекция, it: infezione, tr: enfeksiyon, pl: zakażenie, hi: संक्रमण, ko: 감염, vi: nhiễm trùng, id: infeksi, ar: عدوى }
+    picture: scene infection background=blue
 
   - id: sepsis
     term: sepsis
@@ -28,6 +29,7 @@ terms:
       - toPatient: Your kidney infection turned into [sepsis], which affected your whole body.
       - inNotes: "[Sepsis] bundle completed within the hour: cultures, lactate, IV antibiotics and fluids."
     translations: { es: sepsis, pt: sepse, fr: sepsis, de: Sepsis, ru: сепсис, it: sepsi, tr: sepsis, pl: sepsa, hi: सेप्सिस, ko: 패혈증, vi: nhiễm khuẩn huyết, id: sepsis, ar: إنتان }
+    picture: scene sepsis background=amber
 
   - id: virus
     term: virus
@@ -40,6 +42,7 @@ terms:
       - fromPatient: Is it true that the cold sore [virus] stays in your body for life?
       - inNotes: Bronchiolitis; nasal swab positive for respiratory syncytial [virus].
     translations: { es: virus, pt: vírus, fr: virus, de: Virus, ru: вирус, it: virus, tr: virüs, pl: wirus, hi: विषाणु, ko: 바이러스, vi: vi-rút, id: virus, ar: فيروس }
+    picture: virus
 
   - id: bacteria
     term: bacteria
@@ -51,6 +54,7 @@ terms:
       - inNotes: Microscopy of joint fluid shows Gram-positive [bacteria] in clusters.
       - fromPatient: They grew some [bacteria] called E. coli from my urine.
     translations: { es: bacterias, pt: bactérias, fr: bactéries, de: Bakterien, ru: бактерии, it: batteri, tr: bakteriler, pl: bakterie, hi: जीवाणु, ko: 세균, vi: vi khuẩn, id: bakteri, ar: بكتيريا }
+    picture: bacteria
 
   - id: vaccine
     term: vaccine
@@ -64,6 +68,7 @@ terms:
       - toColleague: The fridge failed overnight, so we can't use any of these [vaccine] vials.
       - fromPatient: Have scientists developed a [vaccine] that stops you getting malaria?
     translations: { es: vacuna, pt: vacina, fr: vaccin, de: Impfstoff, ru: вакцина, it: vaccino, tr: aşı, pl: szczepionka, hi: टीका, ko: 백신, vi: vắc-xin, id: vaksin, ar: لقاح }
+    picture: vaccine-vial
 
   - id: viral
     term: viral
@@ -75,6 +80,7 @@ terms:
       - inNotes: Enterovirus detected in spinal fluid, confirming [viral] meningitis.
       - toColleague: He only wheezes when he has a cold, so it's [viral] wheeze rather than asthma.
     translations: { es: vírico, pt: viral, fr: viral, de: viral, ru: вирусный, it: virale, tr: viral, pl: wirusowy, hi: विषाणुजनित, ko: 바이러스성의, vi: do vi-rút, id: akibat virus, ar: فيروسي }
+    picture: scene viral background=blue
 
   - id: bacterial
     term: bacterial
@@ -86,6 +92,7 @@ terms:
       - inNotes: Cloudy spinal fluid growing meningococcus; treating as [bacterial] meningitis.
       - toColleague: She was recovering from flu, but now she has a secondary [bacterial] pneumonia, probably staphylococcal.
     translations: { es: bacteriano, pt: bacteriano, fr: bactérien, de: bakteriell, ru: бактериальный, it: batterico, tr: bakteriyel, pl: bakteryjny, hi: जीवाणुजनित, ko: 세균성의, vi: do vi khuẩn, id: akibat bakteri, ar: بكتيري }
+    picture: scene bacterial background=purple
 
   - id: influenza
     term: influenza
@@ -98,6 +105,7 @@ terms:
       - toColleague: Staff are offered the seasonal [influenza] vaccine every autumn.
       - toPatient: People call any cold "flu", but true [influenza] puts you in bed for a week.
     translations: { es: gripe, pt: gripe, fr: grippe, de: Grippe, ru: грипп, it: influenza, tr: grip, pl: grypa, hi: इन्फ़्लुएंज़ा, ko: 독감, vi: cúm, id: influenza, ar: الإنفلونزا }
+    picture: scene influenza background=blue
 
   - id: common-cold
     term: common cold
@@ -109,6 +117,7 @@ terms:
       - toColleague: Rhinovirus is the usual cause of the [common cold].
       - fromPatient: With my lungs, even the [common cold], just a sniffle, can put me in hospital.
     translations: { es: resfriado común, pt: resfriado, fr: rhume, de: Erkältung, ru: простуда, it: raffreddore, tr: soğuk algınlığı, pl: przeziębienie, hi: ज़ुकाम, ko: 감기, vi: cảm lạnh, id: selesma, ar: الزكام }
+    picture: scene common-cold background=green
 
   - id: covid-19
     term: COVID-19
@@ -121,6 +130,7 @@ terms:
       - fromPatient: I caught [COVID-19] during the first lockdown.
       - toColleague: Her SARS-CoV-2 swab is positive, so these lung changes are probably [COVID-19].
     translations: { es: enfermedad por coronavirus, pt: covid-19, fr: la Covid-19, de: COVID-19, ru: коронавирусная инфекция, it: COVID-19, tr: koronavirüs hastalığı, pl: COVID-19, hi: कोविड-19, ko: 코로나19, vi: bệnh COVID-19, id: penyakit COVID-19, ar: كوفيد-19 }
+    picture: scene covid-19 background=purple
 
   - id: contagious
     term: contagious
@@ -134,6 +144,7 @@ terms:
       - toPatient: Psoriasis isn't [contagious], so nobody can catch it.
       - toColleague: Impetigo is so [contagious] that both his brothers got it from sharing a towel.
     translations: { es: contagioso, pt: contagioso, fr: contagieux, de: ansteckend, ru: заразный, it: contagioso, tr: bulaşıcı, pl: zaraźliwy, hi: छूत का, ko: 전염성이 있는, vi: dễ lây, id: menular, ar: معدٍ }
+    picture: scene contagious background=amber
 
   - id: infectious
     term: infectious
@@ -145,6 +156,7 @@ terms:
       - inNotes: Stool cultures negative, so an [infectious] cause for the colitis is unlikely.
       - toPatient: Your TB is no longer [infectious], so you can safely go back to work.
     translations: { es: infeccioso, pt: infeccioso, fr: infectieux, de: infektiös, ru: инфекционный, it: infettivo, tr: enfeksiyöz, pl: zakaźny, hi: संक्रामक, ko: 감염성의, vi: truyền nhiễm, id: infeksius, ar: خمجي }
+    picture: scene infectious background=purple
 
   - id: immune-system
     term: immune system
@@ -157,6 +169,7 @@ terms:
       - fromPatient: I catch everything; is my [immune system] weak?
       - toPatient: These tablets damp down your [immune system] so that it won't reject the new kidney.
     translations: { es: sistema inmunitario, pt: sistema imunológico, fr: système immunitaire, de: Immunsystem, ru: иммунная система, it: sistema immunitario, tr: bağışıklık sistemi, pl: układ odpornościowy, hi: प्रतिरक्षा तंत्र, ko: 면역 체계, vi: hệ miễn dịch, id: sistem kekebalan tubuh, ar: جهاز المناعة }
+    picture: scene immune-system background=green
 
   - id: immunisation
     term: immunisation
@@ -172,6 +185,7 @@ terms:
       - inNotes: Newly arrived from abroad with no records; catch-up [immunisation] schedule started.
       - toColleague: Measles is back because local [immunisation] rates have fallen below ninety per cent.
     translations: { es: vacunación, pt: imunização, fr: vaccination, de: Impfung, ru: иммунизация, it: vaccinazione, tr: bağışıklama, pl: szczepienie, hi: टीकाकरण, ko: 예방 접종, vi: tiêm chủng, id: imunisasi, ar: تحصين }
+    picture: scene immunisation background=blue
 
   - id: jab
     term: jab
@@ -185,6 +199,7 @@ terms:
       - toPatient: Just one quick [jab] in your leg, Freddie, and then you get a sticker.
       - fromPatient: We're off to Thailand, so which [jabs] do we need?
     translations: { es: pinchazo de la vacuna, pt: injeção de vacina, fr: piqûre, de: Impfspritze, ru: прививка, it: puntura, tr: aşı iğnesi, pl: zastrzyk, hi: टीके की सुई, ko: 예방 주사, vi: mũi tiêm, id: suntikan vaksin, ar: حقنة تطعيم }
+    picture: patient(face=wince,sleeves=short)+needle@left-upper-arm
 
   - id: booster
     term: booster
@@ -197,6 +212,7 @@ terms:
       - inNotes: Completed primary vaccine course as a baby but missed the preschool [booster].
       - fromPatient: I had both COVID doses and then a [booster] the following autumn.
     translations: { es: dosis de refuerzo, pt: dose de reforço, fr: rappel, de: Auffrischimpfung, ru: ревакцинация, it: richiamo, tr: hatırlatma dozu, pl: dawka przypominająca, hi: बूस्टर ख़ुराक, ko: 추가 접종, vi: mũi nhắc lại, id: dosis penguat, ar: جرعة معززة }
+    picture: scene booster background=green
 
   - id: abscess
     term: abscess
@@ -209,6 +225,7 @@ terms:
       - fromPatient: The [abscess] under my back tooth is throbbing, and my whole jaw's swollen.
       - inNotes: Swinging fever a week after perforated appendix; CT shows a walled-off pelvic [abscess].
     translations: { es: absceso, pt: abscesso, fr: abcès, de: Abszess, ru: абсцесс, it: ascesso, tr: apse, pl: ropień, hi: फोड़ा, ko: 농양, vi: áp xe, id: abses, ar: خرّاج }
+    picture: abscess
 
   - id: mrsa
     term: MRSA
@@ -222,6 +239,7 @@ terms:
       - toColleague: The staph in his wound is [MRSA], so flucloxacillin won't work.
       - inNotes: "[MRSA] screen positive; decolonisation started with nasal ointment and antiseptic body wash."
     translations: { es: estafilococo resistente a la meticilina, pt: estafilococo resistente à meticilina, fr: staphylocoque doré résistant à la méticilline, de: Methicillin-resistenter Staphylococcus aureus, ru: метициллинрезистентный золотистый стафилококк, it: stafilococco aureo meticillino-resistente, tr: metisiline dirençli stafilokok, pl: gronkowiec złocisty oporny na metycylinę, hi: मेथिसिलिन-प्रतिरोधी स्टैफ़िलोकोकस, ko: 메티실린 내성 황색 포도상 구균, vi: tụ cầu vàng kháng methicillin, id: stafilokokus resistan metisilin, ar: العنقودية الذهبية المقاومة للميثيسيلين }
+    picture: scene mrsa background=blue
 
   - id: c-diff
     term: C. diff
@@ -234,6 +252,7 @@ terms:
       - inNotes: Stool positive for [C. diff] toxin; isolated and oral vancomycin started.
       - toPatient: When antibiotics wipe out your normal gut bacteria, a germ called [C. diff] can take over.
     translations: { es: Clostridioides difficile, pt: Clostridioides difficile, fr: Clostridioides difficile, de: Clostridioides difficile, ru: клостридия диффициле, it: Clostridioides difficile, tr: Clostridioides difficile, pl: Clostridioides difficile, hi: क्लोस्ट्रीडियम डिफ़िसाइल, ko: 클로스트리디오이데스 디피실, vi: vi khuẩn Clostridioides difficile, id: bakteri Clostridioides difficile, ar: المطثية العسيرة }
+    picture: scene c-diff background=blue
 
   - id: immunocompromised
     term: immunocompromised
@@ -246,6 +265,7 @@ terms:
       - fromPatient: I've been [immunocompromised] since my transplant, so please don't come near me with that cough.
       - inNotes: "[Immunocompromised] by chemotherapy and steroids; at risk of opportunistic infections."
     translations: { es: inmunodeprimido, pt: imunocomprometido, fr: immunodéprimé, de: immungeschwächt, ru: с ослабленным иммунитетом, it: immunocompromesso, tr: bağışıklığı baskılanmış, pl: z obniżoną odpornością, hi: कमज़ोर प्रतिरक्षा वाला, ko: 면역이 저하된, vi: suy giảm miễn dịch, id: imunokompromais, ar: منقوص المناعة }
+    picture: scene immunocompromised background=amber
 
   - id: fungal
     term: fungal
@@ -257,6 +277,7 @@ terms:
       - inNotes: Toenails thick, yellow and crumbly; clippings sent for [fungal] culture.
       - toColleague: He's neutropenic and antibiotics aren't working, so consider something [fungal], like Aspergillus.
     translations: { es: fúngico, pt: fúngico, fr: fongique, de: pilzbedingt, ru: грибковый, it: micotico, tr: mantar kaynaklı, pl: grzybiczy, hi: फफूँदजनित, ko: 진균성의, vi: do nấm, id: akibat jamur, ar: فطري }
+    picture: fungus
 
   - id: thrush
     term: thrush
@@ -269,6 +290,7 @@ terms:
       - fromPatient: Antibiotics always give me [thrush], with awful itching and a thick white discharge.
       - toPatient: Steroid inhalers can cause [thrush] in your mouth.
     translations: { es: candidiasis, pt: candidíase, fr: candidose, de: Soor, ru: молочница, it: candidosi, tr: pamukçuk, pl: drożdżyca, hi: कैंडिडा संक्रमण, ko: 칸디다증, vi: nhiễm nấm Candida, id: kandidiasis, ar: داء المبيضات }
+    picture: scene thrush background=blue
 
   - id: shingles
     term: shingles
@@ -281,6 +303,7 @@ terms:
       - inNotes: Burning vesicular rash in left T6 dermatome, stopping at the midline; diagnosis is [shingles].
       - fromPatient: The blisters from my [shingles] healed months ago, but that strip of skin still burns.
     translations: { es: herpes zóster, pt: herpes-zóster, fr: zona, de: Gürtelrose, ru: опоясывающий лишай, it: fuoco di Sant'Antonio, tr: zona, pl: półpasiec, hi: हर्पीज़ ज़ोस्टर, ko: 대상 포진, vi: zona thần kinh, id: cacar ular, ar: الحزام الناري }
+    picture: shingles-rash
 
   - id: norovirus
     term: norovirus
@@ -293,6 +316,7 @@ terms:
       - toPatient: The winter vomiting bug is properly called [norovirus].
       - fromPatient: Half the cruise ship had [norovirus], and we threw up for two days.
     translations: { es: norovirus, pt: norovírus, fr: norovirus, de: Norovirus, ru: норовирус, it: norovirus, tr: norovirüs, pl: norowirus, hi: नोरोवायरस, ko: 노로바이러스, vi: vi-rút Noro, id: norovirus, ar: فيروس نورو }
+    picture: scene norovirus background=purple
 
   - id: antibiotic-resistance
     term: antibiotic resistance
@@ -305,6 +329,7 @@ terms:
       - toPatient: "[Antibiotic resistance] means the bacteria have changed, so the usual tablets no longer kill them."
       - inNotes: Urine cultures show increasing [antibiotic resistance]; no oral agent remains effective.
     translations: { es: resistencia a los antibióticos, pt: resistência aos antibióticos, fr: antibiorésistance, de: Antibiotikaresistenz, ru: устойчивость к антибиотикам, it: antibiotico-resistenza, tr: antibiyotik direnci, pl: antybiotykooporność, hi: एंटीबायोटिक प्रतिरोध, ko: 항생제 내성, vi: kháng kháng sinh, id: resistansi antibiotik, ar: مقاومة المضادات الحيوية }
+    picture: scene antibiotic-resistance background=amber
 
   - id: antibody
     term: antibody
@@ -318,6 +343,7 @@ terms:
       - inNotes: Hepatitis C [antibody] positive but no virus detected, indicating past, cleared infection.
       - fromPatient: How long after the vaccine will I start making [antibodies]?
     translations: { es: anticuerpo, pt: anticorpo, fr: anticorps, de: Antikörper, ru: антитело, it: anticorpo, tr: antikor, pl: przeciwciało, hi: एंटीबॉडी, ko: 항체, vi: kháng thể, id: antibodi, ar: جسم مضاد }
+    picture: antibody
 
   - id: immunity
     term: immunity
@@ -329,6 +355,7 @@ terms:
       - toColleague: Babies too young for vaccines depend on herd [immunity] in the community.
       - inNotes: Never had chickenpox, and blood test confirms she has no [immunity].
     translations: { es: inmunidad, pt: imunidade, fr: immunité, de: Immunität, ru: иммунитет, it: immunità, tr: bağışıklık, pl: odporność, hi: रोग प्रतिरोधक क्षमता, ko: 면역, vi: miễn dịch, id: kekebalan, ar: مناعة }
+    picture: scene immunity background=green
 
   - id: hiv
     term: HIV
@@ -341,6 +368,7 @@ terms:
       - inNotes: Living with [HIV] since 2009; takes antiretrovirals daily and CD4 count is normal.
       - fromPatient: I take PrEP so that I don't get [HIV].
     translations: { es: VIH, pt: vírus da imunodeficiência humana, fr: VIH, de: HI-Virus, ru: ВИЧ, it: virus dell'immunodeficienza umana, tr: insan bağışıklık yetmezliği virüsü, pl: wirus HIV, hi: एचआईवी, ko: 인간 면역 결핍 바이러스, vi: vi-rút HIV, id: virus HIV, ar: فيروس نقص المناعة البشرية }
+    picture: scene hiv background=blue
 
   - id: tetanus
     term: tetanus
@@ -353,6 +381,7 @@ terms:
       - toColleague: Wounds containing soil or manure carry a [tetanus] risk.
       - inNotes: Unvaccinated gardener with locked jaw and arching spasms; [tetanus] suspected.
     translations: { es: tétanos, pt: tétano, fr: tétanos, de: Tetanus, ru: столбняк, it: tetano, tr: tetanos, pl: tężec, hi: टिटनेस, ko: 파상풍, vi: uốn ván, id: tetanus, ar: الكزاز }
+    picture: scene tetanus background=green
 
   - id: bacteraemia
     term: bacteraemia
@@ -367,6 +396,7 @@ terms:
       - toPatient: The germ has spread from your bladder into your bloodstream, which is called [bacteraemia].
       - inNotes: Cultures positive on three consecutive days; persistent [bacteraemia], so dialysis line removed.
     translations: { es: bacteriemia, pt: bacteremia, fr: bactériémie, de: Bakteriämie, ru: бактериемия, it: batteriemia, tr: bakteriyemi, pl: bakteriemia, hi: रक्त में जीवाणु, ko: 균혈증, vi: du khuẩn huyết, id: bakteremia, ar: تجرثم الدم }
+    picture: scene bacteraemia background=amber
 
   - id: transmission
     term: transmission
@@ -380,6 +410,7 @@ terms:
       - inNotes: Baby vaccinated at birth to prevent mother-to-child [transmission] of hepatitis B.
       - toColleague: For hepatitis A, the main route of [transmission] is faecal-oral.
     translations: { es: transmisión, pt: transmissão, fr: transmission, de: Übertragung, ru: передача инфекции, it: trasmissione, tr: bulaş, pl: przenoszenie zakażenia, hi: रोग का संचरण, ko: 전파, vi: sự lây truyền, id: penularan, ar: انتقال العدوى }
+    picture: scene transmission background=blue
 
   - id: incubation-period
     term: incubation period
@@ -391,6 +422,7 @@ terms:
       - toColleague: Flu's [incubation period] is only about two days.
       - inNotes: Fever began two months after return, well beyond the [incubation period] for dengue.
     translations: { es: período de incubación, pt: período de incubação, fr: période d'incubation, de: Inkubationszeit, ru: инкубационный период, it: periodo di incubazione, tr: kuluçka süresi, pl: okres wylęgania, hi: रोगोद्भवन अवधि, ko: 잠복기, vi: thời gian ủ bệnh, id: masa inkubasi, ar: فترة الحضانة }
+    picture: scene incubation-period background=purple
 
   - id: carrier
     term: carrier
@@ -402,6 +434,7 @@ terms:
       - toPatient: As a group B strep [carrier], you aren't ill, but your baby could catch it.
       - toColleague: The typhoid cases were traced to a healthy [carrier] who worked in the kitchen.
     translations: { es: portador, pt: portador, fr: porteur sain, de: Keimträger, ru: носитель, it: portatore, tr: taşıyıcı, pl: nosiciel, hi: वाहक, ko: 보균자, vi: người lành mang mầm bệnh, id: pembawa kuman, ar: حامل للمرض }
+    picture: scene carrier background=amber
 
   - id: viral-load
     term: viral load
@@ -414,6 +447,7 @@ terms:
       - inNotes: Missed several weeks of antiretrovirals; [viral load] has risen to 40,000 copies/mL.
       - toColleague: Her hepatitis B [viral load] is very high, so the baby will need extra protection.
     translations: { es: carga viral, pt: carga viral, fr: charge virale, de: Viruslast, ru: вирусная нагрузка, it: carica virale, tr: viral yük, pl: poziom wiremii, hi: वायरल लोड, ko: 바이러스 부하량, vi: tải lượng vi-rút, id: jumlah virus, ar: الحمل الفيروسي }
+    picture: scene viral-load background=green
 
   - id: glandular-fever
     term: glandular fever
@@ -427,6 +461,7 @@ terms:
       - fromPatient: Did I catch [glandular fever] from kissing?
       - toPatient: Epstein-Barr virus causes [glandular fever], and the tiredness can last for months.
     translations: { es: mononucleosis infecciosa, pt: mononucleose, fr: mononucléose infectieuse, de: Pfeiffersches Drüsenfieber, ru: инфекционный мононуклеоз, it: mononucleosi, tr: enfeksiyöz mononükleoz, pl: mononukleoza zakaźna, hi: ग्रंथि ज्वर, ko: 전염성 단핵구증, vi: tăng bạch cầu đơn nhân nhiễm trùng, id: mononukleosis, ar: الحمى الغدية }
+    picture: scene glandular-fever background=purple
 
   - id: malaria
     term: malaria
@@ -438,6 +473,7 @@ terms:
       - inNotes: Rigors after trip to Nigeria; blood film confirms falciparum [malaria].
       - fromPatient: I was bitten a lot in Uganda, and I forgot to take my [malaria] tablets.
     translations: { es: paludismo, pt: malária, fr: paludisme, de: Malaria, ru: малярия, it: malaria, tr: sıtma, pl: malaria, hi: मलेरिया, ko: 말라리아, vi: sốt rét, id: malaria, ar: الملاريا }
+    picture: scene malaria background=green
 
   - id: parasite
     term: parasite
@@ -449,6 +485,7 @@ terms:
       - inNotes: Chronic diarrhoea after backpacking; three stools sent for ova, cysts and [parasites].
       - fromPatient: I drank from a stream and picked up a [parasite] called giardia.
     translations: { es: parásito, pt: parasita, fr: parasite, de: Parasit, ru: паразит, it: parassita, tr: parazit, pl: pasożyt, hi: परजीवी, ko: 기생충, vi: ký sinh trùng, id: parasit, ar: طفيلي }
+    picture: parasite
 
   - id: notifiable-disease
     term: notifiable disease
@@ -461,3 +498,4 @@ terms:
       - toPatient: Because TB is a [notifiable disease], the law requires me to report your case.
       - inNotes: Suspected whooping cough; statutory [notifiable disease] form sent to the health protection team.
     translations: { es: enfermedad de declaración obligatoria, pt: doença de notificação compulsória, fr: maladie à déclaration obligatoire, de: meldepflichtige Krankheit, ru: "заболевание, подлежащее обязательной регистрации", it: malattia soggetta a notifica, tr: bildirimi zorunlu hastalık, pl: choroba podlegająca zgłoszeniu, hi: अधिसूचनीय रोग, ko: 법정 감염병, vi: bệnh phải khai báo, id: penyakit wajib lapor, ar: مرض واجب الإبلاغ }
+    picture: scene notifiable-disease background=blue
