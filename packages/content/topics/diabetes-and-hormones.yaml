@@ -18,6 +18,7 @@ terms:
       - fromPatient: I'm always thirsty and there's sugar in my urine; have I got [diabetes]?
       - inNotes: Steroid-induced [diabetes]; glucose readings now improving on gliclazide.
     translations: { es: diabetes, pt: diabetes, fr: diabète, de: Diabetes, ru: сахарный диабет, it: diabete, tr: diyabet, pl: cukrzyca, hi: मधुमेह, ko: 당뇨병, vi: đái tháo đường, id: diabetes melitus, ar: داء السكري }
+    picture: scene diabetes
 
   - id: blood-glucose
     term: blood glucose
@@ -32,6 +33,7 @@ terms:
       - toColleague: Her [blood glucose] before breakfast was 6.2.
       - inNotes: Orange juice given; [blood glucose] up from 3.1 to 5.4 after fifteen minutes.
     translations: { es: glucemia, pt: glicemia, fr: glycémie, de: Blutzucker, ru: уровень глюкозы в крови, it: glicemia, tr: kan şekeri, pl: glikemia, hi: रक्त शर्करा, ko: 혈당, vi: đường huyết, id: gula darah, ar: سكر الدم }
+    picture: scene blood-glucose background=blue
 
   - id: insulin
     term: insulin
@@ -43,6 +45,7 @@ terms:
       - toColleague: Don't inject his rapid-acting [insulin] until his meal tray has arrived.
       - fromPatient: The diabetes tablets aren't enough any more, so I have to inject [insulin].
     translations: { es: insulina, pt: insulina, fr: insuline, de: Insulin, ru: инсулин, it: insulina, tr: insülin, pl: insulina, hi: इंसुलिन, ko: 인슐린, vi: insulin, id: insulin, ar: إنسولين }
+    picture: scene insulin
 
   - id: hypoglycaemia
     term: hypoglycaemia
@@ -57,6 +60,7 @@ terms:
       - inNotes: Sweaty and confused, with glucose 2.4; [hypoglycaemia] treated with oral gel.
       - fromPatient: I carry jelly sweets everywhere in case of [hypoglycaemia].
     translations: { es: hipoglucemia, pt: hipoglicemia, fr: hypoglycémie, de: Hypoglykämie, ru: гипогликемия, it: ipoglicemia, tr: hipoglisemi, pl: hipoglikemia, hi: रक्त शर्करा की कमी, ko: 저혈당, vi: hạ đường huyết, id: hipoglikemia, ar: نقص سكر الدم }
+    picture: scene hypoglycaemia
 
   - id: hyperglycaemia
     term: hyperglycaemia
@@ -71,6 +75,7 @@ terms:
       - toPatient: When your sugar runs high, which we call [hyperglycaemia], you'll feel thirsty and tired.
       - toColleague: Two missed insulin doses explain his [hyperglycaemia].
     translations: { es: hiperglucemia, pt: hiperglicemia, fr: hyperglycémie, de: Hyperglykämie, ru: гипергликемия, it: iperglicemia, tr: hiperglisemi, pl: hiperglikemia, hi: रक्त शर्करा की अधिकता, ko: 고혈당, vi: tăng đường huyết, id: hiperglikemia, ar: فرط سكر الدم }
+    picture: scene hyperglycaemia background=amber
 
   - id: type-2-diabetes
     term: type 2 diabetes
@@ -83,6 +88,7 @@ terms:
       - toPatient: Losing weight can sometimes put [type 2 diabetes] into remission.
       - inNotes: Diagnosed with [type 2 diabetes] at 62; controlled by diet alone.
     translations: { es: diabetes tipo 2, pt: diabetes tipo 2, fr: diabète de type 2, de: Typ-2-Diabetes, ru: диабет 2 типа, it: diabete di tipo 2, tr: tip 2 diyabet, pl: cukrzyca typu 2, hi: टाइप 2 मधुमेह, ko: 제2형 당뇨병, vi: đái tháo đường típ 2, id: diabetes tipe 2, ar: السكري من النوع الثاني }
+    picture: scene type-2-diabetes
 
   - id: type-1-diabetes
     term: type 1 diabetes
@@ -95,6 +101,7 @@ terms:
       - toPatient: In [type 1 diabetes], the pancreas stops making insulin.
       - inNotes: Thin twelve-year-old with thirst, ketones and positive islet antibodies; new [type 1 diabetes].
     translations: { es: diabetes tipo 1, pt: diabetes tipo 1, fr: diabète de type 1, de: Typ-1-Diabetes, ru: диабет 1 типа, it: diabete di tipo 1, tr: tip 1 diyabet, pl: cukrzyca typu 1, hi: टाइप 1 मधुमेह, ko: 제1형 당뇨병, vi: đái tháo đường típ 1, id: diabetes tipe 1, ar: السكري من النوع الأول }
+    picture: scene type-1-diabetes
 
   - id: glucose
     term: glucose
@@ -107,6 +114,7 @@ terms:
       - toColleague: She's having a hypo but can swallow safely, so give her some [glucose] tablets.
       - toPatient: This tablet makes your kidneys pass the extra [glucose], or sugar, into your urine.
     translations: { es: glucosa, pt: glicose, fr: glucose, de: Glukose, ru: глюкоза, it: glucosio, tr: glukoz, pl: glukoza, hi: ग्लूकोज़, ko: 포도당, vi: đường glucose, id: glukosa, ar: غلوكوز }
+    picture: glucose
 
   - id: hba1c
     term: HbA1c
@@ -120,6 +128,7 @@ terms:
       - inNotes: Diabetes review; [HbA1c] improved from 75 to 53 mmol/mol.
       - toColleague: Her [HbA1c] of ten percent shows poor long-term control.
     translations: { es: hemoglobina glucosilada, pt: hemoglobina glicada, fr: hémoglobine glyquée, de: Langzeitblutzucker, ru: гликированный гемоглобин, it: emoglobina glicata, tr: glikozile hemoglobin, pl: hemoglobina glikowana, hi: ग्लाइकेटेड हीमोग्लोबिन, ko: 당화혈색소, vi: chỉ số HbA1c, id: hemoglobin terglikasi, ar: السكر التراكمي }
+    picture: scene hba1c background=blue
 
   - id: ketones
     term: ketones
@@ -131,6 +140,7 @@ terms:
       - toPatient: Without insulin, your body burns fat and makes acids called [ketones].
       - toColleague: I can smell [ketones] on her breath.
     translations: { es: cuerpos cetónicos, pt: cetonas, fr: corps cétoniques, de: Ketonkörper, ru: кетоны, it: chetoni, tr: keton, pl: ciała ketonowe, hi: कीटोन, ko: 케톤, vi: thể ceton, id: keton, ar: كيتونات }
+    picture: scene ketones background=green
 
   - id: diabetic-ketoacidosis
     term: diabetic ketoacidosis
@@ -143,6 +153,7 @@ terms:
       - toColleague: Her insulin pump failed overnight, and now she's vomiting and breathing deeply with [diabetic ketoacidosis].
       - toPatient: Stopping your insulin could put you into [diabetic ketoacidosis].
     translations: { es: cetoacidosis diabética, pt: cetoacidose diabética, fr: acidocétose diabétique, de: diabetische Ketoazidose, ru: диабетический кетоацидоз, it: chetoacidosi diabetica, tr: diyabetik ketoasidoz, pl: cukrzycowa kwasica ketonowa, hi: डायबिटिक कीटोएसिडोसिस, ko: 당뇨병성 케톤산증, vi: nhiễm toan ceton do đái tháo đường, id: ketoasidosis diabetik, ar: الحماض الكيتوني السكري }
+    picture: scene diabetic-ketoacidosis background=purple
 
   - id: sliding-scale
     term: sliding scale
@@ -155,6 +166,7 @@ terms:
       - toPatient: On the [sliding scale], the higher your sugar is, the more insulin you get.
       - inNotes: Insulin was adjusted hourly according to the [sliding scale].
     translations: { es: escala móvil de insulina, pt: escala de correção de insulina, fr: protocole d'insuline selon la glycémie, de: Insulin-Korrekturschema, ru: скользящая шкала инсулина, it: schema insulinico al bisogno, tr: kan şekerine göre insülin şeması, pl: ruchoma skala insuliny, hi: इंसुलिन स्लाइडिंग स्केल, ko: 인슐린 슬라이딩 스케일, vi: thang trượt insulin, id: skala luncur insulin, ar: جدول الإنسولين المتدرج }
+    picture: scene sliding-scale background=blue
 
   - id: glucometer
     term: glucometer
@@ -168,6 +180,7 @@ terms:
       - toPatient: Slide the test strip into your [glucometer].
       - fromPatient: I haven't checked my sugars this week, because my [glucometer] needs a new battery.
     translations: { es: glucómetro, pt: glicosímetro, fr: lecteur de glycémie, de: Blutzuckermessgerät, ru: глюкометр, it: glucometro, tr: şeker ölçüm cihazı, pl: glukometr, hi: ग्लूकोमीटर, ko: 혈당 측정기, vi: máy đo đường huyết, id: glukometer, ar: جهاز قياس السكر }
+    picture: glucometer
 
   - id: insulin-pen
     term: insulin pen
@@ -179,6 +192,7 @@ terms:
       - toPatient: Screw a new needle onto your [insulin pen].
       - inNotes: Sugars high all weekend; cartridge in her [insulin pen] was found to be cracked.
     translations: { es: pluma de insulina, pt: caneta de insulina, fr: stylo à insuline, de: Insulinpen, ru: инсулиновая шприц-ручка, it: penna per insulina, tr: insülin kalemi, pl: wstrzykiwacz insuliny, hi: इंसुलिन पेन, ko: 인슐린 펜, vi: bút tiêm insulin, id: pena insulin, ar: قلم الإنسولين }
+    picture: insulin-pen
 
   - id: hormone
     term: hormone
@@ -190,6 +204,7 @@ terms:
       - fromPatient: I cry at everything since having the baby; is it just my [hormones]?
       - inNotes: Short for his age, and tests confirm growth [hormone] deficiency.
     translations: { es: hormona, pt: hormônio, fr: hormone, de: Hormon, ru: гормон, it: ormone, tr: hormon, pl: hormon, hi: हार्मोन, ko: 호르몬, vi: nội tiết tố, id: hormon, ar: هرمون }
+    picture: scene hormone background=blue
 
   - id: underactive-thyroid
     term: underactive thyroid
@@ -201,6 +216,7 @@ terms:
       - toPatient: Feeling cold and tired and putting on weight can all come from an [underactive thyroid].
       - toColleague: Her TSH is very high and her T4 is low, so she has an [underactive thyroid].
     translations: { es: hipotiroidismo, pt: hipotireoidismo, fr: hypothyroïdie, de: Schilddrüsenunterfunktion, ru: гипотиреоз, it: ipotiroidismo, tr: az çalışan tiroid, pl: niedoczynność tarczycy, hi: कम सक्रिय थायरॉइड, ko: 갑상선 기능 저하증, vi: suy giáp, id: hipotiroid, ar: خمول الغدة الدرقية }
+    picture: scene underactive-thyroid
 
   - id: overactive-thyroid
     term: overactive thyroid
@@ -212,6 +228,7 @@ terms:
       - toColleague: Graves' disease is the cause of her [overactive thyroid].
       - fromPatient: My hands have stopped shaking since I started carbimazole for my [overactive thyroid].
     translations: { es: hipertiroidismo, pt: hipertireoidismo, fr: hyperthyroïdie, de: Schilddrüsenüberfunktion, ru: гипертиреоз, it: ipertiroidismo, tr: aşırı çalışan tiroid, pl: nadczynność tarczycy, hi: अतिसक्रिय थायरॉइड, ko: 갑상선 기능 항진증, vi: cường giáp, id: hipertiroid, ar: فرط نشاط الغدة الدرقية }
+    picture: scene overactive-thyroid
 
   - id: obesity
     term: obesity
@@ -224,6 +241,7 @@ terms:
       - toColleague: A BMI over thirty is classed as [obesity].
       - fromPatient: I've struggled with [obesity] all my life, and no diet keeps the weight off.
     translations: { es: obesidad, pt: obesidade, fr: obésité, de: Adipositas, ru: ожирение, it: obesità, tr: obezite, pl: otyłość, hi: मोटापा, ko: 비만, vi: béo phì, id: obesitas, ar: السمنة }
+    picture: patient(pose=on-scales,build=heavy) tape-measure
 
   - id: hyperkalaemia
     term: hyperkalaemia
@@ -238,6 +256,7 @@ terms:
       - toColleague: Those tall, tented T waves suggest [hyperkalaemia].
       - toPatient: Spironolactone can make your potassium rise, so we'll test your blood for [hyperkalaemia].
     translations: { es: hiperpotasemia, pt: hipercalemia, fr: hyperkaliémie, de: Hyperkaliämie, ru: гиперкалиемия, it: iperkaliemia, tr: hiperkalemi, pl: hiperkaliemia, hi: खून में पोटैशियम की अधिकता, ko: 고칼륨혈증, vi: tăng kali máu, id: hiperkalemia, ar: فرط بوتاسيوم الدم }
+    picture: scene hyperkalaemia background=purple
 
   - id: hypokalaemia
     term: hypokalaemia
@@ -252,6 +271,7 @@ terms:
       - inNotes: Weak after a week of diarrhoea; [hypokalaemia] of 2.6, with U waves on ECG.
       - toPatient: Your water tablet has washed out too much potassium, and that [hypokalaemia] explains your cramps.
     translations: { es: hipopotasemia, pt: hipocalemia, fr: hypokaliémie, de: Hypokaliämie, ru: гипокалиемия, it: ipokaliemia, tr: hipokalemi, pl: hipokaliemia, hi: खून में पोटैशियम की कमी, ko: 저칼륨혈증, vi: hạ kali máu, id: hipokalemia, ar: نقص بوتاسيوم الدم }
+    picture: lab label(text=K+,colour=purple)+down level=low
 
   - id: hyponatraemia
     term: hyponatraemia
@@ -266,6 +286,7 @@ terms:
       - toPatient: The salt in your blood is too diluted, so we're limiting drinks to treat this [hyponatraemia].
       - toColleague: In chronic [hyponatraemia], the sodium must rise slowly.
     translations: { es: hiponatremia, pt: hiponatremia, fr: hyponatrémie, de: Hyponatriämie, ru: гипонатриемия, it: iponatriemia, tr: hiponatremi, pl: hiponatremia, hi: खून में सोडियम की कमी, ko: 저나트륨혈증, vi: hạ natri máu, id: hiponatremia, ar: نقص صوديوم الدم }
+    picture: scene hyponatraemia background=blue
 
   - id: hypercalcaemia
     term: hypercalcaemia
@@ -280,6 +301,7 @@ terms:
       - toColleague: An overactive parathyroid gland is causing his [hypercalcaemia].
       - toPatient: You have [hypercalcaemia], so the drip is there to flush out the extra calcium.
     translations: { es: hipercalcemia, pt: hipercalcemia, fr: hypercalcémie, de: Hyperkalzämie, ru: гиперкальциемия, it: ipercalcemia, tr: hiperkalsemi, pl: hiperkalcemia, hi: खून में कैल्शियम की अधिकता, ko: 고칼슘혈증, vi: tăng canxi máu, id: hiperkalsemia, ar: فرط كالسيوم الدم }
+    picture: scene hypercalcaemia background=green
 
   - id: test-strip
     term: test strip
@@ -291,6 +313,7 @@ terms:
       - fromPatient: These [test strips] don't fit my new meter.
       - toColleague: The meter shows an error because there wasn't enough blood on the [test strip].
     translations: { es: tira reactiva, pt: tira reagente, fr: bandelette réactive, de: Teststreifen, ru: тест-полоска, it: striscia reattiva, tr: ölçüm çubuğu, pl: pasek testowy, hi: टेस्ट स्ट्रिप, ko: 혈당 시험지, vi: que thử, id: strip tes, ar: شريط اختبار }
+    picture: test-strip
 
   - id: lancet
     term: lancet
@@ -304,6 +327,7 @@ terms:
       - fromPatient: I reuse the same [lancet] for my finger pricks until it goes blunt.
       - toColleague: Use the newborn-size [lancet] for a heel prick, so it doesn't go too deep.
     translations: { es: lanceta, pt: lanceta, fr: lancette, de: Lanzette, ru: ланцет, it: lancetta pungidito, tr: lanset, pl: lancet do nakłuwacza, hi: लैंसेट, ko: 채혈침, vi: kim chích máu, id: lanset, ar: إبرة وخز }
+    picture: lancet
 
   - id: basal-insulin
     term: basal insulin
@@ -317,6 +341,7 @@ terms:
       - toColleague: Skip her mealtime doses while she's fasting, but never stop the [basal insulin].
       - inNotes: He takes glargine as his [basal insulin].
     translations: { es: insulina basal, pt: insulina basal, fr: insuline basale, de: Basalinsulin, ru: базальный инсулин, it: insulina basale, tr: bazal insülin, pl: insulina bazowa, hi: बेसल इंसुलिन, ko: 기저 인슐린, vi: insulin nền, id: insulin basal, ar: إنسولين قاعدي }
+    picture: scene basal-insulin background=blue
 
   - id: continuous-glucose-monitor
     term: continuous glucose monitor
@@ -330,6 +355,7 @@ terms:
       - toPatient: A [continuous glucose monitor] means far fewer finger pricks.
       - inNotes: Sensor data from her [continuous glucose monitor] show unnoticed lows at around 03:00.
     translations: { es: monitor continuo de glucosa, pt: monitor contínuo de glicose, fr: capteur de glucose en continu, de: kontinuierliches Glukosemesssystem, ru: система непрерывного мониторинга глюкозы, it: sensore glicemico continuo, tr: sürekli glukoz izlem cihazı, pl: system ciągłego monitorowania glikemii, hi: निरंतर ग्लूकोज़ मॉनिटर, ko: 연속 혈당 측정기, vi: máy theo dõi đường huyết liên tục, id: pemantau glukosa kontinu, ar: جهاز المراقبة المستمرة للسكر }
+    picture: scene continuous-glucose-monitor background=green
 
   - id: insulin-pump
     term: insulin pump
@@ -341,6 +367,7 @@ terms:
       - inNotes: Ketones rose after the tubing of her [insulin pump] kinked; infusion set changed.
       - toPatient: Please disconnect your [insulin pump] before the MRI.
     translations: { es: bomba de insulina, pt: bomba de insulina, fr: pompe à insuline, de: Insulinpumpe, ru: инсулиновая помпа, it: microinfusore di insulina, tr: insülin pompası, pl: pompa insulinowa, hi: इंसुलिन पंप, ko: 인슐린 펌프, vi: máy bơm insulin, id: pompa insulin, ar: مضخة الإنسولين }
+    picture: scene insulin-pump background=blue
 
   - id: diabetic-foot
     term: diabetic foot
@@ -352,6 +379,7 @@ terms:
       - toPatient: With your high sugars, that sore toe must be seen in the [diabetic foot] clinic.
       - toColleague: Good [diabetic foot] care prevents amputations.
     translations: { es: pie diabético, pt: pé diabético, fr: pied diabétique, de: diabetischer Fuß, ru: диабетическая стопа, it: piede diabetico, tr: diyabetik ayak, pl: stopa cukrzycowa, hi: डायबिटिक फ़ुट, ko: 당뇨발, vi: bàn chân đái tháo đường, id: kaki diabetik, ar: القدم السكرية }
+    picture: scene diabetic-foot background=purple
 
   - id: retinopathy
     term: retinopathy
@@ -365,6 +393,7 @@ terms:
       - fromPatient: I had laser eye treatment for my [retinopathy].
       - inNotes: Fundoscopy shows microaneurysms and dot haemorrhages, consistent with background [retinopathy].
     translations: { es: retinopatía, pt: retinopatia, fr: rétinopathie, de: Retinopathie, ru: ретинопатия, it: retinopatia, tr: retinopati, pl: retinopatia, hi: रेटिनोपैथी, ko: 망막병증, vi: bệnh võng mạc, id: retinopati, ar: اعتلال الشبكية }
+    picture: scene retinopathy background=blue
 
   - id: prediabetes
     term: prediabetes
@@ -378,6 +407,7 @@ terms:
       - inNotes: HbA1c 44 mmol/mol, indicating [prediabetes]; referred to the prevention programme.
       - fromPatient: Does [prediabetes] always turn into type 2?
     translations: { es: prediabetes, pt: pré-diabetes, fr: prédiabète, de: Prädiabetes, ru: предиабет, it: prediabete, tr: prediyabet, pl: stan przedcukrzycowy, hi: प्रीडायबिटीज़, ko: 당뇨병 전단계, vi: tiền đái tháo đường, id: pradiabetes, ar: مقدمات السكري }
+    picture: gauge glucose level=borderline
 
   - id: endocrine
     term: endocrine
@@ -391,6 +421,7 @@ terms:
       - toColleague: Her hormone results make no sense to me, so I've asked the [endocrine] team.
       - inNotes: Severe hypertension at 26; screening for [endocrine] causes such as Cushing's and phaeochromocytoma.
     translations: { es: endocrino, pt: endócrino, fr: endocrinien, de: endokrin, ru: эндокринный, it: endocrino, tr: endokrin, pl: endokrynny, hi: अंतःस्रावी, ko: 내분비의, vi: thuộc nội tiết, id: endokrin, ar: متعلق بالغدد الصماء }
+    picture: scene endocrine background=blue
 
   - id: metabolism
     term: metabolism
@@ -402,6 +433,7 @@ terms:
       - fromPatient: I blame my weight on a slow [metabolism].
       - inNotes: Drowsy newborn with acidosis and high ammonia; possible inborn error of [metabolism].
     translations: { es: metabolismo, pt: metabolismo, fr: métabolisme, de: Stoffwechsel, ru: обмен веществ, it: metabolismo, tr: metabolizma, pl: przemiana materii, hi: चयापचय, ko: 신진대사, vi: sự trao đổi chất, id: metabolisme, ar: الأيض }
+    picture: scene metabolism
 
   - id: glucagon
     term: glucagon
@@ -413,6 +445,7 @@ terms:
       - toPatient: This [glucagon] injection makes her liver release stored sugar.
       - inNotes: Two severe hypos this year; partner trained to use the emergency [glucagon] kit.
     translations: { es: glucagón, pt: glucagon, fr: glucagon, de: Glukagon, ru: глюкагон, it: glucagone, tr: glukagon, pl: glukagon, hi: ग्लूकागॉन, ko: 글루카곤, vi: glucagon, id: glukagon, ar: غلوكاغون }
+    picture: scene glucagon background=blue
 
   - id: insulin-resistance
     term: insulin resistance
@@ -424,6 +457,7 @@ terms:
       - inNotes: Polycystic ovaries and dark, velvety neck creases, both pointing to [insulin resistance].
       - toPatient: Losing belly fat reduces your [insulin resistance].
     translations: { es: resistencia a la insulina, pt: resistência à insulina, fr: insulinorésistance, de: Insulinresistenz, ru: инсулинорезистентность, it: insulino-resistenza, tr: insülin direnci, pl: insulinooporność, hi: इंसुलिन प्रतिरोध, ko: 인슐린 저항성, vi: kháng insulin, id: resistensi insulin, ar: مقاومة الإنسولين }
+    picture: scene insulin-resistance background=amber
 
   - id: carb-counting
     term: carb counting
@@ -436,6 +470,7 @@ terms:
       - fromPatient: I weigh my pasta and rice for [carb counting].
       - inNotes: Guesses her mealtime doses; dietitian to teach [carb counting] using food labels.
     translations: { es: conteo de carbohidratos, pt: contagem de carboidratos, fr: comptage des glucides, de: Kohlenhydratberechnung, ru: подсчёт углеводов, it: conta dei carboidrati, tr: karbonhidrat sayımı, pl: liczenie węglowodanów, hi: कार्बोहाइड्रेट की गिनती, ko: 탄수화물 계산, vi: tính lượng bột đường, id: penghitungan karbohidrat, ar: حساب الكربوهيدرات }
+    picture: scene carb-counting background=green
 
   - id: glucose-tolerance-test
     term: glucose tolerance test
@@ -449,6 +484,7 @@ terms:
       - inNotes: Previous baby weighed 4.7 kg; [glucose tolerance test] booked for 26 weeks.
       - fromPatient: The [glucose tolerance test] drink was horribly sweet.
     translations: { es: prueba de tolerancia a la glucosa, pt: teste de tolerância à glicose, fr: hyperglycémie provoquée par voie orale, de: Glukosetoleranztest, ru: глюкозотолерантный тест, it: curva da carico di glucosio, tr: şeker yükleme testi, pl: test obciążenia glukozą, hi: ग्लूकोज़ टॉलरेंस टेस्ट, ko: 당부하 검사, vi: nghiệm pháp dung nạp glucose, id: tes toleransi glukosa, ar: اختبار تحمل الغلوكوز }
+    picture: scene glucose-tolerance-test background=blue
 
   - id: polydipsia
     term: polydipsia
@@ -463,6 +499,7 @@ terms:
       - toColleague: His [polydipsia] has him refilling his water jug constantly.
       - toPatient: That thirst you can never satisfy is called [polydipsia], and it comes from high sugar.
     translations: { es: polidipsia, pt: polidipsia, fr: polydipsie, de: Polydipsie, ru: полидипсия, it: polidipsia, tr: polidipsi, pl: polidypsja, hi: अत्यधिक प्यास, ko: 다음증, vi: chứng uống nhiều, id: polidipsia, ar: عطاش }
+    picture: scene polydipsia
 
   - id: goitre
     term: goitre
@@ -476,6 +513,7 @@ terms:
       - inNotes: Large multinodular [goitre] that rises on swallowing and pushes the trachea to the left.
       - fromPatient: My [goitre] has grown so big that I can't button my collar.
     translations: { es: bocio, pt: bócio, fr: goitre, de: Struma, ru: зоб, it: gozzo, tr: guatr, pl: wole, hi: घेंघा, ko: 갑상선종, vi: bướu cổ, id: gondok, ar: تضخم الغدة الدرقية }
+    picture: scene goitre background=blue
 
   - id: adrenal-insufficiency
     term: adrenal insufficiency
@@ -488,3 +526,4 @@ terms:
       - fromPatient: I have [adrenal insufficiency], so I need extra hydrocortisone whenever I'm ill.
       - inNotes: Hypotensive and vomiting after abruptly stopping long-term prednisolone; treating as [adrenal insufficiency].
     translations: { es: insuficiencia suprarrenal, pt: insuficiência adrenal, fr: insuffisance surrénalienne, de: Nebenniereninsuffizienz, ru: надпочечниковая недостаточность, it: insufficienza surrenalica, tr: adrenal yetmezlik, pl: niedoczynność kory nadnerczy, hi: एड्रिनल ग्रंथि की अपर्याप्तता, ko: 부신 기능 부전, vi: suy thượng thận, id: insufisiensi adrenal, ar: قصور الغدة الكظرية }
+    picture: scene adrenal-insufficiency
