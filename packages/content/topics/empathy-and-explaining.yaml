@@ -101,7 +101,7 @@ terms:
       - toPatient: Just [bear with me] while I find your notes.
       - toPatient: These questions are a bit tedious, but [bear with me]; there are only two more.
       - toColleague: The computer has frozen again, so [bear with me] a second.
-    translations: { es: tenga un poco de paciencia, pt: tenha um pouquinho de paciência, fr: accordez-moi un instant, de: einen Moment Geduld bitte, ru: подождите немного, it: abbia un attimo di pazienza, tr: biraz sabrınızı rica ediyorum, pl: proszę o chwilę cierpliwości, hi: ज़रा धीरज रखिए, ko: 잠시만 양해해 주세요, vi: xin kiên nhẫn chờ tôi một chút, id: mohon bersabar sebentar, ar: تحمّلني قليلًا }
+    translations: { es: tenga un poco de paciencia, pt: tenha um pouquinho de paciência, fr: accordez-moi un instant, de: bitte einen Moment Geduld, ru: подождите немного, it: abbia un attimo di pazienza, tr: biraz sabrınızı rica ediyorum, pl: proszę o chwilę cierpliwości, hi: ज़रा धीरज रखिए, ko: 잠시만 양해해 주세요, vi: xin kiên nhẫn chờ tôi một chút, id: mohon bersabar sebentar, ar: تحمّلني قليلًا }
     picture: scene bear-with-me
 
   - id: youre-doing-well
@@ -160,7 +160,7 @@ terms:
     examples:
       - toPatient: The tumour is benign; [in other words], it isn't cancer.
       - toPatient: You're nil by mouth, or, [in other words], you can't eat or drink anything.
-      - fromPatient: So, [in other words], my heart isn't pumping as well as it should?
+      - fromPatient: The letter says ventricular impairment, so [in other words], my heart isn't pumping well?
     translations: { es: en otras palabras, pt: em outras palavras, fr: autrement dit, de: mit anderen Worten, ru: другими словами, it: in altre parole, tr: başka bir deyişle, pl: innymi słowy, hi: दूसरे शब्दों में, ko: 다시 말해서, vi: nói cách khác, id: dengan kata lain, ar: بعبارة أخرى }
     picture: scene in-other-words
 
@@ -169,6 +169,7 @@ terms:
     ipa: ɪts ˌʌndərˈstændəbəl
     partOfSpeech: phrase
     definition: Said to tell someone that their feeling is natural in their situation.
+    synonymIds: [im-sorry-to-hear-that]
     examples:
       - toPatient: "[It's understandable] that you feel nervous about surgery."
       - toPatient: Please don't apologise for crying; after the week you've had, [it's understandable].
@@ -197,7 +198,7 @@ terms:
       - toPatient: Sedation or throat spray would both be fine, so [it's up to you].
       - toPatient: "[It's up to you] whether we tell your family."
       - fromPatient: Use whichever arm you like, nurse; [it's up to you].
-    translations: { es: usted decide, pt: você é quem decide, fr: c'est vous qui décidez, de: das ist Ihre Entscheidung, ru: решать вам, it: sta a lei decidere, tr: karar sizin, pl: decyzja należy do ciebie, hi: फ़ैसला आपका है, ko: 원하시는 대로 정하시면 됩니다, vi: tùy anh chị quyết định, id: keputusan ada di tangan Anda, ar: القرار يعود إليك }
+    translations: { es: usted decide, pt: você é quem decide, fr: c'est vous qui décidez, de: das ist Ihre Entscheidung, ru: решать вам, it: sta a lei decidere, tr: karar sizin, pl: decyzja należy do pana, hi: फ़ैसला आपका है, ko: 원하시는 대로 정하시면 됩니다, vi: tùy anh chị quyết định, id: keputusan ada di tangan Anda, ar: القرار يعود إليك }
     picture: scene its-up-to-you
 
   - id: youre-in-good-hands
@@ -209,7 +210,7 @@ terms:
       - toPatient: Ms Shah has done this operation hundreds of times, so [you're in good hands].
       - toPatient: "[You're in good hands] with our most experienced midwife."
       - toPatient: My shift is ending, but [you're in good hands]; Daniel is an excellent nurse.
-    translations: { es: está en buenas manos, pt: você está em boas mãos, fr: vous êtes entre de bonnes mains, de: Sie sind in guten Händen, ru: вы в надёжных руках, it: è in buone mani, tr: emin ellerdesiniz, pl: jesteś w dobrych rękach, hi: आप सुरक्षित हाथों में हैं, ko: 믿고 맡기셔도 됩니다, vi: anh chị đang được chăm sóc rất tốt, id: Anda berada di tangan yang tepat, ar: أنت في أيدٍ أمينة }
+    translations: { es: está en buenas manos, pt: você está em boas mãos, fr: vous êtes entre de bonnes mains, de: Sie sind in guten Händen, ru: вы в надёжных руках, it: è in buone mani, tr: emin ellerdesiniz, pl: jest pan w dobrych rękach, hi: आप सुरक्षित हाथों में हैं, ko: 믿고 맡기셔도 됩니다, vi: anh chị đang được chăm sóc rất tốt, id: Anda berada di tangan yang tepat, ar: أنت في أيدٍ أمينة }
     picture: scene youre-in-good-hands background=purple
 
   - id: nothing-to-worry-about
@@ -222,7 +223,7 @@ terms:
       - toPatient: A small bruise is [nothing to worry about].
       - fromPatient: Is this mole dangerous, doctor, or is it [nothing to worry about]?
       - toPatient: That beeping is [nothing to worry about]; it just means your drip has finished.
-    translations: { es: nada de qué preocuparse, pt: nada com que se preocupar, fr: rien d'inquiétant, de: kein Grund zur Sorge, ru: ничего страшного, it: niente di preoccupante, tr: endişelenecek bir şey yok, pl: nie ma się czym martwić, hi: चिंता की कोई बात नहीं, ko: 걱정하실 것 없습니다, vi: không có gì đáng lo, id: tidak perlu dikhawatirkan, ar: لا داعي للقلق }
+    translations: { es: nada de que preocuparse, pt: nada com que se preocupar, fr: rien d'inquiétant, de: kein Grund zur Sorge, ru: ничего страшного, it: niente di preoccupante, tr: endişelenecek bir şey yok, pl: nie ma się czym martwić, hi: चिंता की कोई बात नहीं, ko: 걱정하실 것 없습니다, vi: không có gì đáng lo, id: tidak perlu dikhawatirkan, ar: لا داعي للقلق }
     picture: scene nothing-to-worry-about
 
   - id: put-your-mind-at-rest
@@ -267,6 +268,7 @@ terms:
     ipa: wʊd ju bi ˈwɪlɪŋ tə
     partOfSpeech: phrase
     definition: Used to ask gently whether someone is ready to try something they may not want.
+    synonymIds: [would-you-mind]
     examples:
       - toPatient: If quitting feels too hard, [would you be willing to] cut down first?
       - toPatient: "[Would you be willing to] talk to a counsellor?"
@@ -294,7 +296,7 @@ terms:
     examples:
       - toPatient: Let's weigh up the [pros and cons] of surgery.
       - fromPatient: Before I decide, what are the [pros and cons] of having an epidural?
-      - inNotes: Discussed [pros and cons] of anticoagulation, namely fewer strokes but more bleeding.
+      - inNotes: Discussed [pros and cons] of anticoagulation, including lower stroke risk and higher bleeding risk.
     translations: { es: pros y contras, pt: prós e contras, fr: le pour et le contre, de: Vor- und Nachteile, ru: плюсы и минусы, it: pro e contro, tr: artılar ve eksiler, pl: za i przeciw, hi: फ़ायदे और नुकसान, ko: 장단점, vi: ưu và nhược điểm, id: untung ruginya, ar: الإيجابيات والسلبيات }
     picture: balance thumbs-up+tick thumbs-down+cross
 
