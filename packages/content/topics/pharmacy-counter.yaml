@@ -3,7 +3,7 @@ order: 51
 group: anatomy
 roles: [student, other]
 exams: [OET]
-coverTermId: blister-pack
+coverTermId: over-the-counter
 titles: { en: At the pharmacy, es: En la farmacia, pt: Na farmácia, fr: À la pharmacie, de: In der Apotheke, ru: В аптеке, it: In farmacia, tr: Eczanede, pl: W aptece, hi: दवा की दुकान पर, ko: 약국에서, vi: Tại nhà thuốc, id: Di apotek, ar: في الصيدلية }
 terms:
   - id: over-the-counter
@@ -17,6 +17,7 @@ terms:
       - fromPatient: Can I get this cream [over the counter]?
       - inNotes: No prescribed medicines, but takes ibuprofen bought [over the counter] most days.
     translations: { es: sin receta, pt: sem receita, fr: en vente libre, de: rezeptfrei, ru: без рецепта, it: da banco, tr: reçetesiz, pl: bez recepty, hi: बिना पर्चे के, ko: 처방전 없이 살 수 있는, vi: không cần kê đơn, id: dijual bebas, ar: دون وصفة طبية }
+    picture: scene over-the-counter background=amber
 
   - id: repeat-prescription
     term: repeat prescription
@@ -30,6 +31,7 @@ terms:
       - toPatient: I'll put your inhaler on [repeat prescription], so you won't need an appointment each time.
       - inNotes: Apixaban is lifelong; GP to add it to her monthly [repeat prescription].
     translations: { es: receta de tratamiento crónico, pt: receita de uso contínuo, fr: ordonnance renouvelable, de: Folgerezept, ru: повторный рецепт, it: ricetta ripetibile, tr: tekrar reçetesi, pl: recepta na leki stałe, hi: दोहराया जाने वाला पर्चा, ko: 반복 처방전, vi: đơn thuốc cấp lại, id: resep ulang, ar: وصفة متكررة }
+    picture: cycle prescription
 
   - id: refill
     term: refill
@@ -42,6 +44,7 @@ terms:
       - toPatient: This prescription has only one [refill] left.
       - inNotes: Requested an early oxycodone [refill] for the second month running; physician informed.
     translations: { es: resurtido de receta, pt: reposição do medicamento, fr: renouvellement, de: erneute Abgabe, ru: повторный отпуск лекарства, it: rinnovo della fornitura, tr: ilaç yenileme, pl: ponowne wydanie leku, hi: दवा की रीफ़िल, ko: 재조제, vi: lần lấy thêm thuốc, id: penebusan ulang obat, ar: إعادة صرف الدواء }
+    picture: scene refill background=green
 
   - id: dispense
     term: dispense
@@ -54,6 +57,7 @@ terms:
       - toPatient: I'm sorry, but the pharmacy can't [dispense] this until your doctor has signed it.
       - inNotes: According to pharmacy records, his inhaler was last [dispensed] in February.
     translations: { es: dispensar, pt: dispensar, fr: délivrer, de: abgeben, ru: отпускать лекарство, it: dispensare, tr: reçeteyi karşılamak, pl: wydawać lek, hi: पर्चे की दवा देना, ko: 조제하다, vi: cấp phát thuốc, id: menyiapkan dan menyerahkan obat, ar: يصرف الدواء }
+    picture: scene dispense background=blue
 
   - id: run-out
     term: run out
@@ -65,6 +69,7 @@ terms:
       - toPatient: Order more insulin before you [run out].
       - inNotes: No antiepileptics for three days after her supply [ran out] on holiday.
     translations: { es: quedarse sin, pt: ficar sem, fr: être à court, de: nichts mehr übrig haben, ru: закончиться, it: rimanere senza, tr: tükenmek, pl: skończyć się, hi: खत्म हो जाना, ko: 다 떨어지다, vi: dùng hết, id: kehabisan, ar: ينفد }
+    picture: scene run-out background=purple
 
   - id: collect
     term: collect
@@ -77,6 +82,7 @@ terms:
       - toPatient: Shall we deliver your medicines, or will someone come in and [collect] them?
       - inNotes: Antibiotics still on the pharmacy shelf; never [collected], so patient phoned.
     translations: { es: recoger, pt: retirar, fr: venir chercher, de: abholen, ru: забрать, it: ritirare, tr: gelip almak, pl: odebrać, hi: आकर ले जाना, ko: 찾아가다, vi: đến lấy, id: mengambil, ar: يستلم }
+    picture: scene collect background=amber
 
   - id: label
     term: label
@@ -88,6 +94,7 @@ terms:
       - fromPatient: The print on the [label] is too small.
       - toColleague: Don't use that bottle; its [label] has peeled off, so we can't tell what's inside.
     translations: { es: etiqueta, pt: rótulo, fr: étiquette, de: Etikett, ru: этикетка, it: etichetta, tr: etiket, pl: etykieta, hi: लेबल, ko: 라벨, vi: nhãn thuốc, id: etiket obat, ar: ملصق الدواء }
+    picture: scene label background=green
 
   - id: supply
     term: supply
@@ -100,6 +107,7 @@ terms:
       - toPatient: This box contains a four-week [supply].
       - inNotes: Left his tablets at home; pharmacist issued an emergency [supply] to cover the weekend.
     translations: { es: suministro, pt: suprimento, fr: provision, de: Vorrat, ru: запас, it: scorta, tr: yetecek ilaç miktarı, pl: zapas, hi: दवा की आपूर्ति, ko: 공급 분량, vi: lượng thuốc được cấp, id: persediaan, ar: كمية تكفي لمدة }
+    picture: scene supply background=blue
 
   - id: on-an-empty-stomach
     term: on an empty stomach
@@ -111,6 +119,7 @@ terms:
       - fromPatient: Do I take these with meals or [on an empty stomach]?
       - fromPatient: Aspirin gives me indigestion [on an empty stomach].
     translations: { es: con el estómago vacío, pt: de estômago vazio, fr: à jeun, de: auf nüchternen Magen, ru: натощак, it: a stomaco vuoto, tr: aç karnına, pl: na pusty żołądek, hi: खाली पेट, ko: 공복에, vi: lúc bụng đói, id: saat perut kosong, ar: على معدة فارغة }
+    picture: scene on-an-empty-stomach background=purple
 
   - id: with-or-after-food
     term: with or after food
@@ -122,6 +131,7 @@ terms:
       - fromPatient: The label says [with or after food]; does a biscuit count as a meal?
       - toColleague: Her metformin must be given [with or after food].
     translations: { es: con o después de las comidas, pt: durante ou após as refeições, fr: pendant ou après le repas, de: zum oder nach dem Essen, ru: во время или после еды, it: durante o dopo i pasti, tr: yemekle veya yemekten sonra, pl: w trakcie lub po posiłku, hi: भोजन के साथ या बाद में, ko: 식사 중 또는 식후에, vi: trong hoặc sau bữa ăn, id: bersama atau sesudah makan, ar: مع الطعام أو بعده }
+    picture: scene with-or-after-food background=amber
 
   - id: out-of-stock
     term: out of stock
@@ -133,6 +143,7 @@ terms:
       - fromPatient: I've tried four pharmacies, and my inhaler is [out of stock] everywhere.
       - toColleague: Liquid penicillin is [out of stock] at the wholesaler.
     translations: { es: agotado, pt: em falta, fr: en rupture de stock, de: nicht vorrätig, ru: нет в наличии, it: esaurito, tr: stokta yok, pl: brak na stanie, hi: स्टॉक में नहीं, ko: 품절, vi: hết hàng, id: stok habis, ar: غير متوفر في المخزون }
+    picture: scene out-of-stock background=pink
 
   - id: prescription-only
     term: prescription-only
@@ -145,6 +156,7 @@ terms:
       - fromPatient: Is it sold over the counter or is it [prescription-only]?
       - toPatient: You can buy the mild cream, but the strong one is [prescription-only], so see your GP.
     translations: { es: de venta con receta, pt: de venda sob prescrição, fr: uniquement sur ordonnance, de: verschreibungspflichtig, ru: рецептурный, it: con obbligo di ricetta, tr: reçeteye tabi, pl: tylko na receptę, hi: केवल पर्चे पर मिलने वाली, ko: 처방전이 필요한, vi: chỉ bán theo đơn, id: harus dengan resep dokter, ar: لا يُصرف إلا بوصفة }
+    picture: scene prescription-only background=purple
 
   - id: generic
     term: generic
@@ -157,6 +169,7 @@ terms:
       - toColleague: Atorvastatin is the [generic] name for Lipitor.
       - fromPatient: Do the cheap [generic] tablets work as well as the branded ones?
     translations: { es: genérico, pt: genérico, fr: générique, de: generisch, ru: дженериковый, it: generico, tr: jenerik, pl: generyczny, hi: जेनेरिक, ko: 제네릭의, vi: thuộc loại generic, id: generik, ar: جنيس }
+    picture: scene generic background=amber
 
   - id: brand-name
     term: brand name
@@ -168,6 +181,7 @@ terms:
       - toColleague: Lithium products aren't interchangeable, so prescribe it by [brand name] rather than generically.
       - fromPatient: In Brazil, the company sells the same drug under a different [brand name].
     translations: { es: nombre comercial, pt: nome comercial, fr: nom de marque, de: Handelsname, ru: торговое название, it: nome commerciale, tr: ticari ad, pl: nazwa handlowa, hi: ब्रांड नाम, ko: 상품명, vi: tên biệt dược, id: nama dagang, ar: الاسم التجاري }
+    picture: branded-medicine-box+clean background=green
 
   - id: active-ingredient
     term: active ingredient
@@ -179,6 +193,7 @@ terms:
       - toPatient: The [active ingredient] in this gel is diclofenac.
       - inNotes: Rash probably caused by a colouring in the tablet, not the [active ingredient].
     translations: { es: principio activo, pt: princípio ativo, fr: principe actif, de: Wirkstoff, ru: действующее вещество, it: principio attivo, tr: etkin madde, pl: substancja czynna, hi: सक्रिय घटक, ko: 유효 성분, vi: hoạt chất, id: zat aktif, ar: المادة الفعالة }
+    picture: scene active-ingredient background=blue
 
   - id: expiry-date
     term: expiry date
@@ -192,6 +207,7 @@ terms:
       - fromPatient: The [expiry date] says June; can I use the drops until the end of that month?
       - inNotes: Vaccine given; batch number and [expiry date] copied from the vial.
     translations: { es: fecha de caducidad, pt: data de validade, fr: date de péremption, de: Verfallsdatum, ru: срок годности, it: data di scadenza, tr: son kullanma tarihi, pl: termin ważności, hi: एक्सपायरी तारीख, ko: 사용 기한, vi: hạn sử dụng, id: tanggal kedaluwarsa, ar: تاريخ انتهاء الصلاحية }
+    picture: scene expiry-date background=green
 
   - id: substitute
     term: substitute
@@ -204,6 +220,7 @@ terms:
       - inNotes: Epilepsy controlled on this brand only; pharmacy must not [substitute] a generic.
       - fromPatient: Could you [substitute] something cheaper for this cream?
     translations: { es: sustituir, pt: substituir, fr: substituer, de: austauschen, ru: заменить, it: sostituire, tr: eşdeğerini vermek, pl: zastąpić, hi: बदले में दूसरी दवा देना, ko: 대체하다, vi: thay thế, id: mengganti, ar: يستبدل }
+    picture: scene substitute background=purple
 
   - id: swallow-whole
     term: swallow whole
@@ -215,6 +232,7 @@ terms:
       - fromPatient: This capsule is too big to [swallow whole].
       - toColleague: The box says [swallow whole], so we can't crush it for his feeding tube.
     translations: { es: tragar entero, pt: engolir inteiro, fr: avaler sans croquer, de: unzerkaut schlucken, ru: глотать целиком, it: deglutire intero, tr: bütün olarak yutmak, pl: połykać w całości, hi: साबुत निगलना, ko: 통째로 삼키다, vi: nuốt nguyên viên, id: telan utuh, ar: يُبلع كاملًا }
+    picture: scene swallow-whole background=green
 
   - id: crush
     term: crush
@@ -226,6 +244,7 @@ terms:
       - inNotes: Tablets [crushed] to a fine powder and given in yoghurt, as advised by pharmacy.
       - toColleague: Use the pestle and mortar to [crush] each of her medicines separately.
     translations: { es: triturar, pt: triturar, fr: écraser, de: mörsern, ru: растолочь, it: frantumare, tr: ezmek, pl: rozkruszyć, hi: पीसना, ko: 가루로 부수다, vi: nghiền, id: menggerus, ar: يسحق }
+    picture: pestle-and-mortar background=amber
 
   - id: dissolve
     term: dissolve
@@ -238,6 +257,7 @@ terms:
       - toPatient: Let the tablet [dissolve] on your tongue.
       - fromPatient: Can I [dissolve] these fizzy tablets in juice instead of water?
     translations: { es: disolver, pt: dissolver, fr: dissoudre, de: auflösen, ru: растворять, it: sciogliere, tr: eritmek, pl: rozpuścić, hi: घोलना, ko: 녹이다, vi: hòa tan, id: melarutkan, ar: يذيب }
+    picture: scene dissolve background=amber
 
   - id: shake-well
     term: shake well
@@ -249,6 +269,7 @@ terms:
       - toColleague: Every suspension needs a [shake well] sticker.
       - fromPatient: I didn't see that it said [shake well], and now there's thick sludge at the bottom.
     translations: { es: agitar bien, pt: agite bem, fr: bien agiter, de: gut schütteln, ru: хорошо взболтать, it: agitare bene, tr: iyice çalkalayınız, pl: dobrze wstrząsnąć, hi: अच्छी तरह हिलाएँ, ko: 잘 흔드세요, vi: lắc kỹ, id: kocok dahulu, ar: يُرج جيدًا }
+    picture: scene shake-well background=amber
 
   - id: apply-sparingly
     term: apply sparingly
@@ -261,6 +282,7 @@ terms:
       - toPatient: Too much of this steroid can thin your skin, so [apply sparingly].
       - toPatient: "[Apply sparingly] to the red patches only."
     translations: { es: aplicar una capa fina, pt: aplicar uma camada fina, fr: appliquer en couche mince, de: dünn auftragen, ru: наносить тонким слоем, it: applicare in strato sottile, tr: ince bir tabaka sürünüz, pl: nakładać cienką warstwę, hi: थोड़ी मात्रा में लगाएँ, ko: 얇게 바르세요, vi: bôi một lớp mỏng, id: oleskan tipis-tipis, ar: يُدهن بطبقة رقيقة }
+    picture: scene apply-sparingly background=green
 
   - id: non-drowsy
     term: non-drowsy
@@ -272,6 +294,7 @@ terms:
       - toPatient: The night capsules make you sleepy, but the daytime ones are [non-drowsy].
       - toPatient: A [non-drowsy] antihistamine shouldn't make you sleepy.
     translations: { es: que no da sueño, pt: que não dá sono, fr: sans somnolence, de: nicht müde machend, ru: не вызывающий сонливости, it: che non dà sonnolenza, tr: uyku yapmayan, pl: niepowodujący senności, hi: नींद न लाने वाली, ko: 졸리지 않는, vi: không gây buồn ngủ, id: tidak menyebabkan kantuk, ar: لا يسبب النعاس }
+    picture: scene non-drowsy background=amber
 
   - id: blister-pack
     term: blister pack
@@ -284,6 +307,7 @@ terms:
       - toPatient: Pop one capsule out of the [blister pack].
       - inNotes: Paramedics found three empty foil [blister packs] beside the bed.
     translations: { es: blíster, pt: cartela, fr: plaquette, de: Blisterpackung, ru: блистер, it: blister, tr: blister ambalaj, pl: blister, hi: दवा का पत्ता, ko: 블리스터 포장, vi: vỉ thuốc, id: kemasan blister, ar: شريط أقراص }
+    picture: blister-pack background=purple
 
   - id: pill-organiser
     term: pill organiser
@@ -297,6 +321,7 @@ terms:
       - inNotes: Monday and Tuesday compartments of the [pill organiser] were still full on Thursday.
       - toPatient: A [pill organiser] has a lid for each day, so you can see what you've taken.
     translations: { es: pastillero, pt: organizador de comprimidos, fr: pilulier, de: Tablettenbox, ru: таблетница, it: portapillole, tr: haftalık ilaç kutusu, pl: kasetka na leki, hi: दिनवार गोलियों का डिब्बा, ko: 요일별 약통, vi: hộp chia thuốc, id: kotak obat harian, ar: علبة تنظيم الأدوية }
+    picture: dosette-box background=blue
 
   - id: keep-out-of-reach
     term: keep out of reach
@@ -308,6 +333,7 @@ terms:
       - toPatient: Iron tablets look like sweets, so they must be [kept out of reach] of your toddler.
       - fromPatient: With the grandchildren around, my pills are [kept out of reach] on the top shelf.
     translations: { es: mantener fuera del alcance, pt: manter fora do alcance, fr: tenir hors de portée, de: unzugänglich aufbewahren, ru: хранить в недоступном месте, it: tenere fuori dalla portata, tr: ulaşılamayacak yerde saklayınız, pl: przechowywać w miejscu niedostępnym, hi: पहुँच से दूर रखें, ko: 손이 닿지 않는 곳에 보관하세요, vi: để xa tầm tay, id: jauhkan dari jangkauan, ar: يُحفظ بعيدًا عن المتناول }
+    picture: scene keep-out-of-reach background=blue
 
   - id: room-temperature
     term: room temperature
@@ -319,6 +345,7 @@ terms:
       - toPatient: Cold insulin stings more than insulin at [room temperature].
       - inNotes: Fridge failed overnight; vaccines had reached [room temperature] and were set aside.
     translations: { es: temperatura ambiente, pt: temperatura ambiente, fr: température ambiante, de: Raumtemperatur, ru: комнатная температура, it: temperatura ambiente, tr: oda sıcaklığı, pl: temperatura pokojowa, hi: कमरे का तापमान, ko: 실온, vi: nhiệt độ phòng, id: suhu ruang, ar: درجة حرارة الغرفة }
+    picture: scene room-temperature background=amber
 
   - id: gargle
     term: gargle
@@ -331,6 +358,7 @@ terms:
       - fromPatient: I've been [gargling] with salt water for my sore throat.
       - toColleague: He's too young to [gargle] without swallowing, so suggest the throat spray instead.
     translations: { es: hacer gárgaras, pt: fazer gargarejo, fr: se gargariser, de: gurgeln, ru: полоскать горло, it: fare i gargarismi, tr: gargara yapmak, pl: płukać gardło, hi: गरारे करना, ko: 가글하다, vi: súc họng, id: berkumur di tenggorokan, ar: يتغرغر }
+    picture: scene gargle background=purple
 
   - id: measuring-spoon
     term: measuring spoon
@@ -342,6 +370,7 @@ terms:
       - fromPatient: My hand shakes, and the syrup spills off the [measuring spoon].
       - toPatient: Pour the syrup carefully onto the [measuring spoon].
     translations: { es: cuchara dosificadora, pt: colher dosadora, fr: cuillère-mesure, de: Messlöffel, ru: мерная ложка, it: cucchiaio dosatore, tr: ölçü kaşığı, pl: łyżka miarowa, hi: नापने का चम्मच, ko: 계량스푼, vi: thìa đong, id: sendok takar, ar: ملعقة قياس }
+    picture: measuring-spoon background=amber
 
   - id: childproof-cap
     term: childproof cap
@@ -355,6 +384,7 @@ terms:
       - fromPatient: With my arthritis, I can't get the [childproof cap] off the bottle.
       - inNotes: Toddler drank the syrup because the [childproof cap] had not been clicked shut.
     translations: { es: tapón a prueba de niños, pt: tampa à prova de crianças, fr: bouchon de sécurité enfant, de: kindersicherer Verschluss, ru: крышка с защитой от детей, it: tappo a prova di bambino, tr: çocuk kilitli kapak, pl: nakrętka zabezpieczająca przed dziećmi, hi: बच्चों से न खुलने वाला ढक्कन, ko: 어린이 안전 마개, vi: nắp chống trẻ em mở, id: tutup pengaman anak, ar: غطاء آمن ضد عبث الأطفال }
+    picture: childproof-cap background=green
 
   - id: prescription-charge
     term: prescription charge
@@ -367,6 +397,7 @@ terms:
       - fromPatient: I can't afford the [prescription charge] for all four items, so which matters most?
       - toPatient: Children don't have to pay the [prescription charge].
     translations: { es: copago farmacéutico, pt: taxa por medicamento prescrito, fr: participation aux frais d'ordonnance, de: Rezeptgebühr, ru: плата за лекарство по рецепту, it: ticket sui farmaci, tr: reçete katılım payı, pl: opłata za lek na receptę, hi: पर्चे की दवा का शुल्क, ko: 처방약 본인 부담금, vi: phí thuốc kê đơn, id: biaya tebus resep, ar: رسوم الوصفة الطبية }
+    picture: scene prescription-charge background=pink
 
   - id: formulary
     term: formulary
@@ -379,6 +410,7 @@ terms:
       - toPatient: Your insurer has a list of the drugs it covers, called a [formulary].
       - inNotes: Usual statin is not on the approved list; changed to the [formulary] equivalent while admitted.
     translations: { es: guía farmacoterapéutica, pt: lista de medicamentos padronizados, fr: livret thérapeutique, de: Arzneimittelliste, ru: лекарственный формуляр, it: prontuario terapeutico, tr: ilaç formüleri, pl: receptariusz, hi: स्वीकृत दवाओं की सूची, ko: 처방 의약품집, vi: danh mục thuốc, id: formularium, ar: قائمة الأدوية المعتمدة }
+    picture: scene formulary background=blue
 
   - id: prior-authorisation
     term: prior authorisation
@@ -392,3 +424,4 @@ terms:
       - toColleague: The insurer has denied our [prior authorisation] request.
       - inNotes: First injection delayed while awaiting [prior authorisation] from her health plan.
     translations: { es: autorización previa, pt: autorização prévia, fr: accord préalable, de: Vorabgenehmigung, ru: предварительное согласование со страховой, it: autorizzazione preventiva, tr: ön onay, pl: uprzednia zgoda ubezpieczyciela, hi: बीमा की पूर्व स्वीकृति, ko: 사전 승인, vi: phê duyệt trước của bảo hiểm, id: persetujuan awal asuransi, ar: موافقة مسبقة }
+    picture: scene prior-authorisation background=amber
