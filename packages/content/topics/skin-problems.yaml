@@ -16,6 +16,7 @@ terms:
       - toPatient: Did the [rash] start behind his ears before the spots spread down his body?
       - inNotes: Butterfly-shaped [rash] across both cheeks and nose; lupus screen sent.
     translations: { es: sarpullido, pt: erupção cutânea, fr: éruption cutanée, de: Ausschlag, ru: сыпь, it: eruzione cutanea, tr: döküntü, pl: wysypka, hi: चकत्ते, ko: 발진, vi: phát ban, id: ruam, ar: طفح جلدي }
+    picture: scene rash background=blue
 
   - id: itchy
     term: itchy
@@ -27,6 +28,7 @@ terms:
       - toPatient: Is the rash [itchy] or painful?
       - toColleague: His leg's [itchy] under the cast, and he's been poking a ruler down there.
     translations: { es: que pica, pt: com coceira, fr: qui démange, de: juckend, ru: зудящий, it: che prude, tr: kaşıntılı, pl: swędzący, hi: खुजली वाला, ko: 가려운, vi: ngứa, id: gatal, ar: مثير للحكة }
+    picture: scene itchy background=amber
 
   - id: scratch
     term: scratch
@@ -38,6 +40,7 @@ terms:
       - fromPatient: We put mittens on the baby because she keeps [scratching] her face.
       - inNotes: Has [scratched] both shins until they bled; fingernails cut short.
     translations: { es: rascarse, pt: coçar, fr: se gratter, de: kratzen, ru: расчёсывать, it: grattarsi, tr: kaşımak, pl: drapać, hi: खुजलाना, ko: 긁다, vi: gãi, id: menggaruk, ar: يحكّ }
+    picture: scene scratch background=green
 
   - id: erythema
     term: erythema
@@ -51,6 +54,7 @@ terms:
       - toColleague: Does the [erythema] blanch when you press it?
       - toPatient: The word [erythema] in your notes only means that the skin looks red.
     translations: { es: eritema, pt: eritema, fr: érythème, de: Erythem, ru: эритема, it: eritema, tr: eritem, pl: rumień, hi: त्वचा की लाली, ko: 홍반, vi: ban đỏ, id: eritema, ar: حمامى }
+    picture: erythema(skin=light)
 
   - id: cellulitis
     term: cellulitis
@@ -64,6 +68,7 @@ terms:
       - toColleague: Her [cellulitis] has spread beyond the pen mark.
       - toPatient: Bacteria got in through this cut and infected the deeper skin, causing [cellulitis].
     translations: { es: celulitis infecciosa, pt: celulite infecciosa, fr: dermohypodermite bactérienne, de: Phlegmone, ru: воспаление подкожной клетчатки, it: cellulite infettiva, tr: bakteriyel selülit, pl: zapalenie tkanki łącznej, hi: सेल्युलाइटिस, ko: 연조직염, vi: viêm mô tế bào, id: selulitis, ar: التهاب النسيج الخلوي }
+    picture: cellulitis-leg(skin=light) bacteria
 
   - id: blister
     term: blister
@@ -75,6 +80,7 @@ terms:
       - toPatient: The burn may fill with fluid, but please don't pop the [blister].
       - inNotes: Several tense, clear [blisters] where adhesive tape had pulled on the skin.
     translations: { es: ampolla, pt: bolha, fr: cloque, de: Hautblase, ru: пузырь на коже, it: vescica cutanea, tr: su kabarcığı, pl: pęcherz na skórze, hi: फफोला, ko: 물집, vi: bóng nước, id: lepuh, ar: نفطة }
+    picture: blister
 
   - id: eczema
     term: eczema
@@ -88,6 +94,7 @@ terms:
       - toPatient: Asthma, hay fever and [eczema] often go together.
       - inNotes: Atopic [eczema] flaring behind both knees despite regular emollients.
     translations: { es: eccema, pt: eczema, fr: eczéma, de: Ekzem, ru: экзема, it: eczema, tr: egzama, pl: wyprysk, hi: एक्ज़िमा, ko: 습진, vi: bệnh chàm, id: eksim, ar: إكزيما }
+    picture: scene eczema background=blue
 
   - id: dermatitis
     term: dermatitis
@@ -100,6 +107,7 @@ terms:
       - toColleague: Constant handwashing has given me irritant [dermatitis].
       - fromPatient: I'm a hairdresser, and the [dermatitis] on my fingers only clears when I'm on holiday.
     translations: { es: dermatitis, pt: dermatite, fr: dermatite, de: Dermatitis, ru: дерматит, it: dermatite, tr: dermatit, pl: zapalenie skóry, hi: त्वचाशोथ, ko: 피부염, vi: viêm da, id: dermatitis, ar: التهاب الجلد }
+    picture: scene dermatitis background=green
 
   - id: hives
     term: hives
@@ -114,6 +122,7 @@ terms:
       - toPatient: "[Hives] look like nettle stings, and each one fades within a day."
       - toColleague: Stop the transfusion; she's covered in [hives], big raised wheals all over her chest.
     translations: { es: urticaria, pt: urticária, fr: urticaire, de: Nesselsucht, ru: крапивница, it: orticaria, tr: kurdeşen, pl: pokrzywka, hi: पित्ती, ko: 두드러기, vi: mày đay, id: biduran, ar: الشرى }
+    picture: hives(skin=light)
 
   - id: mole
     term: mole
@@ -125,6 +134,7 @@ terms:
       - fromPatient: I've had a small brown [mole] here since my teens, but now it's turning black.
       - inNotes: Over fifty [moles] on trunk and a family history of melanoma; all photographed.
     translations: { es: lunar, pt: pinta, fr: grain de beauté, de: Leberfleck, ru: родинка, it: neo, tr: ben, pl: pieprzyk, hi: तिल, ko: 점, vi: nốt ruồi, id: tahi lalat, ar: شامة }
+    picture: mole(skin=light)+magnified
 
   - id: irritation
     term: irritation
@@ -137,6 +147,7 @@ terms:
       - inNotes: Slight [irritation] where the brace rubs; no allergy or infection.
       - fromPatient: Shaving causes some [irritation] on my neck, and it stings for an hour afterwards.
     translations: { es: irritación, pt: irritação, fr: irritation, de: Reizung, ru: раздражение, it: irritazione, tr: tahriş, pl: podrażnienie, hi: त्वचा में जलन, ko: 피부 자극, vi: kích ứng, id: iritasi, ar: تهيّج }
+    picture: scene irritation background=blue
 
   - id: pruritus
     term: pruritus
@@ -149,6 +160,7 @@ terms:
       - toColleague: She's 34 weeks pregnant, and the [pruritus] of her palms makes her scratch all night.
       - toPatient: "[Pruritus] is simply the medical word for itching."
     translations: { es: prurito, pt: prurido, fr: prurit, de: Juckreiz, ru: кожный зуд, it: prurito, tr: kaşıntı, pl: świąd, hi: खुजली, ko: 소양증, vi: chứng ngứa, id: pruritus, ar: حكة }
+    picture: scene pruritus background=purple
 
   - id: acne
     term: acne
@@ -161,6 +173,7 @@ terms:
       - inNotes: Moderate [acne] with blackheads and pustules on face and upper back.
       - toPatient: "[Acne] comes from hormones and oily skin, not from poor washing."
     translations: { es: acné, pt: acne, fr: acné, de: Akne, ru: угревая сыпь, it: acne, tr: akne, pl: trądzik, hi: मुँहासे, ko: 여드름, vi: mụn trứng cá, id: akne, ar: حب الشباب }
+    picture: scene acne background=green
 
   - id: psoriasis
     term: psoriasis
@@ -172,6 +185,7 @@ terms:
       - toPatient: In [psoriasis], skin cells are replaced too quickly.
       - toColleague: His nails are pitted and his scalp is scaly, so this arthritis may come from [psoriasis].
     translations: { es: psoriasis, pt: psoríase, fr: psoriasis, de: Schuppenflechte, ru: псориаз, it: psoriasi, tr: sedef hastalığı, pl: łuszczyca, hi: सोरायसिस, ko: 건선, vi: vảy nến, id: psoriasis, ar: الصدفية }
+    picture: psoriasis
 
   - id: discolouration
     term: discolouration
@@ -185,6 +199,7 @@ terms:
       - toColleague: There's some purple [discolouration] on her left heel, which may be deep tissue injury.
       - toPatient: The yellow [discolouration] of your nail will grow out.
     translations: { es: cambio de coloración, pt: alteração da cor, fr: coloration anormale, de: Verfärbung, ru: изменение цвета, it: discromia, tr: renk değişikliği, pl: przebarwienie, hi: रंग बदलना, ko: 변색, vi: đổi màu, id: perubahan warna, ar: تغيّر اللون }
+    picture: discoloured-skin(skin=medium)
 
   - id: mottled
     term: mottled
@@ -198,6 +213,7 @@ terms:
       - inNotes: Knees [mottled] in a lace-like pattern; capillary refill five seconds.
       - toPatient: Near the end, her circulation will slow and her feet may look [mottled], like marble.
     translations: { es: moteado, pt: moteado, fr: marbré, de: marmoriert, ru: мраморный, it: marezzato, tr: alacalı, pl: marmurkowaty, hi: चितकबरा, ko: 피부가 얼룩덜룩 푸른, vi: nổi vân tím, id: berbercak seperti marmer, ar: مرقّش }
+    picture: mottled-skin(skin=light)
 
   - id: blotchy
     term: blotchy
@@ -209,6 +225,7 @@ terms:
       - toPatient: The measles rash looks [blotchy] because the spots join up unevenly.
       - toColleague: Her face is red and [blotchy] from crying.
     translations: { es: con manchas rojas, pt: manchado, fr: couvert de plaques, de: fleckig, ru: пятнистый, it: a chiazze, tr: leke leke, pl: plamisty, hi: धब्बेदार, ko: 울긋불긋한, vi: loang lổ, id: bebercak, ar: مبقّع }
+    picture: blotchy-rash(skin=light)
 
   - id: flaky
     term: flaky
@@ -221,6 +238,7 @@ terms:
       - toColleague: His legs are dry and [flaky]; it was like snow when I removed his socks.
       - toPatient: Dandruff is just itchy, [flaky] skin on your scalp.
     translations: { es: escamoso, pt: descamativo, fr: squameux, de: schuppig, ru: шелушащийся, it: squamoso, tr: pul pul, pl: łuszczący się, hi: परतदार, ko: 각질이 일어난, vi: bong vảy, id: bersisik, ar: قشري }
+    picture: flaky-skin(skin=dark)
 
   - id: cracked
     term: cracked
@@ -232,6 +250,7 @@ terms:
       - toPatient: A poor latch can cause sore, [cracked] nipples.
       - inNotes: Lips dry and [cracked], with deep fissures at both corners of the mouth.
     translations: { es: agrietado, pt: rachado, fr: crevassé, de: rissig, ru: потрескавшийся, it: screpolato, tr: çatlamış, pl: popękany, hi: फटा हुआ, ko: 갈라진, vi: nứt nẻ, id: pecah-pecah, ar: متشقق }
+    picture: scene cracked background=blue
 
   - id: weeping
     term: weeping
@@ -243,6 +262,7 @@ terms:
       - toPatient: Is the eczema dry or [weeping]?
       - inNotes: Raw, [weeping] patches under both breasts; clear fluid staining clothing.
     translations: { es: exudativo, pt: exsudativo, fr: suintant, de: nässend, ru: мокнущий, it: essudante, tr: sulantılı, pl: sączący, hi: रिसता हुआ, ko: 진물이 나는, vi: rỉ dịch, id: berair, ar: نازّ }
+    picture: weeping-skin(skin=medium)
 
   - id: crusty
     term: crusty
@@ -254,6 +274,7 @@ terms:
       - toPatient: The cold sore will burst, dry out and go [crusty] before it heals.
       - toColleague: Soak the [crusty] bits around his PEG site to soften the dried discharge.
     translations: { es: costroso, pt: com crostas, fr: croûteux, de: verkrustet, ru: покрытый корками, it: crostoso, tr: kabuklu, pl: pokryty strupami, hi: पपड़ीदार, ko: 딱지가 앉은, vi: đóng mài, id: berkerak, ar: مغطى بقشرة يابسة }
+    picture: crusted-sores
 
   - id: peeling
     term: peeling
@@ -265,6 +286,7 @@ terms:
       - inNotes: Fingertips [peeling] two weeks after scarlet fever, with healthy new skin beneath.
       - toColleague: She's just started lamotrigine, and her skin is blistered and [peeling] off in sheets.
     translations: { es: que se pela, pt: descascando, fr: qui pèle, de: sich schälend, ru: облезающий, it: che si spella, tr: soyulan, pl: złuszczający się płatami, hi: खाल उतरती हुई, ko: 껍질이 벗겨지는, vi: lột da, id: mengelupas, ar: متقشر }
+    picture: peeling-skin(skin=medium)
 
   - id: pimple
     term: pimple
@@ -277,6 +299,7 @@ terms:
       - toPatient: One or two [pimples] before your period don't really count as acne.
       - toColleague: He mistook the spot on his nose for a [pimple], but it's a skin cancer.
     translations: { es: grano, pt: espinha, fr: bouton, de: Pickel, ru: прыщ, it: brufolo, tr: sivilce, pl: pryszcz, hi: फुंसी, ko: 뾰루지, vi: nốt mụn, id: jerawat, ar: بثرة }
+    picture: scene pimple background=amber
 
   - id: boil
     term: boil
@@ -288,6 +311,7 @@ terms:
       - toPatient: An infected hair root caused this painful [boil].
       - inNotes: Recurrent staphylococcal [boils] on neck; the largest came to a head and burst yesterday.
     translations: { es: forúnculo, pt: furúnculo, fr: furoncle, de: Furunkel, ru: фурункул, it: foruncolo, tr: çıban, pl: czyrak, hi: बालतोड़, ko: 종기, vi: nhọt, id: bisul, ar: دمّل }
+    picture: boil
 
   - id: hair-loss
     term: hair loss
@@ -300,6 +324,7 @@ terms:
       - fromPatient: My [hair loss] is so bad that it blocks the shower drain.
       - inNotes: Patchy [hair loss] affecting scalp and eyebrows.
     translations: { es: caída del cabello, pt: queda de cabelo, fr: chute des cheveux, de: Haarausfall, ru: выпадение волос, it: caduta dei capelli, tr: saç dökülmesi, pl: wypadanie włosów, hi: बाल झड़ना, ko: 탈모, vi: rụng tóc, id: rambut rontok, ar: تساقط الشعر }
+    picture: scene hair-loss background=blue
 
   - id: petechiae
     term: petechiae
@@ -312,6 +337,7 @@ terms:
       - toColleague: These tiny non-blanching dots are [petechiae].
       - toPatient: Hard vomiting burst some tiny vessels, leaving red specks called [petechiae] around your eyes.
     translations: { es: petequias, pt: petéquias, fr: pétéchies, de: Petechien, ru: петехии, it: petecchie, tr: peteşi, pl: wybroczyny, hi: त्वचा पर ख़ून के बारीक धब्बे, ko: 점상 출혈, vi: chấm xuất huyết, id: petekie, ar: حبرات }
+    picture: petechiae(skin=light)
 
   - id: wart
     term: wart
@@ -323,6 +349,7 @@ terms:
       - toPatient: A verruca is just a [wart] on the sole of your foot.
       - inNotes: Several cauliflower-like genital [warts]; link with HPV explained.
     translations: { es: verruga, pt: verruga, fr: verrue, de: Warze, ru: бородавка, it: verruca, tr: siğil, pl: brodawka, hi: मस्सा, ko: 사마귀, vi: mụn cóc, id: kutil, ar: ثؤلول }
+    picture: scene wart background=green
 
   - id: sunburn
     term: sunburn
@@ -334,6 +361,7 @@ terms:
       - toPatient: You can still get [sunburn] on cloudy days.
       - inNotes: Fair-skinned; repeated blistering [sunburn] during childhood summers in Australia.
     translations: { es: quemadura solar, pt: queimadura de sol, fr: coup de soleil, de: Sonnenbrand, ru: солнечный ожог, it: scottatura solare, tr: güneş yanığı, pl: oparzenie słoneczne, hi: धूप से झुलसना, ko: 일광 화상, vi: cháy nắng, id: kulit terbakar matahari, ar: حرق الشمس }
+    picture: scene sunburn background=blue
 
   - id: athletes-foot
     term: athlete's foot
@@ -346,6 +374,7 @@ terms:
       - fromPatient: My toes itch like mad; I think I caught [athlete's foot] in the gym showers.
       - inNotes: Toe webs white and soggy from [athlete's foot]; antifungal cream prescribed.
     translations: { es: pie de atleta, pt: frieira, fr: pied d'athlète, de: Fußpilz, ru: грибок стоп, it: piede d'atleta, tr: ayak mantarı, pl: grzybica stóp, hi: पैरों की दाद, ko: 무좀, vi: nấm kẽ chân, id: kutu air, ar: قدم الرياضي }
+    picture: scene athletes-foot background=blue
 
   - id: scabies
     term: scabies
@@ -357,6 +386,7 @@ terms:
       - inNotes: Burrows in finger webs and intense night-time itch; treated for [scabies].
       - toColleague: Six residents are scratching their wrists, so we may have [scabies] in the home.
     translations: { es: sarna, pt: sarna, fr: gale, de: Krätze, ru: чесотка, it: scabbia, tr: uyuz, pl: świerzb, hi: खाज, ko: 옴, vi: bệnh ghẻ, id: kudis, ar: الجرب }
+    picture: hand(skin=light)+spots@knuckle scabies-burrow(skin=light)
 
   - id: impetigo
     term: impetigo
@@ -368,6 +398,7 @@ terms:
       - fromPatient: Nursery sent her home with golden scabs on her chin; they think it's [impetigo].
       - toPatient: These golden, crusted sores look like [impetigo].
     translations: { es: impétigo, pt: impetigo, fr: impétigo, de: Borkenflechte, ru: импетиго, it: impetigine, tr: impetigo, pl: liszajec zakaźny, hi: इम्पेटिगो, ko: 농가진, vi: chốc lở, id: impetigo, ar: القوباء }
+    picture: scene impetigo background=blue
 
   - id: birthmark
     term: birthmark
@@ -379,6 +410,7 @@ terms:
       - toPatient: Your baby's strawberry [birthmark] should fade with time.
       - inNotes: Flat, port-wine [birthmark] on left forehead noted at newborn examination.
     translations: { es: mancha de nacimiento, pt: marca de nascença, fr: tache de naissance, de: Geburtsmal, ru: родимое пятно, it: voglia, tr: doğum lekesi, pl: znamię wrodzone, hi: जन्मचिह्न, ko: 모반, vi: vết bớt, id: tanda lahir, ar: وحمة }
+    picture: scene birthmark background=green
 
   - id: callus
     term: callus
@@ -391,6 +423,7 @@ terms:
       - fromPatient: Rowing has given me hard [calluses] on both palms.
       - toPatient: Where your shoe presses, the skin has toughened into a [callus].
     translations: { es: callosidad, pt: calosidade, fr: durillon, de: Schwiele, ru: сухая мозоль, it: callo, tr: nasır, pl: modzel, hi: घट्टा, ko: 굳은살, vi: vết chai, id: kapalan, ar: ثفن }
+    picture: sole(skin=medium).ball callus(skin=medium)
 
   - id: papule
     term: papule
@@ -403,3 +436,4 @@ terms:
       - inNotes: Solid, pearly 4 mm [papule] on side of nose; possible basal cell carcinoma.
       - toColleague: Each chickenpox spot becomes a firm [papule] before it fills with fluid.
     translations: { es: pápula, pt: pápula, fr: papule, de: Papel, ru: папула, it: papula, tr: papül, pl: grudka, hi: छोटा ठोस दाना, ko: 구진, vi: sẩn, id: papul, ar: حطاطة }
+    picture: papule(skin=light)
