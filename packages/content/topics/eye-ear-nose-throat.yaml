@@ -17,6 +17,7 @@ terms:
       - toPatient: The breathing tube may leave you with a [sore throat].
       - inNotes: Two days of [sore throat]; pharynx mildly red, tonsils normal, likely viral.
     translations: { es: dolor de garganta, pt: dor de garganta, fr: mal de gorge, de: Halsschmerzen, ru: боль в горле, it: mal di gola, tr: boğaz ağrısı, pl: ból gardła, hi: गले में खराश, ko: 인후통, vi: đau họng, id: sakit tenggorokan, ar: ألم الحلق }
+    picture: scene sore-throat background=blue
 
   - id: vision
     term: vision
@@ -30,6 +31,7 @@ terms:
       - fromPatient: I suddenly lost the [vision] in my left eye.
       - inNotes: Poor [vision] even with glasses; needs information in large print.
     translations: { es: visión, pt: visão, fr: vue, de: Sehvermögen, ru: зрение, it: vista, tr: görme, pl: wzrok, hi: दृष्टि, ko: 시각, vi: thị giác, id: penglihatan, ar: البصر }
+    picture: scene vision background=blue
 
   - id: blurred-vision
     term: blurred vision
@@ -42,6 +44,7 @@ terms:
       - toPatient: These dilating drops will give you [blurred vision].
       - inNotes: Reports [blurred vision] when glucose is high; cannot focus on print.
     translations: { es: visión borrosa, pt: visão embaçada, fr: vision floue, de: verschwommenes Sehen, ru: нечёткость зрения, it: vista offuscata, tr: bulanık görme, pl: nieostre widzenie, hi: धुंधला दिखना, ko: 시야 흐림, vi: nhìn mờ, id: penglihatan kabur, ar: تشوش الرؤية }
+    picture: scene blurred-vision background=purple
 
   - id: runny-nose
     term: runny nose
@@ -53,6 +56,7 @@ terms:
       - toPatient: Does she have a [runny nose] that needs wiping?
       - inNotes: Playful toddler with a [runny nose]; clear discharge from both nostrils.
     translations: { es: moqueo, pt: nariz escorrendo, fr: nez qui coule, de: laufende Nase, ru: насморк, it: naso che cola, tr: burun akıntısı, pl: katar, hi: नाक बहना, ko: 콧물, vi: sổ mũi, id: hidung meler, ar: سيلان الأنف }
+    picture: scene runny-nose background=purple
 
   - id: hearing-loss
     term: hearing loss
@@ -65,6 +69,7 @@ terms:
       - toPatient: Needing the television louder is often the first sign of [hearing loss].
       - toColleague: She lip-reads because of her severe [hearing loss].
     translations: { es: pérdida de audición, pt: perda auditiva, fr: perte auditive, de: Hörverlust, ru: снижение слуха, it: ipoacusia, tr: işitme kaybı, pl: ubytek słuchu, hi: सुनने की क्षमता में कमी, ko: 난청, vi: giảm thính lực, id: gangguan pendengaran, ar: فقدان السمع }
+    picture: scene hearing-loss background=blue
 
   - id: hard-of-hearing
     term: hard of hearing
@@ -77,6 +82,7 @@ terms:
       - toColleague: Mr Webb is [hard of hearing] but not completely deaf.
       - inNotes: Seemed confused, but is just [hard of hearing]; answers written questions correctly.
     translations: { es: duro de oído, pt: com dificuldade de audição, fr: malentendant, de: schwerhörig, ru: слабослышащий, it: duro d'orecchio, tr: ağır işiten, pl: niedosłyszący, hi: ऊँचा सुनने वाला, ko: 귀가 어두운, vi: lãng tai, id: kurang dengar, ar: ضعيف السمع }
+    picture: scene hard-of-hearing background=amber
 
   - id: earache
     term: earache
@@ -88,6 +94,7 @@ terms:
       - toPatient: Flying with a cold can give you [earache].
       - inNotes: Throbbing right [earache] since swimming; canal red and swollen on otoscopy.
     translations: { es: dolor de oído, pt: dor de ouvido, fr: mal d'oreille, de: Ohrenschmerzen, ru: боль в ухе, it: mal d'orecchio, tr: kulak ağrısı, pl: ból ucha, hi: कान का दर्द, ko: 귀앓이, vi: đau tai, id: sakit telinga, ar: ألم الأذن }
+    picture: patient(age=child,face=pain,hand=ear,hair=short)+pain@right-ear
 
   - id: nosebleed
     term: nosebleed
@@ -99,6 +106,7 @@ terms:
       - fromPatient: I woke up with blood on my pillow from another [nosebleed].
       - toColleague: We packed his left nostril to control the [nosebleed].
     translations: { es: sangrado nasal, pt: sangramento nasal, fr: saignement de nez, de: Nasenbluten, ru: носовое кровотечение, it: sangue dal naso, tr: burun kanaması, pl: krwawienie z nosa, hi: नकसीर, ko: 코피, vi: chảy máu cam, id: mimisan, ar: رعاف }
+    picture: scene nosebleed background=green
 
   - id: congested
     term: congested
@@ -112,6 +120,7 @@ terms:
       - toPatient: Saline drops can help when your baby sounds [congested].
       - inNotes: Nasal mucosa swollen and [congested], with almost no airflow on either side.
     translations: { es: congestionado, pt: congestionado, fr: congestionné, de: verschleimt, ru: заложенный, it: congestionato, tr: tıkalı, pl: zatkany, hi: बलगम से जकड़ा हुआ, ko: 코가 막힌, vi: bị nghẹt, id: tersumbat, ar: محتقن }
+    picture: scene congested background=purple
 
   - id: nasal-congestion
     term: nasal congestion
@@ -124,6 +133,7 @@ terms:
       - toPatient: This spray should unblock your nose, but using it too long makes [nasal congestion] worse.
       - toColleague: The baby's [nasal congestion] makes feeding difficult.
     translations: { es: congestión nasal, pt: congestão nasal, fr: congestion nasale, de: verstopfte Nase, ru: заложенность носа, it: congestione nasale, tr: burun tıkanıklığı, pl: niedrożność nosa, hi: नाक बंद होना, ko: 코막힘, vi: nghẹt mũi, id: hidung tersumbat, ar: احتقان الأنف }
+    picture: scene nasal-congestion background=blue
 
   - id: sneeze
     term: sneeze
@@ -135,6 +145,7 @@ terms:
       - toPatient: Bless you! Do you always [sneeze] so much around cats?
       - toColleague: Stand to one side when you swab his nose, in case he [sneezes] on you.
     translations: { es: estornudar, pt: espirrar, fr: éternuer, de: niesen, ru: чихать, it: starnutire, tr: hapşırmak, pl: kichać, hi: छींकना, ko: 재채기하다, vi: hắt hơi, id: bersin, ar: يعطس }
+    picture: scene sneeze background=green
 
   - id: hoarse
     term: hoarse
@@ -147,6 +158,7 @@ terms:
       - fromPatient: I'm a teacher, and by Friday I'm [hoarse] from talking all week.
       - inNotes: Voice [hoarse] since thyroid surgery; vocal cord check requested.
     translations: { es: ronco, pt: rouco, fr: enroué, de: heiser, ru: охрипший, it: rauco, tr: sesi kısık, pl: zachrypnięty, hi: भर्राई हुई, ko: 목이 쉰, vi: khàn, id: serak, ar: أجش }
+    picture: scene hoarse background=amber
 
   - id: double-vision
     term: double vision
@@ -159,6 +171,7 @@ terms:
       - toPatient: Does covering one eye stop the [double vision]?
       - inNotes: Sixth nerve palsy, with [double vision] on looking left; images side by side.
     translations: { es: visión doble, pt: visão dupla, fr: vision double, de: Doppelbilder, ru: двоение в глазах, it: visione doppia, tr: çift görme, pl: podwójne widzenie, hi: दो-दो दिखना, ko: 복시, vi: nhìn đôi, id: penglihatan ganda, ar: ازدواج الرؤية }
+    picture: scene double-vision background=green
 
   - id: hay-fever
     term: hay fever
@@ -172,6 +185,7 @@ terms:
       - toPatient: Start your [hay fever] spray in early spring, before the pollen count rises.
       - inNotes: Sneezing and itchy eyes every June, well for rest of year; typical [hay fever].
     translations: { es: alergia al polen, pt: alergia a pólen, fr: rhume des foins, de: Heuschnupfen, ru: поллиноз, it: raffreddore da fieno, tr: saman nezlesi, pl: katar sienny, hi: पराग से एलर्जी, ko: 꽃가루 알레르기, vi: dị ứng phấn hoa, id: alergi serbuk sari, ar: حمى القش }
+    picture: scene hay-fever background=green
 
   - id: tonsillitis
     term: tonsillitis
@@ -185,6 +199,7 @@ terms:
       - inNotes: Streptococcal [tonsillitis], now complicated by a left-sided quinsy; unable to swallow.
       - fromPatient: I had my tonsils out because of repeated [tonsillitis].
     translations: { es: amigdalitis, pt: amigdalite, fr: angine, de: Mandelentzündung, ru: тонзиллит, it: tonsillite, tr: bademcik iltihabı, pl: zapalenie migdałków, hi: टॉन्सिल की सूजन, ko: 편도염, vi: viêm amiđan, id: radang amandel, ar: التهاب اللوزتين }
+    picture: scene tonsillitis background=blue
 
   - id: sinusitis
     term: sinusitis
@@ -198,6 +213,7 @@ terms:
       - fromPatient: My cheeks and forehead ache whenever I get [sinusitis].
       - toPatient: With [sinusitis], the air spaces behind your cheekbones swell and can't drain.
     translations: { es: sinusitis, pt: sinusite, fr: sinusite, de: Nasennebenhöhlenentzündung, ru: синусит, it: sinusite, tr: sinüzit, pl: zapalenie zatok, hi: साइनस की सूजन, ko: 부비동염, vi: viêm xoang, id: sinusitis, ar: التهاب الجيوب الأنفية }
+    picture: scene sinusitis background=purple
 
   - id: conjunctivitis
     term: conjunctivitis
@@ -211,6 +227,7 @@ terms:
       - toPatient: Sharing face towels can spread [conjunctivitis].
       - inNotes: Red right eye with purulent discharge, vision normal; bacterial [conjunctivitis].
     translations: { es: conjuntivitis, pt: conjuntivite, fr: conjonctivite, de: Bindehautentzündung, ru: конъюнктивит, it: congiuntivite, tr: konjonktivit, pl: zapalenie spojówek, hi: आँख आना, ko: 결막염, vi: viêm kết mạc, id: konjungtivitis, ar: التهاب الملتحمة }
+    picture: scene conjunctivitis background=green
 
   - id: otitis-media
     term: otitis media
@@ -226,6 +243,7 @@ terms:
       - toPatient: Your son has [otitis media], an infection behind the eardrum that often follows a cold.
       - inNotes: Aged two, with a fifth episode of [otitis media] this year; referred to discuss grommets.
     translations: { es: otitis media, pt: otite média, fr: otite moyenne, de: Mittelohrentzündung, ru: средний отит, it: otite media, tr: orta kulak iltihabı, pl: zapalenie ucha środkowego, hi: मध्य कान का संक्रमण, ko: 중이염, vi: viêm tai giữa, id: radang telinga tengah, ar: التهاب الأذن الوسطى }
+    picture: scene otitis-media background=blue
 
   - id: tinnitus
     term: tinnitus
@@ -238,6 +256,7 @@ terms:
       - fromPatient: I sleep with the radio on to drown out my [tinnitus].
       - inNotes: High-pitched [tinnitus] in left ear since a loud concert; audiogram requested.
     translations: { es: acúfenos, pt: zumbido no ouvido, fr: acouphènes, de: Ohrgeräusche, ru: шум в ушах, it: acufene, tr: kulak çınlaması, pl: szumy uszne, hi: कान बजना, ko: 이명, vi: ù tai, id: telinga berdenging, ar: طنين الأذن }
+    picture: scene tinnitus background=purple
 
   - id: cataract
     term: cataract
@@ -249,6 +268,7 @@ terms:
       - fromPatient: Colours look much brighter since my [cataract] operation.
       - inNotes: Dense right [cataract]; listed for extraction and lens implant.
     translations: { es: catarata, pt: catarata, fr: cataracte, de: grauer Star, ru: катаракта, it: cataratta, tr: katarakt, pl: zaćma, hi: मोतियाबिंद, ko: 백내장, vi: đục thủy tinh thể, id: katarak, ar: الساد }
+    picture: scene cataract background=purple
 
   - id: glaucoma
     term: glaucoma
@@ -260,6 +280,7 @@ terms:
       - inNotes: Painful, rock-hard red eye with haloes and vomiting; acute angle-closure [glaucoma] suspected.
       - fromPatient: I use pressure drops every night, because [glaucoma] has already damaged my side vision.
     translations: { es: glaucoma, pt: glaucoma, fr: glaucome, de: Glaukom, ru: глаукома, it: glaucoma, tr: glokom, pl: jaskra, hi: काला मोतिया, ko: 녹내장, vi: bệnh glôcôm, id: glaukoma, ar: الزرق }
+    picture: scene glaucoma background=blue
 
   - id: earwax
     term: earwax
@@ -271,6 +292,7 @@ terms:
       - inNotes: Left eardrum not visible, as canal is blocked by hard, brown [earwax].
       - fromPatient: My hearing aid keeps getting clogged with [earwax].
     translations: { es: cerumen, pt: cera de ouvido, fr: cérumen, de: Ohrenschmalz, ru: ушная сера, it: cerume, tr: kulak kiri, pl: woskowina, hi: कान का मैल, ko: 귀지, vi: ráy tai, id: kotoran telinga, ar: شمع الأذن }
+    picture: scene earwax background=green
 
   - id: visual-acuity
     term: visual acuity
@@ -284,6 +306,7 @@ terms:
       - toColleague: Use the Snellen chart to record her [visual acuity].
       - toPatient: To measure your [visual acuity], cover one eye and read the smallest line you can.
     translations: { es: agudeza visual, pt: acuidade visual, fr: acuité visuelle, de: Sehschärfe, ru: острота зрения, it: acuità visiva, tr: görme keskinliği, pl: ostrość wzroku, hi: दृष्टि तीक्ष्णता, ko: 시력, vi: thị lực, id: ketajaman penglihatan, ar: حدة الإبصار }
+    picture: scene visual-acuity background=blue
 
   - id: floaters
     term: floaters
@@ -295,6 +318,7 @@ terms:
       - toPatient: Those specks that move with your eye are [floaters].
       - inNotes: Sudden shower of dark [floaters] in right eye; same-day review to exclude retinal tear.
     translations: { es: moscas volantes, pt: moscas volantes, fr: corps flottants, de: Glaskörpertrübungen, ru: мушки перед глазами, it: mosche volanti, tr: gözde uçuşan cisimler, pl: męty w oku, hi: आँखों के आगे तैरते धब्बे, ko: 비문증, vi: ruồi bay trước mắt, id: bintik melayang pada penglihatan, ar: عوائم العين }
+    picture: scene floaters background=amber
 
   - id: flashing-lights
     term: flashing lights
@@ -307,6 +331,7 @@ terms:
       - toPatient: Do you see [flashing lights] before your migraines?
       - inNotes: At 35 weeks, BP 168/112, with headache and bright [flashing lights] in both eyes.
     translations: { es: destellos de luz, pt: flashes de luz, fr: éclairs lumineux, de: Lichtblitze, ru: вспышки перед глазами, it: lampi di luce, tr: ışık çakmaları, pl: błyski przed oczami, hi: आँखों में रोशनी की चमक, ko: 눈앞의 번쩍임, vi: chớp sáng trước mắt, id: kilatan cahaya, ar: ومضات ضوئية }
+    picture: scene flashing-lights background=blue
 
   - id: rhinitis
     term: rhinitis
@@ -320,6 +345,7 @@ terms:
       - toPatient: The lining of your nose is inflamed, a condition known as [rhinitis].
       - toColleague: A steroid nasal spray should control her [rhinitis].
     translations: { es: rinitis, pt: rinite, fr: rhinite, de: Rhinitis, ru: ринит, it: rinite, tr: rinit, pl: nieżyt nosa, hi: नाक की अंदरूनी सूजन, ko: 비염, vi: viêm mũi, id: rinitis, ar: التهاب الأنف }
+    picture: scene rhinitis background=green
 
   - id: muffled
     term: muffled
@@ -331,6 +357,7 @@ terms:
       - toPatient: Fluid behind the eardrum makes voices sound [muffled].
       - inNotes: Hearing [muffled] on the right since a flight; describes it as like cotton wool.
     translations: { es: amortiguado, pt: abafado, fr: assourdi, de: gedämpft, ru: приглушённый, it: ovattato, tr: boğuk, pl: przytłumiony, hi: दबी-दबी, ko: 먹먹한, vi: nghe nghèn nghẹt, id: teredam, ar: مكتوم }
+    picture: scene muffled background=amber
 
   - id: bloodshot
     term: bloodshot
@@ -343,6 +370,7 @@ terms:
       - toColleague: His eyes are [bloodshot] from lack of sleep.
       - inNotes: Smells of alcohol; speech slurred and both eyes [bloodshot].
     translations: { es: inyectado en sangre, pt: injetado de sangue, fr: injecté de sang, de: blutunterlaufen, ru: налитый кровью, it: iniettato di sangue, tr: kanlanmış, pl: przekrwiony, hi: सुर्ख लाल, ko: 충혈된, vi: đỏ ngầu, id: merah berurat, ar: محتقن بالدم }
+    picture: scene bloodshot background=blue
 
   - id: gritty
     term: gritty
@@ -354,6 +382,7 @@ terms:
       - toPatient: Artificial tears should ease that [gritty] feeling.
       - inNotes: Persistent [gritty] sensation on blinking, but no foreign body found under either lid.
     translations: { es: con sensación de arenilla, pt: com sensação de areia, fr: avec une sensation de sable, de: wie mit Sand im Auge, ru: с ощущением песка в глазах, it: con sensazione di sabbia, tr: kum kaçmış gibi, pl: z uczuciem piasku pod powiekami, hi: किरकिरी वाली, ko: 모래가 낀 듯 까끌까끌한, vi: cộm như có cát, id: terasa berpasir, ar: كأن فيها رملًا }
+    picture: scene gritty background=green
 
   - id: loss-of-smell
     term: loss of smell
@@ -365,6 +394,7 @@ terms:
       - inNotes: Complete [loss of smell] since COVID; cannot identify coffee or peppermint on testing.
       - toPatient: Nasal polyps often cause a [loss of smell].
     translations: { es: pérdida del olfato, pt: perda do olfato, fr: perte de l'odorat, de: Geruchsverlust, ru: потеря обоняния, it: perdita dell'olfatto, tr: koku kaybı, pl: utrata węchu, hi: सूँघने की शक्ति जाना, ko: 후각 상실, vi: mất khứu giác, id: hilang penciuman, ar: فقدان حاسة الشم }
+    picture: scene loss-of-smell background=blue
 
   - id: lose-your-voice
     term: lose your voice
@@ -376,6 +406,7 @@ terms:
       - toPatient: Did you [lose your voice] after all that shouting?
       - fromPatient: When you sing for a living, it's a disaster to [lose your voice].
     translations: { es: quedarse afónico, pt: perder a voz, fr: avoir une extinction de voix, de: die Stimme verlieren, ru: потерять голос, it: perdere la voce, tr: sesini kaybetmek, pl: stracić głos, hi: गला बैठ जाना, ko: 목소리가 안 나오다, vi: mất tiếng, id: kehilangan suara, ar: يفقد صوته }
+    picture: scene lose-your-voice background=purple
 
   - id: postnasal-drip
     term: postnasal drip
@@ -389,6 +420,7 @@ terms:
       - inNotes: Chronic sinusitis with [postnasal drip]; mucus visible on the posterior pharyngeal wall.
       - fromPatient: My [postnasal drip] keeps me clearing my throat.
     translations: { es: goteo posnasal, pt: gotejamento pós-nasal, fr: écoulement nasal postérieur, de: Sekretfluss in den Rachen, ru: постназальный затёк, it: scolo retronasale, tr: geniz akıntısı, pl: spływanie wydzieliny do gardła, hi: नाक का बलगम गले में गिरना, ko: 후비루, vi: chảy dịch mũi sau, id: lendir hidung turun ke tenggorokan, ar: تنقيط أنفي خلفي }
+    picture: scene postnasal-drip background=purple
 
   - id: short-sighted
     term: short-sighted
@@ -401,6 +433,7 @@ terms:
       - toPatient: A [short-sighted] child struggles to see the school board.
       - inNotes: Very [short-sighted], at minus nine dioptres, so at higher risk of retinal detachment.
     translations: { es: miope, pt: míope, fr: myope, de: kurzsichtig, ru: близорукий, it: miope, tr: miyop, pl: krótkowzroczny, hi: निकट दृष्टि दोष वाला, ko: 근시인, vi: cận thị, id: rabun jauh, ar: قصير النظر }
+    picture: scene short-sighted background=green
 
   - id: long-sighted
     term: long-sighted
@@ -413,6 +446,7 @@ terms:
       - toPatient: Close work strains your eyes because you're [long-sighted].
       - inNotes: Four-year-old found to be [long-sighted], at plus five dioptres; glasses prescribed.
     translations: { es: hipermétrope, pt: hipermetrope, fr: hypermétrope, de: weitsichtig, ru: дальнозоркий, it: ipermetrope, tr: hipermetrop, pl: dalekowzroczny, hi: दूर दृष्टि दोष वाला, ko: 원시인, vi: viễn thị, id: rabun dekat, ar: طويل النظر }
+    picture: scene long-sighted background=amber
 
   - id: macular-degeneration
     term: macular degeneration
@@ -425,6 +459,7 @@ terms:
       - inNotes: Aged 82; straight lines look wavy and central vision is reduced, suggesting wet [macular degeneration].
       - toColleague: She has eye injections for age-related [macular degeneration].
     translations: { es: degeneración macular, pt: degeneração macular, fr: dégénérescence maculaire, de: Makuladegeneration, ru: макулодистрофия, it: degenerazione maculare, tr: sarı nokta hastalığı, pl: zwyrodnienie plamki żółtej, hi: मैक्युलर डिजनरेशन, ko: 황반변성, vi: thoái hóa điểm vàng, id: degenerasi makula, ar: التنكس البقعي }
+    picture: scene macular-degeneration background=amber
 
   - id: squint
     term: squint
@@ -438,6 +473,7 @@ terms:
       - toPatient: Surgery for the [squint] will straighten his eyes.
       - inNotes: Cover test confirms a right convergent [squint]; referred to orthoptist.
     translations: { es: estrabismo, pt: estrabismo, fr: strabisme, de: Schielen, ru: косоглазие, it: strabismo, tr: şaşılık, pl: zez, hi: भेंगापन, ko: 사시, vi: lác mắt, id: mata juling, ar: حَوَل }
+    picture: scene squint background=purple
 
   - id: stye
     term: stye
@@ -450,6 +486,7 @@ terms:
       - fromPatient: Can I wear mascara while I've got a [stye], or will it spread to other lashes?
       - inNotes: Small [stye] pointing at the base of an upper eyelash; warm compresses advised.
     translations: { es: orzuelo, pt: terçol, fr: orgelet, de: Gerstenkorn, ru: ячмень, it: orzaiolo, tr: arpacık, pl: jęczmień, hi: गुहेरी, ko: 다래끼, vi: lẹo mắt, id: bintitan, ar: شعيرة الجفن }
+    picture: scene stye background=blue
 
   - id: retinal-detachment
     term: retinal detachment
@@ -461,3 +498,4 @@ terms:
       - toPatient: In a [retinal detachment], the lining at the back of your eye peels away like wallpaper.
       - toColleague: His [retinal detachment] needs eye surgery today.
     translations: { es: desprendimiento de retina, pt: descolamento de retina, fr: décollement de rétine, de: Netzhautablösung, ru: отслойка сетчатки, it: distacco di retina, tr: retina dekolmanı, pl: odwarstwienie siatkówki, hi: आँख का पर्दा खिसकना, ko: 망막 박리, vi: bong võng mạc, id: ablasio retina, ar: انفصال الشبكية }
+    picture: scene retinal-detachment background=green
