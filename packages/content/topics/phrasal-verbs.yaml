@@ -48,6 +48,7 @@ terms:
     ipa: ˌkʌm ˈɑn
     partOfSpeech: verb
     definition: To begin, said of a pain or other symptom.
+    synonymIds: [kick-in]
     examples:
       - toPatient: Did the headache [come on] suddenly or gradually?
       - fromPatient: When I see zigzag lines, I know a migraine is [coming on].
@@ -89,7 +90,7 @@ terms:
     examples:
       - toPatient: Have you [coughed up] any blood in your phlegm?
       - toColleague: He's too weak to [cough up] his sputum, so he needs suction.
-      - fromPatient: She choked on a grape, but she [coughed up] most of it.
+      - fromPatient: She choked on a grape, but she [coughed up] the whole thing after a back slap.
     translations: { es: expulsar al toser, pt: escarrar, fr: cracher en toussant, de: abhusten, ru: откашливать, it: buttare fuori tossendo, tr: öksürerek çıkarmak, pl: odkrztuszać, hi: खाँसकर निकालना, ko: 기침해서 뱉어 내다, vi: ho khạc ra, id: membatukkan, ar: يُخرج بالسعال }
     picture: scene cough-up background=purple
 
@@ -99,11 +100,11 @@ terms:
     partOfSpeech: verb
     definition: To eat, drink or use less of something, without stopping completely.
     examples:
-      - toPatient: You needn't avoid salt altogether, but try to [cut down on] it.
+      - inNotes: Not ready to stop drinking, but has agreed to [cut down on] spirits.
       - fromPatient: I've [cut down on] cigarettes, from twenty a day to five.
-      - inNotes: Has agreed to [cut down on] sugary drinks.
+      - toPatient: Could you [cut down on] sugary drinks a little?
     translations: { es: reducir el consumo de, pt: diminuir o consumo de, fr: réduire sa consommation de, de: den Konsum einschränken, ru: сократить потребление, it: ridurre il consumo di, tr: tüketimini azaltmak, pl: ograniczyć, hi: सेवन कम करना, ko: 양을 줄이다, vi: cắt giảm, id: mengurangi, ar: يقلل من }
-    picture: change beer-mug(count=6) beer-mug(size=small)
+    picture: scene cut-down-on background=purple
 
   - id: ease-off
     term: ease off
@@ -111,7 +112,7 @@ terms:
     partOfSpeech: verb
     definition: To become less strong, said of pain or another symptom.
     variants: [us: ease up]
-    synonymIds: [subside, wear-off, settle-down]
+    synonymIds: [subside, wear-off, settle-down, go-away, clear-up]
     examples:
       - toPatient: Does the pain [ease off] a little when you rest?
       - fromPatient: The cramps have [eased off] a bit, but they haven't gone.
@@ -216,7 +217,7 @@ terms:
     definition: To stop a habit or activity completely and for good.
     synonymIds: [quit]
     examples:
-      - toPatient: Have you ever tried to [give up] smoking?
+      - toPatient: Have you ever tried to [give up] smoking for good?
       - fromPatient: My knees got so bad that I had to [give up] tennis altogether.
       - inNotes: Former heavy drinker; [gave up] alcohol ten years ago and none since.
     translations: { es: dejar, pt: largar, fr: renoncer à, de: aufgeben, ru: бросить, it: smettere, tr: bırakmak, pl: rzucić, hi: छोड़ देना, ko: 그만두다, vi: bỏ hẳn, id: berhenti total, ar: يقلع عن }
@@ -372,7 +373,7 @@ terms:
       - toPatient: There's a nasty tummy bug [going around].
       - fromPatient: Chickenpox is [going around] at nursery; half her class has caught it.
       - toColleague: Once norovirus gets in, it can [go around] a whole ward in days.
-    translations: { es: andar circulando, pt: estar circulando, fr: circuler, de: umgehen, ru: ходить среди людей, it: essere in giro, tr: ortalıkta dolaşmak, pl: panować, hi: लोगों में फैला होना, ko: 유행하다, vi: đang lây lan, id: sedang mewabah, ar: ينتشر بين الناس }
+    translations: { es: andar circulando, pt: estar circulando, fr: circuler, de: grassieren, ru: ходить среди людей, it: essere in giro, tr: ortalıkta dolaşmak, pl: panować, hi: लोगों में फैला होना, ko: 유행하다, vi: đang lây lan, id: sedang mewabah, ar: ينتشر بين الناس }
     picture: scene go-around
 
   - id: shake-off
@@ -431,7 +432,7 @@ terms:
     definition: An informal way to say that a person suddenly falls down, usually in a faint.
     synonymIds: [collapse, faint, pass-out]
     examples:
-      - fromPatient: He went white in the queue and [keeled over] like a falling tree.
+      - fromPatient: He went white in the queue and just [keeled over] onto the floor.
       - toColleague: Get that new dad a chair before he [keels over].
       - fromPatient: The sight of blood makes me [keel over].
     translations: { es: caerse redondo, pt: cair duro, fr: s'écrouler, de: umkippen, ru: рухнуть, it: stramazzare, tr: yığılıp kalmak, pl: paść jak długi, hi: गश खाकर गिरना, ko: 픽 쓰러지다, vi: ngã lăn ra, id: ambruk, ar: يخرّ أرضًا }
