@@ -16,6 +16,7 @@ terms:
       - fromPatient: Can I ride in the back of the [ambulance]?
       - inNotes: Baby was born in the [ambulance], which had pulled over two miles from the hospital.
     translations: { es: ambulancia, pt: ambulância, fr: ambulance, de: Rettungswagen, ru: машина скорой помощи, it: ambulanza, tr: ambulans, pl: karetka, hi: एम्बुलेंस, ko: 구급차, vi: xe cấp cứu, id: ambulans, ar: سيارة إسعاف }
+    picture: ambulance
 
   - id: triage
     term: triage
@@ -27,6 +28,7 @@ terms:
       - inNotes: Arrived 19:05; category two at [triage], to see a doctor within ten minutes.
       - toColleague: With thirty injured people, we need rapid [triage] to sort out who can wait.
     translations: { es: triaje, pt: triagem, fr: tri des patients, de: Ersteinschätzung, ru: медицинская сортировка, it: triage, tr: triyaj, pl: segregacja medyczna, hi: ट्राइएज, ko: 중증도 분류, vi: phân loại cấp cứu, id: triase, ar: فرز المرضى }
+    picture: scene triage
 
   - id: collapse
     term: collapse
@@ -39,6 +41,7 @@ terms:
       - toColleague: Did she trip, or did she just [collapse]?
       - inNotes: Runner [collapsed] at the marathon finish line and was carried to the medical tent.
     translations: { es: desplomarse, pt: desfalecer, fr: s'effondrer, de: zusammenbrechen, ru: внезапно упасть, it: accasciarsi, tr: yere yığılmak, pl: zasłabnąć, hi: अचानक गिर पड़ना, ko: 쓰러지다, vi: ngã quỵ, id: kolaps, ar: ينهار }
+    picture: scene collapse
 
   - id: stretcher
     term: stretcher
@@ -52,6 +55,7 @@ terms:
       - fromPatient: They carried me off the pitch on a [stretcher].
       - inNotes: Unable to sit in a wheelchair, so transport booked as a [stretcher] transfer.
     translations: { es: camilla, pt: maca, fr: brancard, de: Trage, ru: носилки, it: barella, tr: sedye, pl: nosze, hi: स्ट्रेचर, ko: 들것, vi: cáng, id: tandu, ar: نقّالة }
+    picture: stretcher
 
   - id: ambulance-crew
     term: ambulance crew
@@ -65,6 +69,7 @@ terms:
       - fromPatient: The [ambulance crew] carried me down the stairs.
       - inNotes: Aspirin already given by the [ambulance crew] during the journey to hospital.
     translations: { es: personal de la ambulancia, pt: equipe da ambulância, fr: équipage de l'ambulance, de: Rettungswagenbesatzung, ru: бригада скорой помощи, it: equipaggio dell'ambulanza, tr: ambulans ekibi, pl: zespół ratownictwa medycznego, hi: एम्बुलेंस दल, ko: 구급대, vi: kíp xe cấp cứu, id: kru ambulans, ar: طاقم الإسعاف }
+    picture: scene ambulance-crew background=blue
 
   - id: glasgow-coma-scale
     term: Glasgow Coma Scale
@@ -78,6 +83,7 @@ terms:
       - inNotes: Eyes 2, verbal 2, motor 4, giving 8 on the [Glasgow Coma Scale].
       - toPatient: We score your son's eye opening, speech and movement on the [Glasgow Coma Scale].
     translations: { es: escala de coma de Glasgow, pt: escala de coma de Glasgow, fr: échelle de Glasgow, de: Glasgow-Koma-Skala, ru: шкала комы Глазго, it: scala del coma di Glasgow, tr: Glasgow Koma Skalası, pl: skala Glasgow, hi: ग्लासगो कोमा स्केल, ko: 글래스고 혼수 척도, vi: thang điểm hôn mê Glasgow, id: Skala Koma Glasgow, ar: مقياس غلاسكو للغيبوبة }
+    picture: scene glasgow-coma-scale background=blue
 
   - id: road-traffic-collision
     term: road traffic collision
@@ -91,6 +97,7 @@ terms:
       - toColleague: Three cars were involved in the [road traffic collision].
       - toPatient: Your brother has been hurt in a [road traffic collision]; a van hit his motorbike.
     translations: { es: accidente de tráfico, pt: acidente de trânsito, fr: accident de la circulation, de: Verkehrsunfall, ru: дорожно-транспортное происшествие, it: incidente stradale, tr: trafik kazası, pl: wypadek drogowy, hi: सड़क दुर्घटना, ko: 교통사고, vi: tai nạn giao thông, id: kecelakaan lalu lintas, ar: حادث مروري }
+    picture: scene road-traffic-collision background=blue
 
   - id: on-scene
     term: on scene
@@ -102,6 +109,7 @@ terms:
       - toColleague: The police were already [on scene] when we arrived.
       - inNotes: Intubated [on scene], beside the wrecked car, before transfer to the trauma centre.
     translations: { es: en el lugar del incidente, pt: no local da ocorrência, fr: sur les lieux, de: am Einsatzort, ru: на месте происшествия, it: sul posto, tr: olay yerinde, pl: na miejscu zdarzenia, hi: घटनास्थल पर, ko: 현장에서, vi: tại hiện trường, id: di tempat kejadian, ar: في موقع الحادث }
+    picture: scene on-scene background=green
 
   - id: en-route
     term: en route
@@ -114,6 +122,7 @@ terms:
       - inNotes: Stable on leaving home, but had two seizures [en route] in the ambulance.
       - toPatient: An ambulance is already [en route] to you.
     translations: { es: en camino, pt: a caminho, fr: pendant le trajet, de: unterwegs, ru: в пути, it: durante il tragitto, tr: yolda, pl: w drodze, hi: रास्ते में, ko: 이송 중에, vi: trên đường đi, id: dalam perjalanan, ar: في الطريق }
+    picture: scene en-route background=green
 
   - id: estimated-time-of-arrival
     term: estimated time of arrival
@@ -126,6 +135,7 @@ terms:
       - toColleague: What is the helicopter's [estimated time of arrival]?
       - fromPatient: We've been waiting an hour for the ambulance; is there an [estimated time of arrival]?
     translations: { es: hora prevista de llegada, pt: horário previsto de chegada, fr: heure d'arrivée prévue, de: voraussichtliche Ankunftszeit, ru: ожидаемое время прибытия, it: orario di arrivo previsto, tr: tahmini varış zamanı, pl: przewidywany czas przybycia, hi: पहुँचने का अनुमानित समय, ko: 도착 예정 시간, vi: thời gian đến dự kiến, id: perkiraan waktu tiba, ar: الوقت المتوقع للوصول }
+    picture: scene estimated-time-of-arrival
 
   - id: mechanism-of-injury
     term: mechanism of injury
@@ -139,6 +149,7 @@ terms:
       - inNotes: The [mechanism of injury] was a fall from scaffolding.
       - toColleague: She looks fine, but the car rolled three times, and that [mechanism of injury] worries me.
     translations: { es: mecanismo de lesión, pt: mecanismo de trauma, fr: mécanisme lésionnel, de: Unfallmechanismus, ru: механизм травмы, it: dinamica del trauma, tr: yaralanma mekanizması, pl: mechanizm urazu, hi: चोट लगने का तरीका, ko: 손상 기전, vi: cơ chế chấn thương, id: mekanisme cedera, ar: آلية الإصابة }
+    picture: scene mechanism-of-injury
 
   - id: primary-survey
     term: primary survey
@@ -151,6 +162,7 @@ terms:
       - inNotes: On [primary survey], airway clear, breath sounds equal and radial pulse present.
       - toColleague: Every trauma assessment begins with a [primary survey].
     translations: { es: valoración primaria, pt: avaliação primária, fr: bilan primaire, de: Erstuntersuchung, ru: первичный осмотр, it: valutazione primaria, tr: birincil bakı, pl: ocena wstępna, hi: प्राथमिक आकलन, ko: 일차 평가, vi: đánh giá ban đầu, id: survei primer, ar: التقييم الأولي }
+    picture: scene primary-survey background=blue
 
   - id: secondary-survey
     term: secondary survey
@@ -162,6 +174,7 @@ terms:
       - inNotes: Two broken fingers found later, on [secondary survey], once the bleeding had been controlled.
       - toColleague: Minor injuries can wait until the [secondary survey].
     translations: { es: valoración secundaria, pt: avaliação secundária, fr: bilan secondaire, de: Zweituntersuchung, ru: вторичный осмотр, it: valutazione secondaria, tr: ikincil bakı, pl: ocena wtórna, hi: द्वितीयक आकलन, ko: 이차 평가, vi: đánh giá thì hai, id: survei sekunder, ar: التقييم الثانوي }
+    picture: scene secondary-survey
 
   - id: bystander
     term: bystander
@@ -174,6 +187,7 @@ terms:
       - inNotes: Collapsed in the street; [bystanders] who stopped to help describe two minutes of jerking.
       - fromPatient: I don't know him at all; I'm just a [bystander] who saw him fall.
     translations: { es: testigo presencial, pt: transeunte, fr: témoin, de: Passant, ru: очевидец, it: astante, tr: görgü tanığı, pl: świadek zdarzenia, hi: मौके पर मौजूद व्यक्ति, ko: 주변 목격자, vi: người chứng kiến, id: orang di sekitar kejadian, ar: أحد المارة }
+    picture: scene bystander
 
   - id: casualty
     term: casualty
@@ -186,6 +200,7 @@ terms:
       - toColleague: Firefighters have just pulled another [casualty] out of the wreckage.
       - inNotes: Twelve [casualties] received from the coach crash, three of them critically injured.
     translations: { es: víctima, pt: vítima, fr: victime, de: Unfallopfer, ru: пострадавший, it: infortunato, tr: kazazede, pl: poszkodowany, hi: हताहत, ko: 사상자, vi: nạn nhân, id: korban, ar: مصاب }
+    picture: scene casualty
 
   - id: pre-alert
     term: pre-alert
@@ -200,6 +215,7 @@ terms:
       - inNotes: Stroke team was already waiting at the door, following the crew's [pre-alert].
       - toColleague: The paramedics phoned ahead with a sepsis [pre-alert].
     translations: { es: preaviso hospitalario, pt: pré-notificação hospitalar, fr: préalerte, de: Voranmeldung, ru: предварительное оповещение стационара, it: preallerta, tr: ön bildirim, pl: wcześniejsze powiadomienie szpitala, hi: अस्पताल को पूर्व सूचना, ko: 병원 사전 통보, vi: báo trước cho bệnh viện, id: pemberitahuan awal ke rumah sakit, ar: إخطار مسبق للمستشفى }
+    picture: scene pre-alert
 
   - id: intoxicated
     term: intoxicated
@@ -213,6 +229,7 @@ terms:
       - toColleague: Don't assume she's just [intoxicated] because she came from a bar; check her glucose.
       - toPatient: After eight pints you are too [intoxicated] to drive.
     translations: { es: ebrio, pt: embriagado, fr: en état d'ivresse, de: berauscht, ru: в состоянии опьянения, it: in stato di ebbrezza, tr: sarhoş, pl: odurzony, hi: नशे में, ko: 취한, vi: say, id: mabuk, ar: في حالة سُكر }
+    picture: scene intoxicated
 
   - id: cervical-collar
     term: cervical collar
@@ -228,6 +245,7 @@ terms:
       - fromPatient: This [cervical collar] is digging into my chin.
       - inNotes: Neck CT shows no fracture, so [cervical collar] removed at 22:10.
     translations: { es: collarín cervical, pt: colar cervical, fr: collier cervical, de: Halskrause, ru: шейный воротник, it: collare cervicale, tr: boyunluk, pl: kołnierz ortopedyczny, hi: सर्वाइकल कॉलर, ko: 경추 보호대, vi: nẹp cổ, id: penyangga leher, ar: طوق الرقبة }
+    picture: cervical-collar
 
   - id: log-roll
     term: log roll
@@ -239,6 +257,7 @@ terms:
       - toPatient: In a [log roll], we turn you all in one piece, so please don't help.
       - toColleague: Whoever holds the head leads the [log roll].
     translations: { es: volteo en bloque, pt: rolamento em bloco, fr: retournement en bloc, de: achsengerechtes Drehen, ru: поворот единым блоком, it: rotazione in asse, tr: kütük yuvarlama, pl: obrót w osi, hi: रीढ़ सीधी रखकर करवट दिलाना, ko: 통나무 굴리기법, vi: lăn nguyên khối, id: memiringkan tubuh segaris, ar: دحرجة المصاب كتلة واحدة }
+    picture: scene log-roll
 
   - id: spinal-board
     term: spinal board
@@ -252,6 +271,7 @@ terms:
       - fromPatient: This [spinal board] is so hard to lie on.
       - inNotes: Strapped to a rigid [spinal board] for ninety minutes; sacrum already red.
     translations: { es: tablero espinal, pt: prancha rígida, fr: plan dur, de: Rettungsbrett, ru: спинальный щит, it: tavola spinale, tr: sırt tahtası, pl: deska ortopedyczna, hi: स्पाइन बोर्ड, ko: 척추 고정판, vi: ván cố định cột sống, id: papan spinal, ar: لوح تثبيت العمود الفقري }
+    picture: spinal-board
 
   - id: dispatcher
     term: dispatcher
@@ -263,6 +283,7 @@ terms:
       - toColleague: Radio the [dispatcher] and ask for a second ambulance.
       - inNotes: Diverted to a higher-priority call by the control room [dispatcher] at 21:14.
     translations: { es: operador de emergencias, pt: operador da central de regulação, fr: régulateur, de: Leitstellendisponent, ru: диспетчер, it: operatore di centrale, tr: komuta merkezi görevlisi, pl: dyspozytor medyczny, hi: कंट्रोल रूम ऑपरेटर, ko: 구급 상황 요원, vi: điều phối viên cấp cứu, id: operator panggilan darurat, ar: موظف توجيه الإسعاف }
+    picture: scene dispatcher background=blue
 
   - id: first-responder
     term: first responder
@@ -275,6 +296,7 @@ terms:
       - inNotes: Community [first responder] had already delivered one shock when the crew arrived.
       - fromPatient: As a firefighter, I'm trained as a [first responder].
     translations: { es: primer interviniente, pt: primeiro socorrista, fr: premier intervenant, de: Helfer vor Ort, ru: спасатель первого реагирования, it: primo soccorritore, tr: ilk müdahale görevlisi, pl: ratownik pierwszej pomocy, hi: सबसे पहले पहुँचने वाला बचावकर्मी, ko: 최초 대응자, vi: người ứng cứu đầu tiên, id: penolong pertama, ar: المستجيب الأول }
+    picture: scene first-responder
 
   - id: call-out
     term: call-out
@@ -287,6 +309,7 @@ terms:
       - inNotes: Fourth ambulance [call-out] to this address in a month, all for falls.
       - toColleague: Our crew attended nine [call-outs] last night.
     translations: { es: salida de emergencia, pt: chamado, fr: sortie d'intervention, de: Einsatz, ru: выезд на вызов, it: uscita di soccorso, tr: vakaya çıkış, pl: wyjazd do wezwania, hi: आपात बुलावा, ko: 출동, vi: lượt xuất xe cấp cứu, id: panggilan tugas darurat, ar: مهمة إسعافية }
+    picture: scene call-out background=amber
 
   - id: trapped
     term: trapped
@@ -299,6 +322,7 @@ terms:
       - fromPatient: Help me; my leg is [trapped] under the tractor and I can't pull it free.
       - inNotes: Was [trapped] beneath rubble for six hours before rescue; at risk of crush syndrome.
     translations: { es: atrapado, pt: preso, fr: coincé, de: eingeklemmt, ru: зажатый, it: incastrato, tr: sıkışmış, pl: uwięziony, hi: फँसा हुआ, ko: 갇힌, vi: bị mắc kẹt, id: terjepit, ar: محاصَر }
+    picture: scene trapped background=blue
 
   - id: extricate
     term: extricate
@@ -311,6 +335,7 @@ terms:
       - inNotes: Pinned by the dashboard; [extricated] after fifty minutes using cutting equipment.
       - toColleague: How long did it take to [extricate] the driver?
     translations: { es: excarcelar, pt: desencarcerar, fr: désincarcérer, de: aus dem Wrack befreien, ru: деблокировать, it: estricare, tr: sıkıştığı yerden çıkarmak, pl: wydobyć, hi: फँसे व्यक्ति को निकालना, ko: 구출하다, vi: giải cứu khỏi chỗ kẹt, id: mengeluarkan korban terjepit, ar: يخلّص المحاصَر }
+    picture: scene extricate background=blue
 
   - id: hazard
     term: hazard
@@ -324,6 +349,7 @@ terms:
       - toColleague: That leaking petrol is a serious fire [hazard].
       - inNotes: Loose rug at the top of the stairs noted as a trip [hazard].
     translations: { es: peligro, pt: perigo, fr: danger, de: Gefahrenquelle, ru: источник опасности, it: pericolo, tr: tehlike, pl: zagrożenie, hi: खतरा, ko: 위험 요소, vi: mối nguy hiểm, id: bahaya, ar: مصدر خطر }
+    picture: scene hazard background=blue
 
   - id: blue-light
     term: blue-light
@@ -337,6 +363,7 @@ terms:
       - fromPatient: I was [blue-lighted] to hospital with sirens blaring.
       - inNotes: Non-blanching rash seen by GP; child [blue-lighted] to the emergency department by ambulance.
     translations: { es: trasladar con luces y sirena, pt: transportar com sirene ligada, fr: transférer en urgence avec gyrophares, de: mit Blaulicht transportieren, ru: экстренно везти с сиреной, it: trasportare a sirene spiegate, tr: sirenle acil nakletmek, pl: przewieźć na sygnale, hi: सायरन बजाते हुए तुरंत ले जाना, ko: 사이렌을 켜고 긴급 이송하다, vi: chuyển khẩn bằng xe hú còi, id: melarikan dengan ambulans bersirene, ar: ينقل بإسعاف عاجل }
+    picture: scene blue-light background=purple
 
   - id: air-ambulance
     term: air ambulance
@@ -349,6 +376,7 @@ terms:
       - toPatient: It's two hours by road, so we're flying your daughter there by [air ambulance].
       - inNotes: Fog has grounded the [air ambulance]; transfer will be by road instead.
     translations: { es: ambulancia aérea, pt: ambulância aérea, fr: hélicoptère médicalisé, de: Rettungshubschrauber, ru: санитарная авиация, it: elisoccorso, tr: hava ambulansı, pl: pogotowie lotnicze, hi: एयर एम्बुलेंस, ko: 닥터헬기, vi: máy bay cấp cứu, id: ambulans udara, ar: إسعاف جوي }
+    picture: air-ambulance
 
   - id: major-incident
     term: major incident
@@ -361,6 +389,7 @@ terms:
       - toColleague: Off-duty staff get called in during a [major incident].
       - toPatient: All routine surgery is cancelled, because dozens of people were hurt in a [major incident].
     translations: { es: incidente con múltiples víctimas, pt: incidente com múltiplas vítimas, fr: événement à victimes multiples, de: Großschadensereignis, ru: происшествие с массовыми пострадавшими, it: maxiemergenza, tr: kitlesel yaralanma olayı, pl: zdarzenie masowe, hi: बड़ा हादसा, ko: 다수 사상자 사고, vi: sự cố thương vong hàng loạt, id: insiden korban massal, ar: حادث متعدد الإصابات }
+    picture: scene major-incident background=amber
 
   - id: drowning
     term: drowning
@@ -372,6 +401,7 @@ terms:
       - toColleague: Lifeguards are reporting a possible [drowning] at the lake.
       - toPatient: Take showers instead of baths, because a seizure in the water carries a risk of [drowning].
     translations: { es: ahogamiento, pt: afogamento, fr: noyade, de: Ertrinken, ru: утопление, it: annegamento, tr: suda boğulma, pl: tonięcie, hi: डूबना, ko: 익수, vi: đuối nước, id: tenggelam, ar: غرق }
+    picture: scene drowning background=amber
 
   - id: trauma-team
     term: trauma team
@@ -383,3 +413,4 @@ terms:
       - toPatient: Lots of people will be waiting; they're the [trauma team], here to check all your injuries.
       - inNotes: The injured cyclist was met by the [trauma team].
     translations: { es: equipo de trauma, pt: equipe de trauma, fr: équipe de déchocage, de: Schockraumteam, ru: противошоковая бригада, it: équipe per il trauma, tr: travma ekibi, pl: zespół urazowy, hi: ट्रॉमा टीम, ko: 외상팀, vi: kíp cấp cứu chấn thương, id: tim trauma, ar: فريق الإصابات }
+    picture: scene trauma-team
