@@ -3,7 +3,7 @@ order: 56
 group: history
 roles: [doctor, nurse]
 exams: [OET, NCLEX, USMLE, PLAB]
-coverTermId: the-pill
+coverTermId: menstrual-cycle
 titles: { en: Periods and sexual health, es: Menstruación y salud sexual, pt: Menstruação e saúde sexual, fr: Règles et santé sexuelle, de: Periode und sexuelle Gesundheit, ru: Менструации и сексуальное здоровье, it: Ciclo e salute sessuale, tr: Âdet ve cinsel sağlık, pl: Miesiączka i zdrowie seksualne, hi: माहवारी और यौन स्वास्थ्य, ko: 월경과 성 건강, vi: Kinh nguyệt và sức khỏe tình dục, id: Haid dan kesehatan seksual, ar: الدورة الشهرية والصحة الجنسية }
 terms:
   - id: period
@@ -16,6 +16,7 @@ terms:
       - toPatient: How many days does the bleeding last during a normal [period]?
       - inNotes: First [period] at age twelve; regular every month since then.
     translations: { es: regla, pt: menstruação, fr: règles, de: Periode, ru: месячные, it: mestruazioni, tr: âdet, pl: miesiączka, hi: माहवारी, ko: 생리, vi: kỳ kinh, id: haid, ar: الحيض }
+    picture: scene period background=purple
 
   - id: last-menstrual-period
     term: last menstrual period
@@ -28,6 +29,7 @@ terms:
       - inNotes: Pregnancy test positive; [last menstrual period] was seven weeks ago, on 3 March.
       - toColleague: She can't remember her [last menstrual period], so we'll date the pregnancy by scan.
     translations: { es: fecha de la última regla, pt: data da última menstruação, fr: date des dernières règles, de: letzte Regelblutung, ru: последняя менструация, it: ultima mestruazione, tr: son âdet tarihi, pl: ostatnia miesiączka, hi: पिछली माहवारी, ko: 최종 월경일, vi: kỳ kinh cuối, id: hari pertama haid terakhir, ar: آخر دورة شهرية }
+    picture: scene last-menstrual-period background=amber
 
   - id: contraception
     term: contraception
@@ -41,6 +43,7 @@ terms:
       - inNotes: Does not want more children; all methods of [contraception] discussed.
       - fromPatient: I'm fifty and my periods are irregular; do I still need [contraception] to avoid pregnancy?
     translations: { es: anticoncepción, pt: contracepção, fr: contraception, de: Verhütung, ru: контрацепция, it: contraccezione, tr: doğum kontrolü, pl: antykoncepcja, hi: गर्भनिरोध, ko: 피임, vi: tránh thai, id: kontrasepsi, ar: منع الحمل }
+    picture: scene contraception background=blue
 
   - id: sexually-active
     term: sexually active
@@ -53,6 +56,7 @@ terms:
       - inNotes: Aged 17 and has never been [sexually active].
       - toColleague: Don't assume that he isn't [sexually active] just because he's eighty.
     translations: { es: sexualmente activo, pt: sexualmente ativo, fr: sexuellement actif, de: sexuell aktiv, ru: живущий половой жизнью, it: sessualmente attivo, tr: cinsel olarak aktif, pl: aktywny seksualnie, hi: यौन रूप से सक्रिय, ko: 성생활을 하는, vi: có quan hệ tình dục, id: aktif secara seksual, ar: نشط جنسيًا }
+    picture: scene sexually-active background=blue
 
   - id: partner
     term: partner
@@ -64,6 +68,7 @@ terms:
       - toColleague: Say "[partner]" rather than "husband", so that you don't assume gender or marriage.
       - inNotes: Three casual [partners] in the past six months; all to be notified and tested.
     translations: { es: pareja, pt: parceiro, fr: partenaire, de: Partner, ru: партнёр, it: partner, tr: partner, pl: partner, hi: साथी, ko: 파트너, vi: bạn tình, id: pasangan, ar: شريك }
+    picture: scene partner background=amber
 
   - id: the-pill
     term: the pill
@@ -76,6 +81,7 @@ terms:
       - toPatient: Are you on [the pill] or any other contraception?
       - toColleague: She said she takes no tablets, but she's on [the pill], which raises her clot risk.
     translations: { es: la píldora, pt: a pílula anticoncepcional, fr: la pilule, de: die Pille, ru: противозачаточные таблетки, it: la pillola, tr: doğum kontrol hapı, pl: pigułka antykoncepcyjna, hi: गर्भनिरोधक गोली, ko: 경구 피임약, vi: thuốc tránh thai hằng ngày, id: pil KB, ar: حبوب منع الحمل }
+    picture: contraceptive-pill-pack background=green
 
   - id: condom
     term: condom
@@ -87,6 +93,7 @@ terms:
       - toPatient: Oil-based creams weaken latex, so they can make a [condom] break.
       - inNotes: Safer sex discussed; latex-free [condoms] supplied because of allergy.
     translations: { es: preservativo, pt: camisinha, fr: préservatif, de: Kondom, ru: презерватив, it: preservativo, tr: prezervatif, pl: prezerwatywa, hi: कंडोम, ko: 콘돔, vi: bao cao su, id: kondom, ar: واقٍ ذكري }
+    picture: condom background=pink
 
   - id: menopause
     term: menopause
@@ -100,6 +107,7 @@ terms:
       - toPatient: Removing both ovaries will bring on an early [menopause].
       - inNotes: New vaginal bleeding twelve years after [menopause]; urgent gynaecology referral made.
     translations: { es: menopausia, pt: menopausa, fr: ménopause, de: Menopause, ru: менопауза, it: menopausa, tr: menopoz, pl: menopauza, hi: रजोनिवृत्ति, ko: 폐경, vi: mãn kinh, id: menopause, ar: سن انقطاع الطمث }
+    picture: scene menopause background=green
 
   - id: menstrual-cycle
     term: menstrual cycle
@@ -112,6 +120,7 @@ terms:
       - inNotes: Progesterone to be checked on day 21 of her [menstrual cycle], to confirm ovulation.
       - fromPatient: I get a twinge halfway through my [menstrual cycle], just when I ovulate.
     translations: { es: ciclo menstrual, pt: ciclo menstrual, fr: cycle menstruel, de: Menstruationszyklus, ru: менструальный цикл, it: ciclo mestruale, tr: âdet döngüsü, pl: cykl miesiączkowy, hi: मासिक चक्र, ko: 월경 주기, vi: chu kỳ kinh nguyệt, id: siklus haid, ar: الدورة الشهرية }
+    picture: scene menstrual-cycle background=blue
 
   - id: smear-test
     term: smear test
@@ -124,6 +133,7 @@ terms:
       - fromPatient: My last [smear test] showed abnormal cervical cells.
       - inNotes: Overdue for cervical screening; [smear test] booked with the practice nurse.
     translations: { es: citología cervical, pt: Papanicolau, fr: frottis cervical, de: Pap-Abstrich, ru: мазок на цитологию, it: Pap test, tr: smear testi, pl: cytologia, hi: पैप स्मीयर जाँच, ko: 자궁 경부 세포 검사, vi: phết tế bào cổ tử cung, id: tes Pap, ar: مسحة عنق الرحم }
+    picture: scene smear-test background=green
 
   - id: vaginal-discharge
     term: vaginal discharge
@@ -135,6 +145,7 @@ terms:
       - inNotes: Thin, grey [vaginal discharge] with a fishy odour; swabs taken.
       - fromPatient: I've so much yellow [vaginal discharge] that I need to wear a panty liner.
     translations: { es: flujo vaginal, pt: corrimento vaginal, fr: pertes vaginales, de: Scheidenausfluss, ru: выделения из влагалища, it: perdite vaginali, tr: vajinal akıntı, pl: upławy, hi: योनि स्राव, ko: 질 분비물, vi: khí hư, id: keputihan, ar: إفرازات مهبلية }
+    picture: scene vaginal-discharge background=blue
 
   - id: spotting
     term: spotting
@@ -146,6 +157,7 @@ terms:
       - toPatient: The mini pill can cause light [spotting] between periods.
       - inNotes: Eight weeks pregnant with [spotting]; traces of blood on wiping, no pad needed.
     translations: { es: manchado, pt: sangramento de escape, fr: petites pertes de sang, de: Schmierblutung, ru: мажущие выделения, it: piccole perdite ematiche, tr: lekelenme, pl: plamienie, hi: ख़ून के हल्के धब्बे, ko: 소량의 질 출혈, vi: ra máu lấm tấm, id: flek, ar: تبقيع دموي }
+    picture: scene spotting background=green
 
   - id: sexually-transmitted-infection
     term: sexually transmitted infection
@@ -158,6 +170,7 @@ terms:
       - fromPatient: My boyfriend cheated, so I'd like testing for every [sexually transmitted infection] there is.
       - inNotes: Syphilis treated in 2020; no history of any other [sexually transmitted infection].
     translations: { es: infección de transmisión sexual, pt: infecção sexualmente transmissível, fr: infection sexuellement transmissible, de: sexuell übertragbare Infektion, ru: "инфекция, передаваемая половым путём", it: infezione sessualmente trasmessa, tr: cinsel yolla bulaşan enfeksiyon, pl: zakażenie przenoszone drogą płciową, hi: यौन संचारित संक्रमण, ko: 성 매개 감염, vi: bệnh lây qua đường tình dục, id: infeksi menular seksual, ar: عدوى منقولة جنسيًا }
+    picture: scene sexually-transmitted-infection background=amber
 
   - id: unprotected-sex
     term: unprotected sex
@@ -170,6 +183,7 @@ terms:
       - toPatient: Emergency contraception works best when it's used soon after [unprotected sex].
       - inNotes: One episode of [unprotected sex] on holiday, with no barrier used; requests HIV test.
     translations: { es: relaciones sin protección, pt: sexo sem proteção, fr: rapport non protégé, de: ungeschützter Geschlechtsverkehr, ru: незащищённый половой акт, it: rapporto non protetto, tr: korunmasız ilişki, pl: seks bez zabezpieczenia, hi: असुरक्षित यौन संबंध, ko: 피임 없는 성관계, vi: quan hệ không an toàn, id: seks tanpa pengaman, ar: جماع دون وقاية }
+    picture: scene unprotected-sex background=green
 
   - id: intercourse
     term: intercourse
@@ -182,6 +196,7 @@ terms:
       - inNotes: Trying to conceive for a year, with regular vaginal [intercourse] three times weekly.
       - toColleague: Postcoital bleeding just means that she bleeds after [intercourse].
     translations: { es: coito, pt: relação sexual, fr: rapport sexuel, de: Geschlechtsverkehr, ru: половой акт, it: rapporto sessuale, tr: cinsel ilişki, pl: stosunek płciowy, hi: संभोग, ko: 성교, vi: giao hợp, id: sanggama, ar: الجماع }
+    picture: scene intercourse background=purple
 
   - id: coil
     term: coil
@@ -194,6 +209,7 @@ terms:
       - toPatient: The hormonal [coil] sits inside your womb and often makes periods lighter.
       - inNotes: Threads not visible at cervix; ultrasound requested to locate the [coil].
     translations: { es: DIU, pt: DIU, fr: stérilet, de: Spirale, ru: спираль, it: spirale, tr: spiral, pl: spirala, hi: कॉपर-टी, ko: 자궁 내 피임 장치, vi: vòng tránh thai, id: KB spiral, ar: اللولب }
+    picture: scene coil background=purple
 
   - id: hot-flush
     term: hot flush
@@ -206,6 +222,7 @@ terms:
       - toPatient: During a [hot flush], does the heat rise from your chest up to your face?
       - inNotes: Aged 52, with fifteen [hot flushes] a day; keeps a fan on her desk.
     translations: { es: sofoco, pt: fogacho, fr: bouffée de chaleur, de: Hitzewallung, ru: прилив, it: vampata di calore, tr: sıcak basması, pl: uderzenie gorąca, hi: अचानक गर्मी की लहर, ko: 열성 홍조, vi: cơn bốc hỏa, id: semburan rasa panas, ar: هبّة ساخنة }
+    picture: scene hot-flush background=amber
 
   - id: hormone-replacement-therapy
     term: hormone replacement therapy
@@ -218,6 +235,7 @@ terms:
       - fromPatient: I use oestrogen patches as [hormone replacement therapy], and my flushes have stopped.
       - inNotes: Ovaries removed at 38; [hormone replacement therapy] offered to protect her bones.
     translations: { es: terapia hormonal sustitutiva, pt: terapia de reposição hormonal, fr: traitement hormonal substitutif, de: Hormonersatztherapie, ru: заместительная гормональная терапия, it: terapia ormonale sostitutiva, tr: hormon replasman tedavisi, pl: hormonalna terapia zastępcza, hi: हार्मोन प्रतिस्थापन चिकित्सा, ko: 호르몬 대체 요법, vi: liệu pháp hormone thay thế, id: terapi sulih hormon, ar: العلاج بالهرمونات البديلة }
+    picture: scene hormone-replacement-therapy background=pink
 
   - id: speculum
     term: speculum
@@ -229,6 +247,7 @@ terms:
       - fromPatient: Smears hurt me, so could you use a smaller [speculum]?
       - inNotes: Sterile [speculum] examination shows the cervix is closed.
     translations: { es: espéculo, pt: espéculo, fr: spéculum, de: Spekulum, ru: гинекологическое зеркало, it: speculum, tr: spekulum, pl: wziernik, hi: स्पेकुलम, ko: 질경, vi: mỏ vịt, id: spekulum, ar: منظار مهبلي }
+    picture: speculum background=amber
 
   - id: menorrhagia
     term: menorrhagia
@@ -242,6 +261,7 @@ terms:
       - toColleague: Years of [menorrhagia] have left her anaemic.
       - toPatient: Your fibroids are causing [menorrhagia], which is our word for very heavy periods.
     translations: { es: menorragia, pt: menorragia, fr: ménorragie, de: Menorrhagie, ru: меноррагия, it: menorragia, tr: menoraji, pl: obfite miesiączki, hi: अत्यधिक मासिक रक्तस्राव, ko: 월경 과다, vi: cường kinh, id: menoragia, ar: غزارة الطمث }
+    picture: scene menorrhagia background=blue
 
   - id: dysmenorrhoea
     term: dysmenorrhoea
@@ -256,6 +276,7 @@ terms:
       - toPatient: "[Dysmenorrhoea] is the medical name for painful periods."
       - toColleague: Her flow is normal, but painkillers don't touch her [dysmenorrhoea], so consider endometriosis.
     translations: { es: dismenorrea, pt: dismenorreia, fr: dysménorrhée, de: Dysmenorrhö, ru: дисменорея, it: dismenorrea, tr: dismenore, pl: bolesne miesiączkowanie, hi: कष्टार्तव, ko: 월경통, vi: thống kinh, id: dismenore, ar: عسر الطمث }
+    picture: scene dysmenorrhoea background=purple
 
   - id: amenorrhoea
     term: amenorrhoea
@@ -270,6 +291,7 @@ terms:
       - toColleague: She's sixteen and has never had a period, so that's primary [amenorrhoea].
       - toColleague: Pregnancy is the commonest cause of [amenorrhoea].
     translations: { es: amenorrea, pt: amenorreia, fr: aménorrhée, de: Amenorrhö, ru: аменорея, it: amenorrea, tr: amenore, pl: brak miesiączki, hi: माहवारी न आना, ko: 무월경, vi: vô kinh, id: amenore, ar: انقطاع الحيض }
+    picture: scene amenorrhoea background=green
 
   - id: premenstrual-syndrome
     term: premenstrual syndrome
@@ -283,6 +305,7 @@ terms:
       - toPatient: "[Premenstrual syndrome] usually eases once the bleeding starts."
       - fromPatient: My [premenstrual syndrome] gives me sore breasts and mood swings just before I'm due.
     translations: { es: síndrome premenstrual, pt: tensão pré-menstrual, fr: syndrome prémenstruel, de: prämenstruelles Syndrom, ru: предменструальный синдром, it: sindrome premestruale, tr: âdet öncesi sendromu, pl: zespół napięcia przedmiesiączkowego, hi: माहवारी से पहले के लक्षण, ko: 월경 전 증후군, vi: hội chứng tiền kinh nguyệt, id: sindrom pramenstruasi, ar: متلازمة ما قبل الحيض }
+    picture: scene premenstrual-syndrome background=pink
 
   - id: sanitary-towel
     term: sanitary towel
@@ -296,6 +319,7 @@ terms:
       - toPatient: Stick this [sanitary towel] in your underwear.
       - inNotes: Moderate vaginal loss since hysteroscopy; has soaked two [sanitary towels] in four hours.
     translations: { es: compresa, pt: absorvente, fr: serviette hygiénique, de: Damenbinde, ru: гигиеническая прокладка, it: assorbente, tr: hijyenik ped, pl: podpaska, hi: सैनिटरी पैड, ko: 생리대, vi: băng vệ sinh, id: pembalut wanita, ar: فوطة صحية }
+    picture: sanitary-towel background=green
 
   - id: tampon
     term: tampon
@@ -307,6 +331,7 @@ terms:
       - toColleague: A forgotten [tampon] can cause toxic shock syndrome.
       - toPatient: While your cervix heals, use pads rather than putting a [tampon] inside.
     translations: { es: tampón, pt: absorvente interno, fr: tampon, de: Tampon, ru: тампон, it: assorbente interno, tr: tampon, pl: tampon, hi: टैम्पोन, ko: 탐폰, vi: băng vệ sinh dạng que, id: tampon, ar: سدادة قطنية }
+    picture: tampon background=purple
 
   - id: morning-after-pill
     term: morning-after pill
@@ -319,6 +344,7 @@ terms:
       - toPatient: Despite its name, the [morning-after pill] can still work a few days later.
       - inNotes: Unprotected sex 20 hours ago; declined emergency coil and chose the [morning-after pill].
     translations: { es: píldora del día después, pt: pílula do dia seguinte, fr: pilule du lendemain, de: Pille danach, ru: таблетка экстренной контрацепции, it: pillola del giorno dopo, tr: ertesi gün hapı, pl: tabletka dzień po, hi: आपातकालीन गर्भनिरोधक गोली, ko: 사후 피임약, vi: thuốc tránh thai khẩn cấp, id: pil kontrasepsi darurat, ar: حبة منع الحمل الطارئة }
+    picture: scene morning-after-pill background=blue
 
   - id: chlamydia
     term: chlamydia
@@ -330,6 +356,7 @@ terms:
       - inNotes: Self-taken swab positive for [chlamydia]; doxycycline supplied and partner notification discussed.
       - fromPatient: Could silent [chlamydia] have damaged my tubes?
     translations: { es: clamidia, pt: clamídia, fr: chlamydiose, de: Chlamydieninfektion, ru: хламидиоз, it: clamidia, tr: klamidya, pl: chlamydioza, hi: क्लैमाइडिया, ko: 클라미디아 감염, vi: nhiễm chlamydia, id: klamidia, ar: الكلاميديا }
+    picture: scene chlamydia background=amber
 
   - id: gonorrhoea
     term: gonorrhoea
@@ -344,6 +371,7 @@ terms:
       - toPatient: The infection that people call "the clap" is [gonorrhoea].
       - toColleague: His swab confirms [gonorrhoea], so he's coming back for a ceftriaxone injection.
     translations: { es: gonorrea, pt: gonorreia, fr: gonorrhée, de: Gonorrhö, ru: гонорея, it: gonorrea, tr: belsoğukluğu, pl: rzeżączka, hi: सूजाक, ko: 임질, vi: bệnh lậu, id: gonore, ar: السيلان }
+    picture: scene gonorrhoea background=blue
 
   - id: genital-herpes
     term: genital herpes
@@ -355,6 +383,7 @@ terms:
       - inNotes: Cluster of painful vulval blisters and ulcers; first episode of [genital herpes].
       - fromPatient: I feel tingling down there just before my [genital herpes] breaks out in sores again.
     translations: { es: herpes genital, pt: herpes genital, fr: herpès génital, de: Genitalherpes, ru: генитальный герпес, it: herpes genitale, tr: genital uçuk, pl: opryszczka narządów płciowych, hi: जननांग हर्पीज़, ko: 생식기 헤르페스, vi: mụn rộp sinh dục, id: herpes kelamin, ar: الهربس التناسلي }
+    picture: locator vesicles(skin=light)+repeat at=pelvis
 
   - id: hpv
     term: HPV
@@ -367,6 +396,7 @@ terms:
       - inNotes: Smear positive for high-risk [HPV], but cells look normal; repeat in twelve months.
       - fromPatient: Is the [HPV] that gave me warts the same type that causes cancer?
     translations: { es: virus del papiloma humano, pt: papilomavírus humano, fr: papillomavirus humain, de: humanes Papillomavirus, ru: вирус папилломы человека, it: papillomavirus umano, tr: insan papilloma virüsü, pl: wirus brodawczaka ludzkiego, hi: मानव पैपिलोमा वायरस, ko: 인유두종 바이러스, vi: vi-rút gây u nhú ở người, id: virus papiloma manusia, ar: فيروس الورم الحليمي البشري }
+    picture: scene hpv background=green
 
   - id: erectile-dysfunction
     term: erectile dysfunction
@@ -380,6 +410,7 @@ terms:
       - toColleague: He takes sildenafil for [erectile dysfunction].
       - inNotes: "[Erectile dysfunction] since prostatectomy; desire unchanged, but penetration not possible."
     translations: { es: disfunción eréctil, pt: disfunção erétil, fr: dysfonction érectile, de: Erektionsstörung, ru: эректильная дисфункция, it: disfunzione erettile, tr: sertleşme bozukluğu, pl: zaburzenia erekcji, hi: स्तंभन दोष, ko: 발기 부전, vi: rối loạn cương dương, id: disfungsi ereksi, ar: ضعف الانتصاب }
+    picture: scene erectile-dysfunction background=blue
 
   - id: libido
     term: libido
@@ -392,6 +423,7 @@ terms:
       - toPatient: Low testosterone can reduce your [libido].
       - inNotes: Erections normal, but reports loss of [libido], with no interest in sex for a year.
     translations: { es: deseo sexual, pt: libido, fr: libido, de: Libido, ru: либидо, it: desiderio sessuale, tr: cinsel istek, pl: popęd płciowy, hi: कामेच्छा, ko: 성욕, vi: ham muốn tình dục, id: gairah seksual, ar: الرغبة الجنسية }
+    picture: scene libido background=purple
 
   - id: dyspareunia
     term: dyspareunia
@@ -405,6 +437,7 @@ terms:
       - toColleague: Vaginal dryness is a common cause of [dyspareunia].
       - toColleague: To ask about [dyspareunia], simply say, "Is sex ever painful for you?"
     translations: { es: dispareunia, pt: dispareunia, fr: dyspareunie, de: Dyspareunie, ru: диспареуния, it: dispareunia, tr: disparoni, pl: dyspareunia, hi: संभोग में दर्द, ko: 성교통, vi: đau khi giao hợp, id: dispareunia, ar: عسر الجماع }
+    picture: scene dyspareunia background=amber
 
   - id: infertility
     term: infertility
@@ -417,6 +450,7 @@ terms:
       - toPatient: A low sperm count can cause [infertility].
       - fromPatient: They warned that chemo could cause [infertility], so I froze some eggs first.
     translations: { es: infertilidad, pt: infertilidade, fr: infertilité, de: Unfruchtbarkeit, ru: бесплодие, it: infertilità, tr: kısırlık, pl: niepłodność, hi: बाँझपन, ko: 난임, vi: vô sinh, id: infertilitas, ar: العقم }
+    picture: scene infertility background=blue
 
   - id: vasectomy
     term: vasectomy
@@ -430,3 +464,4 @@ terms:
       - toPatient: After a [vasectomy] you'll still ejaculate, but eventually there'll be no sperm in it.
       - inNotes: Semen sample clear twelve weeks after [vasectomy].
     translations: { es: vasectomía, pt: vasectomia, fr: vasectomie, de: Vasektomie, ru: вазэктомия, it: vasectomia, tr: vazektomi, pl: wazektomia, hi: पुरुष नसबंदी, ko: 정관 수술, vi: thắt ống dẫn tinh, id: vasektomi, ar: قطع القناة الدافقة }
+    picture: scene vasectomy background=green
