@@ -18,6 +18,7 @@ terms:
       - toPatient: There are many kinds of [arthritis], so we need to know which is affecting your joints.
       - inNotes: Psoriasis for ten years, now with swollen finger joints; probable psoriatic [arthritis].
     translations: { es: artritis, pt: artrite, fr: arthrite, de: Arthritis, ru: артрит, it: artrite, tr: artrit, pl: zapalenie stawów, hi: गठिया, ko: 관절염, vi: viêm khớp, id: radang sendi, ar: التهاب المفاصل }
+    picture: joint+inflamed background=blue
 
   - id: stiffness
     term: stiffness
@@ -29,6 +30,7 @@ terms:
       - fromPatient: The [stiffness] eases once I get moving.
       - inNotes: Cast removed; no pain, but some elbow [stiffness] limits bending.
     translations: { es: rigidez articular, pt: rigidez articular, fr: raideur, de: Steifigkeit, ru: скованность, it: rigidità articolare, tr: tutukluk, pl: sztywność, hi: जकड़न, ko: 뻣뻣함, vi: cứng khớp, id: kekakuan, ar: تيبس }
+    picture: scene stiffness
 
   - id: backache
     term: backache
@@ -40,6 +42,7 @@ terms:
       - toPatient: As your bump grows, it pulls on your spine, so some [backache] is common.
       - inNotes: Dull lumbar [backache] after gardening, with no pain in the legs.
     translations: { es: dolor de espalda, pt: dor nas costas, fr: mal de dos, de: Rückenschmerzen, ru: боль в спине, it: mal di schiena, tr: bel ağrısı, pl: ból pleców, hi: पीठ दर्द, ko: 요통, vi: đau lưng, id: sakit punggung, ar: ألم الظهر }
+    picture: patient(pose=stoop,hand=back,face=wince).lower-back+pain spine.lumbar+dull
 
   - id: musculoskeletal
     term: musculoskeletal
@@ -52,6 +55,7 @@ terms:
       - inNotes: "[Musculoskeletal] examination of gait, arms, legs and spine was normal."
       - toPatient: Our physiotherapist sees all the [musculoskeletal] problems.
     translations: { es: musculoesquelético, pt: musculoesquelético, fr: musculo-squelettique, de: muskuloskelettal, ru: скелетно-мышечный, it: muscoloscheletrico, tr: kas-iskelet ile ilgili, pl: mięśniowo-szkieletowy, hi: पेशी-कंकाल संबंधी, ko: 근골격계의, vi: thuộc cơ xương khớp, id: muskuloskeletal, ar: عضلي هيكلي }
+    picture: scene musculoskeletal
 
   - id: osteoarthritis
     term: osteoarthritis
@@ -67,6 +71,7 @@ terms:
       - toPatient: In [osteoarthritis], the cartilage gradually gets thinner.
       - fromPatient: The [osteoarthritis] in my hip is so bad now that it's bone on bone.
     translations: { es: artrosis, pt: artrose, fr: arthrose, de: Arthrose, ru: остеоартроз, it: artrosi, tr: osteoartrit, pl: choroba zwyrodnieniowa stawów, hi: ऑस्टियोआर्थराइटिस, ko: 골관절염, vi: thoái hóa khớp, id: osteoartritis, ar: الفصال العظمي }
+    picture: scene osteoarthritis
 
   - id: wear-and-tear
     term: wear and tear
@@ -78,6 +83,7 @@ terms:
       - fromPatient: After forty years laying carpets, I suppose my knees are bound to have [wear and tear].
       - toColleague: She didn't understand "degenerative change", so I compared it to [wear and tear] on tyres.
     translations: { es: desgaste, pt: desgaste, fr: usure, de: Verschleiß, ru: возрастной износ, it: usura, tr: yıpranma, pl: zużycie, hi: घिसाव, ko: 노화로 인한 마모, vi: hao mòn, id: keausan, ar: تآكل مع الزمن }
+    picture: scene wear-and-tear
 
   - id: osteoporosis
     term: osteoporosis
@@ -91,6 +97,7 @@ terms:
       - fromPatient: With my [osteoporosis], I cracked a rib just by sneezing.
       - inNotes: Two vertebral fragility fractures; alendronate started for steroid-induced [osteoporosis].
     translations: { es: osteoporosis, pt: osteoporose, fr: ostéoporose, de: Osteoporose, ru: остеопороз, it: osteoporosi, tr: osteoporoz, pl: osteoporoza, hi: ऑस्टियोपोरोसिस, ko: 골다공증, vi: loãng xương, id: pengeroposan tulang, ar: هشاشة العظام }
+    picture: scene osteoporosis background=purple
 
   - id: rheumatoid-arthritis
     term: rheumatoid arthritis
@@ -104,6 +111,7 @@ terms:
       - toPatient: In [rheumatoid arthritis], your immune system attacks your joints.
       - fromPatient: Methotrexate has stopped the [rheumatoid arthritis] from bending my fingers any further.
     translations: { es: artritis reumatoide, pt: artrite reumatoide, fr: polyarthrite rhumatoïde, de: rheumatoide Arthritis, ru: ревматоидный артрит, it: artrite reumatoide, tr: romatoid artrit, pl: reumatoidalne zapalenie stawów, hi: रूमेटॉइड गठिया, ko: 류마티스 관절염, vi: viêm khớp dạng thấp, id: artritis reumatoid, ar: التهاب المفاصل الروماتويدي }
+    picture: scene rheumatoid-arthritis
 
   - id: gout
     term: gout
@@ -115,6 +123,7 @@ terms:
       - toPatient: Beer and red meat can trigger [gout].
       - inNotes: Urate crystals seen in ankle aspirate, confirming acute [gout].
     translations: { es: gota, pt: gota, fr: goutte, de: Gicht, ru: подагра, it: gotta, tr: gut, pl: dna moczanowa, hi: गाउट, ko: 통풍, vi: bệnh gút, id: penyakit asam urat, ar: النقرس }
+    picture: scene gout
 
   - id: sciatica
     term: sciatica
@@ -127,6 +136,7 @@ terms:
       - inNotes: Right-sided [sciatica]; straight leg raise sends pain below the knee at 30 degrees.
       - toPatient: With [sciatica], you feel it in your leg, but the problem starts in your back.
     translations: { es: ciática, pt: dor ciática, fr: sciatique, de: Ischialgie, ru: ишиас, it: sciatalgia, tr: siyatik, pl: rwa kulszowa, hi: साइटिका, ko: 좌골 신경통, vi: đau thần kinh tọa, id: skiatika, ar: عرق النسا }
+    picture: scene sciatica background=blue
 
   - id: slipped-disc
     term: slipped disc
@@ -140,6 +150,7 @@ terms:
       - fromPatient: My back scan showed a [slipped disc].
       - toColleague: What he calls his [slipped disc] is a large prolapse at L5/S1.
     translations: { es: hernia de disco, pt: hérnia de disco, fr: hernie discale, de: Bandscheibenvorfall, ru: грыжа диска, it: ernia del disco, tr: disk kayması, pl: wypadnięty dysk, hi: स्लिप डिस्क, ko: 추간판 탈출증, vi: thoát vị đĩa đệm, id: hernia diskus, ar: انزلاق غضروفي }
+    picture: scene slipped-disc
 
   - id: plaster-cast
     term: plaster cast
@@ -152,6 +163,7 @@ terms:
       - fromPatient: Everyone at school has signed the [plaster cast] on my broken arm.
       - inNotes: Fracture united at six weeks; below-knee [plaster cast] cut off with saw.
     translations: { es: escayola, pt: gesso, fr: plâtre, de: Gipsverband, ru: гипсовая повязка, it: ingessatura, tr: alçı, pl: opatrunek gipsowy, hi: प्लास्टर, ko: 석고 붕대, vi: bó bột, id: gips, ar: جبيرة جبسية }
+    picture: plaster-cast
 
   - id: joint-replacement
     term: joint replacement
@@ -164,6 +176,7 @@ terms:
       - fromPatient: I've had three [joint replacements], both hips and a knee, so I set off airport scanners.
       - toColleague: Her worn-out shoulder needs a [joint replacement].
     translations: { es: artroplastia, pt: artroplastia, fr: arthroplastie, de: Gelenkersatz, ru: эндопротезирование сустава, it: sostituzione protesica articolare, tr: eklem protezi ameliyatı, pl: endoprotezoplastyka, hi: जोड़ प्रत्यारोपण, ko: 인공 관절 치환술, vi: thay khớp, id: penggantian sendi, ar: استبدال المفصل }
+    picture: scene joint-replacement
 
   - id: limp
     term: limp
@@ -175,6 +188,7 @@ terms:
       - toPatient: I noticed you [limping] on the way in; is it your left foot?
       - inNotes: Four-year-old who [limps] and avoids putting weight on the right leg; no injury recalled.
     translations: { es: cojear, pt: mancar, fr: boiter, de: hinken, ru: хромать, it: zoppicare, tr: topallamak, pl: utykać, hi: लँगड़ाना, ko: 절뚝거리다, vi: đi khập khiễng, id: berjalan pincang, ar: يعرج }
+    picture: scene limp
 
   - id: tear
     term: tear
@@ -186,6 +200,7 @@ terms:
       - inNotes: Full-thickness rotator cuff [tear], with tendon ends 2 cm apart.
       - fromPatient: I felt the ligament rip; is it a partial [tear] or a complete one?
     translations: { es: desgarro, pt: ruptura, fr: déchirure, de: Riss, ru: разрыв, it: strappo, tr: yırtık, pl: naderwanie, hi: ऊतक का फटना, ko: 파열, vi: chỗ rách, id: robekan, ar: تمزق }
+    picture: scene tear
 
   - id: deformity
     term: deformity
@@ -197,6 +212,7 @@ terms:
       - toColleague: Does the leg look straight, or is there any [deformity]?
       - toPatient: Surgery can correct the [deformity], so that your big toe points forward again.
     translations: { es: deformidad, pt: deformidade, fr: déformation, de: Fehlstellung, ru: деформация, it: deformità, tr: deformite, pl: zniekształcenie, hi: विकृति, ko: 변형, vi: biến dạng, id: kelainan bentuk, ar: تشوه }
+    picture: scene deformity background=blue
 
   - id: brace
     term: brace
@@ -208,6 +224,7 @@ terms:
       - fromPatient: Must I wear my back [brace] in bed?
       - inNotes: Stable lumbar fracture; may walk once the orthotist has fitted a spinal [brace].
     translations: { es: ortesis, pt: órtese, fr: orthèse, de: Orthese, ru: ортез, it: tutore, tr: ortez, pl: orteza, hi: ब्रेस, ko: 보조기, vi: nẹp chỉnh hình, id: alat penyangga, ar: دعامة تقويمية }
+    picture: knee-brace
 
   - id: effusion
     term: effusion
@@ -221,6 +238,7 @@ terms:
       - toPatient: Extra fluid inside the joint is called an [effusion].
       - toColleague: The raised fat pad on her elbow X-ray means there's a joint [effusion].
     translations: { es: derrame, pt: derrame articular, fr: épanchement, de: Erguss, ru: выпот, it: versamento, tr: efüzyon, pl: wysięk w stawie, hi: जोड़ में द्रव भरना, ko: 삼출, vi: tràn dịch, id: efusi, ar: انصباب }
+    picture: scene effusion background=purple
 
   - id: posture
     term: posture
@@ -232,6 +250,7 @@ terms:
       - toPatient: Good [posture] means standing tall with relaxed shoulders.
       - inNotes: Stooped [posture], with rounded shoulders and head held forward.
     translations: { es: postura, pt: postura, fr: posture, de: Körperhaltung, ru: осанка, it: postura, tr: duruş, pl: postawa ciała, hi: शरीर की मुद्रा, ko: 자세, vi: tư thế, id: postur, ar: وضعية الجسم }
+    picture: scene posture
 
   - id: instability
     term: instability
@@ -244,6 +263,7 @@ terms:
       - toColleague: Three dislocations have left him with shoulder [instability].
       - toPatient: Repeated sprains have stretched the ligaments, and that [instability] is why your ankle keeps rolling.
     translations: { es: inestabilidad, pt: instabilidade, fr: instabilité, de: Instabilität, ru: нестабильность, it: instabilità, tr: instabilite, pl: niestabilność, hi: जोड़ की अस्थिरता, ko: 불안정성, vi: mất vững, id: ketidakstabilan, ar: عدم ثبات المفصل }
+    picture: scene instability
 
   - id: myalgia
     term: myalgia
@@ -258,6 +278,7 @@ terms:
       - toColleague: Is it joint pain or [myalgia]?
       - toPatient: The leaflet lists [myalgia] as a side effect, which just means aching muscles.
     translations: { es: mialgia, pt: mialgia, fr: myalgie, de: Myalgie, ru: миалгия, it: mialgia, tr: miyalji, pl: ból mięśni, hi: मांसपेशियों का दर्द, ko: 근육통, vi: đau cơ, id: mialgia, ar: ألم عضلي }
+    picture: arm-muscles+pain@biceps
 
   - id: radiculopathy
     term: radiculopathy
@@ -272,6 +293,7 @@ terms:
       - toColleague: A compressed nerve root is causing her [radiculopathy].
       - toColleague: His numbness follows a single dermatome, so it's [radiculopathy] rather than peripheral neuropathy.
     translations: { es: radiculopatía, pt: radiculopatia, fr: radiculopathie, de: Radikulopathie, ru: радикулопатия, it: radicolopatia, tr: radikülopati, pl: radikulopatia, hi: तंत्रिका मूल विकार, ko: 신경근병증, vi: bệnh rễ thần kinh, id: radikulopati, ar: اعتلال الجذور العصبية }
+    picture: scene radiculopathy background=green
 
   - id: tendinitis
     term: tendinitis
@@ -284,6 +306,7 @@ terms:
       - toPatient: All that jumping has inflamed the cord below your kneecap, which we call [tendinitis].
       - inNotes: Decorator with shoulder pain on overhead work; ultrasound shows supraspinatus [tendinitis] but no tear.
     translations: { es: tendinitis, pt: tendinite, fr: tendinite, de: Sehnenentzündung, ru: тендинит, it: tendinite, tr: tendinit, pl: zapalenie ścięgna, hi: कंडरा की सूजन, ko: 건염, vi: viêm gân, id: radang tendon, ar: التهاب الوتر }
+    picture: achilles-tendon+inflamed@tendon
 
   - id: carpal-tunnel-syndrome
     term: carpal tunnel syndrome
@@ -296,6 +319,7 @@ terms:
       - fromPatient: My [carpal tunnel syndrome] wakes me, and I shake my hand to get the feeling back.
       - inNotes: Median nerve tingling with thenar wasting indicates severe [carpal tunnel syndrome].
     translations: { es: síndrome del túnel carpiano, pt: síndrome do túnel do carpo, fr: syndrome du canal carpien, de: Karpaltunnelsyndrom, ru: синдром запястного канала, it: sindrome del tunnel carpale, tr: karpal tünel sendromu, pl: zespół cieśni nadgarstka, hi: कार्पल टनल सिंड्रोम, ko: 손목 터널 증후군, vi: hội chứng ống cổ tay, id: sindrom terowongan karpal, ar: متلازمة النفق الرسغي }
+    picture: scene carpal-tunnel-syndrome
 
   - id: frozen-shoulder
     term: frozen shoulder
@@ -308,6 +332,7 @@ terms:
       - inNotes: Diabetic with painful loss of passive external rotation and normal X-ray; typical [frozen shoulder].
       - toPatient: A [frozen shoulder] slowly thaws, but lifting your arm fully may take two years.
     translations: { es: hombro congelado, pt: ombro congelado, fr: épaule gelée, de: Schultersteife, ru: замороженное плечо, it: spalla congelata, tr: donuk omuz, pl: bark zamrożony, hi: जकड़ा हुआ कंधा, ko: 오십견, vi: đông cứng khớp vai, id: bahu beku, ar: الكتف المتجمدة }
+    picture: scene frozen-shoulder
 
   - id: locking
     term: locking
@@ -319,6 +344,7 @@ terms:
       - inNotes: Trigger finger with daily [locking]; has to pull it straight using other hand.
       - toColleague: A loose fragment inside the elbow can cause [locking].
     translations: { es: bloqueo articular, pt: travamento, fr: blocage, de: Gelenkblockade, ru: заклинивание сустава, it: blocco articolare, tr: kilitlenme, pl: blokowanie się stawu, hi: जोड़ का अटकना, ko: 관절 잠김, vi: kẹt khớp, id: sendi terkunci, ar: انقفال المفصل }
+    picture: scene locking background=purple
 
   - id: clicking
     term: clicking
@@ -331,6 +357,7 @@ terms:
       - toPatient: Painless [clicking] in a joint is usually harmless.
       - inNotes: Audible [clicking] from baby's left hip during nappy changes; ultrasound requested.
     translations: { es: chasquido, pt: estalido, fr: claquement, de: Knacken, ru: щёлканье, it: scatto articolare, tr: çıtlama, pl: klikanie, hi: चटकने की आवाज़, ko: 딸깍거리는 소리, vi: tiếng lục cục, id: bunyi klik, ar: طقطقة }
+    picture: scene clicking
 
   - id: bursitis
     term: bursitis
@@ -343,6 +370,7 @@ terms:
       - inNotes: Soft, egg-sized swelling at elbow tip with full movement; olecranon [bursitis].
       - toColleague: Her outer hip pain is probably trochanteric [bursitis].
     translations: { es: bursitis, pt: bursite, fr: bursite, de: Schleimbeutelentzündung, ru: бурсит, it: borsite, tr: bursit, pl: zapalenie kaletki, hi: बर्साइटिस, ko: 점액낭염, vi: viêm túi hoạt dịch, id: bursitis, ar: التهاب الجراب }
+    picture: scene bursitis background=blue
 
   - id: amputation
     term: amputation
@@ -354,6 +382,7 @@ terms:
       - inNotes: Day four after below-knee [amputation]; stump healing well.
       - fromPatient: Years after the [amputation], I still feel pain in the hand that isn't there.
     translations: { es: amputación, pt: amputação, fr: amputation, de: Amputation, ru: ампутация, it: amputazione, tr: ampütasyon, pl: amputacja, hi: अंग-विच्छेदन, ko: 절단, vi: cắt cụt, id: amputasi, ar: بتر }
+    picture: scene amputation background=green
 
   - id: prosthesis
     term: prosthesis
@@ -367,6 +396,7 @@ terms:
       - toPatient: After the mastectomy, you can wear a soft [prosthesis] inside your bra.
       - inNotes: Above-knee amputee; puts on own [prosthesis] and walks with one stick.
     translations: { es: prótesis, pt: prótese, fr: prothèse, de: Prothese, ru: протез, it: protesi, tr: protez, pl: proteza, hi: कृत्रिम अंग, ko: 인공 보철물, vi: bộ phận giả, id: prostesis, ar: طرف اصطناعي }
+    picture: prosthetic-leg
 
   - id: septic-arthritis
     term: septic arthritis
@@ -380,6 +410,7 @@ terms:
       - inNotes: Pus aspirated from right knee; urgent washout booked for [septic arthritis].
       - toPatient: Bacteria have got inside your son's hip joint, which is called [septic arthritis].
     translations: { es: artritis séptica, pt: artrite séptica, fr: arthrite septique, de: septische Arthritis, ru: септический артрит, it: artrite settica, tr: septik artrit, pl: septyczne zapalenie stawu, hi: जोड़ का संक्रमण, ko: 화농성 관절염, vi: viêm khớp nhiễm khuẩn, id: artritis septik, ar: التهاب المفصل الإنتاني }
+    picture: scene septic-arthritis background=purple
 
   - id: osteomyelitis
     term: osteomyelitis
@@ -393,6 +424,7 @@ terms:
       - toPatient: "[Osteomyelitis] means the bone itself is infected, and that takes weeks of antibiotics."
       - inNotes: Sinus still discharging a year after open fracture; MRI confirms chronic [osteomyelitis] of tibia.
     translations: { es: osteomielitis, pt: osteomielite, fr: ostéomyélite, de: Osteomyelitis, ru: остеомиелит, it: osteomielite, tr: osteomiyelit, pl: zapalenie kości i szpiku, hi: हड्डी का संक्रमण, ko: 골수염, vi: viêm xương tủy, id: osteomielitis, ar: التهاب العظم والنقي }
+    picture: scene osteomyelitis
 
   - id: fibromyalgia
     term: fibromyalgia
@@ -405,6 +437,7 @@ terms:
       - inNotes: Years of widespread pain, unrefreshing sleep and brain fog; meets criteria for [fibromyalgia].
       - toPatient: In [fibromyalgia], your nervous system amplifies pain signals.
     translations: { es: fibromialgia, pt: fibromialgia, fr: fibromyalgie, de: Fibromyalgie, ru: фибромиалгия, it: fibromialgia, tr: fibromiyalji, pl: fibromialgia, hi: फ़ाइब्रोमायल्जिया, ko: 섬유 근육통, vi: đau xơ cơ, id: fibromialgia, ar: الألم العضلي الليفي }
+    picture: scene fibromyalgia
 
   - id: lupus
     term: lupus
@@ -417,6 +450,7 @@ terms:
       - fromPatient: Sunlight makes my [lupus] flare, and last time it attacked my kidneys too.
       - inNotes: Mouth ulcers, pleurisy and positive anti-dsDNA antibodies; referred to rheumatology with suspected [lupus].
     translations: { es: lupus, pt: lúpus, fr: lupus, de: Lupus erythematodes, ru: волчанка, it: lupus, tr: lupus, pl: toczeń, hi: ल्यूपस, ko: 루푸스, vi: lupus ban đỏ, id: penyakit lupus, ar: الذئبة }
+    picture: scene lupus
 
   - id: contracture
     term: contracture
@@ -428,6 +462,7 @@ terms:
       - toPatient: Daily stretching helps prevent a [contracture].
       - toColleague: The burn scar has tightened into a [contracture], so he can't straighten his elbow.
     translations: { es: contractura, pt: contratura, fr: rétraction, de: Kontraktur, ru: контрактура, it: contrattura, tr: kontraktür, pl: przykurcz, hi: स्थायी सिकुड़न, ko: 구축, vi: co rút, id: kontraktur, ar: تقفّع }
+    picture: scene contracture background=blue
 
   - id: scoliosis
     term: scoliosis
@@ -441,6 +476,7 @@ terms:
       - inNotes: Girl aged 13 with uneven shoulders; X-ray shows a 25-degree thoracic [scoliosis].
       - fromPatient: I had rods put in as a teenager to straighten my [scoliosis].
     translations: { es: escoliosis, pt: escoliose, fr: scoliose, de: Skoliose, ru: сколиоз, it: scoliosi, tr: skolyoz, pl: skolioza, hi: रीढ़ का टेढ़ापन, ko: 척추 측만증, vi: vẹo cột sống, id: skoliosis, ar: الجنف }
+    picture: scene scoliosis
 
   - id: compartment-syndrome
     term: compartment syndrome
@@ -452,6 +488,7 @@ terms:
       - inNotes: Calf tense, with severe pain on passive stretch; emergency fasciotomy for [compartment syndrome].
       - toPatient: Your swollen muscles have no room to expand, which is called [compartment syndrome].
     translations: { es: síndrome compartimental, pt: síndrome compartimental, fr: syndrome des loges, de: Kompartmentsyndrom, ru: компартмент-синдром, it: sindrome compartimentale, tr: kompartman sendromu, pl: zespół ciasnoty przedziałów powięziowych, hi: कम्पार्टमेंट सिंड्रोम, ko: 구획 증후군, vi: hội chứng chèn ép khoang, id: sindrom kompartemen, ar: متلازمة الحيز }
+    picture: scene compartment-syndrome background=blue
 
   - id: internal-fixation
     term: internal fixation
@@ -464,6 +501,7 @@ terms:
       - toColleague: A cast won't hold it, so he needs [internal fixation].
       - toPatient: With [internal fixation], all the metalwork stays inside, so there's no frame around your leg.
     translations: { es: fijación interna, pt: fixação interna, fr: ostéosynthèse, de: Osteosynthese, ru: погружной остеосинтез, it: osteosintesi interna, tr: internal fiksasyon, pl: zespolenie wewnętrzne, hi: आंतरिक स्थिरीकरण, ko: 내고정술, vi: kết hợp xương bên trong, id: fiksasi internal, ar: تثبيت داخلي }
+    picture: bone-plate
 
   - id: arthroscopy
     term: arthroscopy
@@ -478,6 +516,7 @@ terms:
       - inNotes: Torn meniscus seen and trimmed at [arthroscopy]; two portal wounds closed.
       - fromPatient: The shoulder [arthroscopy] left three little holes, and I got photos of the inside.
     translations: { es: artroscopia, pt: artroscopia, fr: arthroscopie, de: Arthroskopie, ru: артроскопия, it: artroscopia, tr: artroskopi, pl: artroskopia, hi: आर्थ्रोस्कोपी, ko: 관절경 수술, vi: nội soi khớp, id: artroskopi, ar: تنظير المفصل }
+    picture: scene arthroscopy
 
   - id: traction
     term: traction
@@ -489,3 +528,4 @@ terms:
       - fromPatient: I spent six weeks in [traction], with my leg strung up on ropes and pulleys.
       - inNotes: Dislocated finger pulled back into place with gentle, steady [traction].
     translations: { es: tracción, pt: tração, fr: traction, de: Extension, ru: вытяжение, it: trazione, tr: traksiyon, pl: wyciąg, hi: ट्रैक्शन, ko: 견인, vi: kéo liên tục, id: traksi, ar: شدّ عظمي }
+    picture: traction
