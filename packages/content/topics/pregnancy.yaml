@@ -17,6 +17,7 @@ terms:
       - fromPatient: I'm twenty weeks [pregnant] with my first baby.
       - inNotes: Period two weeks late and urine hCG positive; had not known she was [pregnant].
     translations: { es: embarazada, pt: grávida, fr: enceinte, de: schwanger, ru: беременная, it: incinta, tr: hamile, pl: w ciąży, hi: गर्भवती, ko: 임신한, vi: có thai, id: hamil, ar: حامل }
+    picture: scene pregnant background=pink
 
   - id: pregnancy
     term: pregnancy
@@ -28,6 +29,7 @@ terms:
       - fromPatient: I felt sick for the whole nine months of my last [pregnancy].
       - inNotes: Mother reports an uncomplicated [pregnancy] and a normal birth at 39 weeks.
     translations: { es: embarazo, pt: gravidez, fr: grossesse, de: Schwangerschaft, ru: беременность, it: gravidanza, tr: gebelik, pl: ciąża, hi: गर्भावस्था, ko: 임신, vi: thai kỳ, id: kehamilan, ar: الحمل }
+    picture: scene pregnancy background=purple
 
   - id: due-date
     term: due date
@@ -40,6 +42,7 @@ terms:
       - fromPatient: My son arrived exactly on his [due date].
       - toColleague: She's ten days past her [due date], so we've offered her an induction.
     translations: { es: fecha probable de parto, pt: data provável do parto, fr: date prévue d'accouchement, de: errechneter Geburtstermin, ru: предполагаемая дата родов, it: data presunta del parto, tr: tahmini doğum tarihi, pl: termin porodu, hi: प्रसव की संभावित तारीख, ko: 출산 예정일, vi: ngày dự sinh, id: hari perkiraan lahir, ar: موعد الولادة المتوقع }
+    picture: scene due-date background=green
 
   - id: antenatal
     term: antenatal
@@ -54,6 +57,7 @@ terms:
       - inNotes: Arrived in labour having had no [antenatal] care, scans or blood tests.
       - toColleague: She hasn't delivered yet, so she belongs on the [antenatal] ward, not postnatal.
     translations: { es: prenatal, pt: pré-natal, fr: prénatal, de: vorgeburtlich, ru: дородовой, it: prenatale, tr: doğum öncesi, pl: przedporodowy, hi: प्रसवपूर्व, ko: 산전의, vi: trước sinh, id: sebelum persalinan, ar: قبل الولادة }
+    picture: scene antenatal background=amber
 
   - id: gestation
     term: gestation
@@ -67,6 +71,7 @@ terms:
       - toColleague: What [gestation] is she? If it's over twenty weeks, send her to maternity triage.
       - toPatient: At this early [gestation], just five weeks, it's too soon to see a heartbeat.
     translations: { es: edad gestacional, pt: idade gestacional, fr: âge gestationnel, de: Gestationsalter, ru: срок беременности, it: età gestazionale, tr: gebelik haftası, pl: wiek ciążowy, hi: गर्भकाल, ko: 임신 주수, vi: tuổi thai, id: usia kehamilan, ar: عمر الحمل }
+    picture: scene gestation background=blue
 
   - id: trimester
     term: trimester
@@ -78,6 +83,7 @@ terms:
       - fromPatient: The first three months were awful, but I feel great in my second [trimester].
       - inNotes: Light bleeding in the first [trimester], at nine weeks; none since.
     translations: { es: trimestre, pt: trimestre, fr: trimestre, de: Trimenon, ru: триместр, it: trimestre, tr: üç aylık gebelik dönemi, pl: trymestr, hi: तिमाही, ko: 임신 삼분기, vi: tam cá nguyệt, id: trimester, ar: ثلث الحمل }
+    picture: scene trimester background=green
 
   - id: fetal-movements
     term: fetal movements
@@ -91,6 +97,7 @@ terms:
       - toColleague: Has she felt normal [fetal movements] today?
       - toPatient: Those little flutters at twenty weeks are your first [fetal movements].
     translations: { es: movimientos fetales, pt: movimentos fetais, fr: mouvements fœtaux, de: Kindsbewegungen, ru: шевеления плода, it: movimenti fetali, tr: bebek hareketleri, pl: ruchy płodu, hi: गर्भ में शिशु की हलचल, ko: 태동, vi: cử động thai, id: gerakan janin, ar: حركات الجنين }
+    picture: scene fetal-movements background=blue
 
   - id: morning-sickness
     term: morning sickness
@@ -103,6 +110,7 @@ terms:
       - toPatient: Ginger biscuits may ease mild [morning sickness].
       - inNotes: Nine weeks pregnant with ordinary [morning sickness]; vomits once on waking, drinking well.
     translations: { es: náuseas del embarazo, pt: enjoo matinal, fr: nausées matinales, de: Schwangerschaftsübelkeit, ru: ранний токсикоз, it: nausea mattutina, tr: sabah bulantısı, pl: poranne mdłości, hi: गर्भावस्था की मतली, ko: 입덧, vi: ốm nghén, id: mual kehamilan, ar: غثيان الصباح }
+    picture: scene morning-sickness background=amber
 
   - id: miscarriage
     term: miscarriage
@@ -116,6 +124,7 @@ terms:
       - fromPatient: Did I do anything to cause the [miscarriage]?
       - inNotes: Heavy bleeding at nine weeks, with pregnancy tissue passed; scan confirms complete [miscarriage].
     translations: { es: aborto espontáneo, pt: aborto espontâneo, fr: fausse couche, de: Fehlgeburt, ru: выкидыш, it: aborto spontaneo, tr: düşük, pl: poronienie, hi: स्वतः गर्भपात, ko: 자연 유산, vi: sảy thai, id: keguguran, ar: إجهاض تلقائي }
+    picture: scene miscarriage background=purple
 
   - id: fetus
     term: fetus
@@ -128,6 +137,7 @@ terms:
       - toColleague: Can this drug cross the placenta and reach the [fetus]?
       - fromPatient: The report says [fetus], but to us she's already our daughter.
     translations: { es: feto, pt: feto, fr: fœtus, de: Fötus, ru: плод, it: feto, tr: fetüs, pl: płód, hi: भ्रूण, ko: 태아, vi: thai nhi, id: janin, ar: جنين }
+    picture: fetus
 
   - id: placenta
     term: placenta
@@ -140,6 +150,7 @@ terms:
       - inNotes: Ten minutes after the birth, [placenta] and membranes delivered complete.
       - toPatient: Your [placenta] is attached to the front of the womb, so it cushions the early kicks.
     translations: { es: placenta, pt: placenta, fr: placenta, de: Plazenta, ru: плацента, it: placenta, tr: plasenta, pl: łożysko, hi: आँवल, ko: 태반, vi: nhau thai, id: plasenta, ar: المشيمة }
+    picture: placenta
 
   - id: pre-eclampsia
     term: pre-eclampsia
@@ -153,6 +164,7 @@ terms:
       - inNotes: At 34 weeks, BP 164/110 with heavy proteinuria and headache; admitted with severe [pre-eclampsia].
       - toColleague: She's on magnesium sulphate for severe [pre-eclampsia].
     translations: { es: preeclampsia, pt: pré-eclâmpsia, fr: prééclampsie, de: Präeklampsie, ru: преэклампсия, it: preeclampsia, tr: preeklampsi, pl: stan przedrzucawkowy, hi: प्री-एक्लेम्पसिया, ko: 전자간증, vi: tiền sản giật, id: preeklamsia, ar: ما قبل تسمم الحمل }
+    picture: scene pre-eclampsia background=blue
 
   - id: gestational-diabetes
     term: gestational diabetes
@@ -167,6 +179,7 @@ terms:
       - fromPatient: Will my sugars go back to normal after the birth, or is [gestational diabetes] permanent?
       - toPatient: With [gestational diabetes], the extra sugar in your blood can make your baby grow too big.
     translations: { es: diabetes gestacional, pt: diabetes gestacional, fr: diabète gestationnel, de: Schwangerschaftsdiabetes, ru: гестационный диабет, it: diabete gestazionale, tr: gebelik diyabeti, pl: cukrzyca ciążowa, hi: गर्भकालीन मधुमेह, ko: 임신성 당뇨병, vi: đái tháo đường thai kỳ, id: diabetes gestasional, ar: سكري الحمل }
+    picture: scene gestational-diabetes background=green
 
   - id: conceive
     term: conceive
@@ -179,6 +192,7 @@ terms:
       - toPatient: You're most likely to [conceive] if you have sex around the time of ovulation.
       - inNotes: This pregnancy was [conceived] through IVF, after five years of infertility.
     translations: { es: concebir, pt: engravidar, fr: concevoir, de: schwanger werden, ru: зачать, it: concepire, tr: gebe kalmak, pl: zajść w ciążę, hi: गर्भधारण करना, ko: 임신이 되다, vi: thụ thai, id: menjadi hamil, ar: تحبل }
+    picture: change sperm embryo
 
   - id: full-term
     term: full term
@@ -190,6 +204,7 @@ terms:
       - fromPatient: My first two were premature, so I hope this one gets to [full term].
       - inNotes: Delivered at [full term], 40 weeks and 2 days, weighing 3.6 kg.
     translations: { es: término del embarazo, pt: termo da gestação, fr: terme de la grossesse, de: volle Schwangerschaftsdauer, ru: доношенный срок, it: termine di gravidanza, tr: miad, pl: ciąża donoszona, hi: गर्भ की पूरी अवधि, ko: 만삭, vi: đủ tháng, id: cukup bulan, ar: تمام الحمل }
+    picture: scene full-term background=amber
 
   - id: ectopic-pregnancy
     term: ectopic pregnancy
@@ -202,6 +217,7 @@ terms:
       - fromPatient: I lost my left tube after an [ectopic pregnancy].
       - toPatient: This is an [ectopic pregnancy]; it's growing outside your womb, and sadly it can't survive.
     translations: { es: embarazo ectópico, pt: gravidez ectópica, fr: grossesse extra-utérine, de: Extrauteringravidität, ru: внематочная беременность, it: gravidanza extrauterina, tr: dış gebelik, pl: ciąża pozamaciczna, hi: अस्थानिक गर्भावस्था, ko: 자궁외 임신, vi: thai ngoài tử cung, id: kehamilan ektopik, ar: حمل خارج الرحم }
+    picture: scene ectopic-pregnancy background=blue
 
   - id: booking-appointment
     term: booking appointment
@@ -214,6 +230,7 @@ terms:
       - inNotes: Full history and baseline bloods taken at [booking appointment], at nine weeks' gestation.
       - toColleague: Her maternity notes were started at the [booking appointment].
     translations: { es: primera visita prenatal, pt: primeira consulta de pré-natal, fr: première consultation prénatale, de: Erstuntersuchung in der Schwangerschaft, ru: постановка на учёт по беременности, it: prima visita in gravidanza, tr: ilk gebelik muayenesi, pl: pierwsza wizyta w ciąży, hi: गर्भावस्था की पहली जाँच, ko: 첫 산전 진찰, vi: lần khám thai đầu tiên, id: kunjungan kehamilan pertama, ar: زيارة الحمل الأولى }
+    picture: scene booking-appointment background=green
 
   - id: dating-scan
     term: dating scan
@@ -227,6 +244,7 @@ terms:
       - inNotes: Unsure of last period; [dating scan] gives a crown-rump length equal to twelve weeks.
       - fromPatient: They moved my due date forward by a week after the [dating scan].
     translations: { es: ecografía de datación, pt: ultrassom de datação, fr: échographie de datation, de: Ultraschall zur Terminbestimmung, ru: УЗИ для определения срока, it: ecografia di datazione, tr: gebelik yaşı tayini ultrasonu, pl: USG ustalające wiek ciąży, hi: डेटिंग स्कैन, ko: 임신 주수 확인 초음파, vi: siêu âm xác định tuổi thai, id: USG penentuan usia kehamilan, ar: تصوير تحديد عمر الحمل }
+    picture: scene dating-scan background=purple
 
   - id: anomaly-scan
     term: anomaly scan
@@ -241,6 +259,7 @@ terms:
       - inNotes: Cleft lip seen on the twenty-week [anomaly scan]; referred to fetal medicine.
       - fromPatient: Can you tell the sex at the [anomaly scan]?
     translations: { es: ecografía morfológica, pt: ultrassom morfológico, fr: échographie morphologique, de: Organultraschall, ru: УЗИ на пороки развития плода, it: ecografia morfologica, tr: ayrıntılı ultrason, pl: USG połówkowe, hi: एनॉमली स्कैन, ko: 정밀 초음파, vi: siêu âm hình thái học, id: USG skrining kelainan janin, ar: التصوير التفصيلي للجنين }
+    picture: scene anomaly-scan background=green
 
   - id: folic-acid
     term: folic acid
@@ -252,6 +271,7 @@ terms:
       - fromPatient: We're trying for a baby, so I've started taking [folic acid] every day.
       - inNotes: Previous pregnancy affected by a neural tube defect; high-dose [folic acid] prescribed.
     translations: { es: ácido fólico, pt: ácido fólico, fr: acide folique, de: Folsäure, ru: фолиевая кислота, it: acido folico, tr: folik asit, pl: kwas foliowy, hi: फ़ोलिक एसिड, ko: 엽산, vi: axit folic, id: asam folat, ar: حمض الفوليك }
+    picture: scene folic-acid background=purple
 
   - id: fundal-height
     term: fundal height
@@ -265,6 +285,7 @@ terms:
       - inNotes: At 34 weeks, [fundal height] is only 30 cm; growth scan requested.
       - toColleague: Measure the [fundal height] down to her pubic bone.
     translations: { es: altura uterina, pt: altura uterina, fr: hauteur utérine, de: Fundusstand, ru: высота стояния дна матки, it: altezza del fondo uterino, tr: fundus yüksekliği, pl: wysokość dna macicy, hi: गर्भाशय की ऊँचाई, ko: 자궁저 높이, vi: bề cao tử cung, id: tinggi fundus, ar: ارتفاع قاع الرحم }
+    picture: scene fundal-height background=blue
 
   - id: fetal-heart-rate
     term: fetal heart rate
@@ -279,6 +300,7 @@ terms:
       - toColleague: The [fetal heart rate] drops after every contraction.
       - toPatient: That galloping sound is your baby, and a [fetal heart rate] of 150 is perfectly normal.
     translations: { es: frecuencia cardíaca fetal, pt: frequência cardíaca fetal, fr: rythme cardiaque fœtal, de: fetale Herzfrequenz, ru: частота сердцебиения плода, it: frequenza cardiaca fetale, tr: fetal kalp hızı, pl: tętno płodu, hi: गर्भस्थ शिशु की हृदय गति, ko: 태아 심박수, vi: nhịp tim thai, id: denyut jantung janin, ar: معدل نبض الجنين }
+    picture: scene fetal-heart-rate background=purple
 
   - id: amniotic-fluid
     term: amniotic fluid
@@ -292,6 +314,7 @@ terms:
       - fromPatient: I'm 35 weeks and my underwear keeps getting wet; is it urine or [amniotic fluid]?
       - inNotes: Too little [amniotic fluid] around the baby on scan; deepest pool under 2 cm.
     translations: { es: líquido amniótico, pt: líquido amniótico, fr: liquide amniotique, de: Fruchtwasser, ru: околоплодные воды, it: liquido amniotico, tr: amniyon sıvısı, pl: płyn owodniowy, hi: गर्भजल, ko: 양수, vi: nước ối, id: air ketuban, ar: السائل الأمنيوسي }
+    picture: scene amniotic-fluid background=amber
 
   - id: gravida
     term: gravida
@@ -304,6 +327,7 @@ terms:
       - inNotes: Aged 29, [gravida] 2 para 1, now at 38 weeks.
       - toPatient: Your notes say [gravida] four because we count every pregnancy, including this one and the miscarriages.
     translations: { es: número de gestaciones, pt: gesta, fr: gestité, de: Zahl der Schwangerschaften, ru: число беременностей, it: numero di gravidanze, tr: gebelik sayısı, pl: liczba ciąż, hi: गर्भधारण की संख्या, ko: 임신 횟수, vi: số lần mang thai, id: jumlah kehamilan, ar: عدد مرات الحمل }
+    picture: scene gravida background=pink
 
   - id: parity
     term: parity
@@ -317,6 +341,7 @@ terms:
       - inNotes: Six previous births; high [parity] increases her risk of postpartum haemorrhage.
       - toColleague: Early miscarriages don't count towards a woman's [parity].
     translations: { es: paridad, pt: paridade, fr: parité, de: Parität, ru: число родов, it: parità, tr: doğum sayısı, pl: rodność, hi: प्रसवों की संख्या, ko: 출산력, vi: số lần sinh, id: paritas, ar: عدد الولادات }
+    picture: scene parity background=green
 
   - id: braxton-hicks
     term: Braxton Hicks
@@ -329,6 +354,7 @@ terms:
       - toPatient: When your bump goes hard for a moment, that's [Braxton Hicks]; your womb is only practising.
       - inNotes: Irregular, painless tightenings that stopped with rest; cervix closed, so likely [Braxton Hicks].
     translations: { es: contracciones de Braxton Hicks, pt: contrações de treinamento, fr: contractions de Braxton-Hicks, de: Übungswehen, ru: тренировочные схватки, it: contrazioni di Braxton Hicks, tr: yalancı doğum sancıları, pl: skurcze Braxtona-Hicksa, hi: झूठी प्रसव पीड़ा, ko: 가진통, vi: cơn gò sinh lý, id: kontraksi palsu, ar: انقباضات براكستون هيكس }
+    picture: scene braxton-hicks background=green
 
   - id: twins
     term: twins
@@ -340,6 +366,7 @@ terms:
       - fromPatient: They share one placenta; does that mean they're identical [twins]?
       - inNotes: Both [twins] are head down, with estimated weights of 2.3 and 2.4 kg.
     translations: { es: gemelos, pt: gêmeos, fr: jumeaux, de: Zwillinge, ru: двойня, it: gemelli, tr: ikiz, pl: bliźnięta, hi: जुड़वाँ बच्चे, ko: 쌍둥이, vi: song thai, id: anak kembar, ar: توأمان }
+    picture: twins
 
   - id: rhesus-negative
     term: rhesus negative
@@ -352,6 +379,7 @@ terms:
       - inNotes: Mother is [rhesus negative], so cord blood sent to check the baby's group.
       - toColleague: She's bleeding at sixteen weeks; look up her blood group, in case she's [rhesus negative].
     translations: { es: Rh negativo, pt: Rh negativo, fr: rhésus négatif, de: Rhesus-negativ, ru: резус-отрицательный, it: Rh negativo, tr: Rh negatif, pl: Rh ujemny, hi: आरएच नेगेटिव, ko: 아르에이치 음성, vi: Rh âm, id: rhesus negatif, ar: سالب العامل الريسوسي }
+    picture: scene rhesus-negative background=blue
 
   - id: hyperemesis
     term: hyperemesis
@@ -366,6 +394,7 @@ terms:
       - toPatient: Being unable to keep even water down isn't ordinary pregnancy sickness; it's [hyperemesis].
       - toColleague: Her [hyperemesis] needs IV fluids and regular antiemetics.
     translations: { es: hiperémesis gravídica, pt: hiperêmese gravídica, fr: hyperémèse gravidique, de: unstillbares Schwangerschaftserbrechen, ru: неукротимая рвота беременных, it: iperemesi gravidica, tr: hiperemezis, pl: niepowściągliwe wymioty ciężarnych, hi: गर्भावस्था में अत्यधिक उल्टी, ko: 임신 오조, vi: nôn nghén nặng, id: muntah berlebihan saat hamil, ar: القيء الحملي المفرط }
+    picture: scene hyperemesis background=purple
 
   - id: termination
     term: termination
@@ -378,6 +407,7 @@ terms:
       - toPatient: An early [termination] can be done with tablets.
       - inNotes: Unplanned pregnancy, eight weeks; all options discussed, and she has chosen a surgical [termination].
     translations: { es: interrupción del embarazo, pt: interrupção da gravidez, fr: interruption de grossesse, de: Schwangerschaftsabbruch, ru: прерывание беременности, it: interruzione di gravidanza, tr: gebeliğin sonlandırılması, pl: przerwanie ciąży, hi: गर्भ समापन, ko: 임신 중절, vi: đình chỉ thai nghén, id: terminasi kehamilan, ar: إنهاء الحمل }
+    picture: scene termination background=blue
 
   - id: placenta-praevia
     term: placenta praevia
@@ -391,6 +421,7 @@ terms:
       - inNotes: Painless fresh bleeding at 32 weeks; known [placenta praevia] covering the cervix.
       - toColleague: Exclude [placenta praevia] before any vaginal examination.
     translations: { es: placenta previa, pt: placenta prévia, fr: placenta prævia, de: vorliegende Plazenta, ru: предлежание плаценты, it: placenta previa, tr: plasenta previa, pl: łożysko przodujące, hi: प्लेसेंटा प्रीविया, ko: 전치태반, vi: nhau tiền đạo, id: plasenta previa, ar: المشيمة المنزاحة }
+    picture: placenta-praevia
 
   - id: placental-abruption
     term: placental abruption
@@ -403,6 +434,7 @@ terms:
       - toPatient: Part of the afterbirth has separated from your womb, which is called a [placental abruption].
       - inNotes: Constant pain and dark bleeding after a car crash at 35 weeks; [placental abruption] suspected.
     translations: { es: desprendimiento de placenta, pt: descolamento prematuro da placenta, fr: hématome rétroplacentaire, de: vorzeitige Plazentalösung, ru: отслойка плаценты, it: distacco di placenta, tr: plasenta dekolmanı, pl: przedwczesne oddzielenie łożyska, hi: आँवल का समय से पहले अलग होना, ko: 태반 조기 박리, vi: nhau bong non, id: solusio plasenta, ar: انفصال المشيمة المبكر }
+    picture: scene placental-abruption background=blue
 
   - id: growth-restriction
     term: growth restriction
@@ -416,6 +448,7 @@ terms:
       - toPatient: Your baby has hardly got bigger since the last scan, so we're concerned about [growth restriction].
       - toColleague: A failing placenta often causes fetal [growth restriction].
     translations: { es: restricción del crecimiento fetal, pt: restrição de crescimento fetal, fr: retard de croissance intra-utérin, de: fetale Wachstumsrestriktion, ru: задержка роста плода, it: restrizione della crescita fetale, tr: fetal büyüme kısıtlılığı, pl: zahamowanie wzrastania płodu, hi: गर्भ में शिशु की वृद्धि में रुकावट, ko: 태아 성장 제한, vi: thai chậm tăng trưởng, id: pertumbuhan janin terhambat, ar: تقييد نمو الجنين }
+    picture: scene growth-restriction background=amber
 
   - id: amniocentesis
     term: amniocentesis
@@ -429,6 +462,7 @@ terms:
       - fromPatient: Could the [amniocentesis] needle cause a miscarriage?
       - inNotes: Screening showed a high chance of Down's syndrome; [amniocentesis] at sixteen weeks found normal chromosomes.
     translations: { es: amniocentesis, pt: amniocentese, fr: amniocentèse, de: Fruchtwasseruntersuchung, ru: амниоцентез, it: amniocentesi, tr: amniyosentez, pl: amniopunkcja, hi: एम्नियोसेंटेसिस, ko: 양수 검사, vi: chọc ối, id: amniosentesis, ar: بزل السلى }
+    picture: scene amniocentesis background=green
 
   - id: stretch-marks
     term: stretch marks
@@ -440,3 +474,4 @@ terms:
       - toPatient: Those red streaks on your tummy are [stretch marks], and they'll fade after the birth.
       - inNotes: Itchy rash at 37 weeks, starting within the abdominal [stretch marks] and sparing the navel.
     translations: { es: estrías, pt: estrias, fr: vergetures, de: Dehnungsstreifen, ru: растяжки, it: smagliature, tr: cilt çatlakları, pl: rozstępy, hi: खिंचाव के निशान, ko: 튼살, vi: vết rạn da, id: guratan kulit, ar: علامات تمدد الجلد }
+    picture: scene stretch-marks background=blue
