@@ -17,6 +17,7 @@ terms:
       - toPatient: The first stage of [labour] can last many hours with a first baby.
       - inNotes: Contracting strongly every three minutes and 5 cm dilated; now in established [labour].
     translations: { es: trabajo de parto, pt: trabalho de parto, fr: travail, de: Geburtswehen, ru: родовая деятельность, it: travaglio, tr: doğum eylemi, pl: akcja porodowa, hi: प्रसव पीड़ा, ko: 분만 진통, vi: chuyển dạ, id: proses persalinan, ar: المخاض }
+    picture: scene labour
 
   - id: contraction
     term: contraction
@@ -28,6 +29,7 @@ terms:
       - toPatient: How many minutes apart are your [contractions], and how long does each one last?
       - inNotes: Four strong [contractions] in ten minutes, with the uterus soft in between.
     translations: { es: contracción, pt: contração, fr: contraction, de: Wehe, ru: схватка, it: contrazione, tr: kasılma, pl: skurcz porodowy, hi: गर्भाशय का संकुचन, ko: 자궁 수축, vi: cơn co tử cung, id: kontraksi, ar: انقباضة رحمية }
+    picture: scene contraction background=blue
 
   - id: give-birth
     term: give birth
@@ -40,6 +42,7 @@ terms:
       - toColleague: She [gave birth] to twins last night.
       - toPatient: It's normal to bleed for a few weeks after [giving birth].
     translations: { es: dar a luz, pt: dar à luz, fr: accoucher, de: gebären, ru: рожать, it: partorire, tr: doğum yapmak, pl: rodzić, hi: जन्म देना, ko: 출산하다, vi: sinh con, id: melahirkan, ar: تلد }
+    picture: scene give-birth
 
   - id: delivery
     term: delivery
@@ -52,6 +55,7 @@ terms:
       - toColleague: Her pre-eclampsia is worsening, so we need to plan [delivery] of the baby today.
       - toPatient: Were there any complications during your last [delivery]?
     translations: { es: parto, pt: parto, fr: accouchement, de: Entbindung, ru: родоразрешение, it: parto, tr: doğum, pl: poród, hi: प्रसव, ko: 분만, vi: ca sinh, id: persalinan, ar: ولادة }
+    picture: scene delivery background=blue
 
   - id: waters-break
     term: waters break
@@ -64,6 +68,7 @@ terms:
       - fromPatient: My [waters broke] and soaked the car seat.
       - toColleague: It's 24 hours since her [waters broke], and the fluid is still clear.
     translations: { es: romper aguas, pt: a bolsa estourar, fr: perdre les eaux, de: die Fruchtblase platzt, ru: отходят воды, it: si rompono le acque, tr: suyu gelmek, pl: odchodzą wody, hi: पानी की थैली फटना, ko: 양수가 터지다, vi: vỡ ối, id: ketuban pecah, ar: نزول ماء الجنين }
+    picture: scene waters-break background=amber
 
   - id: dilated
     term: dilated
@@ -77,6 +82,7 @@ terms:
       - toColleague: Room two is fully [dilated] and wants to push.
       - fromPatient: After all those contractions, how can I be only two centimetres [dilated]?
     translations: { es: dilatado, pt: dilatado, fr: dilaté, de: eröffnet, ru: раскрытый, it: dilatato, tr: dilate, pl: rozwarty, hi: खुला हुआ, ko: 개대된, vi: đã mở, id: mengalami pembukaan, ar: متسع }
+    picture: scene dilated background=green
 
   - id: caesarean-section
     term: caesarean section
@@ -89,6 +95,7 @@ terms:
       - fromPatient: This scar along my bikini line is from my [caesarean section].
       - toPatient: The placenta is covering your cervix, so your baby must be born by [caesarean section].
     translations: { es: cesárea, pt: cesariana, fr: césarienne, de: Kaiserschnitt, ru: кесарево сечение, it: taglio cesareo, tr: sezaryen, pl: cięcie cesarskie, hi: सिज़ेरियन ऑपरेशन, ko: 제왕 절개, vi: mổ lấy thai, id: operasi sesar, ar: عملية قيصرية }
+    picture: scene caesarean-section background=blue
 
   - id: vaginal-delivery
     term: vaginal delivery
@@ -101,6 +108,7 @@ terms:
       - inNotes: Spontaneous [vaginal delivery] at 39 weeks; perineum intact.
       - toPatient: Recovery is usually quicker after a [vaginal delivery], because there's no tummy wound to heal.
     translations: { es: parto vaginal, pt: parto vaginal, fr: accouchement par voie basse, de: vaginale Entbindung, ru: естественные роды, it: parto vaginale, tr: vajinal doğum, pl: poród drogami natury, hi: योनि मार्ग से प्रसव, ko: 질식 분만, vi: sinh đường âm đạo, id: persalinan pervaginam, ar: ولادة مهبلية }
+    picture: scene vaginal-delivery background=blue
 
   - id: epidural
     term: epidural
@@ -113,6 +121,7 @@ terms:
       - toPatient: The [epidural] tube stays taped to your back.
       - toColleague: Her [epidural] is only numbing the left side, so it needs a top-up.
     translations: { es: anestesia epidural, pt: peridural, fr: péridurale, de: Periduralanästhesie, ru: эпидуральная анестезия, it: epidurale, tr: epidural anestezi, pl: znieczulenie zewnątrzoponowe, hi: एपिड्यूरल, ko: 경막외 마취, vi: gây tê ngoài màng cứng, id: bius epidural, ar: تخدير فوق الجافية }
+    picture: scene epidural background=green
 
   - id: gas-and-air
     term: gas and air
@@ -125,6 +134,7 @@ terms:
       - fromPatient: Sucking on the [gas and air] made me giggle.
       - toColleague: She's managing with just [gas and air], but the cylinder's nearly empty.
     translations: { es: óxido nitroso con oxígeno, pt: óxido nitroso com oxigênio, fr: gaz hilarant, de: Lachgas, ru: закись азота с кислородом, it: protossido d'azoto, tr: gülme gazı, pl: gaz rozweselający, hi: दर्द घटाने वाली गैस, ko: 웃음 가스, vi: khí cười giảm đau, id: gas pereda nyeri, ar: غاز الضحك }
+    picture: inpatient(sex=female,build=pregnant,face=blow)+inhale gas-and-air
 
   - id: vaginal-examination
     term: vaginal examination
@@ -138,6 +148,7 @@ terms:
       - inNotes: "[Vaginal examination] with consent: cervix 4 cm, membranes intact."
       - toColleague: With placenta praevia, never do a digital [vaginal examination].
     translations: { es: tacto vaginal, pt: toque vaginal, fr: toucher vaginal, de: vaginale Untersuchung, ru: влагалищное исследование, it: esplorazione vaginale, tr: vajinal muayene, pl: badanie przez pochwę, hi: योनि परीक्षण, ko: 내진, vi: thăm khám âm đạo, id: pemeriksaan dalam, ar: فحص مهبلي }
+    picture: scene vaginal-examination background=amber
 
   - id: induce
     term: induce
@@ -150,6 +161,7 @@ terms:
       - fromPatient: Nothing happened naturally, so I was [induced].
       - inNotes: "[Induced] at 38 weeks with a prostaglandin pessary because of pre-eclampsia."
     translations: { es: inducir el parto, pt: induzir o parto, fr: déclencher l'accouchement, de: die Geburt einleiten, ru: стимулировать роды, it: indurre il parto, tr: doğumu başlatmak, pl: wywoływać poród, hi: प्रसव प्रेरित करना, ko: 분만을 유도하다, vi: khởi phát chuyển dạ, id: menginduksi, ar: يحرّض المخاض }
+    picture: scene induce
 
   - id: preterm
     term: preterm
@@ -163,6 +175,7 @@ terms:
       - toPatient: Babies who arrive before 37 weeks are called [preterm] and may need help with breathing.
       - inNotes: Two previous [preterm] births, at 28 and 32 weeks; cervical length scans booked.
     translations: { es: pretérmino, pt: pré-termo, fr: prématuré, de: frühgeboren, ru: недоношенный, it: pretermine, tr: erken doğan, pl: przedwczesny, hi: समय से पहले का, ko: 조산의, vi: non tháng, id: prematur, ar: مبتسر }
+    picture: scene preterm background=blue
 
   - id: breech
     term: breech
@@ -175,6 +188,7 @@ terms:
       - inNotes: Head felt under the ribs at 36 weeks; scan confirms [breech] presentation.
       - fromPatient: They tried turning her, but she stayed [breech], feet pointing down.
     translations: { es: de nalgas, pt: pélvico, fr: en siège, de: in Beckenendlage, ru: в тазовом предлежании, it: podalico, tr: makat gelişli, pl: w położeniu miednicowym, hi: गर्भ में उल्टा, ko: 둔위의, vi: ngôi mông, id: sungsang, ar: مقعدي }
+    picture: fetus-breech
 
   - id: cephalic
     term: cephalic
@@ -188,6 +202,7 @@ terms:
       - inNotes: Longitudinal lie with [cephalic] presentation; head palpable just above the pubic bone.
       - toColleague: The first twin is [cephalic], but the second is breech.
     translations: { es: cefálico, pt: cefálico, fr: céphalique, de: in Schädellage, ru: в головном предлежании, it: cefalico, tr: baş gelişli, pl: w położeniu główkowym, hi: सिर नीचे की ओर, ko: 두위의, vi: ngôi đầu, id: letak kepala, ar: رأسي }
+    picture: scene cephalic background=green
 
   - id: cardiotocography
     term: cardiotocography
@@ -202,6 +217,7 @@ terms:
       - toColleague: High-risk labours need continuous [cardiotocography], not just intermittent listening.
       - inNotes: "[Cardiotocography] normal: baseline 140, good variability, no decelerations."
     translations: { es: cardiotocografía, pt: cardiotocografia, fr: cardiotocographie, de: Kardiotokografie, ru: кардиотокография, it: cardiotocografia, tr: kardiyotokografi, pl: kardiotokografia, hi: कार्डियोटोकोग्राफ़ी, ko: 태아 심박동 자궁 수축 감시, vi: đo tim thai và cơn co, id: kardiotokografi, ar: تخطيط قلب الجنين }
+    picture: scene cardiotocography background=purple
 
   - id: deceleration
     term: deceleration
@@ -216,6 +232,7 @@ terms:
       - inNotes: One prolonged [deceleration] down to 80 bpm; recovered when mother turned onto her left side.
       - toPatient: That little dip in your baby's heartbeat is called a [deceleration].
     translations: { es: deceleración, pt: desaceleração, fr: ralentissement, de: Dezeleration, ru: децелерация, it: decelerazione, tr: deselerasyon, pl: deceleracja, hi: शिशु की धड़कन में गिरावट, ko: 태아 심박동 감속, vi: nhịp giảm, id: deselerasi, ar: تباطؤ نبض الجنين }
+    picture: scene deceleration background=amber
 
   - id: fetal-distress
     term: fetal distress
@@ -228,6 +245,7 @@ terms:
       - inNotes: Previous emergency caesarean for [fetal distress], with abnormal trace and low scalp pH.
       - toColleague: A squashed cord can quickly cause [fetal distress].
     translations: { es: sufrimiento fetal, pt: sofrimento fetal, fr: souffrance fœtale, de: fetale Notlage, ru: дистресс плода, it: sofferenza fetale, tr: fetal sıkıntı, pl: zagrożenie płodu, hi: भ्रूण संकट, ko: 태아 곤란증, vi: suy thai, id: gawat janin, ar: ضائقة جنينية }
+    picture: scene fetal-distress
 
   - id: bear-down
     term: bear down
@@ -240,6 +258,7 @@ terms:
       - toColleague: She has a strong urge to [bear down].
       - inNotes: Grunting and [bearing down] involuntarily; second stage appears to have begun.
     translations: { es: pujar, pt: fazer força, fr: pousser, de: pressen, ru: тужиться, it: spingere, tr: ıkınmak, pl: przeć, hi: नीचे की ओर ज़ोर लगाना, ko: 아래로 힘을 주다, vi: rặn, id: mengejan, ar: تدفع إلى الأسفل }
+    picture: scene bear-down
 
   - id: crowning
     term: crowning
@@ -251,6 +270,7 @@ terms:
       - toColleague: At [crowning], the head no longer slips back.
       - inNotes: Perineum supported at [crowning]; head born slowly with the next contraction.
     translations: { es: coronación, pt: coroamento, fr: apparition de la tête à la vulve, de: Durchschneiden des Kopfes, ru: прорезывание головки, it: coronamento della testa, tr: taçlanma, pl: wyrzynanie się główki, hi: शिशु का सिर दिखना, ko: 발로, vi: đầu thai lộ ở âm hộ, id: kepala bayi tampak di vulva, ar: بروز رأس الجنين }
+    picture: scene crowning background=green
 
   - id: umbilical-cord
     term: umbilical cord
@@ -262,6 +282,7 @@ terms:
       - inNotes: "[Umbilical cord] clamped once it had stopped pulsating; three vessels seen."
       - fromPatient: He was born with the [umbilical cord] wrapped twice around his neck.
     translations: { es: cordón umbilical, pt: cordão umbilical, fr: cordon ombilical, de: Nabelschnur, ru: пуповина, it: cordone ombelicale, tr: göbek kordonu, pl: pępowina, hi: गर्भनाल, ko: 탯줄, vi: dây rốn, id: tali pusat, ar: الحبل السري }
+    picture: umbilical-cord
 
   - id: oxytocin
     term: oxytocin
@@ -274,6 +295,7 @@ terms:
       - inNotes: Uterus soft after delivery; became firm with massage and intramuscular [oxytocin].
       - toPatient: Breastfeeding releases a hormone called [oxytocin], which is why your womb cramps during feeds.
     translations: { es: oxitocina, pt: ocitocina, fr: ocytocine, de: Oxytocin, ru: окситоцин, it: ossitocina, tr: oksitosin, pl: oksytocyna, hi: ऑक्सीटोसिन, ko: 옥시토신, vi: oxytocin, id: oksitosin, ar: الأوكسيتوسين }
+    picture: drug ampoule pregnant-uterus+shrunk
 
   - id: birth-plan
     term: birth plan
@@ -285,6 +307,7 @@ terms:
       - fromPatient: I know my [birth plan] says no epidural, but I've changed my mind!
       - inNotes: "[Birth plan] read on admission: wants low lighting, the pool and delayed cord clamping."
     translations: { es: plan de parto, pt: plano de parto, fr: projet de naissance, de: Geburtsplan, ru: план родов, it: piano del parto, tr: doğum planı, pl: plan porodu, hi: प्रसव योजना, ko: 출산 계획서, vi: kế hoạch sinh, id: rencana persalinan, ar: خطة الولادة }
+    picture: document swaddled-baby patient(sex=female,build=pregnant,face=smile) body=ticks
 
   - id: assisted-delivery
     term: assisted delivery
@@ -297,6 +320,7 @@ terms:
       - toColleague: She's pushed for two hours and the head's low, so get instruments for an [assisted delivery].
       - inNotes: Maternal exhaustion in second stage; agreed to [assisted delivery], using whichever instrument is safest.
     translations: { es: parto instrumental, pt: parto instrumental, fr: extraction instrumentale, de: vaginal-operative Entbindung, ru: оперативные влагалищные роды, it: parto operativo, tr: müdahaleli doğum, pl: poród zabiegowy, hi: उपकरण की मदद से प्रसव, ko: 기구 분만, vi: sinh giúp, id: persalinan dengan alat bantu, ar: ولادة بمساعدة الأدوات }
+    picture: scene assisted-delivery background=green
 
   - id: ventouse
     term: ventouse
@@ -310,6 +334,7 @@ terms:
       - inNotes: "[Ventouse] cup detached twice, so birth completed with forceps."
       - fromPatient: Will the round swelling that the [ventouse] left on his scalp go down?
     translations: { es: ventosa obstétrica, pt: vácuo-extrator, fr: ventouse, de: Saugglocke, ru: вакуум-экстрактор, it: ventosa ostetrica, tr: vakum, pl: próżnociąg, hi: वैक्यूम कप, ko: 흡입 분만기, vi: giác hút, id: ekstraktor vakum, ar: شفاط الولادة }
+    picture: ventouse
 
   - id: episiotomy
     term: episiotomy
@@ -323,6 +348,7 @@ terms:
       - inNotes: Right mediolateral [episiotomy] made with scissors as the head crowned.
       - fromPatient: I'd rather tear naturally than have an [episiotomy], if there's a choice.
     translations: { es: episiotomía, pt: episiotomia, fr: épisiotomie, de: Dammschnitt, ru: эпизиотомия, it: episiotomia, tr: epizyotomi, pl: nacięcie krocza, hi: एपिसियोटॉमी, ko: 회음 절개, vi: cắt tầng sinh môn, id: episiotomi, ar: شق العجان }
+    picture: scene episiotomy background=green
 
   - id: perineal-tear
     term: perineal tear
@@ -334,6 +360,7 @@ terms:
       - toPatient: Your skin split as the head came, leaving a small [perineal tear] that needs stitches.
       - toColleague: Warm compresses may help prevent a severe [perineal tear].
     translations: { es: desgarro perineal, pt: laceração perineal, fr: déchirure périnéale, de: Dammriss, ru: разрыв промежности, it: lacerazione perineale, tr: perine yırtığı, pl: pęknięcie krocza, hi: मूलाधार का फटना, ko: 회음부 열상, vi: rách tầng sinh môn, id: robekan perineum, ar: تمزق العجان }
+    picture: scene perineal-tear background=amber
 
   - id: meconium
     term: meconium
@@ -346,6 +373,7 @@ terms:
       - toPatient: That black, tarry poo in his first nappy is called [meconium], and it's normal.
       - inNotes: Baby distended and has not passed [meconium] by 48 hours; surgeons informed.
     translations: { es: meconio, pt: mecônio, fr: méconium, de: Mekonium, ru: меконий, it: meconio, tr: mekonyum, pl: smółka, hi: शिशु का पहला मल, ko: 태변, vi: phân su, id: mekonium, ar: العقي }
+    picture: scene meconium background=blue
 
   - id: show
     term: show
@@ -358,6 +386,7 @@ terms:
       - toPatient: Losing the mucus plug is called a [show], but labour could still be days away.
       - inNotes: Bloody, mucoid [show] seen on pad; membranes still intact.
     translations: { es: expulsión del tapón mucoso, pt: saída do tampão mucoso, fr: perte du bouchon muqueux, de: Zeichnungsblutung, ru: отхождение слизистой пробки, it: perdita del tappo mucoso, tr: nişan, pl: odejście czopu śluzowego, hi: प्रसव से पहले का रक्तमिश्रित स्राव, ko: 이슬, vi: ra nhớt hồng, id: lendir darah, ar: علامة الولادة المخاطية }
+    picture: scene show background=blue
 
   - id: engaged
     term: engaged
@@ -370,6 +399,7 @@ terms:
       - inNotes: Head well [engaged], with only one-fifth palpable abdominally.
       - toColleague: Don't break her waters yet; the head's still high and not [engaged].
     translations: { es: encajado, pt: encaixado, fr: engagé, de: ins Becken eingetreten, ru: вставившийся в малый таз, it: impegnato, tr: angaje, pl: ustalony we wchodzie miednicy, hi: श्रोणि में उतरा हुआ, ko: 골반에 진입한, vi: đã lọt, id: sudah masuk panggul, ar: متدخل في الحوض }
+    picture: fetus-engaged
 
   - id: effacement
     term: effacement
@@ -382,6 +412,7 @@ terms:
       - toPatient: "[Effacement] means that your cervix is thinning out."
       - toColleague: Her cervix is still long and thick, so there's been no [effacement] yet.
     translations: { es: borramiento, pt: apagamento do colo, fr: effacement du col, de: Verstreichen der Zervix, ru: сглаживание шейки матки, it: appianamento del collo, tr: silinme, pl: zgładzenie szyjki macicy, hi: गर्भाशय ग्रीवा का पतला होना, ko: 자궁 경부 소실, vi: xóa cổ tử cung, id: penipisan serviks, ar: امّحاء عنق الرحم }
+    picture: scene effacement background=blue
 
   - id: membrane-sweep
     term: membrane sweep
@@ -395,6 +426,7 @@ terms:
       - fromPatient: Could a [membrane sweep] help me avoid being induced?
       - inNotes: Now 41 weeks; [membrane sweep] performed during vaginal examination to encourage spontaneous labour.
     translations: { es: maniobra de Hamilton, pt: descolamento de membranas, fr: décollement des membranes, de: Eipollösung, ru: отслаивание плодных оболочек, it: scollamento delle membrane, tr: membran sıyırma, pl: odklejenie dolnego bieguna pęcherza płodowego, hi: उँगली से झिल्ली अलग करना, ko: 양막 박리술, vi: lóc ối, id: penyapuan selaput ketuban, ar: فصل الأغشية }
+    picture: scene membrane-sweep background=green
 
   - id: shoulder-dystocia
     term: shoulder dystocia
@@ -407,6 +439,7 @@ terms:
       - inNotes: "[Shoulder dystocia] resolved with McRoberts manoeuvre and suprapubic pressure."
       - toPatient: Your baby's upper body got caught behind your pubic bone, which we call [shoulder dystocia].
     translations: { es: distocia de hombros, pt: distocia de ombro, fr: dystocie des épaules, de: Schulterdystokie, ru: дистоция плечиков, it: distocia di spalla, tr: omuz distosisi, pl: dystocja barkowa, hi: प्रसव में कंधा फँसना, ko: 견갑 난산, vi: kẹt vai, id: distosia bahu, ar: عسر ولادة الكتف }
+    picture: scene shoulder-dystocia background=blue
 
   - id: retained-placenta
     term: retained placenta
@@ -419,6 +452,7 @@ terms:
       - inNotes: Third stage exceeded one hour; taken to theatre for manual removal of [retained placenta].
       - toColleague: A [retained placenta] stops the womb from contracting.
     translations: { es: retención de placenta, pt: placenta retida, fr: rétention placentaire, de: Plazentaretention, ru: задержка последа, it: ritenzione di placenta, tr: plasenta retansiyonu, pl: zatrzymanie łożyska, hi: आँवल का अंदर रह जाना, ko: 잔류 태반, vi: sót nhau, id: retensio plasenta, ar: احتباس المشيمة }
+    picture: scene retained-placenta background=green
 
   - id: stillbirth
     term: stillbirth
@@ -430,3 +464,4 @@ terms:
       - toPatient: Smoking in late pregnancy increases the risk of [stillbirth].
       - inNotes: No fetal heartbeat on scan at term; [stillbirth] explained and bereavement midwife called.
     translations: { es: muerte fetal, pt: óbito fetal, fr: mortinaissance, de: Totgeburt, ru: мертворождение, it: morte endouterina, tr: ölü doğum, pl: martwe urodzenie, hi: मृत जन्म, ko: 사산, vi: thai chết lưu, id: lahir mati, ar: ولادة جنين ميت }
+    picture: scene stillbirth background=purple
