@@ -138,7 +138,7 @@ terms:
     term: TDS
     ipa: ˌti ˌdi ˈɛs
     partOfSpeech: abbreviation
-    definition: UK letters for something given or done at three points in every 24 hours.
+    definition: UK letters for something given or done three times each day.
     variants: [fullForm: ter die sumendum, fullForm: three times a day, us: TID]
     examples:
       - toColleague: His amoxicillin is [TDS], so roughly every eight hours.
@@ -151,7 +151,7 @@ terms:
     term: QDS
     ipa: ˌkju ˌdi ˈɛs
     partOfSpeech: abbreviation
-    definition: UK letters for something given or done at four points in every 24 hours.
+    definition: UK letters for something given or done four times each day.
     variants: [fullForm: quater die sumendum, fullForm: four times a day, us: QID]
     examples:
       - inNotes: Check blood glucose [QDS], before all three meals and at bedtime.
@@ -222,7 +222,7 @@ terms:
     synonymIds: [treatment, therapy]
     examples:
       - inNotes: "[Tx] options discussed: physiotherapy, steroid injection or surgery."
-      - inNotes: Cellulitis is responding well to current [Tx].
+      - inNotes: Psoriasis is responding well to current [Tx].
       - toColleague: The ambulance sheet says "[Tx] given", then lists oxygen, a splint and pain relief.
     translations: { es: tratamiento, pt: tratamento, fr: traitement, de: Behandlung, ru: лечение, it: trattamento, tr: tedavi, pl: leczenie, hi: इलाज, ko: 치료, vi: điều trị, id: pengobatan, ar: علاج }
     picture: change inpatient(face=sick,wear=thermometer,beard=none) inpatient(face=happy,hand=thumbs-up,beard=none) syringe
@@ -396,7 +396,7 @@ terms:
     term: A&O
     ipa: ˌeɪ ən ˈoʊ
     partOfSpeech: abbreviation
-    definition: US letters meaning that a patient is fully awake and knows who, where and when they are.
+    definition: US letters meaning that a patient is fully awake and knows their name, the place and the date.
     variants: [fullForm: alert and oriented]
     synonymIds: [oriented, alert]
     examples:
@@ -480,7 +480,7 @@ terms:
     definition: A Latin word on UK prescriptions for a medicine that is taken around bedtime.
     variants: [fullForm: at night, us: qHS]
     examples:
-      - toColleague: Her sleeping tablet is written up [nocte].
+      - toColleague: Her simvastatin is [nocte], so save it until bedtime.
       - inNotes: Amitriptyline causing daytime drowsiness, so timing changed to [nocte].
       - fromPatient: It says "senna [nocte]" here; does that mean when I go to bed?
     translations: { es: por la noche, pt: à noite, fr: au coucher, de: zur Nacht, ru: на ночь, it: alla sera, tr: gece yatarken, pl: na noc, hi: रात को, ko: 취침 전, vi: vào buổi tối, id: malam hari, ar: ليلًا }
@@ -495,6 +495,6 @@ terms:
     examples:
       - toColleague: His prednisolone is [mane], so give it with breakfast.
       - inNotes: Observe overnight, then home [mane] if well.
-      - toPatient: Your water tablet is marked [mane], because taking it early saves night-time toilet trips.
+      - toPatient: Your water tablet is marked [mane], so take it as soon as you get up.
     translations: { es: por la mañana, pt: pela manhã, fr: le matin, de: morgens, ru: утром, it: al mattino, tr: sabah, pl: rano, hi: सुबह, ko: 아침에, vi: vào buổi sáng, id: pagi hari, ar: صباحًا }
     picture: scene mane background=blue
