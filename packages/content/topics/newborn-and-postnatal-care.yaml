@@ -3,7 +3,7 @@ order: 59
 group: ward
 roles: [nurse, other]
 exams: [OET, NCLEX]
-coverTermId: newborn
+coverTermId: swaddle
 titles: { en: Newborn and postnatal care, es: Cuidados del recién nacido y posparto, pt: Cuidados com o recém-nascido e pós-parto, fr: Soins du nouveau-né et post-partum, de: Neugeborene und Wochenbett, ru: Новорождённый и послеродовой уход, it: Neonato e cure dopo il parto, tr: Yenidoğan ve lohusa bakımı, pl: Noworodek i opieka poporodowa, hi: नवजात और प्रसव के बाद की देखभाल, ko: 신생아와 산후 관리, vi: Chăm sóc sơ sinh và sau sinh, id: Perawatan bayi baru lahir dan nifas, ar: رعاية المولود وما بعد الولادة }
 terms:
   - id: newborn
@@ -17,6 +17,7 @@ terms:
       - toColleague: Dry the [newborn] with a warm towel after delivery.
       - inNotes: Routine [newborn] examination at 24 hours old; eyes, heart and hips normal.
     translations: { es: recién nacido, pt: recém-nascido, fr: nouveau-né, de: Neugeborenes, ru: новорождённый, it: neonato, tr: yenidoğan, pl: noworodek, hi: नवजात शिशु, ko: 신생아, vi: trẻ sơ sinh, id: bayi baru lahir, ar: حديث الولادة }
+    picture: newborn background=green
 
   - id: breastfeed
     term: breastfeed
@@ -29,6 +30,7 @@ terms:
       - fromPatient: Can I still [breastfeed], or will these antibiotics get into my milk?
       - inNotes: Baby [breastfed] for twenty minutes on each side; no bottles given.
     translations: { es: dar el pecho, pt: amamentar, fr: allaiter, de: stillen, ru: кормить грудью, it: allattare al seno, tr: emzirmek, pl: karmić piersią, hi: स्तनपान कराना, ko: 모유 수유하다, vi: cho con bú mẹ, id: menyusui, ar: تُرضع طبيعيًا }
+    picture: scene breastfeed background=pink
 
   - id: postnatal
     term: postnatal
@@ -43,6 +45,7 @@ terms:
       - toPatient: Your [postnatal] check is six weeks after the birth.
       - inNotes: Day five [postnatal] home visit; stitches healing and baby feeding well.
     translations: { es: posnatal, pt: pós-natal, fr: postnatal, de: nachgeburtlich, ru: послеродовой, it: postnatale, tr: doğum sonrası, pl: poporodowy, hi: प्रसवोत्तर, ko: 산후의, vi: sau sinh, id: pascapersalinan, ar: بعد الولادة }
+    picture: scene postnatal background=green
 
   - id: latch-on
     term: latch on
@@ -54,6 +57,7 @@ terms:
       - fromPatient: She keeps slipping off my nipple and won't [latch on] properly.
       - inNotes: Baby [latched on] well and sucked strongly.
     translations: { es: agarrarse al pecho, pt: fazer a pega, fr: prendre le sein, de: die Brust erfassen, ru: захватывать грудь, it: attaccarsi al seno, tr: memeyi kavramak, pl: uchwycić pierś, hi: स्तन को मुँह में पकड़ना, ko: 젖을 물다, vi: ngậm bắt vú, id: melekat pada payudara, ar: يلتقم الثدي }
+    picture: scene latch-on background=purple
 
   - id: skin-to-skin
     term: skin-to-skin
@@ -66,6 +70,7 @@ terms:
       - fromPatient: Should I take my shirt off for [skin-to-skin]?
       - inNotes: Baby's temperature normal after an hour of [skin-to-skin] on mother's chest.
     translations: { es: contacto piel con piel, pt: contato pele a pele, fr: peau à peau, de: Haut-zu-Haut-Kontakt, ru: контакт кожа к коже, it: contatto pelle a pelle, tr: ten tene temas, pl: kontakt skóra do skóry, hi: त्वचा से त्वचा का संपर्क, ko: 맨살 접촉, vi: da kề da, id: kontak kulit ke kulit, ar: ملامسة الجلد للجلد }
+    picture: scene skin-to-skin background=amber
 
   - id: nappy
     term: nappy
@@ -78,6 +83,7 @@ terms:
       - fromPatient: He's done a poo; can you show me how to change his [nappy]?
       - inNotes: Meconium and urine both present in [nappy] at twelve hours old.
     translations: { es: pañal, pt: fralda, fr: couche, de: Windel, ru: подгузник, it: pannolino, tr: bebek bezi, pl: pieluszka, hi: डायपर, ko: 기저귀, vi: tã, id: popok, ar: حفاض }
+    picture: nappy background=purple
 
   - id: birth-weight
     term: birth weight
@@ -90,6 +96,7 @@ terms:
       - inNotes: Girl delivered at 06:42; [birth weight] 3,250 g.
       - toColleague: It's day three and he's already twelve percent below his [birth weight].
     translations: { es: peso al nacer, pt: peso ao nascer, fr: poids de naissance, de: Geburtsgewicht, ru: масса тела при рождении, it: peso alla nascita, tr: doğum ağırlığı, pl: masa urodzeniowa, hi: जन्म के समय वज़न, ko: 출생 체중, vi: cân nặng lúc sinh, id: berat lahir, ar: الوزن عند الولادة }
+    picture: scene birth-weight background=green
 
   - id: apgar-score
     term: Apgar score
@@ -101,6 +108,7 @@ terms:
       - inNotes: Born pink and crying, with good tone; one-minute [Apgar score] 9.
       - toPatient: Just after birth we rate her colour, pulse, breathing, tone and reactions; that's the [Apgar score].
     translations: { es: puntuación de Apgar, pt: índice de Apgar, fr: score d'Apgar, de: Apgar-Wert, ru: оценка по шкале Апгар, it: punteggio di Apgar, tr: Apgar skoru, pl: ocena w skali Apgar, hi: एपगार स्कोर, ko: 아프가 점수, vi: chỉ số Apgar, id: nilai Apgar, ar: درجة أبغار }
+    picture: scene apgar-score background=amber
 
   - id: formula
     term: formula
@@ -113,6 +121,7 @@ terms:
       - fromPatient: How many scoops of [formula] powder go into each bottle?
       - inNotes: Cow's milk allergy suspected in this bottle-fed baby; changed to a hydrolysed [formula].
     translations: { es: leche de fórmula, pt: fórmula infantil, fr: lait infantile, de: Säuglingsmilchnahrung, ru: молочная смесь, it: latte artificiale, tr: formül mama, pl: mleko modyfikowane, hi: डिब्बे का दूध, ko: 분유, vi: sữa công thức, id: susu formula, ar: حليب صناعي }
+    picture: scene formula background=pink
 
   - id: express-milk
     term: express milk
@@ -125,6 +134,7 @@ terms:
       - fromPatient: I [express milk] at work, so my partner can give it to her in a bottle.
       - inNotes: Mother is [expressing milk] every three hours for baby's tube feeds.
     translations: { es: extraerse leche, pt: ordenhar o leite, fr: tirer son lait, de: Milch abpumpen, ru: сцеживать молоко, it: tirare il latte, tr: süt sağmak, pl: odciągać pokarm, hi: स्तन से दूध निकालना, ko: 유축하다, vi: vắt sữa, id: memerah ASI, ar: تشفط الحليب }
+    picture: breast-pump background=green
 
   - id: colostrum
     term: colostrum
@@ -137,6 +147,7 @@ terms:
       - fromPatient: My milk hasn't come in yet; are these few drops of [colostrum] really enough?
       - inNotes: Four hours old and too sleepy to feed; hand-expressed [colostrum] given by syringe.
     translations: { es: calostro, pt: colostro, fr: colostrum, de: Kolostrum, ru: молозиво, it: colostro, tr: ağız sütü, pl: siara, hi: माँ का पहला गाढ़ा दूध, ko: 초유, vi: sữa non, id: kolostrum, ar: اللبأ }
+    picture: scene colostrum background=blue
 
   - id: cot
     term: cot
@@ -149,6 +160,7 @@ terms:
       - fromPatient: Could you wheel his [cot] closer to my bed?
       - inNotes: Now keeping warm unaided, so moved from the incubator to an open [cot].
     translations: { es: cuna, pt: berço, fr: berceau, de: Babybett, ru: детская кроватка, it: culla, tr: bebek yatağı, pl: łóżeczko, hi: पालना, ko: 아기 침대, vi: nôi, id: boks bayi, ar: سرير الرضيع }
+    picture: cot background=blue
 
   - id: lochia
     term: lochia
@@ -161,6 +173,7 @@ terms:
       - toPatient: The normal bleeding after birth, called [lochia], slowly fades from red to brown.
       - toColleague: Foul-smelling [lochia] can mean an infected uterus.
     translations: { es: loquios, pt: lóquios, fr: lochies, de: Wochenfluss, ru: лохии, it: lochiazioni, tr: loşi, pl: odchody połogowe, hi: प्रसव के बाद का स्राव, ko: 오로, vi: sản dịch, id: lokia, ar: دم النفاس }
+    picture: scene lochia background=green
 
   - id: postpartum-haemorrhage
     term: postpartum haemorrhage
@@ -176,6 +189,7 @@ terms:
       - inNotes: Previous birth complicated by [postpartum haemorrhage], needing a four-unit transfusion.
       - toColleague: A poorly contracted uterus can cause [postpartum haemorrhage].
     translations: { es: hemorragia posparto, pt: hemorragia pós-parto, fr: hémorragie du post-partum, de: postpartale Blutung, ru: послеродовое кровотечение, it: emorragia post-partum, tr: doğum sonu kanama, pl: krwotok poporodowy, hi: प्रसवोत्तर रक्तस्राव, ko: 산후 출혈, vi: băng huyết sau sinh, id: perdarahan pascapersalinan, ar: نزف ما بعد الولادة }
+    picture: scene postpartum-haemorrhage background=blue
 
   - id: baby-blues
     term: baby blues
@@ -187,6 +201,7 @@ terms:
       - fromPatient: My [baby blues] only lasted a few days.
       - inNotes: Tearful for two days after the birth but now bright; consistent with [baby blues].
     translations: { es: tristeza posparto, pt: tristeza puerperal, fr: blues du post-partum, de: Heultage, ru: послеродовая хандра, it: malinconia post-parto, tr: lohusalık hüznü, pl: smutek poporodowy, hi: प्रसव के बाद की अस्थायी उदासी, ko: 산후 우울감, vi: buồn thoáng qua sau sinh, id: kemurungan sesaat pascamelahirkan, ar: كآبة النفاس العابرة }
+    picture: scene baby-blues background=blue
 
   - id: postnatal-depression
     term: postnatal depression
@@ -200,6 +215,7 @@ terms:
       - fromPatient: I needed antidepressants for [postnatal depression] after my first baby.
       - inNotes: Edinburgh questionnaire score 19 at six-week check, suggesting [postnatal depression].
     translations: { es: depresión posparto, pt: depressão pós-parto, fr: dépression du post-partum, de: Wochenbettdepression, ru: послеродовая депрессия, it: depressione post-partum, tr: doğum sonrası depresyon, pl: depresja poporodowa, hi: प्रसवोत्तर अवसाद, ko: 산후 우울증, vi: trầm cảm sau sinh, id: depresi pascapersalinan, ar: اكتئاب ما بعد الولادة }
+    picture: scene postnatal-depression background=purple
 
   - id: feed-on-demand
     term: feed on demand
@@ -211,6 +227,7 @@ terms:
       - toPatient: Don't watch the clock; just [feed on demand], whenever she shows you that she's hungry.
       - inNotes: Gaining well, so three-hourly schedule stopped; baby is now [fed on demand].
     translations: { es: alimentar a demanda, pt: amamentar em livre demanda, fr: nourrir à la demande, de: nach Bedarf füttern, ru: кормить по требованию, it: allattare a richiesta, tr: bebek istedikçe beslemek, pl: karmić na żądanie, hi: बच्चे के माँगने पर दूध पिलाना, ko: 아기가 원할 때 수유하다, vi: cho bú theo nhu cầu, id: menyusui sesuai keinginan bayi, ar: الإرضاع عند الطلب }
+    picture: scene feed-on-demand background=amber
 
   - id: swaddle
     term: swaddle
@@ -223,6 +240,7 @@ terms:
       - fromPatient: She settles better when I [swaddle] her, with her arms wrapped in like a little parcel.
       - inNotes: Baby [swaddled] in a blanket for comfort, with one foot left out for the blood test.
     translations: { es: envolver al bebé, pt: enrolar o bebê no cueiro, fr: emmailloter, de: pucken, ru: пеленать, it: fasciare, tr: kundaklamak, pl: otulać, hi: शिशु को कपड़े में लपेटना, ko: 속싸개로 싸다, vi: quấn khăn cho bé, id: membedong, ar: يقمّط }
+    picture: scene swaddle background=amber
 
   - id: heel-prick-test
     term: heel prick test
@@ -235,6 +253,7 @@ terms:
       - fromPatient: The [heel prick test] picked up his cystic fibrosis.
       - inNotes: Day five [heel prick test] done; blood spot card posted to the screening laboratory.
     translations: { es: prueba del talón, pt: teste do pezinho, fr: test de Guthrie, de: Fersenbluttest, ru: пяточный тест, it: test del tallone, tr: topuk kanı testi, pl: badanie przesiewowe z pięty, hi: नवजात की एड़ी से खून की जाँच, ko: 신생아 발뒤꿈치 채혈 검사, vi: xét nghiệm máu gót chân, id: tes tusuk tumit, ar: فحص وخز الكعب }
+    picture: scene heel-prick-test background=green
 
   - id: cord-stump
     term: cord stump
@@ -246,6 +265,7 @@ terms:
       - fromPatient: Should I fold the nappy down so it doesn't rub her [cord stump]?
       - inNotes: Clamp still on; [cord stump] dry, with no redness around the umbilicus.
     translations: { es: muñón umbilical, pt: coto umbilical, fr: moignon du cordon, de: Nabelschnurrest, ru: пуповинный остаток, it: moncone ombelicale, tr: göbek güdüğü, pl: kikut pępowiny, hi: गर्भनाल का ठूँठ, ko: 남은 탯줄, vi: cuống rốn, id: puntung tali pusat, ar: بقية الحبل السري }
+    picture: scene cord-stump background=purple
 
   - id: fontanelle
     term: fontanelle
@@ -259,6 +279,7 @@ terms:
       - toColleague: This baby is feverish with a bulging [fontanelle], so I'm worried about meningitis.
       - inNotes: Dry mouth and sunken anterior [fontanelle], indicating dehydration.
     translations: { es: fontanela, pt: fontanela, fr: fontanelle, de: Fontanelle, ru: родничок, it: fontanella, tr: bıngıldak, pl: ciemiączko, hi: शिशु के सिर का नरम भाग, ko: 숨구멍, vi: thóp, id: ubun-ubun, ar: اليافوخ }
+    picture: scene fontanelle background=green
 
   - id: incubator
     term: incubator
@@ -270,6 +291,7 @@ terms:
       - toColleague: Please warm up an [incubator] for the premature baby.
       - inNotes: Born at 26 weeks; nursed in a closed [incubator] with 80% humidity.
     translations: { es: incubadora, pt: incubadora, fr: couveuse, de: Inkubator, ru: кувез, it: incubatrice, tr: kuvöz, pl: inkubator, hi: इनक्यूबेटर, ko: 인큐베이터, vi: lồng ấp, id: inkubator, ar: حاضنة }
+    picture: incubator background=amber
 
   - id: phototherapy
     term: phototherapy
@@ -283,6 +305,7 @@ terms:
       - inNotes: Bilirubin now well below the treatment line; [phototherapy] stopped at 09:00.
       - toColleague: Make sure his eye shields stay on while he's under [phototherapy].
     translations: { es: fototerapia, pt: fototerapia, fr: photothérapie, de: Fototherapie, ru: фототерапия, it: fototerapia, tr: fototerapi, pl: fototerapia, hi: फ़ोटोथेरेपी, ko: 광선 치료, vi: chiếu đèn, id: fototerapi, ar: العلاج الضوئي }
+    picture: phototherapy-unit background=purple
 
   - id: premature
     term: premature
@@ -298,6 +321,7 @@ terms:
       - toPatient: He came at 30 weeks, and [premature] babies often need some help with breathing.
       - toColleague: She's too [premature] to suck and swallow safely, so she's tube-fed for now.
     translations: { es: prematuro, pt: prematuro, fr: prématuré, de: frühgeboren, ru: недоношенный, it: prematuro, tr: prematüre, pl: urodzony przedwcześnie, hi: समय से पहले जन्मा, ko: 조산된, vi: sinh non, id: prematur, ar: خديج }
+    picture: scene premature background=blue
 
   - id: engorgement
     term: engorgement
@@ -310,6 +334,7 @@ terms:
       - toPatient: Emptying your breasts regularly helps to prevent [engorgement].
       - inNotes: Day three, both breasts tight and shiny from [engorgement]; no redness or fever.
     translations: { es: ingurgitación mamaria, pt: ingurgitamento mamário, fr: engorgement mammaire, de: Milchstau, ru: нагрубание молочных желёз, it: ingorgo mammario, tr: meme dolgunluğu, pl: obrzęk piersi, hi: दूध भरने से स्तनों में कड़ापन, ko: 유방 울혈, vi: cương sữa, id: bendungan ASI, ar: احتقان الثدي }
+    picture: scene engorgement background=blue
 
   - id: mastitis
     term: mastitis
@@ -323,6 +348,7 @@ terms:
       - fromPatient: One breast has a sore red patch and I feel fluey; is it [mastitis]?
       - toColleague: Untreated [mastitis] can turn into a breast abscess.
     translations: { es: mastitis, pt: mastite, fr: mastite, de: Brustentzündung, ru: мастит, it: mastite, tr: mastit, pl: zapalenie piersi, hi: स्तनशोथ, ko: 유선염, vi: viêm tuyến vú, id: radang payudara, ar: التهاب الثدي }
+    picture: scene mastitis background=green
 
   - id: rooting
     term: rooting
@@ -334,6 +360,7 @@ terms:
       - toPatient: See her turning her head and opening her mouth? That [rooting] means she's hungry.
       - inNotes: Mother recognises early feeding cues, such as [rooting] and sucking on fists.
     translations: { es: reflejo de búsqueda, pt: reflexo de busca, fr: réflexe de fouissement, de: Suchreflex, ru: поисковый рефлекс, it: riflesso di ricerca, tr: arama refleksi, pl: odruch szukania, hi: स्तन खोजने की सहज क्रिया, ko: 젖 찾기 반사, vi: phản xạ tìm vú, id: refleks mencari puting, ar: منعكس البحث عن الثدي }
+    picture: scene rooting background=amber
 
   - id: bonding
     term: bonding
@@ -345,6 +372,7 @@ terms:
       - inNotes: Good mother and baby [bonding] observed; she cuddles him and talks to him warmly.
       - toPatient: Lots of cuddles will help with [bonding].
     translations: { es: vínculo afectivo, pt: vínculo afetivo, fr: lien d'attachement, de: Bindungsaufbau, ru: формирование привязанности, it: legame affettivo, tr: bağlanma, pl: budowanie więzi, hi: भावनात्मक जुड़ाव, ko: 애착 형성, vi: sự gắn kết tình cảm, id: ikatan batin, ar: الترابط العاطفي }
+    picture: scene bonding background=pink
 
   - id: spit-up
     term: spit up
@@ -357,6 +385,7 @@ terms:
       - toPatient: It's normal for babies to [spit up] after feeding.
       - inNotes: Took full bottle, then [spat up] about a teaspoonful; not forceful, baby content.
     translations: { es: echar un poco de leche, pt: golfar, fr: régurgiter, de: spucken, ru: срыгивать, it: avere un rigurgito, tr: süt çıkarmak, pl: ulewać, hi: दूध पलटना, ko: 젖을 게우다, vi: trớ sữa, id: gumoh, ar: يقشط الحليب }
+    picture: scene spit-up background=blue
 
   - id: tongue-tie
     term: tongue-tie
@@ -368,6 +397,7 @@ terms:
       - fromPatient: Feeding stopped hurting once they snipped her [tongue-tie].
       - inNotes: Shallow latch and short lingual frenulum; referred for [tongue-tie] division.
     translations: { es: frenillo lingual corto, pt: língua presa, fr: frein de langue court, de: verkürztes Zungenbändchen, ru: короткая уздечка языка, it: frenulo linguale corto, tr: dil bağı, pl: krótkie wędzidełko języka, hi: जीभ का तंतु से बँधा होना, ko: 설소대 단축증, vi: dính thắng lưỡi, id: tali lidah pendek, ar: اللسان المربوط }
+    picture: scene tongue-tie background=green
 
   - id: teat
     term: teat
@@ -381,6 +411,7 @@ terms:
       - fromPatient: The hole in this [teat] seems too small.
       - inNotes: Gulps and coughs during bottle feeds; better with a slow-flow [teat].
     translations: { es: tetina, pt: bico da mamadeira, fr: tétine, de: Flaschensauger, ru: соска для бутылочки, it: tettarella, tr: biberon emziği, pl: smoczek do butelki, hi: बोतल का निप्पल, ko: 젖병 꼭지, vi: núm bình sữa, id: dot botol, ar: حلمة الرضّاعة }
+    picture: scene teat background=blue
 
   - id: colic
     term: colic
@@ -392,6 +423,7 @@ terms:
       - toPatient: The crying from [colic] usually stops by six months.
       - inNotes: Thriving five-week-old with inconsolable evening crying and a normal examination; infantile [colic].
     translations: { es: cólico del lactante, pt: cólica do lactente, fr: coliques du nourrisson, de: Dreimonatskoliken, ru: младенческие колики, it: coliche del lattante, tr: bebek koliği, pl: kolka niemowlęca, hi: शिशु का उदरशूल, ko: 영아 산통, vi: khóc dạ đề, id: kolik bayi, ar: مغص الرضع }
+    picture: scene colic background=purple
 
   - id: top-up-feed
     term: top-up feed
@@ -404,6 +436,7 @@ terms:
       - inNotes: Breastfed for ten minutes, followed by a 20 mL [top-up feed] by cup.
       - fromPatient: Will giving [top-up feeds] reduce my milk supply?
     translations: { es: suplemento de leche, pt: complemento de leite, fr: complément de lait, de: Zufütterung, ru: докорм, it: aggiunta di latte, tr: takviye beslenme, pl: dokarmianie, hi: ऊपर का पूरक दूध, ko: 보충 수유, vi: cữ bú dặm, id: susu tambahan, ar: رضعة تكميلية }
+    picture: scene top-up-feed background=green
 
   - id: sudden-infant-death-syndrome
     term: sudden infant death syndrome
@@ -417,3 +450,4 @@ terms:
       - inNotes: First child died in his sleep from [sudden infant death syndrome]; extra support arranged.
       - fromPatient: Can a cot monitor prevent [sudden infant death syndrome]?
     translations: { es: síndrome de muerte súbita del lactante, pt: síndrome da morte súbita do lactente, fr: mort subite du nourrisson, de: plötzlicher Kindstod, ru: синдром внезапной детской смерти, it: sindrome della morte improvvisa del lattante, tr: ani bebek ölümü sendromu, pl: zespół nagłej śmierci niemowląt, hi: आकस्मिक शिशु मृत्यु सिंड्रोम, ko: 영아 돌연사 증후군, vi: hội chứng đột tử ở trẻ nhũ nhi, id: sindrom kematian bayi mendadak, ar: متلازمة موت الرضيع المفاجئ }
+    picture: scene sudden-infant-death-syndrome background=purple
