@@ -18,6 +18,7 @@ terms:
       - toPatient: A weak valve above your stomach causes [acid reflux].
       - inNotes: Night cough and heartburn due to [acid reflux]; better since raising the bed head.
     translations: { es: reflujo ácido, pt: refluxo, fr: reflux acide, de: saurer Reflux, ru: кислотный рефлюкс, it: reflusso acido, tr: reflü, pl: refluks żołądkowy, hi: एसिड रिफ़्लक्स, ko: 위산 역류, vi: trào ngược dạ dày, id: asam lambung naik, ar: ارتجاع حمضي }
+    picture: scene acid-reflux background=blue
 
   - id: gallstones
     term: gallstones
@@ -30,6 +31,7 @@ terms:
       - fromPatient: Fatty meals set off my [gallstones], and I get terrible pain under my right ribs.
       - inNotes: Ultrasound shows multiple mobile [gallstones], the largest 15 mm; bile duct not dilated.
     translations: { es: cálculos biliares, pt: pedras na vesícula, fr: calculs biliaires, de: Gallensteine, ru: камни в жёлчном пузыре, it: calcoli biliari, tr: safra taşları, pl: kamienie żółciowe, hi: पित्त की पथरी, ko: 담석, vi: sỏi mật, id: batu empedu, ar: حصوات المرارة }
+    picture: scene gallstones background=amber
 
   - id: hernia
     term: hernia
@@ -41,6 +43,7 @@ terms:
       - toPatient: That bulge at your navel is a [hernia].
       - inNotes: Tender, irreducible femoral [hernia] with vomiting; trapped bowel suspected.
     translations: { es: hernia, pt: hérnia, fr: hernie, de: Hernie, ru: грыжа, it: ernia, tr: fıtık, pl: przepuklina, hi: हर्निया, ko: 탈장, vi: thoát vị, id: hernia, ar: فتق }
+    picture: scene hernia background=green
 
   - id: appendicitis
     term: appendicitis
@@ -53,6 +56,7 @@ terms:
       - toColleague: Tenderness at McBurney's point suggests [appendicitis].
       - fromPatient: My son's tummy hurts low down on the right; is it [appendicitis], and could it burst?
     translations: { es: apendicitis, pt: apendicite, fr: appendicite, de: Blinddarmentzündung, ru: аппендицит, it: appendicite, tr: apandisit, pl: zapalenie wyrostka robaczkowego, hi: अपेंडिसाइटिस, ko: 충수염, vi: viêm ruột thừa, id: radang usus buntu, ar: التهاب الزائدة الدودية }
+    picture: appendix+inflamed@tip
 
   - id: gastroenteritis
     term: gastroenteritis
@@ -67,6 +71,7 @@ terms:
       - toColleague: Rotavirus is a common cause of [gastroenteritis] in babies.
       - toPatient: You've got [gastroenteritis], an infection of your stomach and bowel that should pass within days.
     translations: { es: gastroenteritis, pt: gastroenterite, fr: gastro-entérite, de: Gastroenteritis, ru: гастроэнтерит, it: gastroenterite, tr: gastroenterit, pl: nieżyt żołądkowo-jelitowy, hi: जठरांत्रशोथ, ko: 위장염, vi: viêm dạ dày ruột, id: gastroenteritis, ar: التهاب المعدة والأمعاء }
+    picture: bowel+infected vomit stool-watery
 
   - id: gi-bleed
     term: GI bleed
@@ -79,6 +84,7 @@ terms:
       - inNotes: Passing fresh blood and clots rectally; admitted with a lower [GI bleed].
       - toColleague: She vomited blood on naproxen last year, and we can't risk another [GI bleed].
     translations: { es: hemorragia digestiva, pt: hemorragia digestiva, fr: hémorragie digestive, de: gastrointestinale Blutung, ru: желудочно-кишечное кровотечение, it: emorragia digestiva, tr: gastrointestinal kanama, pl: krwawienie z przewodu pokarmowego, hi: पाचन तंत्र में रक्तस्राव, ko: 위장관 출혈, vi: xuất huyết tiêu hóa, id: perdarahan saluran cerna, ar: نزيف هضمي }
+    picture: stomach+bleeding vomit-bloody stool-black
 
   - id: haemorrhoids
     term: haemorrhoids
@@ -92,6 +98,7 @@ terms:
       - fromPatient: My [haemorrhoids] hang down like little grapes after I've been to the toilet.
       - inNotes: Painless bright red bleeding on wiping; internal [haemorrhoids] seen at proctoscopy and banded.
     translations: { es: hemorroides, pt: hemorroidas, fr: hémorroïdes, de: Hämorrhoiden, ru: геморрой, it: emorroidi, tr: hemoroit, pl: hemoroidy, hi: बवासीर, ko: 치핵, vi: bệnh trĩ, id: wasir, ar: البواسير }
+    picture: scene haemorrhoids background=blue
 
   - id: irritable-bowel-syndrome
     term: irritable bowel syndrome
@@ -104,6 +111,7 @@ terms:
       - fromPatient: Stress makes my [irritable bowel syndrome] and bloating worse.
       - inNotes: Cramps relieved by defecation, calprotectin normal, no red flags; fits [irritable bowel syndrome].
     translations: { es: síndrome del intestino irritable, pt: síndrome do intestino irritável, fr: syndrome de l'intestin irritable, de: Reizdarmsyndrom, ru: синдром раздражённого кишечника, it: sindrome dell'intestino irritabile, tr: irritabl bağırsak sendromu, pl: zespół jelita drażliwego, hi: इरिटेबल बाउल सिंड्रोम, ko: 과민성 장 증후군, vi: hội chứng ruột kích thích, id: sindrom iritasi usus, ar: متلازمة القولون العصبي }
+    picture: bowel+cramp stool-hard stool-loose
 
   - id: peptic-ulcer
     term: peptic ulcer
@@ -117,6 +125,7 @@ terms:
       - toPatient: Acid has worn a crater in your stomach wall, called a [peptic ulcer].
       - toColleague: Ibuprofen could make his old [peptic ulcer] bleed.
     translations: { es: úlcera péptica, pt: úlcera péptica, fr: ulcère gastroduodénal, de: peptisches Ulkus, ru: пептическая язва, it: ulcera peptica, tr: peptik ülser, pl: wrzód trawienny, hi: पेप्टिक अल्सर, ko: 소화성 궤양, vi: loét dạ dày tá tràng, id: tukak lambung, ar: قرحة هضمية }
+    picture: scene peptic-ulcer background=blue
 
   - id: gastritis
     term: gastritis
@@ -129,6 +138,7 @@ terms:
       - inNotes: Stomach mucosa diffusely red, in keeping with [gastritis]; no ulcer seen.
       - toColleague: That burning epigastric pain after a weekend of whisky is probably alcoholic [gastritis].
     translations: { es: gastritis, pt: gastrite, fr: gastrite, de: Magenschleimhautentzündung, ru: гастрит, it: gastrite, tr: gastrit, pl: zapalenie błony śluzowej żołądka, hi: जठरशोथ, ko: 위염, vi: viêm dạ dày, id: radang lambung, ar: التهاب المعدة }
+    picture: stomach+inflamed
 
   - id: food-poisoning
     term: food poisoning
@@ -140,6 +150,7 @@ terms:
       - toColleague: Twelve wedding guests who ate the prawns are vomiting, so it's clearly [food poisoning].
       - toPatient: Cooked rice that's left out overnight can give you [food poisoning].
     translations: { es: intoxicación alimentaria, pt: intoxicação alimentar, fr: intoxication alimentaire, de: Lebensmittelvergiftung, ru: пищевое отравление, it: intossicazione alimentare, tr: gıda zehirlenmesi, pl: zatrucie pokarmowe, hi: खाद्य विषाक्तता, ko: 식중독, vi: ngộ độc thực phẩm, id: keracunan makanan, ar: تسمم غذائي }
+    picture: cause poultry-leg+infected patient(face=sick,hand=both-abdomen)
 
   - id: pancreatitis
     term: pancreatitis
@@ -152,6 +163,7 @@ terms:
       - inNotes: Severe epigastric pain radiating to back, amylase 1,800; treating as gallstone [pancreatitis].
       - fromPatient: With my chronic [pancreatitis], I have to take enzyme capsules with every meal.
     translations: { es: pancreatitis, pt: pancreatite, fr: pancréatite, de: Pankreatitis, ru: панкреатит, it: pancreatite, tr: pankreatit, pl: zapalenie trzustki, hi: अग्नाशयशोथ, ko: 췌장염, vi: viêm tụy, id: pankreatitis, ar: التهاب البنكرياس }
+    picture: pancreas+inflamed
 
   - id: cholecystitis
     term: cholecystitis
@@ -165,6 +177,7 @@ terms:
       - inNotes: Ultrasound shows a thick-walled, tender gallbladder with surrounding fluid, confirming [cholecystitis].
       - toPatient: A trapped stone has made your gallbladder inflamed, which we call [cholecystitis].
     translations: { es: colecistitis, pt: colecistite, fr: cholécystite, de: Gallenblasenentzündung, ru: холецистит, it: colecistite, tr: kolesistit, pl: zapalenie pęcherzyka żółciowego, hi: पित्ताशय की सूजन, ko: 담낭염, vi: viêm túi mật, id: kolesistitis, ar: التهاب المرارة }
+    picture: scene cholecystitis background=purple
 
   - id: cholecystectomy
     term: cholecystectomy
@@ -178,6 +191,7 @@ terms:
       - toPatient: After a [cholecystectomy] you can eat normally, because people manage well without a gallbladder.
       - toColleague: The scan can't find her gallbladder because she had a [cholecystectomy] years ago.
     translations: { es: colecistectomía, pt: colecistectomia, fr: cholécystectomie, de: Cholezystektomie, ru: холецистэктомия, it: colecistectomia, tr: kolesistektomi, pl: cholecystektomia, hi: पित्ताशय निकालने का ऑपरेशन, ko: 담낭 절제술, vi: cắt túi mật, id: kolesistektomi, ar: استئصال المرارة }
+    picture: scene cholecystectomy background=amber
 
   - id: appendicectomy
     term: appendicectomy
@@ -192,6 +206,7 @@ terms:
       - inNotes: Small scar over McBurney's point from an open [appendicectomy] at age nine.
       - toColleague: It can't be appendicitis, because he had an [appendicectomy] last year.
     translations: { es: apendicectomía, pt: apendicectomia, fr: appendicectomie, de: Appendektomie, ru: аппендэктомия, it: appendicectomia, tr: apendektomi, pl: appendektomia, hi: अपेंडिक्स निकालने का ऑपरेशन, ko: 충수 절제술, vi: cắt ruột thừa, id: operasi usus buntu, ar: استئصال الزائدة الدودية }
+    picture: scene appendicectomy background=green
 
   - id: hepatitis
     term: hepatitis
@@ -204,6 +219,7 @@ terms:
       - inNotes: Jaundiced with ALT of 2,000 after eating raw shellfish; acute viral [hepatitis] suspected.
       - toPatient: In autoimmune [hepatitis], your own immune system inflames your liver.
     translations: { es: hepatitis, pt: hepatite, fr: hépatite, de: Hepatitis, ru: гепатит, it: epatite, tr: hepatit, pl: zapalenie wątroby, hi: हेपेटाइटिस, ko: 간염, vi: viêm gan, id: hepatitis, ar: التهاب الكبد }
+    picture: liver+inflamed
 
   - id: cirrhosis
     term: cirrhosis
@@ -216,6 +232,7 @@ terms:
       - inNotes: Small, nodular liver on ultrasound, in keeping with alcohol-related [cirrhosis].
       - fromPatient: Everyone assumes I drink, but my [cirrhosis] came from thirty years of hepatitis B.
     translations: { es: cirrosis, pt: cirrose, fr: cirrhose, de: Leberzirrhose, ru: цирроз, it: cirrosi, tr: siroz, pl: marskość wątroby, hi: सिरोसिस, ko: 간경변, vi: xơ gan, id: sirosis, ar: تشمع الكبد }
+    picture: scene cirrhosis background=green
 
   - id: ascites
     term: ascites
@@ -228,6 +245,7 @@ terms:
       - toColleague: We drained eight litres of [ascites] from his abdomen, and he's breathing more easily.
       - fromPatient: The [ascites] makes me look nine months pregnant, and I can feel it sloshing.
     translations: { es: ascitis, pt: ascite, fr: ascite, de: Aszites, ru: асцит, it: ascite, tr: assit, pl: wodobrzusze, hi: जलोदर, ko: 복수, vi: cổ trướng, id: asites, ar: استسقاء البطن }
+    picture: scene ascites background=amber
 
   - id: liver-failure
     term: liver failure
@@ -239,6 +257,7 @@ terms:
       - inNotes: Jaundiced, encephalopathic and INR 4.5; acute [liver failure] discussed with transplant centre.
       - fromPatient: My brother's cirrhosis ended in [liver failure]; he was bright yellow and didn't know us.
     translations: { es: insuficiencia hepática, pt: insuficiência hepática, fr: insuffisance hépatique, de: Leberversagen, ru: печёночная недостаточность, it: insufficienza epatica, tr: karaciğer yetmezliği, pl: niewydolność wątroby, hi: यकृत विफलता, ko: 간부전, vi: suy gan, id: gagal hati, ar: فشل كبدي }
+    picture: scene liver-failure
 
   - id: fatty-liver
     term: fatty liver
@@ -251,6 +270,7 @@ terms:
       - inNotes: Obese non-drinker with mildly raised ALT; bright ultrasound appearance suggests [fatty liver].
       - fromPatient: They said it's only [fatty liver] so far, with no scarring or cirrhosis yet.
     translations: { es: hígado graso, pt: gordura no fígado, fr: stéatose hépatique, de: Fettleber, ru: жировой гепатоз, it: fegato grasso, tr: karaciğer yağlanması, pl: stłuszczenie wątroby, hi: फ़ैटी लिवर, ko: 지방간, vi: gan nhiễm mỡ, id: perlemakan hati, ar: الكبد الدهني }
+    picture: scene fatty-liver background=blue
 
   - id: inflammatory-bowel-disease
     term: inflammatory bowel disease
@@ -263,6 +283,7 @@ terms:
       - toColleague: Her very high calprotectin points to [inflammatory bowel disease].
       - inNotes: Colon biopsies confirm [inflammatory bowel disease], although the type is not yet clear.
     translations: { es: enfermedad inflamatoria intestinal, pt: doença inflamatória intestinal, fr: maladie inflammatoire chronique de l'intestin, de: chronisch-entzündliche Darmerkrankung, ru: воспалительное заболевание кишечника, it: malattia infiammatoria cronica intestinale, tr: inflamatuvar bağırsak hastalığı, pl: nieswoiste zapalenie jelit, hi: आँतों का सूजन संबंधी रोग, ko: 염증성 장 질환, vi: bệnh viêm ruột mạn, id: penyakit radang usus, ar: داء الأمعاء الالتهابي }
+    picture: bowel+inflamed antibody
 
   - id: crohns-disease
     term: Crohn's disease
@@ -275,6 +296,7 @@ terms:
       - inNotes: Skip lesions in terminal ileum, with granulomas on biopsy; diagnosis is [Crohn's disease].
       - fromPatient: I've had a fistula and two pieces of small bowel removed because of [Crohn's disease].
     translations: { es: enfermedad de Crohn, pt: doença de Crohn, fr: maladie de Crohn, de: Morbus Crohn, ru: болезнь Крона, it: morbo di Crohn, tr: Crohn hastalığı, pl: choroba Leśniowskiego-Crohna, hi: क्रोहन रोग, ko: 크론병, vi: bệnh Crohn, id: penyakit Crohn, ar: داء كرون }
+    picture: scene crohns-disease background=green
 
   - id: ulcerative-colitis
     term: ulcerative colitis
@@ -289,6 +311,7 @@ terms:
       - inNotes: Continuous mucosal inflammation from rectum to splenic flexure, typical of [ulcerative colitis].
       - fromPatient: When my [ulcerative colitis] flares, I have bloody diarrhoea fifteen times a day.
     translations: { es: colitis ulcerosa, pt: retocolite ulcerativa, fr: rectocolite hémorragique, de: Colitis ulcerosa, ru: язвенный колит, it: colite ulcerosa, tr: ülseratif kolit, pl: wrzodziejące zapalenie jelita grubego, hi: अल्सरेटिव कोलाइटिस, ko: 궤양성 대장염, vi: viêm loét đại tràng, id: kolitis ulseratif, ar: التهاب القولون التقرحي }
+    picture: scene ulcerative-colitis background=blue
 
   - id: diverticulitis
     term: diverticulitis
@@ -301,6 +324,7 @@ terms:
       - inNotes: Aged 72 with fever and left iliac fossa pain; CT confirms sigmoid [diverticulitis].
       - fromPatient: My [diverticulitis] always hurts low on the left.
     translations: { es: diverticulitis, pt: diverticulite, fr: diverticulite, de: Divertikulitis, ru: дивертикулит, it: diverticolite, tr: divertikülit, pl: zapalenie uchyłków, hi: डायवर्टीकुलाइटिस, ko: 게실염, vi: viêm túi thừa, id: divertikulitis, ar: التهاب الرتوج }
+    picture: scene diverticulitis background=green
 
   - id: coeliac-disease
     term: coeliac disease
@@ -313,6 +337,7 @@ terms:
       - toPatient: Keep eating wheat until the biopsy, or we might miss [coeliac disease].
       - inNotes: Positive tTG antibodies and flattened duodenal villi confirm [coeliac disease].
     translations: { es: enfermedad celíaca, pt: doença celíaca, fr: maladie cœliaque, de: Zöliakie, ru: целиакия, it: celiachia, tr: çölyak hastalığı, pl: celiakia, hi: सीलिएक रोग, ko: 셀리악병, vi: bệnh celiac, id: penyakit seliak, ar: الداء البطني }
+    picture: scene coeliac-disease
 
   - id: perforation
     term: perforation
@@ -325,6 +350,7 @@ terms:
       - toPatient: Very rarely, the camera makes a hole in the bowel, called a [perforation].
       - inNotes: A 5 mm [perforation] in the duodenum was leaking bile; closed with an omental patch.
     translations: { es: perforación, pt: perfuração, fr: perforation, de: Perforation, ru: перфорация, it: perforazione, tr: perforasyon, pl: perforacja, hi: अंग में छेद होना, ko: 천공, vi: thủng, id: perforasi, ar: انثقاب }
+    picture: scene perforation background=blue
 
   - id: peritonitis
     term: peritonitis
@@ -337,6 +363,7 @@ terms:
       - toPatient: When your appendix burst, infection spread across the lining of your tummy, causing [peritonitis].
       - inNotes: On home abdominal dialysis; drained fluid cloudy today, so treating for [peritonitis].
     translations: { es: peritonitis, pt: peritonite, fr: péritonite, de: Bauchfellentzündung, ru: перитонит, it: peritonite, tr: peritonit, pl: zapalenie otrzewnej, hi: पेरिटोनाइटिस, ko: 복막염, vi: viêm phúc mạc, id: peritonitis, ar: التهاب الصفاق }
+    picture: scene peritonitis background=green
 
   - id: polyp
     term: polyp
@@ -348,6 +375,7 @@ terms:
       - inNotes: One 8 mm stalked [polyp] removed with a snare during colonoscopy.
       - fromPatient: Could a bowel [polyp] turn into cancer?
     translations: { es: pólipo, pt: pólipo, fr: polype, de: Polyp, ru: полип, it: polipo, tr: polip, pl: polip, hi: पॉलिप, ko: 용종, vi: pô-líp, id: polip, ar: سليلة }
+    picture: polyp
 
   - id: hiatus-hernia
     term: hiatus hernia
@@ -361,6 +389,7 @@ terms:
       - fromPatient: My [hiatus hernia] gives me heartburn whenever I bend.
       - inNotes: Gastric bubble behind the heart on chest X-ray indicates a large [hiatus hernia].
     translations: { es: hernia de hiato, pt: hérnia de hiato, fr: hernie hiatale, de: Hiatushernie, ru: грыжа пищеводного отверстия диафрагмы, it: ernia iatale, tr: mide fıtığı, pl: przepuklina rozworu przełykowego, hi: हायटस हर्निया, ko: 식도 열공 탈장, vi: thoát vị khe hoành, id: hernia hiatus, ar: فتق حجابي }
+    picture: scene hiatus-hernia background=blue
 
   - id: varices
     term: varices
@@ -372,6 +401,7 @@ terms:
       - inNotes: Three columns of large [varices] banded at gastroscopy.
       - toPatient: Blood can't get through your liver easily, so veins in your gullet swell into [varices].
     translations: { es: varices esofágicas, pt: varizes esofágicas, fr: varices œsophagiennes, de: Ösophagusvarizen, ru: варикозные вены пищевода, it: varici esofagee, tr: özofagus varisleri, pl: żylaki przełyku, hi: ग्रासनली की फूली नसें, ko: 식도 정맥류, vi: giãn tĩnh mạch thực quản, id: varises esofagus, ar: دوالي المريء }
+    picture: scene varices background=amber
 
   - id: cholangitis
     term: cholangitis
@@ -384,6 +414,7 @@ terms:
       - toPatient: A stone is blocking your bile duct, and the infection behind it is called [cholangitis].
       - inNotes: Septic from [cholangitis]; urgent ERCP drained pus from the common bile duct.
     translations: { es: colangitis, pt: colangite, fr: angiocholite, de: Cholangitis, ru: холангит, it: colangite, tr: kolanjit, pl: zapalenie dróg żółciowych, hi: पित्त नली का संक्रमण, ko: 담관염, vi: viêm đường mật, id: kolangitis, ar: التهاب القنوات الصفراوية }
+    picture: scene cholangitis background=blue
 
   - id: adhesions
     term: adhesions
@@ -396,6 +427,7 @@ terms:
       - inNotes: Bowel loops stuck together by dense [adhesions].
       - toColleague: After four caesareans she'll have lots of [adhesions], so getting into the abdomen will be slow.
     translations: { es: adherencias, pt: aderências, fr: adhérences, de: Verwachsungen, ru: спайки, it: aderenze, tr: yapışıklıklar, pl: zrosty, hi: अंगों का आपस में चिपकना, ko: 유착, vi: dây dính, id: perlengketan, ar: التصاقات }
+    picture: scene adhesions background=blue
 
   - id: anal-fissure
     term: anal fissure
@@ -407,3 +439,4 @@ terms:
       - toPatient: A hard stool has made a tiny split in your bottom, called an [anal fissure].
       - inNotes: Rectal examination too painful because of an [anal fissure].
     translations: { es: fisura anal, pt: fissura anal, fr: fissure anale, de: Analfissur, ru: анальная трещина, it: ragade anale, tr: anal fissür, pl: szczelina odbytu, hi: गुदा विदर, ko: 치열, vi: nứt kẽ hậu môn, id: fisura ani, ar: شرخ شرجي }
+    picture: scene anal-fissure background=green
