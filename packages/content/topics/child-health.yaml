@@ -17,6 +17,7 @@ terms:
       - toColleague: Any child under one counts as an [infant].
       - toPatient: At seven months she's still an [infant], and babies under one shouldn't have honey.
     translations: { es: lactante, pt: lactente, fr: nourrisson, de: Säugling, ru: грудной ребёнок, it: lattante, tr: süt çocuğu, pl: niemowlę, hi: शिशु, ko: 영아, vi: trẻ nhũ nhi, id: bayi, ar: رضيع }
+    picture: baby
 
   - id: toddler
     term: toddler
@@ -28,6 +29,7 @@ terms:
       - toColleague: There's a two-year-old [toddler] running around the waiting room.
       - inNotes: Lively [toddler], aged 20 months, with a bead up her left nostril.
     translations: { es: niño pequeño, pt: criança pequena, fr: tout-petit, de: Kleinkind, ru: ребёнок раннего возраста, it: bambino ai primi passi, tr: yeni yürüyen çocuk, pl: małe dziecko, hi: चलना सीखता छोटा बच्चा, ko: 걸음마기 아이, vi: trẻ chập chững, id: batita, ar: طفل دارج }
+    picture: scene toddler background=green
 
   - id: adolescent
     term: adolescent
@@ -40,6 +42,7 @@ terms:
       - toPatient: Many [adolescents] get acne during their teens.
       - inNotes: Sixteen-year-old [adolescent] with diabetes, now preparing to move to adult services.
     translations: { es: adolescente, pt: adolescente, fr: adolescent, de: Jugendlicher, ru: подросток, it: adolescente, tr: ergen, pl: nastolatek, hi: किशोर, ko: 청소년, vi: trẻ vị thành niên, id: remaja, ar: مراهق }
+    picture: scene adolescent background=purple
 
   - id: floppy
     term: floppy
@@ -52,6 +55,7 @@ terms:
       - toPatient: Did his body go stiff or [floppy]?
       - inNotes: Pale, [floppy] baby with very poor tone and marked head lag; moved to resus.
     translations: { es: flácido, pt: molinho, fr: tout mou, de: schlaff, ru: обмякший, it: floscio, tr: gevşek, pl: wiotki, hi: ढीला और निढाल, ko: 축 늘어진, vi: mềm nhũn, id: lunglai, ar: مرتخي الجسم }
+    picture: scene floppy background=blue
 
   - id: milestone
     term: milestone
@@ -63,6 +67,7 @@ terms:
       - toPatient: Her first smile is an important [milestone].
       - toPatient: Babies born early often reach each [milestone], like rolling or sitting, a little later.
     translations: { es: hito del desarrollo, pt: marco do desenvolvimento, fr: étape du développement, de: Meilenstein der Entwicklung, ru: этап развития, it: tappa dello sviluppo, tr: gelişim basamağı, pl: kamień milowy rozwoju, hi: विकास का पड़ाव, ko: 발달 이정표, vi: mốc phát triển, id: tonggak perkembangan, ar: مَعلم نمائي }
+    picture: scene milestone background=amber
 
   - id: teething
     term: teething
@@ -74,6 +79,7 @@ terms:
       - toPatient: A cool [teething] ring may soothe his gums.
       - toColleague: His first molar is coming through, but [teething] doesn't explain a fever of forty.
     translations: { es: dentición, pt: nascimento dos dentes, fr: poussée dentaire, de: Zahnen, ru: прорезывание зубов, it: dentizione, tr: diş çıkarma, pl: ząbkowanie, hi: दाँत निकलना, ko: 이앓이, vi: mọc răng, id: tumbuh gigi, ar: التسنين }
+    picture: scene teething background=blue
 
   - id: bronchiolitis
     term: bronchiolitis
@@ -87,6 +93,7 @@ terms:
       - toPatient: Your baby has [bronchiolitis], a virus that makes the tiniest airways swell.
       - toColleague: Every winter our cots fill with babies with [bronchiolitis].
     translations: { es: bronquiolitis, pt: bronquiolite, fr: bronchiolite, de: Bronchiolitis, ru: бронхиолит, it: bronchiolite, tr: bronşiolit, pl: zapalenie oskrzelików, hi: ब्रोंकियोलाइटिस, ko: 세기관지염, vi: viêm tiểu phế quản, id: bronkiolitis, ar: التهاب القصيبات }
+    picture: scene bronchiolitis background=blue
 
   - id: croup
     term: croup
@@ -98,6 +105,7 @@ terms:
       - fromPatient: He woke at midnight sounding like a seal, just like when his sister had [croup].
       - inNotes: Two-year-old with moderate [croup]; stridor settled after oral dexamethasone.
     translations: { es: crup, pt: crupe, fr: laryngite sous-glottique, de: Pseudokrupp, ru: ложный круп, it: laringite ipoglottica, tr: krup, pl: krup, hi: क्रूप, ko: 크룹, vi: viêm thanh khí quản cấp, id: laringotrakeitis akut, ar: الخانوق }
+    picture: scene croup background=green
 
   - id: febrile-convulsion
     term: febrile convulsion
@@ -113,6 +121,7 @@ terms:
       - inNotes: Aged 18 months; jerked for two minutes with temperature 39.8, consistent with a simple [febrile convulsion].
       - fromPatient: Will every fever give him another [febrile convulsion]?
     translations: { es: convulsión febril, pt: convulsão febril, fr: convulsion fébrile, de: Fieberkrampf, ru: фебрильные судороги, it: convulsione febbrile, tr: ateşli havale, pl: drgawki gorączkowe, hi: बुखार का दौरा, ko: 열성 경련, vi: co giật do sốt, id: kejang demam, ar: تشنج حراري }
+    picture: scene febrile-convulsion background=purple
 
   - id: chickenpox
     term: chickenpox
@@ -124,6 +133,7 @@ terms:
       - toPatient: He can go back to nursery once all the [chickenpox] spots have crusted over.
       - toColleague: Keep anyone who hasn't had [chickenpox] away from the lady with shingles.
     translations: { es: varicela, pt: catapora, fr: varicelle, de: Windpocken, ru: ветрянка, it: varicella, tr: suçiçeği, pl: ospa wietrzna, hi: छोटी माता, ko: 수두, vi: thủy đậu, id: cacar air, ar: جدري الماء }
+    picture: scene chickenpox background=green
 
   - id: inconsolable
     term: inconsolable
@@ -137,6 +147,7 @@ terms:
       - toPatient: Can you comfort her or is she [inconsolable]?
       - inNotes: Bouts of [inconsolable] screaming that neither parent can soothe; intussusception must be excluded.
     translations: { es: inconsolable, pt: inconsolável, fr: inconsolable, de: nicht zu beruhigen, ru: безутешный, it: inconsolabile, tr: avutulamayan, pl: nieutulony, hi: किसी तरह चुप न होने वाला, ko: 달래지지 않는, vi: không dỗ được, id: tidak bisa ditenangkan, ar: لا يمكن تهدئته }
+    picture: scene inconsolable background=blue
 
   - id: clingy
     term: clingy
@@ -148,6 +159,7 @@ terms:
       - toPatient: Sick children often get [clingy] and want extra cuddles.
       - inNotes: Quiet and [clingy]; would not leave father's arms, so examined on his lap.
     translations: { es: enmadrado, pt: grudento, fr: collant, de: anhänglich, ru: не слезающий с рук, it: appiccicoso, tr: kucaktan inmeyen, pl: uczepiony rodzica, hi: चिपका रहने वाला, ko: 떨어지지 않으려는, vi: bám cha mẹ, id: maunya menempel terus, ar: شديد التعلق }
+    picture: scene clingy background=amber
 
   - id: growth-chart
     term: growth chart
@@ -159,6 +171,7 @@ terms:
       - fromPatient: What do all these curved lines on his [growth chart] mean?
       - inNotes: Length, weight and head circumference plotted on [growth chart], corrected for prematurity.
     translations: { es: curva de crecimiento, pt: curva de crescimento, fr: courbe de croissance, de: Wachstumskurve, ru: график роста и веса, it: curva di crescita, tr: büyüme eğrisi, pl: siatka centylowa, hi: वृद्धि चार्ट, ko: 성장 도표, vi: biểu đồ tăng trưởng, id: grafik pertumbuhan, ar: مخطط النمو }
+    picture: growth-chart
 
   - id: centile
     term: centile
@@ -171,6 +184,7 @@ terms:
       - inNotes: Weight has dropped from the 75th to the 9th [centile] since March.
       - toColleague: His head circumference is above the 98th [centile].
     translations: { es: percentil, pt: percentil, fr: percentile, de: Perzentile, ru: центиль, it: percentile, tr: persentil, pl: centyl, hi: प्रतिशतक, ko: 백분위수, vi: bách phân vị, id: persentil, ar: المئين }
+    picture: scene centile background=green
 
   - id: failure-to-thrive
     term: failure to thrive
@@ -184,6 +198,7 @@ terms:
       - toPatient: The term [failure to thrive] just means that he isn't gaining weight as he should.
       - toColleague: Coeliac disease explains this underweight toddler's [failure to thrive].
     translations: { es: fallo de medro, pt: déficit de crescimento, fr: retard staturo-pondéral, de: Gedeihstörung, ru: задержка физического развития, it: scarso accrescimento, tr: büyüme geriliği, pl: słaby przyrost masy ciała, hi: बच्चे का ठीक से न पनपना, ko: 성장 부진, vi: chậm tăng cân, id: gagal tumbuh, ar: فشل النمو }
+    picture: scene failure-to-thrive background=purple
 
   - id: developmental-delay
     term: developmental delay
@@ -196,6 +211,7 @@ terms:
       - toPatient: Your daughter has a [developmental delay], meaning she's learning new skills later than most children.
       - toColleague: Several missed milestones could mean a [developmental delay].
     translations: { es: retraso del desarrollo, pt: atraso do desenvolvimento, fr: retard de développement, de: Entwicklungsverzögerung, ru: задержка развития, it: ritardo dello sviluppo, tr: gelişim geriliği, pl: opóźnienie rozwoju, hi: विकास में देरी, ko: 발달 지연, vi: chậm phát triển, id: keterlambatan perkembangan, ar: تأخر نمائي }
+    picture: scene developmental-delay background=blue
 
   - id: grunting
     term: grunting
@@ -207,6 +223,7 @@ terms:
       - inNotes: Two hours old, respiratory rate 72, with audible expiratory [grunting].
       - toColleague: I can hear [grunting] whenever this baby breathes out.
     translations: { es: quejido espiratorio, pt: gemência, fr: geignement expiratoire, de: exspiratorisches Stöhnen, ru: кряхтящее дыхание, it: gemito espiratorio, tr: inleme, pl: stękanie wydechowe, hi: साँस छोड़ते समय कराहना, ko: 호기 시 신음, vi: thở rên, id: napas merintih, ar: أنين زفيري }
+    picture: scene grunting background=amber
 
   - id: nasal-flaring
     term: nasal flaring
@@ -219,6 +236,7 @@ terms:
       - inNotes: Increased work of breathing, with head bobbing, recession and [nasal flaring].
       - toColleague: Watch the baby's nostrils for [nasal flaring].
     translations: { es: aleteo nasal, pt: batimento de asa do nariz, fr: battement des ailes du nez, de: Nasenflügeln, ru: раздувание крыльев носа, it: alitamento delle pinne nasali, tr: burun kanadı solunumu, pl: poruszanie skrzydełkami nosa, hi: नथुने फूलना, ko: 콧방울 벌렁임, vi: phập phồng cánh mũi, id: napas cuping hidung, ar: رقص خنابتي الأنف }
+    picture: scene nasal-flaring background=green
 
   - id: recession
     term: recession
@@ -232,6 +250,7 @@ terms:
       - toPatient: When the skin sucks in under his ribs like that, it's called [recession].
       - toColleague: Lift her vest and check her ribs for [recession].
     translations: { es: tiraje, pt: tiragem, fr: tirage, de: Einziehungen, ru: втяжение межрёберных промежутков, it: rientramenti toracici, tr: göğüs çekilmesi, pl: zaciąganie międzyżebrzy, hi: पसलियाँ चलना, ko: 흉벽 함몰, vi: rút lõm lồng ngực, id: retraksi dinding dada, ar: سحب ضلعي }
+    picture: scene recession background=blue
 
   - id: nappy-rash
     term: nappy rash
@@ -244,6 +263,7 @@ terms:
       - toPatient: Changing her often and using a barrier cream should clear the [nappy rash].
       - inNotes: Six-month-old with [nappy rash] over the buttocks after diarrhoea; skin folds spared.
     translations: { es: dermatitis del pañal, pt: assadura, fr: érythème fessier, de: Windeldermatitis, ru: пелёночный дерматит, it: dermatite da pannolino, tr: pişik, pl: odparzenie pieluszkowe, hi: डायपर रैश, ko: 기저귀 발진, vi: hăm tã, id: ruam popok, ar: طفح الحفاض }
+    picture: scene nappy-rash background=green
 
   - id: solids
     term: solids
@@ -255,6 +275,7 @@ terms:
       - fromPatient: He still takes his milk, but he's refusing all [solids], even mashed banana.
       - inNotes: Milk only until 26 weeks; now having puréed [solids] three times a day.
     translations: { es: alimentos sólidos, pt: alimentos sólidos, fr: aliments solides, de: Beikost, ru: прикорм, it: cibi solidi, tr: ek gıda, pl: pokarmy stałe, hi: ठोस आहार, ko: 이유식, vi: thức ăn dặm, id: makanan padat, ar: أطعمة صلبة }
+    picture: scene solids background=purple
 
   - id: fussy-eater
     term: fussy eater
@@ -267,6 +288,7 @@ terms:
       - toPatient: Keep offering new foods to your [fussy eater].
       - inNotes: Refuses all vegetables and is described as a [fussy eater], but growing normally.
     translations: { es: niño mal comedor, pt: criança seletiva para comer, fr: enfant difficile à table, de: wählerischer Esser, ru: привереда в еде, it: bambino schizzinoso a tavola, tr: yemek seçen çocuk, pl: niejadek, hi: खाने में नखरे करने वाला, ko: 편식하는 아이, vi: trẻ kén ăn, id: anak pilih-pilih makanan, ar: طفل انتقائي في الأكل }
+    picture: scene fussy-eater background=amber
 
   - id: crawl
     term: crawl
@@ -278,6 +300,7 @@ terms:
       - fromPatient: She never [crawled] on all fours; she just shuffled on her bottom and then walked.
       - inNotes: Nine-month review; sits unsupported and [crawls] across the room, but not yet standing.
     translations: { es: gatear, pt: engatinhar, fr: marcher à quatre pattes, de: krabbeln, ru: ползать, it: gattonare, tr: emeklemek, pl: raczkować, hi: घुटनों के बल चलना, ko: 기다, vi: bò, id: merangkak, ar: يحبو }
+    picture: crawling-baby
 
   - id: babble
     term: babble
@@ -289,6 +312,7 @@ terms:
       - fromPatient: He [babbles] all day but has no real words.
       - inNotes: Silent baby who has not begun to [babble] by eleven months; hearing test requested.
     translations: { es: balbucear, pt: balbuciar, fr: babiller, de: brabbeln, ru: лепетать, it: fare lallazione, tr: babıldamak, pl: gaworzyć, hi: तोतली आवाज़ें निकालना, ko: 옹알이하다, vi: bi bô, id: mengoceh, ar: يناغي }
+    picture: scene babble background=green
 
   - id: tantrum
     term: tantrum
@@ -300,6 +324,7 @@ terms:
       - toPatient: Temper [tantrums] are very common at two.
       - inNotes: Held her breath and turned blue during a [tantrum] when a toy was taken away.
     translations: { es: rabieta, pt: birra, fr: crise de colère, de: Trotzanfall, ru: истерика, it: capriccio, tr: öfke nöbeti, pl: napad złości, hi: ज़िद में मचलना, ko: 떼쓰기, vi: cơn ăn vạ, id: amukan anak, ar: نوبة غضب }
+    picture: scene tantrum background=amber
 
   - id: potty-training
     term: potty training
@@ -311,6 +336,7 @@ terms:
       - toPatient: Wet pants are normal during [potty training].
       - inNotes: Began holding in stool during [potty training]; now afraid to sit on the toilet.
     translations: { es: retirada del pañal, pt: desfralde, fr: apprentissage de la propreté, de: Töpfchentraining, ru: приучение к горшку, it: educazione al vasino, tr: tuvalet eğitimi, pl: nauka korzystania z nocnika, hi: शौच की आदत सिखाना, ko: 배변 훈련, vi: tập ngồi bô, id: latihan memakai pispot, ar: التدريب على استخدام الحمام }
+    picture: scene potty-training background=blue
 
   - id: bedwetting
     term: bedwetting
@@ -322,6 +348,7 @@ terms:
       - toPatient: Never punish her for [bedwetting] at night.
       - inNotes: Aged eight, dry by day; [bedwetting] down to once a week with an enuresis alarm.
     translations: { es: enuresis nocturna, pt: xixi na cama, fr: pipi au lit, de: Bettnässen, ru: ночное недержание мочи, it: pipì a letto, tr: yatak ıslatma, pl: moczenie nocne, hi: बिस्तर गीला करना, ko: 야뇨증, vi: đái dầm, id: mengompol, ar: التبول في الفراش }
+    picture: scene bedwetting background=blue
 
   - id: puberty
     term: puberty
@@ -333,6 +360,7 @@ terms:
       - fromPatient: She's only seven and she's growing breasts; isn't that too early for [puberty]?
       - inNotes: Aged 15, with no testicular growth or body hair; delayed [puberty], for endocrine review.
     translations: { es: pubertad, pt: puberdade, fr: puberté, de: Pubertät, ru: половое созревание, it: pubertà, tr: ergenlik, pl: dojrzewanie płciowe, hi: यौवनारंभ, ko: 사춘기, vi: dậy thì, id: pubertas, ar: البلوغ }
+    picture: scene puberty background=green
 
   - id: measles
     term: measles
@@ -344,6 +372,7 @@ terms:
       - toPatient: The MMR protects against [measles], mumps and rubella.
       - toColleague: Isolate that child with the rash and cough; [measles] stays in the air for hours.
     translations: { es: sarampión, pt: sarampo, fr: rougeole, de: Masern, ru: корь, it: morbillo, tr: kızamık, pl: odra, hi: खसरा, ko: 홍역, vi: sởi, id: campak, ar: الحصبة }
+    picture: scene measles background=blue
 
   - id: mumps
     term: mumps
@@ -355,6 +384,7 @@ terms:
       - inNotes: Unvaccinated student with fever, bilateral parotid swelling and a painful testicle; probable [mumps].
       - toPatient: Chewing hurts because [mumps] swells the saliva glands.
     translations: { es: paperas, pt: caxumba, fr: oreillons, de: Mumps, ru: свинка, it: orecchioni, tr: kabakulak, pl: świnka, hi: गलसुआ, ko: 볼거리, vi: quai bị, id: gondongan, ar: النكاف }
+    picture: scene mumps background=purple
 
   - id: whooping-cough
     term: whooping cough
@@ -366,6 +396,7 @@ terms:
       - inNotes: Long paroxysms ending in a loud gasp and vomiting; swab sent for suspected [whooping cough].
       - fromPatient: I had the [whooping cough] vaccine while pregnant, so is my baby protected against pertussis?
     translations: { es: tos ferina, pt: coqueluche, fr: coqueluche, de: Keuchhusten, ru: коклюш, it: pertosse, tr: boğmaca, pl: krztusiec, hi: काली खाँसी, ko: 백일해, vi: ho gà, id: batuk rejan, ar: السعال الديكي }
+    picture: scene whooping-cough background=blue
 
   - id: scarlet-fever
     term: scarlet fever
@@ -377,6 +408,7 @@ terms:
       - toPatient: The strep germ in her throat has caused this rash, so it's [scarlet fever].
       - inNotes: Sore throat, flushed cheeks and fine, rough rash; penicillin started for [scarlet fever].
     translations: { es: escarlatina, pt: escarlatina, fr: scarlatine, de: Scharlach, ru: скарлатина, it: scarlattina, tr: kızıl, pl: szkarlatyna, hi: स्कार्लेट ज्वर, ko: 성홍열, vi: bệnh tinh hồng nhiệt, id: demam skarlatina, ar: الحمى القرمزية }
+    picture: scene scarlet-fever background=green
 
   - id: head-lice
     term: head lice
@@ -389,3 +421,4 @@ terms:
       - toPatient: Comb his wet hair to look for [head lice].
       - inNotes: Live [head lice] seen behind both ears, with eggs attached to the hair shafts.
     translations: { es: piojos, pt: piolhos, fr: poux, de: Kopfläuse, ru: головные вши, it: pidocchi, tr: baş biti, pl: wszy głowowe, hi: सिर की जूँ, ko: 머릿니, vi: chấy, id: kutu rambut, ar: قمل الرأس }
+    picture: scene head-lice background=amber
