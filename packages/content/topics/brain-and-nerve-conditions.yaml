@@ -3,7 +3,7 @@ order: 62
 group: treatment
 roles: [doctor, student]
 exams: [NCLEX, USMLE, PLAB]
-coverTermId: stroke
+coverTermId: epilepsy
 titles: { en: Brain and nerve conditions, es: Enfermedades del cerebro y los nervios, pt: Doenças do cérebro e dos nervos, fr: Maladies du cerveau et des nerfs, de: Gehirn- und Nervenerkrankungen, ru: Болезни мозга и нервов, it: Malattie del cervello e dei nervi, tr: Beyin ve sinir hastalıkları, pl: Choroby mózgu i nerwów, hi: मस्तिष्क और तंत्रिका के रोग, ko: 뇌와 신경 질환, vi: Bệnh não và thần kinh, id: Penyakit otak dan saraf, ar: أمراض الدماغ والأعصاب }
 terms:
   - id: stroke
@@ -18,6 +18,7 @@ terms:
       - toPatient: A clot in your brain has caused a [stroke].
       - inNotes: Permanent right-sided weakness and aphasia since a [stroke] in 2021.
     translations: { es: ictus, pt: acidente vascular cerebral, fr: accident vasculaire cérébral, de: Schlaganfall, ru: инсульт, it: ictus, tr: inme, pl: udar mózgu, hi: मस्तिष्काघात, ko: 뇌졸중, vi: đột quỵ, id: strok, ar: سكتة دماغية }
+    picture: scene stroke background=blue
 
   - id: transient-ischaemic-attack
     term: transient ischaemic attack
@@ -31,6 +32,7 @@ terms:
       - inNotes: Slurred speech and arm weakness, fully resolved in twenty minutes; probable [transient ischaemic attack].
       - toColleague: He's back to normal, but a [transient ischaemic attack] warns that a stroke may follow.
     translations: { es: accidente isquémico transitorio, pt: ataque isquêmico transitório, fr: accident ischémique transitoire, de: transitorische ischämische Attacke, ru: транзиторная ишемическая атака, it: attacco ischemico transitorio, tr: geçici iskemik atak, pl: przemijający atak niedokrwienny, hi: क्षणिक इस्केमिक दौरा, ko: 일과성 허혈 발작, vi: cơn thiếu máu não thoáng qua, id: serangan iskemik sesaat, ar: نوبة إقفارية عابرة }
+    picture: scene transient-ischaemic-attack background=green
 
   - id: migraine
     term: migraine
@@ -43,6 +45,7 @@ terms:
       - inNotes: Zigzag lines, then a one-sided throbbing headache, typical of [migraine] with aura.
       - fromPatient: I take sumatriptan as soon as a [migraine] starts.
     translations: { es: migraña, pt: enxaqueca, fr: migraine, de: Migräne, ru: мигрень, it: emicrania, tr: migren, pl: migrena, hi: माइग्रेन, ko: 편두통, vi: đau nửa đầu, id: migrain, ar: الصداع النصفي }
+    picture: scene migraine background=purple
 
   - id: epilepsy
     term: epilepsy
@@ -54,6 +57,7 @@ terms:
       - fromPatient: My [epilepsy] is well controlled; I haven't had a fit for three years.
       - inNotes: Known temporal lobe [epilepsy], on levetiracetam; two seizures this month.
     translations: { es: epilepsia, pt: epilepsia, fr: épilepsie, de: Epilepsie, ru: эпилепсия, it: epilessia, tr: epilepsi, pl: padaczka, hi: मिर्गी, ko: 뇌전증, vi: động kinh, id: epilepsi, ar: الصرع }
+    picture: scene epilepsy background=amber
 
   - id: cerebral
     term: cerebral
@@ -67,6 +71,7 @@ terms:
       - inNotes: Angiogram shows a clot in the left middle [cerebral] artery.
       - toColleague: The weakness is on the left, so the lesion is in the right [cerebral] hemisphere.
     translations: { es: cerebral, pt: cerebral, fr: cérébral, de: zerebral, ru: мозговой, it: cerebrale, tr: serebral, pl: mózgowy, hi: मस्तिष्क संबंधी, ko: 대뇌의, vi: thuộc não, id: serebral, ar: دماغي }
+    picture: scene cerebral background=green
 
   - id: infarct
     term: infarct
@@ -79,6 +84,7 @@ terms:
       - toPatient: This dark patch is an [infarct], where brain cells died because an artery was blocked.
       - inNotes: MRI shows a small, old lacunar [infarct] in the right thalamus; no haemorrhage.
     translations: { es: infarto, pt: infarto, fr: infarctus, de: Infarkt, ru: очаг инфаркта, it: area infartuale, tr: enfarkt, pl: ognisko zawałowe, hi: रक्त रुकने से मरा ऊतक, ko: 경색, vi: ổ nhồi máu, id: infark, ar: احتشاء }
+    picture: scene infarct background=blue
 
   - id: thrombolysis
     term: thrombolysis
@@ -92,6 +98,7 @@ terms:
       - toColleague: We use tenecteplase for stroke [thrombolysis].
       - inNotes: Took apixaban this morning, so intravenous [thrombolysis] is contraindicated.
     translations: { es: trombólisis, pt: trombólise, fr: thrombolyse, de: Thrombolyse, ru: тромболизис, it: trombolisi, tr: tromboliz, pl: tromboliza, hi: थक्का घोलने का उपचार, ko: 혈전 용해술, vi: điều trị tiêu sợi huyết, id: trombolisis, ar: إذابة الخثرة }
+    picture: scene thrombolysis background=purple
 
   - id: thrombectomy
     term: thrombectomy
@@ -105,6 +112,7 @@ terms:
       - toColleague: A large vessel occlusion may need mechanical [thrombectomy].
       - inNotes: Clot retrieved at first pass during [thrombectomy]; groin puncture site dry.
     translations: { es: trombectomía, pt: trombectomia, fr: thrombectomie, de: Thrombektomie, ru: тромбэктомия, it: trombectomia, tr: trombektomi, pl: trombektomia, hi: थक्का निकालने की प्रक्रिया, ko: 혈전 제거술, vi: can thiệp lấy huyết khối, id: trombektomi, ar: استئصال الخثرة }
+    picture: scene thrombectomy background=blue
 
   - id: last-known-well
     term: last known well
@@ -118,6 +126,7 @@ terms:
       - toColleague: What time was he [last known well]?
       - inNotes: Found aphasic at noon; [last known well] at 09:30, chatting normally on the phone.
     translations: { es: última vez visto bien, pt: última vez visto bem, fr: dernière heure vue sans symptômes, de: zuletzt gesund gesehen, ru: когда последний раз видели здоровым, it: ultima volta visto in benessere, tr: en son sağlıklı görüldüğü zaman, pl: ostatnio widziany bez objawów, hi: आखिरी बार ठीक देखे जाने का समय, ko: 마지막 정상 확인 시각, vi: thời điểm cuối còn bình thường, id: terakhir terlihat sehat, ar: آخر وقت شوهد فيه سليمًا }
+    picture: scene last-known-well background=amber
 
   - id: tonic-clonic
     term: tonic-clonic
@@ -131,6 +140,7 @@ terms:
       - inNotes: Generalised [tonic-clonic] seizure for two minutes, with tongue biting.
       - toColleague: Are her seizures brief absences or full [tonic-clonic] ones?
     translations: { es: tónico-clónico, pt: tônico-clônico, fr: tonico-clonique, de: tonisch-klonisch, ru: тонико-клонический, it: tonico-clonico, tr: tonik-klonik, pl: toniczno-kloniczny, hi: टॉनिक-क्लोनिक, ko: 강직 간대성의, vi: co cứng - co giật, id: tonik-klonik, ar: توتري رمعي }
+    picture: scene tonic-clonic background=green
 
   - id: status-epilepticus
     term: status epilepticus
@@ -143,6 +153,7 @@ terms:
       - inNotes: Three seizures without regaining consciousness; treated as [status epilepticus] and transferred to ICU.
       - toColleague: Lorazepam has failed to stop his [status epilepticus].
     translations: { es: estado epiléptico, pt: estado de mal epiléptico, fr: état de mal épileptique, de: epileptischer Status, ru: эпилептический статус, it: stato di male epilettico, tr: status epileptikus, pl: stan padaczkowy, hi: न रुकने वाला मिर्गी का दौरा, ko: 뇌전증 지속 상태, vi: trạng thái động kinh, id: status epileptikus, ar: الحالة الصرعية }
+    picture: scene status-epilepticus background=pink
 
   - id: meningitis
     term: meningitis
@@ -155,6 +166,7 @@ terms:
       - toPatient: The lining around your brain is infected, which is what we mean by [meningitis].
       - inNotes: Cloudy spinal fluid with raised neutrophils and low glucose, indicating bacterial [meningitis].
     translations: { es: meningitis, pt: meningite, fr: méningite, de: Hirnhautentzündung, ru: менингит, it: meningite, tr: menenjit, pl: zapalenie opon mózgowo-rdzeniowych, hi: मेनिन्जाइटिस, ko: 뇌수막염, vi: viêm màng não, id: radang selaput otak, ar: التهاب السحايا }
+    picture: scene meningitis background=purple
 
   - id: parkinsons-disease
     term: Parkinson's disease
@@ -167,6 +179,7 @@ terms:
       - toColleague: He has [Parkinson's disease], so his levodopa must be given exactly on time.
       - toPatient: In [Parkinson's disease], the brain makes too little dopamine.
     translations: { es: enfermedad de Parkinson, pt: doença de Parkinson, fr: maladie de Parkinson, de: Parkinson-Krankheit, ru: болезнь Паркинсона, it: malattia di Parkinson, tr: Parkinson hastalığı, pl: choroba Parkinsona, hi: पार्किंसन रोग, ko: 파킨슨병, vi: bệnh Parkinson, id: penyakit Parkinson, ar: مرض باركنسون }
+    picture: scene parkinsons-disease background=green
 
   - id: multiple-sclerosis
     term: multiple sclerosis
@@ -180,6 +193,7 @@ terms:
       - inNotes: Previous optic neuritis, and new demyelinating plaques on MRI; [multiple sclerosis] diagnosed.
       - fromPatient: I have the relapsing-remitting type of [multiple sclerosis].
     translations: { es: esclerosis múltiple, pt: esclerose múltipla, fr: sclérose en plaques, de: Multiple Sklerose, ru: рассеянный склероз, it: sclerosi multipla, tr: multipl skleroz, pl: stwardnienie rozsiane, hi: मल्टीपल स्क्लेरोसिस, ko: 다발성 경화증, vi: đa xơ cứng, id: sklerosis multipel, ar: التصلب المتعدد }
+    picture: scene multiple-sclerosis background=purple
 
   - id: peripheral-neuropathy
     term: peripheral neuropathy
@@ -193,6 +207,7 @@ terms:
       - toPatient: This chemotherapy can damage the nerves in your fingers and toes, causing [peripheral neuropathy].
       - fromPatient: My feet are numb because of [peripheral neuropathy].
     translations: { es: neuropatía periférica, pt: neuropatia periférica, fr: neuropathie périphérique, de: periphere Neuropathie, ru: периферическая нейропатия, it: neuropatia periferica, tr: periferik nöropati, pl: neuropatia obwodowa, hi: परिधीय न्यूरोपैथी, ko: 말초 신경병증, vi: bệnh thần kinh ngoại biên, id: neuropati perifer, ar: اعتلال الأعصاب المحيطية }
+    picture: scene peripheral-neuropathy background=blue
 
   - id: subarachnoid-haemorrhage
     term: subarachnoid haemorrhage
@@ -208,6 +223,7 @@ terms:
       - toPatient: An aneurysm has burst and bled around your mother's brain; it's called a [subarachnoid haemorrhage].
       - inNotes: CT normal, but xanthochromia in the spinal fluid confirms [subarachnoid haemorrhage].
     translations: { es: hemorragia subaracnoidea, pt: hemorragia subaracnóidea, fr: hémorragie sous-arachnoïdienne, de: Subarachnoidalblutung, ru: субарахноидальное кровоизлияние, it: emorragia subaracnoidea, tr: subaraknoid kanama, pl: krwotok podpajęczynówkowy, hi: सबएरेक्नॉइड रक्तस्राव, ko: 지주막하 출혈, vi: xuất huyết dưới nhện, id: perdarahan subaraknoid, ar: نزف تحت العنكبوتية }
+    picture: scene subarachnoid-haemorrhage background=blue
 
   - id: subdural-haematoma
     term: subdural haematoma
@@ -223,6 +239,7 @@ terms:
       - inNotes: Aged 88, on warfarin, increasingly drowsy three weeks after a fall; chronic [subdural haematoma] found.
       - toPatient: A torn vein has slowly leaked blood between his skull and brain, forming a [subdural haematoma].
     translations: { es: hematoma subdural, pt: hematoma subdural, fr: hématome sous-dural, de: Subduralhämatom, ru: субдуральная гематома, it: ematoma subdurale, tr: subdural hematom, pl: krwiak podtwardówkowy, hi: सबड्यूरल हेमाटोमा, ko: 경막하 혈종, vi: tụ máu dưới màng cứng, id: hematoma subdural, ar: ورم دموي تحت الجافية }
+    picture: scene subdural-haematoma background=green
 
   - id: intracerebral-haemorrhage
     term: intracerebral haemorrhage
@@ -238,6 +255,7 @@ terms:
       - toPatient: A small artery has burst deep inside her brain, causing an [intracerebral haemorrhage].
       - toColleague: The most feared complication of thrombolysis is [intracerebral haemorrhage].
     translations: { es: hemorragia intracerebral, pt: hemorragia intracerebral, fr: hémorragie intracérébrale, de: intrazerebrale Blutung, ru: внутримозговое кровоизлияние, it: emorragia intracerebrale, tr: beyin içi kanama, pl: krwotok śródmózgowy, hi: मस्तिष्क के अंदर रक्तस्राव, ko: 뇌내출혈, vi: xuất huyết trong não, id: perdarahan intraserebral, ar: نزف داخل المخ }
+    picture: scene intracerebral-haemorrhage background=purple
 
   - id: brain-tumour
     term: brain tumour
@@ -251,6 +269,7 @@ terms:
       - toColleague: Glioblastoma is a very aggressive [brain tumour].
       - inNotes: Enhancing frontal lobe mass on MRI, probably a primary [brain tumour]; biopsy planned.
     translations: { es: tumor cerebral, pt: tumor cerebral, fr: tumeur cérébrale, de: Hirntumor, ru: опухоль головного мозга, it: tumore cerebrale, tr: beyin tümörü, pl: guz mózgu, hi: ब्रेन ट्यूमर, ko: 뇌종양, vi: u não, id: tumor otak, ar: ورم دماغي }
+    picture: scene brain-tumour background=amber
 
   - id: tension-headache
     term: tension headache
@@ -263,6 +282,7 @@ terms:
       - inNotes: Mild, pressing pain across both temples, without nausea or photophobia; likely [tension headache].
       - fromPatient: Stress and tight neck muscles give me [tension headaches].
     translations: { es: cefalea tensional, pt: cefaleia tensional, fr: céphalée de tension, de: Spannungskopfschmerz, ru: головная боль напряжения, it: cefalea tensiva, tr: gerilim tipi baş ağrısı, pl: napięciowy ból głowy, hi: तनाव से होने वाला सिरदर्द, ko: 긴장성 두통, vi: đau đầu do căng thẳng, id: sakit kepala tegang, ar: صداع التوتر }
+    picture: scene tension-headache background=green
 
   - id: trapped-nerve
     term: trapped nerve
@@ -276,6 +296,7 @@ terms:
       - toPatient: Sciatica usually comes from a [trapped nerve].
       - toPatient: The surgeon will trim the bulging disc to take the pressure off the [trapped nerve].
     translations: { es: nervio pinzado, pt: nervo comprimido, fr: nerf coincé, de: eingeklemmter Nerv, ru: защемление нерва, it: nervo schiacciato, tr: sinir sıkışması, pl: ucisk nerwu, hi: दबी हुई नस, ko: 신경 눌림, vi: dây thần kinh bị chèn ép, id: saraf terjepit, ar: عصب مضغوط }
+    picture: scene trapped-nerve background=blue
 
   - id: cauda-equina-syndrome
     term: cauda equina syndrome
@@ -288,6 +309,7 @@ terms:
       - inNotes: Bilateral sciatica and new urinary retention; MRI confirms [cauda equina syndrome], for decompression tonight.
       - toPatient: With [cauda equina syndrome], a disc crushes the nerves that control your bladder and bowel.
     translations: { es: síndrome de cola de caballo, pt: síndrome da cauda equina, fr: syndrome de la queue de cheval, de: Kaudasyndrom, ru: синдром конского хвоста, it: sindrome della cauda equina, tr: kauda ekuina sendromu, pl: zespół ogona końskiego, hi: कॉडा इक्वाइना सिंड्रोम, ko: 마미 증후군, vi: hội chứng chùm đuôi ngựa, id: sindrom kauda ekuina, ar: متلازمة ذيل الفرس }
+    picture: scene cauda-equina-syndrome background=purple
 
   - id: encephalopathy
     term: encephalopathy
@@ -301,6 +323,7 @@ terms:
       - toPatient: Toxins that her liver can't clear are affecting her brain, which is called [encephalopathy].
       - inNotes: Heavy drinker, confused and ataxic; IV thiamine given for suspected Wernicke's [encephalopathy].
     translations: { es: encefalopatía, pt: encefalopatia, fr: encéphalopathie, de: Enzephalopathie, ru: энцефалопатия, it: encefalopatia, tr: ensefalopati, pl: encefalopatia, hi: एन्सेफ़ैलोपैथी, ko: 뇌병증, vi: bệnh não, id: ensefalopati, ar: اعتلال دماغي }
+    picture: scene encephalopathy background=amber
 
   - id: encephalitis
     term: encephalitis
@@ -314,6 +337,7 @@ terms:
       - toPatient: The virus has inflamed the brain itself, not just its lining, so this is [encephalitis].
       - toColleague: The swollen temporal lobes suggest viral [encephalitis].
     translations: { es: encefalitis, pt: encefalite, fr: encéphalite, de: Enzephalitis, ru: энцефалит, it: encefalite, tr: ensefalit, pl: zapalenie mózgu, hi: मस्तिष्क ज्वर, ko: 뇌염, vi: viêm não, id: radang otak, ar: التهاب الدماغ }
+    picture: scene encephalitis background=blue
 
   - id: neuralgia
     term: neuralgia
@@ -327,6 +351,7 @@ terms:
       - toPatient: Nerve pain that carries on after shingles is called post-herpetic [neuralgia].
       - fromPatient: Even a light breeze sets off my facial [neuralgia].
     translations: { es: neuralgia, pt: neuralgia, fr: névralgie, de: Neuralgie, ru: невралгия, it: nevralgia, tr: nevralji, pl: nerwoból, hi: तंत्रिका शूल, ko: 신경통, vi: đau dây thần kinh, id: nyeri saraf, ar: ألم عصبي }
+    picture: scene neuralgia background=purple
 
   - id: bells-palsy
     term: Bell's palsy
@@ -338,6 +363,7 @@ terms:
       - inNotes: Left facial weakness including the forehead, limbs normal; prednisolone started for [Bell's palsy].
       - fromPatient: My eye won't close because of the [Bell's palsy].
     translations: { es: parálisis de Bell, pt: paralisia de Bell, fr: paralysie faciale a frigore, de: idiopathische Fazialisparese, ru: паралич Белла, it: paralisi di Bell, tr: Bell paralizisi, pl: porażenie Bella, hi: बेल्स पाल्सी, ko: 벨 마비, vi: liệt mặt Bell, id: kelumpuhan Bell, ar: شلل بيل }
+    picture: scene bells-palsy background=amber
 
   - id: motor-neurone-disease
     term: motor neurone disease
@@ -350,6 +376,7 @@ terms:
       - toPatient: In [motor neurone disease], the nerve cells that work your muscles gradually stop working.
       - toColleague: ALS is the commonest form of [motor neurone disease].
     translations: { es: enfermedad de la motoneurona, pt: doença do neurônio motor, fr: maladie du motoneurone, de: Motoneuronerkrankung, ru: болезнь двигательного нейрона, it: malattia del motoneurone, tr: motor nöron hastalığı, pl: choroba neuronu ruchowego, hi: मोटर न्यूरॉन रोग, ko: 운동신경세포병, vi: bệnh tế bào thần kinh vận động, id: penyakit neuron motorik, ar: مرض العصبون الحركي }
+    picture: scene motor-neurone-disease background=green
 
   - id: cerebral-palsy
     term: cerebral palsy
@@ -363,6 +390,7 @@ terms:
       - inNotes: Born at 26 weeks; now aged six, with spastic [cerebral palsy] affecting both legs.
       - toPatient: Physiotherapy helps children with [cerebral palsy] move more easily.
     translations: { es: parálisis cerebral, pt: paralisia cerebral, fr: paralysie cérébrale, de: Zerebralparese, ru: детский церебральный паралич, it: paralisi cerebrale, tr: serebral palsi, pl: mózgowe porażenie dziecięce, hi: सेरेब्रल पाल्सी, ko: 뇌성마비, vi: bại não, id: palsi serebral, ar: الشلل الدماغي }
+    picture: scene cerebral-palsy background=amber
 
   - id: paraplegia
     term: paraplegia
@@ -377,6 +405,7 @@ terms:
       - toPatient: Paralysis of both legs is called [paraplegia].
       - toColleague: With his [paraplegia], he can't feel anything below the waist, so check his heels and sacrum.
     translations: { es: paraplejia, pt: paraplegia, fr: paraplégie, de: Paraplegie, ru: параплегия, it: paraplegia, tr: parapleji, pl: porażenie kończyn dolnych, hi: निचले शरीर का लकवा, ko: 하반신 마비, vi: liệt hai chi dưới, id: kelumpuhan kedua tungkai, ar: شلل نصفي سفلي }
+    picture: scene paraplegia background=blue
 
   - id: hydrocephalus
     term: hydrocephalus
@@ -390,6 +419,7 @@ terms:
       - toPatient: Your baby's head is growing fast because fluid can't drain from his brain; that's [hydrocephalus].
       - inNotes: Shuffling gait, incontinence and memory loss; imaging suggests normal pressure [hydrocephalus].
     translations: { es: hidrocefalia, pt: hidrocefalia, fr: hydrocéphalie, de: Hydrozephalus, ru: гидроцефалия, it: idrocefalo, tr: hidrosefali, pl: wodogłowie, hi: जलशीर्ष, ko: 수두증, vi: não úng thủy, id: hidrosefalus, ar: استسقاء الدماغ }
+    picture: scene hydrocephalus background=green
 
   - id: shunt
     term: shunt
@@ -403,6 +433,7 @@ terms:
       - fromPatient: He has hydrocephalus, and he vomited like this the last time his [shunt] blocked.
       - toColleague: Neurosurgery will replace her blocked ventriculoperitoneal [shunt].
     translations: { es: válvula de derivación, pt: derivação ventricular, fr: dérivation ventriculaire, de: Liquorshunt, ru: шунт, it: derivazione liquorale, tr: şant, pl: zastawka komorowa, hi: शंट, ko: 뇌실 션트, vi: ống dẫn lưu não thất, id: pirau, ar: تحويلة دماغية }
+    picture: scene shunt background=green
 
   - id: craniotomy
     term: craniotomy
@@ -416,6 +447,7 @@ terms:
       - inNotes: Extradural clot evacuated through a right temporal [craniotomy]; bone flap replaced.
       - toColleague: Her meningioma was removed through a frontal [craniotomy].
     translations: { es: craneotomía, pt: craniotomia, fr: craniotomie, de: Kraniotomie, ru: трепанация черепа, it: craniotomia, tr: kraniyotomi, pl: kraniotomia, hi: खोपड़ी खोलने का ऑपरेशन, ko: 개두술, vi: phẫu thuật mở sọ, id: kraniotomi, ar: حج القحف }
+    picture: scene craniotomy background=blue
 
   - id: carotid-stenosis
     term: carotid stenosis
@@ -430,3 +462,4 @@ terms:
       - inNotes: Neck Doppler shows an 80% left [carotid stenosis]; referred for endarterectomy.
       - toColleague: That bruit in her neck could mean [carotid stenosis].
     translations: { es: estenosis carotídea, pt: estenose carotídea, fr: sténose carotidienne, de: Karotisstenose, ru: стеноз сонной артерии, it: stenosi carotidea, tr: karotis darlığı, pl: zwężenie tętnicy szyjnej, hi: कैरोटिड धमनी का सिकुड़ना, ko: 경동맥 협착, vi: hẹp động mạch cảnh, id: stenosis karotis, ar: تضيق الشريان السباتي }
+    picture: scene carotid-stenosis background=green
