@@ -14,7 +14,7 @@ terms:
     variants: [us: diarrhea]
     layTerm: the runs
     wordParts: [-rrhoea]
-    synonymIds: [the-runs]
+    synonymIds: [the-runs, loose, watery]
     examples:
       - toColleague: Two patients in that bay have [diarrhoea] and vomiting.
       - fromPatient: I've had [diarrhoea] since that takeaway; it's pouring out of me like water.
@@ -100,7 +100,7 @@ terms:
     definition: Being unable to control when pee or poo comes out.
     layTerm: having accidents
     examples:
-      - toColleague: She wears pads because of her [incontinence].
+      - toColleague: She has no bladder control and needs [incontinence] pads.
       - inNotes: Seizure with tongue biting and urinary [incontinence]; trousers wet on arrival.
       - toPatient: Losing control of your bladder or bowel is called [incontinence], and it's often treatable.
     translations: { es: incontinencia, pt: incontinência, fr: incontinence, de: Inkontinenz, ru: недержание, it: incontinenza, tr: inkontinans, pl: nietrzymanie, hi: मल-मूत्र असंयम, ko: 실금, vi: tiêu tiểu không tự chủ, id: inkontinensia, ar: سلس }
@@ -116,7 +116,7 @@ terms:
     examples:
       - inNotes: Two days of [dysuria]; says passing urine feels like razor blades.
       - toColleague: It no longer burns when she pees, so the [dysuria] has settled.
-      - toColleague: His [dysuria] makes him dread passing urine.
+      - toColleague: His [dysuria] makes him wince when he passes urine.
     translations: { es: disuria, pt: disúria, fr: brûlures mictionnelles, de: Dysurie, ru: болезненное мочеиспускание, it: disuria, tr: dizüri, pl: dyzuria, hi: पेशाब में जलन, ko: 배뇨통, vi: tiểu buốt, id: disuria, ar: حرقة البول }
     picture: scene dysuria background=purple
 
@@ -128,7 +128,7 @@ terms:
     layTerm: going more often
     examples:
       - inNotes: Marked urinary [frequency], passing small amounts every thirty minutes.
-      - toColleague: Fifteen toilet trips a day definitely counts as [frequency].
+      - toColleague: Fifteen small wees a day definitely counts as [frequency].
       - toPatient: Needing to wee more often is called [frequency], and it's common in early pregnancy.
     translations: { es: polaquiuria, pt: polaciúria, fr: pollakiurie, de: Pollakisurie, ru: учащённое мочеиспускание, it: pollachiuria, tr: sık idrara çıkma, pl: częstomocz, hi: बार-बार पेशाब आना, ko: 빈뇨, vi: tiểu nhiều lần, id: sering berkemih, ar: تكرار التبول }
     picture: scene frequency background=green
@@ -143,7 +143,7 @@ terms:
       - toPatient: Do you get [urgency], where you have to drop everything and run to the toilet?
       - inNotes: Colitis flare with faecal [urgency]; gets less than a minute's warning.
       - toColleague: Her [urgency] makes her rush to the commode.
-    translations: { es: necesidad imperiosa, pt: urgência miccional, fr: besoin impérieux, de: imperativer Drang, ru: императивный позыв, it: stimolo impellente, tr: ani sıkışma hissi, pl: parcie naglące, hi: अचानक तेज़ हाजत, ko: 절박뇨, vi: tiểu gấp, id: desakan buang air, ar: إلحاح }
+    translations: { es: necesidad imperiosa, pt: urgência para urinar ou evacuar, fr: besoin impérieux, de: imperativer Drang, ru: императивный позыв, it: stimolo impellente, tr: ani sıkışma hissi, pl: parcie naglące, hi: अचानक तेज़ हाजत, ko: 대소변 절박감, vi: tiêu tiểu gấp, id: desakan buang air, ar: إلحاح }
     picture: scene urgency background=amber
 
   - id: urinary-retention
@@ -205,7 +205,7 @@ terms:
     partOfSpeech: adjective
     definition: Describes a person who cannot poo easily; it has nothing to do with having a cold.
     layTerm: blocked up
-    synonymIds: [bunged-up]
+    synonymIds: [bunged-up, constipation]
     examples:
       - fromPatient: I'm so [constipated] that I haven't had a poo since Sunday.
       - toColleague: Is she still [constipated] despite the laxatives?
@@ -248,10 +248,11 @@ terms:
     variants: [us: melena]
     layTerm: black, sticky poo
     wordParts: [melan-]
+    synonymIds: [tarry]
     examples:
       - toColleague: Is that black stool from his iron tablets, or is it true [melaena]?
       - inNotes: Bleeding duodenal ulcer; passed a large amount of [melaena] into the bedpan.
-      - toColleague: Rectal examination showed black [melaena] on the glove.
+      - toColleague: Tarry stool on the glove confirmed [melaena].
     translations: { es: melena, pt: melena, fr: méléna, de: Meläna, ru: мелена, it: melena, tr: melena, pl: smolisty stolec, hi: खून के कारण काला मल, ko: 흑색변, vi: đi ngoài phân đen, id: melena, ar: تغوط أسود }
     picture: stool-black stomach+bleeding
 
@@ -260,11 +261,12 @@ terms:
     ipa: ˈlik
     partOfSpeech: verb
     definition: To let a small amount of pee or poo escape by accident.
+    synonymIds: [incontinence, stress-incontinence]
     examples:
       - fromPatient: I [leak] a little urine whenever I laugh.
       - toPatient: Do you ever [leak] into your underwear before you reach the toilet?
       - inNotes: Has been [leaking] small amounts of stool without noticing since giving birth.
-    translations: { es: tener escapes, pt: ter escapes, fr: avoir des fuites, de: ungewollt verlieren, ru: подтекать, it: avere perdite, tr: kaçırmak, pl: popuszczać, hi: रिसना, ko: 새다, vi: són, id: merembes, ar: يسرّب }
+    translations: { es: tener escapes, pt: ter escapes, fr: avoir des fuites, de: Urin oder Stuhl verlieren, ru: подтекать, it: avere perdite, tr: kaçırmak, pl: popuszczać, hi: रिसना, ko: 새다, vi: són, id: merembes, ar: يسرّب }
     picture: scene leak background=purple
 
   - id: nocturia
@@ -423,7 +425,7 @@ terms:
     examples:
       - fromPatient: I think I've finished, but the [dribbling] goes on, drop by drop, into my trousers.
       - inNotes: Enlarged prostate, with hesitancy, poor flow and terminal [dribbling].
-      - toPatient: Do you get any [dribbling] after you finish?
+      - toPatient: Does the [dribbling] carry on after you zip up?
     translations: { es: goteo posmiccional, pt: gotejamento terminal, fr: gouttes retardataires, de: Nachträufeln, ru: подкапывание мочи, it: gocciolamento, tr: damlama, pl: wykapywanie moczu, hi: बूँद-बूँद पेशाब टपकना, ko: 배뇨 후 요점적, vi: tiểu nhỏ giọt, id: kencing menetes, ar: تقطير البول }
     picture: scene dribbling background=blue
 
@@ -451,7 +453,7 @@ terms:
     examples:
       - inNotes: Persistent [oliguria] of 15 mL an hour; catheter patent and bladder empty.
       - toColleague: He's only made 300 mL of urine in 24 hours, which counts as [oliguria].
-      - toColleague: Dehydration explains her dark urine and [oliguria].
+      - toColleague: These tiny hourly urine volumes mean she has [oliguria].
     translations: { es: oliguria, pt: oligúria, fr: oligurie, de: Oligurie, ru: олигурия, it: oliguria, tr: oligüri, pl: skąpomocz, hi: पेशाब बहुत कम बनना, ko: 핍뇨, vi: thiểu niệu, id: oliguria, ar: قلة البول }
     picture: scene oliguria background=blue
 
