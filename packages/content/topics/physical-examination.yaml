@@ -12,7 +12,7 @@ terms:
     partOfSpeech: verb
     definition: To check a patient's body by looking, feeling and listening.
     layTerm: have a look at
-    synonymIds: [assess, inspect]
+    synonymIds: [assess, inspect, palpate, examination]
     examples:
       - toPatient: Please lie on the couch so I can [examine] you.
       - fromPatient: If I have to undress, I'd prefer a female doctor to [examine] me.
@@ -69,7 +69,7 @@ terms:
     definition: To check a part of the body by feeling and pressing with the hands.
     layTerm: feel
     examples:
-      - toColleague: Warm your hands before you [palpate] the abdomen.
+      - toColleague: Always [palpate] the abdomen lightly before pressing more deeply.
       - inNotes: Neck [palpated] with fingertips from behind; no lumps felt.
       - toColleague: I can't [palpate] her foot pulses with my fingers, so I'll try the Doppler.
     translations: { es: palpar, pt: palpar, fr: palper, de: abtasten, ru: пальпировать, it: palpare, tr: palpe etmek, pl: badać palpacyjnie, hi: टटोलकर जाँचना, ko: 촉진하다, vi: sờ nắn, id: melakukan palpasi, ar: يجس }
@@ -84,7 +84,7 @@ terms:
     layTerm: not sore when pressed
     examples:
       - inNotes: Abdomen soft and [non-tender]; no discomfort even on deep palpation.
-      - toColleague: The lump is [non-tender]; she didn't flinch however hard I pressed.
+      - toColleague: The lump is [non-tender]; she didn't flinch at all when I pressed it.
       - toColleague: Both of his calves are soft and [non-tender].
     translations: { es: no doloroso a la palpación, pt: indolor à palpação, fr: indolore à la palpation, de: nicht druckschmerzhaft, ru: безболезненный при пальпации, it: non dolorabile, tr: hassasiyet göstermeyen, pl: niebolesny, hi: दबाने पर दर्द रहित, ko: 압통이 없는, vi: ấn không đau, id: tidak nyeri tekan, ar: غير مؤلم بالجس }
     picture: scene non-tender background=blue
@@ -110,7 +110,7 @@ terms:
     synonymIds: [air-entry]
     examples:
       - inNotes: Normal vesicular [breath sounds] throughout both lung fields.
-      - toColleague: There are no [breath sounds] over the left lung.
+      - toColleague: Absent [breath sounds] on one side could mean a pneumothorax.
       - toPatient: Keep breathing through your mouth while I listen to your [breath sounds].
     translations: { es: ruidos respiratorios, pt: sons respiratórios, fr: bruits respiratoires, de: Atemgeräusche, ru: дыхательные шумы, it: rumori respiratori, tr: solunum sesleri, pl: szmery oddechowe, hi: श्वसन ध्वनियाँ, ko: 호흡음, vi: tiếng thở, id: suara napas, ar: أصوات التنفس }
     picture: scene breath-sounds background=blue
@@ -124,7 +124,7 @@ terms:
     examples:
       - inNotes: First and second [heart sounds] normal, with no murmurs.
       - toColleague: Muffled [heart sounds] can mean fluid in the pericardium.
-      - toPatient: That lub-dub you can hear is your [heart sounds], made by the valves closing.
+      - toPatient: The lub and dub you hear are normal [heart sounds], made by the valves closing.
     translations: { es: ruidos cardíacos, pt: bulhas cardíacas, fr: bruits du cœur, de: Herztöne, ru: тоны сердца, it: toni cardiaci, tr: kalp sesleri, pl: tony serca, hi: हृदय ध्वनियाँ, ko: 심음, vi: tiếng tim, id: bunyi jantung, ar: أصوات القلب }
     picture: scene heart-sounds background=green
 
@@ -151,7 +151,7 @@ terms:
     examples:
       - toColleague: Use the bell of your stethoscope to [auscultate] the mitral area.
       - inNotes: Fetal heart [auscultated] for one minute after each contraction.
-      - toColleague: It's too noisy here to [auscultate] his chest.
+      - toColleague: Did you [auscultate] his chest for wheeze?
     translations: { es: auscultar, pt: auscultar, fr: ausculter, de: auskultieren, ru: выслушивать, it: auscultare, tr: oskülte etmek, pl: osłuchiwać, hi: स्टेथोस्कोप से सुनना, ko: 청진하다, vi: nghe bằng ống nghe, id: melakukan auskultasi, ar: يتسمّع }
     picture: scene auscultate background=amber
 
@@ -351,7 +351,7 @@ terms:
     examples:
       - inNotes: Left arm [power] 3/5; lifts against gravity but not against resistance.
       - toPatient: Push against me as hard as you can, so I can test your muscle [power].
-      - toColleague: She has full [power] in all four limbs.
+      - toColleague: She has full [power] against resistance in both legs.
     translations: { es: fuerza muscular, pt: força muscular, fr: force musculaire, de: Muskelkraft, ru: мышечная сила, it: forza muscolare, tr: kas gücü, pl: siła mięśniowa, hi: मांसपेशियों की ताकत, ko: 근력, vi: sức cơ, id: kekuatan otot, ar: القوة العضلية }
     picture: scene power
 
@@ -510,7 +510,7 @@ terms:
     examples:
       - toPatient: For a [digital rectal examination], I gently put one gloved finger into your bottom.
       - inNotes: Prostate felt smooth and enlarged on [digital rectal examination]; chaperone present.
-      - toColleague: A [digital rectal examination] will show his anal tone.
+      - toColleague: Was anal tone normal on [digital rectal examination]?
     translations: { es: tacto rectal, pt: toque retal, fr: toucher rectal, de: digital-rektale Untersuchung, ru: пальцевое ректальное исследование, it: esplorazione rettale, tr: rektal tuşe, pl: badanie per rectum, hi: उँगली से मलाशय की जाँच, ko: 직장수지검사, vi: thăm trực tràng, id: colok dubur, ar: فحص المستقيم بالإصبع }
     picture: scene digital-rectal-examination background=green
 
