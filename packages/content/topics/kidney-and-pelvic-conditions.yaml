@@ -19,6 +19,7 @@ terms:
       - inNotes: Febrile with cloudy drainage; treating as catheter-associated [urinary tract infection].
       - toColleague: This baby has an unexplained fever, so collect a clean catch to exclude [urinary tract infection].
     translations: { es: infección urinaria, pt: infecção urinária, fr: infection urinaire, de: Harnwegsinfekt, ru: инфекция мочевых путей, it: infezione delle vie urinarie, tr: idrar yolu enfeksiyonu, pl: zakażenie układu moczowego, hi: मूत्र मार्ग का संक्रमण, ko: 요로 감염, vi: nhiễm trùng đường tiết niệu, id: infeksi saluran kemih, ar: التهاب المسالك البولية }
+    picture: scene urinary-tract-infection background=blue
 
   - id: renal
     term: renal
@@ -32,6 +33,7 @@ terms:
       - toPatient: Your dialysis sessions will be on the [renal] unit, with our kidney nurses.
       - inNotes: Left kidney small because of a narrowed [renal] artery.
     translations: { es: renal, pt: renal, fr: rénal, de: renal, ru: почечный, it: renale, tr: böbrekle ilgili, pl: nerkowy, hi: गुर्दे संबंधी, ko: 신장의, vi: thuộc thận, id: terkait ginjal, ar: كلوي }
+    picture: scene renal background=blue
 
   - id: acute-kidney-injury
     term: acute kidney injury
@@ -45,6 +47,7 @@ terms:
       - toColleague: Severe dehydration can quickly cause [acute kidney injury].
       - toPatient: "[Acute kidney injury] doesn't mean you were hit; your filters have just suddenly slowed down."
     translations: { es: lesión renal aguda, pt: lesão renal aguda, fr: insuffisance rénale aiguë, de: akute Nierenschädigung, ru: острое повреждение почек, it: danno renale acuto, tr: akut böbrek hasarı, pl: ostre uszkodzenie nerek, hi: गुर्दों की तीव्र क्षति, ko: 급성 신손상, vi: tổn thương thận cấp, id: gangguan ginjal akut, ar: أذية كلوية حادة }
+    picture: graph kidney+sharp shape=drop colour=red
 
   - id: chronic-kidney-disease
     term: chronic kidney disease
@@ -57,6 +60,7 @@ terms:
       - toPatient: Years of diabetes can cause [chronic kidney disease].
       - toColleague: Her creatinine has been this high since 2021, so it's just her [chronic kidney disease].
     translations: { es: enfermedad renal crónica, pt: doença renal crônica, fr: maladie rénale chronique, de: chronische Nierenkrankheit, ru: хроническая болезнь почек, it: malattia renale cronica, tr: kronik böbrek hastalığı, pl: przewlekła choroba nerek, hi: गुर्दे की दीर्घकालिक बीमारी, ko: 만성 콩팥병, vi: bệnh thận mạn, id: penyakit ginjal kronis, ar: مرض الكلى المزمن }
+    picture: scene chronic-kidney-disease background=green
 
   - id: kidney-failure
     term: kidney failure
@@ -69,6 +73,7 @@ terms:
       - fromPatient: Mum refused dialysis and died of [kidney failure].
       - inNotes: Now in end-stage [kidney failure], with eGFR of 6 and almost no urine output.
     translations: { es: insuficiencia renal, pt: insuficiência renal, fr: insuffisance rénale, de: Nierenversagen, ru: почечная недостаточность, it: insufficienza renale, tr: böbrek yetmezliği, pl: niewydolność nerek, hi: गुर्दों का काम बंद करना, ko: 신부전, vi: suy thận, id: gagal ginjal, ar: فشل كلوي }
+    picture: scene kidney-failure background=amber
 
   - id: dialysis
     term: dialysis
@@ -81,6 +86,7 @@ terms:
       - toPatient: "[Dialysis] does the work of your kidneys."
       - toColleague: His potassium is 7.4 and he's making no urine, so he needs emergency [dialysis].
     translations: { es: diálisis, pt: diálise, fr: dialyse, de: Dialyse, ru: диализ, it: dialisi, tr: diyaliz, pl: dializa, hi: डायलिसिस, ko: 투석, vi: lọc máu, id: cuci darah, ar: غسيل الكلى }
+    picture: scene dialysis background=purple
 
   - id: kidney-stone
     term: kidney stone
@@ -93,6 +99,7 @@ terms:
       - toPatient: Wee through this strainer so that we can catch the [kidney stone] and analyse it.
       - inNotes: Third calcium oxalate [kidney stone] in five years; this one measures 4 mm.
     translations: { es: cálculo renal, pt: pedra no rim, fr: calcul rénal, de: Nierenstein, ru: камень в почке, it: calcolo renale, tr: böbrek taşı, pl: kamień nerkowy, hi: गुर्दे की पथरी, ko: 신장 결석, vi: sỏi thận, id: batu ginjal, ar: حصوة الكلى }
+    picture: scene kidney-stone background=blue
 
   - id: cystitis
     term: cystitis
@@ -106,6 +113,7 @@ terms:
       - fromPatient: I get [cystitis] after sex, and then I'm weeing every ten minutes and it stings.
       - inNotes: Dysuria and frequency without fever or loin pain; uncomplicated [cystitis].
     translations: { es: cistitis, pt: cistite, fr: cystite, de: Blasenentzündung, ru: цистит, it: cistite, tr: sistit, pl: zapalenie pęcherza, hi: मूत्राशय की सूजन, ko: 방광염, vi: viêm bàng quang, id: radang kandung kemih, ar: التهاب المثانة }
+    picture: bladder+inflamed
 
   - id: pyelonephritis
     term: pyelonephritis
@@ -120,6 +128,7 @@ terms:
       - toPatient: The germs have climbed from your bladder to your kidney, causing [pyelonephritis].
       - inNotes: Rigors and right renal angle tenderness; IV antibiotics started for acute right [pyelonephritis].
     translations: { es: pielonefritis, pt: pielonefrite, fr: pyélonéphrite, de: Nierenbeckenentzündung, ru: пиелонефрит, it: pielonefrite, tr: piyelonefrit, pl: odmiedniczkowe zapalenie nerek, hi: गुर्दे का संक्रमण, ko: 신우신염, vi: viêm thận bể thận, id: pielonefritis, ar: التهاب الحويضة والكلية }
+    picture: scene pyelonephritis background=blue
 
   - id: urosepsis
     term: urosepsis
@@ -133,6 +142,7 @@ terms:
       - toColleague: Her untreated bladder infection progressed to [urosepsis] and shock.
       - toPatient: Your father has [urosepsis], meaning his water infection is now affecting his whole body.
     translations: { es: sepsis urinaria, pt: urossepse, fr: sepsis urinaire, de: Urosepsis, ru: уросепсис, it: urosepsi, tr: ürosepsis, pl: urosepsa, hi: यूरोसेप्सिस, ko: 요로 패혈증, vi: nhiễm khuẩn huyết từ đường niệu, id: urosepsis, ar: إنتان بولي }
+    picture: scene urosepsis
 
   - id: hysterectomy
     term: hysterectomy
@@ -145,6 +155,7 @@ terms:
       - toPatient: During the [hysterectomy], we'll remove your womb but leave your ovaries.
       - inNotes: Uterus would not stop bleeding after delivery; emergency [hysterectomy] performed as a last resort.
     translations: { es: histerectomía, pt: histerectomia, fr: hystérectomie, de: Hysterektomie, ru: гистерэктомия, it: isterectomia, tr: histerektomi, pl: histerektomia, hi: गर्भाशय निकालने का ऑपरेशन, ko: 자궁 절제술, vi: cắt tử cung, id: histerektomi, ar: استئصال الرحم }
+    picture: uterus+removed
 
   - id: transplant
     term: transplant
@@ -158,6 +169,7 @@ terms:
       - toPatient: After the [transplant], you'll take tablets to stop your body rejecting the new organ.
       - inNotes: On the [transplant] waiting list for three years; no matching donor yet.
     translations: { es: trasplante, pt: transplante, fr: greffe, de: Transplantation, ru: трансплантация, it: trapianto, tr: organ nakli, pl: przeszczep, hi: प्रत्यारोपण, ko: 이식, vi: ghép tạng, id: transplantasi, ar: زراعة عضو }
+    picture: scene transplant
 
   - id: benign-prostatic-hyperplasia
     term: benign prostatic hyperplasia
@@ -172,6 +184,7 @@ terms:
       - toPatient: Your prostate has grown with age, but it's [benign prostatic hyperplasia], not cancer.
       - toColleague: He takes tamsulosin for [benign prostatic hyperplasia].
     translations: { es: hiperplasia benigna de próstata, pt: hiperplasia prostática benigna, fr: hypertrophie bénigne de la prostate, de: benigne Prostatahyperplasie, ru: доброкачественная гиперплазия простаты, it: iperplasia prostatica benigna, tr: iyi huylu prostat büyümesi, pl: łagodny rozrost prostaty, hi: प्रोस्टेट की सौम्य वृद्धि, ko: 전립선 비대증, vi: tăng sinh lành tính tuyến tiền liệt, id: pembesaran prostat jinak, ar: تضخم البروستاتا الحميد }
+    picture: scene benign-prostatic-hyperplasia background=green
 
   - id: renal-colic
     term: renal colic
@@ -184,6 +197,7 @@ terms:
       - inNotes: Writhing with left [renal colic]; CT shows a stone in the lower ureter.
       - toPatient: That agony is called [renal colic], and it comes from the tube squeezing against the stone.
     translations: { es: cólico nefrítico, pt: cólica renal, fr: colique néphrétique, de: Nierenkolik, ru: почечная колика, it: colica renale, tr: renal kolik, pl: kolka nerkowa, hi: गुर्दे का शूल, ko: 신산통, vi: cơn đau quặn thận, id: kolik ginjal, ar: مغص كلوي }
+    picture: patient(pose=doubled-over,face=agony,hand=back).flank+pain kidney-stone
 
   - id: fibroids
     term: fibroids
@@ -195,6 +209,7 @@ terms:
       - inNotes: Heavy periods and a bulky uterus; ultrasound shows three [fibroids], the largest 7 cm.
       - fromPatient: Will the [fibroids] in my womb shrink after the menopause?
     translations: { es: miomas, pt: miomas, fr: fibromes utérins, de: Myome, ru: миомы матки, it: fibromi uterini, tr: miyomlar, pl: mięśniaki, hi: गर्भाशय की रसौलियाँ, ko: 자궁 근종, vi: u xơ tử cung, id: miom, ar: أورام ليفية رحمية }
+    picture: scene fibroids background=blue
 
   - id: endometriosis
     term: endometriosis
@@ -207,6 +222,7 @@ terms:
       - fromPatient: I had ten years of agonising periods before a laparoscopy found my [endometriosis].
       - inNotes: Deposits of [endometriosis] seen on bowel and pelvic wall.
     translations: { es: endometriosis, pt: endometriose, fr: endométriose, de: Endometriose, ru: эндометриоз, it: endometriosi, tr: endometriozis, pl: endometrioza, hi: एंडोमेट्रियोसिस, ko: 자궁 내막증, vi: lạc nội mạc tử cung, id: endometriosis, ar: بطانة الرحم المهاجرة }
+    picture: scene endometriosis background=green
 
   - id: ovarian-cyst
     term: ovarian cyst
@@ -219,6 +235,7 @@ terms:
       - toPatient: The fluid-filled swelling beside your womb is an [ovarian cyst], and most disappear by themselves.
       - toColleague: Her large left [ovarian cyst] may have twisted.
     translations: { es: quiste ovárico, pt: cisto de ovário, fr: kyste de l'ovaire, de: Eierstockzyste, ru: киста яичника, it: cisti ovarica, tr: yumurtalık kisti, pl: torbiel jajnika, hi: अंडाशय की सिस्ट, ko: 난소 낭종, vi: u nang buồng trứng, id: kista ovarium, ar: كيس المبيض }
+    picture: scene ovarian-cyst background=amber
 
   - id: polycystic-ovary-syndrome
     term: polycystic ovary syndrome
@@ -232,6 +249,7 @@ terms:
       - fromPatient: With my [polycystic ovary syndrome], I get chin hair and only three periods a year.
       - inNotes: Raised testosterone and many small follicles on scan; meets criteria for [polycystic ovary syndrome].
     translations: { es: síndrome de ovario poliquístico, pt: síndrome dos ovários policísticos, fr: syndrome des ovaires polykystiques, de: polyzystisches Ovarialsyndrom, ru: синдром поликистозных яичников, it: sindrome dell'ovaio policistico, tr: polikistik over sendromu, pl: zespół policystycznych jajników, hi: पॉलीसिस्टिक ओवरी सिंड्रोम, ko: 다낭성 난소 증후군, vi: hội chứng buồng trứng đa nang, id: sindrom ovarium polikistik, ar: متلازمة تكيس المبايض }
+    picture: scene polycystic-ovary-syndrome background=blue
 
   - id: proteinuria
     term: proteinuria
@@ -244,6 +262,7 @@ terms:
       - toColleague: Very frothy urine can mean heavy [proteinuria].
       - toPatient: Your kidney filters are letting albumin leak into your wee, which we call [proteinuria].
     translations: { es: proteinuria, pt: proteinúria, fr: protéinurie, de: Proteinurie, ru: протеинурия, it: proteinuria, tr: proteinüri, pl: białkomocz, hi: पेशाब में प्रोटीन, ko: 단백뇨, vi: đạm niệu, id: proteinuria, ar: بيلة بروتينية }
+    picture: scene proteinuria background=blue
 
   - id: hydronephrosis
     term: hydronephrosis
@@ -257,6 +276,7 @@ terms:
       - toColleague: The blocked ureter is causing severe left [hydronephrosis].
       - inNotes: Chronic retention; ultrasound shows bilateral [hydronephrosis], with both renal pelvises dilated.
     translations: { es: hidronefrosis, pt: hidronefrose, fr: hydronéphrose, de: Harnstauungsniere, ru: гидронефроз, it: idronefrosi, tr: hidronefroz, pl: wodonercze, hi: पेशाब रुकने से गुर्दे का फूलना, ko: 수신증, vi: thận ứ nước, id: hidronefrosis, ar: استسقاء الكلية }
+    picture: scene hydronephrosis background=green
 
   - id: fistula
     term: fistula
@@ -268,6 +288,7 @@ terms:
       - toColleague: I can't feel the usual buzz over his [fistula], so it may have clotted.
       - inNotes: Passing gas in urine; CT shows a [fistula] connecting the colon to the bladder.
     translations: { es: fístula, pt: fístula, fr: fistule, de: Fistel, ru: фистула, it: fistola, tr: fistül, pl: przetoka, hi: फ़िस्टुला, ko: 누공, vi: lỗ thông, id: fistula, ar: ناسور }
+    picture: scene fistula background=green
 
   - id: dry-weight
     term: dry weight
@@ -280,6 +301,7 @@ terms:
       - toPatient: Each dialysis brings you back to your [dry weight].
       - inNotes: Cramps and hypotension after every session; [dry weight] raised from 68 to 69 kg.
     translations: { es: peso seco, pt: peso seco, fr: poids sec, de: Trockengewicht, ru: сухой вес, it: peso secco, tr: kuru ağırlık, pl: sucha masa ciała, hi: शुष्क वज़न, ko: 건체중, vi: cân nặng khô, id: berat badan kering, ar: الوزن الجاف }
+    picture: scene dry-weight background=amber
 
   - id: prolapse
     term: prolapse
@@ -292,6 +314,7 @@ terms:
       - toPatient: A weak pelvic floor has let your womb drop, and that's called a [prolapse].
       - inNotes: Ring pessary fitted to support uterine [prolapse].
     translations: { es: prolapso, pt: prolapso, fr: prolapsus, de: Prolaps, ru: пролапс, it: prolasso, tr: prolapsus, pl: wypadanie narządu, hi: अंग का नीचे खिसकना, ko: 탈출증, vi: sa tạng, id: prolaps, ar: هبوط العضو }
+    picture: scene prolapse background=blue
 
   - id: overactive-bladder
     term: overactive bladder
@@ -304,6 +327,7 @@ terms:
       - inNotes: Months of urgency and frequency, cultures negative, empties fully; likely [overactive bladder].
       - toPatient: An [overactive bladder] squeezes before it is full.
     translations: { es: vejiga hiperactiva, pt: bexiga hiperativa, fr: vessie hyperactive, de: überaktive Blase, ru: гиперактивный мочевой пузырь, it: vescica iperattiva, tr: aşırı aktif mesane, pl: pęcherz nadreaktywny, hi: अतिसक्रिय मूत्राशय, ko: 과민성 방광, vi: bàng quang tăng hoạt, id: kandung kemih overaktif, ar: فرط نشاط المثانة }
+    picture: scene overactive-bladder
 
   - id: pelvic-inflammatory-disease
     term: pelvic inflammatory disease
@@ -316,6 +340,7 @@ terms:
       - inNotes: Fever, discharge and cervical motion tenderness; not pregnant. Treating as [pelvic inflammatory disease].
       - fromPatient: My tubes were scarred by an infection, [pelvic inflammatory disease], when I was twenty.
     translations: { es: enfermedad inflamatoria pélvica, pt: doença inflamatória pélvica, fr: infection génitale haute, de: entzündliche Beckenerkrankung, ru: воспалительное заболевание органов малого таза, it: malattia infiammatoria pelvica, tr: pelvik inflamatuvar hastalık, pl: zapalenie narządów miednicy mniejszej, hi: श्रोणि सूजन रोग, ko: 골반염, vi: viêm vùng chậu, id: penyakit radang panggul, ar: مرض التهاب الحوض }
+    picture: scene pelvic-inflammatory-disease background=purple
 
   - id: bacterial-vaginosis
     term: bacterial vaginosis
@@ -329,6 +354,7 @@ terms:
       - inNotes: Swab shows clue cells and raised pH; metronidazole prescribed for [bacterial vaginosis].
       - toPatient: Douching upsets the natural balance of germs and can bring on [bacterial vaginosis].
     translations: { es: vaginosis bacteriana, pt: vaginose bacteriana, fr: vaginose bactérienne, de: bakterielle Vaginose, ru: бактериальный вагиноз, it: vaginosi batterica, tr: bakteriyel vajinozis, pl: waginoza bakteryjna, hi: बैक्टीरियल वेजिनोसिस, ko: 세균성 질증, vi: loạn khuẩn âm đạo, id: vaginosis bakterialis, ar: التهاب المهبل البكتيري }
+    picture: scene bacterial-vaginosis background=blue
 
   - id: testicular-torsion
     term: testicular torsion
@@ -341,6 +367,7 @@ terms:
       - toPatient: In [testicular torsion], the cord twists and cuts off the blood, so we must operate now.
       - inNotes: Scrotal exploration confirmed left [testicular torsion]; untwisted, and both sides fixed.
     translations: { es: torsión testicular, pt: torção testicular, fr: torsion testiculaire, de: Hodentorsion, ru: перекрут яичка, it: torsione del testicolo, tr: testis torsiyonu, pl: skręt jądra, hi: अंडकोष में मरोड़, ko: 고환 염전, vi: xoắn tinh hoàn, id: torsio testis, ar: التواء الخصية }
+    picture: scene testicular-torsion background=blue
 
   - id: prostatitis
     term: prostatitis
@@ -353,6 +380,7 @@ terms:
       - toPatient: "[Prostatitis] means that your prostate is inflamed."
       - fromPatient: My chronic [prostatitis] gives me an ache behind my testicles, and ejaculating hurts.
     translations: { es: prostatitis, pt: prostatite, fr: prostatite, de: Prostatitis, ru: простатит, it: prostatite, tr: prostatit, pl: zapalenie prostaty, hi: प्रोस्टेट की सूजन, ko: 전립선염, vi: viêm tuyến tiền liệt, id: radang prostat, ar: التهاب البروستاتا }
+    picture: prostate+inflamed@gland
 
   - id: nephrectomy
     term: nephrectomy
@@ -365,6 +393,7 @@ terms:
       - inNotes: Large left renal cell carcinoma; radical [nephrectomy] planned for next week.
       - toPatient: With a partial [nephrectomy], we remove the tumour but save most of the kidney.
     translations: { es: nefrectomía, pt: nefrectomia, fr: néphrectomie, de: Nephrektomie, ru: нефрэктомия, it: nefrectomia, tr: nefrektomi, pl: nefrektomia, hi: गुर्दा निकालने का ऑपरेशन, ko: 신장 절제술, vi: cắt thận, id: nefrektomi, ar: استئصال الكلية }
+    picture: kidney+removed
 
   - id: nephrostomy
     term: nephrostomy
@@ -377,6 +406,7 @@ terms:
       - inNotes: Ureter blocked by tumour; right [nephrostomy] inserted through the flank by radiology.
       - toColleague: Her [nephrostomy] bag is empty and her loin hurts, so the tube may have moved.
     translations: { es: nefrostomía, pt: nefrostomia, fr: néphrostomie, de: Nephrostomie, ru: нефростома, it: nefrostomia, tr: nefrostomi, pl: nefrostomia, hi: नेफ़्रोस्टॉमी, ko: 신루, vi: dẫn lưu thận ra da, id: nefrostomi, ar: فغر الكلية }
+    picture: scene nephrostomy background=green
 
   - id: lithotripsy
     term: lithotripsy
@@ -390,6 +420,7 @@ terms:
       - inNotes: Ureteric stone broken into dust by laser [lithotripsy]; temporary stent left in place.
       - fromPatient: After the [lithotripsy], I was weeing out bits like sand for a week.
     translations: { es: litotricia, pt: litotripsia, fr: lithotritie, de: Lithotripsie, ru: литотрипсия, it: litotrissia, tr: taş kırma, pl: litotrypsja, hi: लिथोट्रिप्सी, ko: 쇄석술, vi: tán sỏi, id: litotripsi, ar: تفتيت الحصى }
+    picture: scene lithotripsy background=blue
 
   - id: uraemia
     term: uraemia
@@ -403,6 +434,7 @@ terms:
       - inNotes: Confused, with pericardial rub and eGFR of 4; urgent dialysis for symptomatic [uraemia].
       - toColleague: Missing dialysis has left him drowsy with [uraemia].
     translations: { es: uremia, pt: uremia, fr: syndrome urémique, de: Urämie, ru: уремия, it: uremia, tr: üremi, pl: mocznica, hi: यूरीमिया, ko: 요독증, vi: hội chứng urê máu cao, id: uremia, ar: تبولن الدم }
+    picture: scene uraemia background=blue
 
   - id: circumcision
     term: circumcision
@@ -414,3 +446,4 @@ terms:
       - fromPatient: We'd like to arrange our baby son's [circumcision] for religious reasons.
       - inNotes: Foreskin removed at [circumcision] and sent for histology.
     translations: { es: circuncisión, pt: circuncisão, fr: circoncision, de: Beschneidung, ru: обрезание, it: circoncisione, tr: sünnet, pl: obrzezanie, hi: ख़तना, ko: 포경 수술, vi: cắt bao quy đầu, id: sunat, ar: ختان }
+    picture: scene circumcision background=green
