@@ -3,7 +3,7 @@ order: 65
 group: ward
 roles: [doctor, nurse, other]
 exams: [OET, NCLEX, USMLE, PLAB]
-coverTermId: hospice
+coverTermId: palliative
 titles: { en: End-of-life care, es: Cuidados al final de la vida, pt: Cuidados de fim de vida, fr: Soins de fin de vie, de: Betreuung am Lebensende, ru: Уход в конце жизни, it: Cure di fine vita, tr: Yaşam sonu bakımı, pl: Opieka u kresu życia, hi: जीवन के अंतिम समय की देखभाल, ko: 임종 돌봄, vi: Chăm sóc cuối đời, id: Perawatan akhir hayat, ar: الرعاية في نهاية الحياة }
 terms:
   - id: palliative
@@ -17,6 +17,7 @@ terms:
       - toPatient: The [palliative] care team helps people live as well as possible with an incurable illness.
       - inNotes: Tumour inoperable; [palliative] stent inserted purely to ease swallowing.
     translations: { es: paliativo, pt: paliativo, fr: palliatif, de: palliativ, ru: паллиативный, it: palliativo, tr: palyatif, pl: paliatywny, hi: उपशामक, ko: 완화 목적의, vi: giảm nhẹ, id: paliatif, ar: تلطيفي }
+    picture: scene palliative background=blue
 
   - id: do-not-resuscitate
     term: do not resuscitate
@@ -30,6 +31,7 @@ terms:
       - toPatient: A [do not resuscitate] decision only covers CPR, so all your other treatment carries on.
       - fromPatient: Dad already has a [do not resuscitate] form.
     translations: { es: no reanimar, pt: não reanimar, fr: ne pas réanimer, de: keine Wiederbelebung, ru: не реанимировать, it: non rianimare, tr: canlandırma uygulanmayacak, pl: nie reanimować, hi: सीपीआर न देने का निर्देश, ko: 심폐소생술 금지, vi: không hồi sức tim phổi, id: jangan diresusitasi, ar: عدم الإنعاش }
+    picture: scene do-not-resuscitate background=purple
 
   - id: comfort-care
     term: comfort care
@@ -44,6 +46,7 @@ terms:
       - inNotes: Family agree to [comfort care] only; antibiotics, blood tests and observations stopped.
       - toColleague: We've moved from active treatment to [comfort care].
     translations: { es: cuidados de confort, pt: medidas de conforto, fr: soins de confort, de: rein lindernde Behandlung, ru: уход для облегчения страданий, it: cure di conforto, tr: konfor bakımı, pl: opieka zapewniająca komfort, hi: केवल आराम देने वाली देखभाल, ko: 안위 간호, vi: chăm sóc xoa dịu, id: perawatan untuk kenyamanan, ar: رعاية تهدف إلى الراحة }
+    picture: scene comfort-care background=amber
 
   - id: hospice
     term: hospice
@@ -55,6 +58,7 @@ terms:
       - toColleague: The [hospice] has a bed for his final days.
       - toPatient: A [hospice] is smaller and quieter than a hospital, and its staff specialise in end-of-life care.
     translations: { es: centro de cuidados paliativos, pt: casa de cuidados paliativos, fr: maison de soins palliatifs, de: Hospiz, ru: хоспис, it: centro residenziale di cure palliative, tr: hospis, pl: hospicjum, hi: हॉस्पिस, ko: 호스피스, vi: cơ sở chăm sóc cuối đời, id: hospis, ar: دار الرعاية التلطيفية }
+    picture: hospice background=green
 
   - id: pass-away
     term: pass away
@@ -67,6 +71,7 @@ terms:
       - inNotes: Mrs Adler [passed away] at 04:10, with her son present; doctor called to verify death.
       - fromPatient: Who will phone me if Mum should [pass away]?
     translations: { es: fallecer, pt: falecer, fr: décéder, de: versterben, ru: скончаться, it: venire a mancare, tr: vefat etmek, pl: odejść, hi: गुज़र जाना, ko: 돌아가시다, vi: qua đời, id: meninggal dunia, ar: يُتوفّى }
+    picture: scene pass-away background=purple
 
   - id: sorry-for-your-loss
     term: sorry for your loss
@@ -78,6 +83,7 @@ terms:
       - toPatient: I'm very [sorry for your loss], Mrs Khan.
       - toColleague: I heard that your mum died while you were away; I'm truly [sorry for your loss].
     translations: { es: le acompaño en el sentimiento, pt: meus sentimentos, fr: toutes mes condoléances, de: mein herzliches Beileid, ru: примите мои соболезнования, it: le mie condoglianze, tr: başınız sağ olsun, pl: wyrazy współczucia, hi: मेरी संवेदनाएँ आपके साथ हैं, ko: 삼가 조의를 표합니다, vi: xin chia buồn, id: turut berdukacita, ar: خالص التعازي }
+    picture: scene sorry-for-your-loss background=blue
 
   - id: loved-one
     term: loved one
@@ -90,6 +96,7 @@ terms:
       - toPatient: Are there any [loved ones], family or close friends, you'd like us to call?
       - inNotes: Died peacefully, surrounded by [loved ones], including his partner and oldest friend.
     translations: { es: ser querido, pt: ente querido, fr: proche, de: nahestehender Mensch, ru: близкий человек, it: persona cara, tr: sevilen yakın, pl: bliska osoba, hi: प्रियजन, ko: 사랑하는 사람, vi: người thân yêu, id: orang terkasih, ar: شخص عزيز }
+    picture: scene loved-one background=pink
 
   - id: terminal
     term: terminal
@@ -102,6 +109,7 @@ terms:
       - toColleague: She has [terminal] cancer and only weeks to live.
       - inNotes: Understands that his illness is [terminal] and has begun planning his funeral.
     translations: { es: terminal, pt: terminal, fr: en phase terminale, de: im Endstadium, ru: терминальный, it: terminale, tr: son dönem, pl: terminalny, hi: अंतिम अवस्था का, ko: 말기의, vi: giai đoạn cuối, id: stadium akhir, ar: في المرحلة النهائية }
+    picture: scene terminal background=amber
 
   - id: symptom-control
     term: symptom control
@@ -113,6 +121,7 @@ terms:
       - toColleague: Her [symptom control] is good now; she has no pain, nausea or breathlessness.
       - toColleague: His constant nausea shows we need better [symptom control].
     translations: { es: control de síntomas, pt: controle de sintomas, fr: contrôle des symptômes, de: Symptomkontrolle, ru: контроль симптомов, it: controllo dei sintomi, tr: semptom kontrolü, pl: kontrola objawów, hi: लक्षणों पर नियंत्रण, ko: 증상 조절, vi: kiểm soát triệu chứng, id: pengendalian gejala, ar: السيطرة على الأعراض }
+    picture: scene symptom-control background=green
 
   - id: syringe-driver
     term: syringe driver
@@ -126,6 +135,7 @@ terms:
       - inNotes: No longer swallowing; morphine and midazolam started subcutaneously via [syringe driver] over 24 hours.
       - toColleague: His [syringe driver] needs a new battery.
     translations: { es: infusor de jeringa, pt: bomba de seringa, fr: pousse-seringue, de: Spritzenpumpe, ru: шприцевой насос, it: pompa a siringa, tr: enjektör pompası, pl: pompa strzykawkowa, hi: सिरिंज पंप, ko: 시린지 펌프, vi: bơm tiêm điện, id: pompa spuit, ar: مضخة المحقنة }
+    picture: syringe-driver background=amber
 
   - id: goals-of-care
     term: goals of care
@@ -139,6 +149,7 @@ terms:
       - inNotes: Her main [goals of care] are to stay at home and see her granddaughter's wedding.
       - toColleague: We need a family meeting about his [goals of care].
     translations: { es: objetivos de la atención, pt: objetivos do cuidado, fr: objectifs de soins, de: Therapieziele, ru: цели лечения, it: obiettivi di cura, tr: bakım hedefleri, pl: cele opieki, hi: देखभाल के लक्ष्य, ko: 돌봄 목표, vi: mục tiêu chăm sóc, id: tujuan perawatan, ar: أهداف الرعاية }
+    picture: scene goals-of-care background=blue
 
   - id: ceiling-of-care
     term: ceiling of care
@@ -151,6 +162,7 @@ terms:
       - inNotes: Not for intubation; non-invasive ventilation is the agreed [ceiling of care].
       - toColleague: Mrs Park has a ward-based [ceiling of care].
     translations: { es: techo terapéutico, pt: teto terapêutico, fr: niveau maximal de soins, de: Therapiebegrenzung, ru: предельный объём лечения, it: limite massimo delle cure, tr: tedavi üst sınırı, pl: górna granica leczenia, hi: इलाज की तय ऊपरी सीमा, ko: 치료 상한선, vi: mức can thiệp tối đa, id: batas maksimal perawatan, ar: سقف العلاج }
+    picture: scene ceiling-of-care background=green
 
   - id: advance-directive
     term: advance directive
@@ -163,6 +175,7 @@ terms:
       - inNotes: Now unconscious; her signed and witnessed [advance directive] from 2022 refuses ventilation.
       - fromPatient: My [advance directive] says no to tube feeding.
     translations: { es: documento de voluntades anticipadas, pt: diretiva antecipada de vontade, fr: directives anticipées, de: Patientenverfügung, ru: предварительное распоряжение о лечении, it: disposizioni anticipate di trattamento, tr: tıbbi vasiyet, pl: testament życia, hi: अग्रिम चिकित्सा निर्देश, ko: 사전연명의료의향서, vi: chỉ thị y tế trước, id: wasiat medis, ar: توجيهات طبية مسبقة }
+    picture: scene advance-directive background=amber
 
   - id: anticipatory-medicines
     term: anticipatory medicines
@@ -176,6 +189,7 @@ terms:
       - toPatient: This just-in-case box holds her [anticipatory medicines].
       - inNotes: Home today with [anticipatory medicines] for any future pain, agitation, nausea or secretions.
     translations: { es: medicación prescrita por anticipado, pt: medicação antecipatória, fr: prescriptions anticipées, de: vorausschauende Bedarfsmedikation, ru: заранее назначенные препараты, it: farmaci prescritti in anticipo, tr: önceden reçete edilen ilaçlar, pl: leki zlecone z wyprzedzeniem, hi: ज़रूरत से पहले लिखी गई दवाएँ, ko: 임종 대비 사전 처방약, vi: thuốc kê sẵn cho cuối đời, id: obat antisipasi akhir hayat, ar: أدوية استباقية }
+    picture: scene anticipatory-medicines background=blue
 
   - id: life-expectancy
     term: life expectancy
@@ -189,6 +203,7 @@ terms:
       - toColleague: His [life expectancy] is less than six months.
       - inNotes: Statin stopped, as any benefit would take years and her [life expectancy] is short.
     translations: { es: esperanza de vida, pt: expectativa de vida, fr: espérance de vie, de: Lebenserwartung, ru: ожидаемая продолжительность жизни, it: aspettativa di vita, tr: beklenen yaşam süresi, pl: przewidywana długość życia, hi: जीवन प्रत्याशा, ko: 기대 여명, vi: thời gian sống dự kiến, id: harapan hidup, ar: العمر المتوقع }
+    picture: scene life-expectancy background=purple
 
   - id: withdraw-treatment
     term: withdraw treatment
@@ -201,6 +216,7 @@ terms:
       - inNotes: No prospect of recovery; team and family agree to [withdraw treatment] and allow natural death.
       - toColleague: We won't [withdraw treatment] until her son arrives.
     translations: { es: retirar el tratamiento, pt: retirar o suporte de vida, fr: arrêter les traitements, de: die Behandlung einstellen, ru: прекратить жизнеподдерживающее лечение, it: sospendere i trattamenti, tr: tedaviyi sonlandırmak, pl: odstąpić od leczenia, hi: जीवनरक्षक इलाज बंद करना, ko: 연명 치료를 중단하다, vi: ngừng điều trị duy trì sự sống, id: menghentikan terapi penunjang hidup, ar: يوقف العلاج الداعم للحياة }
+    picture: scene withdraw-treatment background=blue
 
   - id: actively-dying
     term: actively dying
@@ -213,6 +229,7 @@ terms:
       - inNotes: Unresponsive, with mottled knees and long pauses in breathing; now [actively dying].
       - toPatient: People who are [actively dying] rarely feel hungry.
     translations: { es: en situación de últimos días, pt: em processo ativo de morte, fr: en phase agonique, de: in der Sterbephase, ru: при смерти, it: in fase agonica, tr: ölüm sürecinde, pl: w stanie agonalnym, hi: मरणासन्न, ko: 임종 과정에 있는, vi: đang hấp hối, id: menjelang ajal, ar: في طور الاحتضار }
+    picture: scene actively-dying background=purple
 
   - id: deceased
     term: deceased
@@ -225,6 +242,7 @@ terms:
       - toPatient: Are your parents still living or are they [deceased]?
       - toColleague: Mark her record as [deceased], so her widower doesn't get any more appointment letters.
     translations: { es: fallecido, pt: falecido, fr: décédé, de: verstorben, ru: умерший, it: deceduto, tr: vefat etmiş, pl: zmarły, hi: मृत, ko: 사망한, vi: đã mất, id: sudah meninggal, ar: متوفى }
+    picture: scene deceased background=blue
 
   - id: verify-death
     term: verify death
@@ -237,6 +255,7 @@ terms:
       - inNotes: Called to [verify death]; no pulse or breath sounds for five minutes, pupils fixed.
       - toColleague: Some senior nurses are trained to [verify death].
     translations: { es: constatar el fallecimiento, pt: constatar o óbito, fr: constater le décès, de: den Tod feststellen, ru: констатировать смерть, it: constatare il decesso, tr: ölümü tespit etmek, pl: stwierdzić zgon, hi: मृत्यु की पुष्टि करना, ko: 사망을 확인하다, vi: xác nhận tử vong, id: memastikan kematian, ar: يتحقق من الوفاة }
+    picture: scene verify-death background=green
 
   - id: death-certificate
     term: death certificate
@@ -249,6 +268,7 @@ terms:
       - fromPatient: We can't arrange the funeral until the doctor signs the [death certificate].
       - inNotes: Pneumonia recorded as the direct cause on the [death certificate]; wording explained to his widow.
     translations: { es: certificado de defunción, pt: atestado de óbito, fr: certificat de décès, de: Todesbescheinigung, ru: свидетельство о смерти, it: certificato di morte, tr: ölüm belgesi, pl: karta zgonu, hi: मृत्यु प्रमाणपत्र, ko: 사망진단서, vi: giấy chứng tử, id: surat keterangan kematian, ar: شهادة وفاة }
+    picture: death-certificate background=purple
 
   - id: bereavement
     term: bereavement
@@ -261,6 +281,7 @@ terms:
       - toPatient: Our [bereavement] service supports families after a death.
       - toColleague: Priya has had a family [bereavement] and is flying home for the funeral.
     translations: { es: pérdida de un ser querido, pt: perda de um ente querido, fr: deuil, de: Trauerfall, ru: утрата близкого, it: lutto, tr: yakın kaybı, pl: utrata bliskiej osoby, hi: प्रियजन का वियोग, ko: 사별, vi: sự mất người thân, id: kedukaan, ar: فقدان عزيز }
+    picture: scene bereavement background=amber
 
   - id: grief
     term: grief
@@ -273,6 +294,7 @@ terms:
       - toPatient: Anger and numbness are normal parts of [grief].
       - inNotes: Tearful two weeks after her sister's funeral; this appears to be normal [grief], not depression.
     translations: { es: duelo, pt: luto, fr: chagrin, de: Trauer, ru: горе, it: cordoglio, tr: yas, pl: żałoba, hi: शोक, ko: 비탄, vi: nỗi đau buồn, id: dukacita, ar: حزن الفقد }
+    picture: scene grief background=blue
 
   - id: preferred-place-of-death
     term: preferred place of death
@@ -286,6 +308,7 @@ terms:
       - inNotes: Has changed his [preferred place of death] from home to the hospice.
       - toColleague: Has anyone asked where he'd like to be? There's no [preferred place of death] recorded.
     translations: { es: lugar preferido para morir, pt: local de preferência para morrer, fr: lieu de décès souhaité, de: gewünschter Sterbeort, ru: предпочитаемое место смерти, it: luogo di morte preferito, tr: tercih edilen ölüm yeri, pl: preferowane miejsce śmierci, hi: अंतिम समय के लिए पसंदीदा स्थान, ko: 희망 임종 장소, vi: nơi mong muốn qua đời, id: tempat meninggal yang diinginkan, ar: المكان المفضل للوفاة }
+    picture: scene preferred-place-of-death background=green
 
   - id: last-wishes
     term: last wishes
@@ -297,6 +320,7 @@ terms:
       - fromPatient: I promised to honour Mum's [last wishes] and scatter her ashes at sea.
       - inNotes: Talked about her [last wishes]; would like to visit the garden and have a simple funeral.
     translations: { es: últimas voluntades, pt: últimos desejos, fr: dernières volontés, de: letzte Wünsche, ru: последняя воля, it: ultime volontà, tr: son istekler, pl: ostatnie życzenia, hi: अंतिम इच्छाएँ, ko: 마지막 소원, vi: di nguyện, id: keinginan terakhir, ar: الرغبات الأخيرة }
+    picture: scene last-wishes background=purple
 
   - id: spiritual-needs
     term: spiritual needs
@@ -308,6 +332,7 @@ terms:
       - inNotes: Asked about [spiritual needs]; would like an imam to visit and his bed to face Mecca.
       - toColleague: She isn't religious, but she still has [spiritual needs], like finding meaning in her life.
     translations: { es: necesidades espirituales, pt: necessidades espirituais, fr: besoins spirituels, de: spirituelle Bedürfnisse, ru: духовные потребности, it: bisogni spirituali, tr: manevi ihtiyaçlar, pl: potrzeby duchowe, hi: आध्यात्मिक ज़रूरतें, ko: 영적 요구, vi: nhu cầu tâm linh, id: kebutuhan spiritual, ar: الاحتياجات الروحية }
+    picture: scene spiritual-needs background=amber
 
   - id: chaplain
     term: chaplain
@@ -319,6 +344,7 @@ terms:
       - inNotes: Catholic [chaplain] attended at the family's request and gave the last rites.
       - fromPatient: I'm not a believer, but talking in the chapel with the hospital [chaplain] really helped.
     translations: { es: capellán, pt: capelão, fr: aumônier, de: Seelsorger, ru: больничный капеллан, it: cappellano, tr: manevi destek görevlisi, pl: kapelan, hi: अस्पताल का धर्मगुरु, ko: 원목, vi: tuyên úy, id: rohaniwan, ar: مرشد ديني }
+    picture: scene chaplain background=green
 
   - id: at-peace
     term: at peace
@@ -330,6 +356,7 @@ terms:
       - toPatient: Her suffering is over, and she's [at peace] now.
       - toColleague: He struggled with the decision to stop dialysis, but he's [at peace] with it now.
     translations: { es: en paz, pt: em paz, fr: en paix, de: im Frieden, ru: обретший покой, it: in pace, tr: huzur içinde, pl: w spokoju ducha, hi: शांति में, ko: 평안한, vi: thanh thản, id: dalam damai, ar: في سلام }
+    picture: scene at-peace background=amber
 
   - id: slip-away
     term: slip away
@@ -341,6 +368,7 @@ terms:
       - fromPatient: I don't want a struggle at the end; I just want to [slip away].
       - toColleague: Her breaths just got softer and softer, and she [slipped away] while I held her hand.
     translations: { es: apagarse, pt: partir serenamente, fr: s'éteindre, de: sanft entschlafen, ru: тихо угаснуть, it: spegnersi, tr: sessizce göçüp gitmek, pl: cicho zgasnąć, hi: शांति से चल बसना, ko: 조용히 숨을 거두다, vi: ra đi nhẹ nhàng, id: berpulang dengan tenang, ar: يرحل بهدوء }
+    picture: scene slip-away background=purple
 
   - id: cheyne-stokes-breathing
     term: Cheyne-Stokes breathing
@@ -352,6 +380,7 @@ terms:
       - inNotes: Cyclical [Cheyne-Stokes breathing] since midnight, with apnoeas of thirty seconds; not distressed.
       - toColleague: That waxing and waning pattern is [Cheyne-Stokes breathing].
     translations: { es: respiración de Cheyne-Stokes, pt: respiração de Cheyne-Stokes, fr: respiration de Cheyne-Stokes, de: Cheyne-Stokes-Atmung, ru: дыхание Чейна — Стокса, it: respiro di Cheyne-Stokes, tr: Cheyne-Stokes solunumu, pl: oddech Cheyne'a-Stokesa, hi: चेन-स्टोक्स श्वसन, ko: 체인-스토크스 호흡, vi: nhịp thở Cheyne-Stokes, id: pernapasan Cheyne-Stokes, ar: تنفس تشاين ستوكس }
+    picture: breathing pattern=periodic
 
   - id: death-rattle
     term: death rattle
@@ -365,6 +394,7 @@ terms:
       - toColleague: With relatives, say noisy breathing rather than [death rattle], which sounds frightening.
       - toColleague: Turning her onto her side drained the secretions and quietened the [death rattle].
     translations: { es: estertor agónico, pt: sororoca, fr: râle agonique, de: Rasselatmung, ru: предсмертный хрип, it: rantolo terminale, tr: ölüm hırıltısı, pl: rzężenie przedśmiertne, hi: अंतिम समय की घरघराहट, ko: 임종 시 가래 끓는 소리, vi: tiếng thở lọc xọc lúc hấp hối, id: dengkur menjelang ajal, ar: حشرجة الموت }
+    picture: scene death-rattle background=green
 
   - id: last-offices
     term: last offices
@@ -378,6 +408,7 @@ terms:
       - inNotes: Two nurses performed [last offices]; body washed, wrapped and labelled for the mortuary.
       - toColleague: We need a clean shroud for [last offices].
     translations: { es: cuidados post mortem, pt: preparo do corpo após o óbito, fr: toilette mortuaire, de: Versorgung Verstorbener, ru: посмертный уход, it: composizione della salma, tr: ölüm sonrası bakım, pl: toaleta pośmiertna, hi: मृत्यु के बाद शव की देखभाल, ko: 사후 처치, vi: chăm sóc thi hài, id: perawatan jenazah, ar: تجهيز الجثمان }
+    picture: scene last-offices background=pink
 
   - id: coroner
     term: coroner
@@ -389,6 +420,7 @@ terms:
       - toPatient: Because he died after an accident, the [coroner] will probably hold an inquest.
       - inNotes: Died during surgery; lines and tubes left in place until the [coroner] gives permission.
     translations: { es: autoridad forense, pt: autoridade médico-legal, fr: magistrat enquêtant sur les décès, de: amtlicher Todesermittler, ru: коронер, it: magistrato che indaga sui decessi, tr: ölüm soruşturma yetkilisi, pl: koroner, hi: मृत्यु जाँच अधिकारी, ko: 검시관, vi: viên chức điều tra tử vong, id: koroner, ar: محقق الوفيات }
+    picture: scene coroner background=amber
 
   - id: post-mortem
     term: post-mortem
@@ -402,6 +434,7 @@ terms:
       - fromPatient: Must there be a [post-mortem]? Our faith doesn't allow the body to be cut.
       - inNotes: Pathologist found a ruptured aneurysm at [post-mortem], explaining the sudden death.
     translations: { es: autopsia, pt: necropsia, fr: autopsie, de: Obduktion, ru: вскрытие, it: autopsia, tr: otopsi, pl: sekcja zwłok, hi: पोस्टमार्टम, ko: 부검, vi: khám nghiệm tử thi, id: autopsi, ar: تشريح الجثة }
+    picture: scene post-mortem background=green
 
   - id: funeral-director
     term: funeral director
@@ -414,3 +447,4 @@ terms:
       - inNotes: Body collected from the care home at 11:30 by the family's chosen [funeral director].
       - toColleague: Tell the [funeral director] that he had a pacemaker.
     translations: { es: agente funerario, pt: agente funerário, fr: entrepreneur de pompes funèbres, de: Bestatter, ru: ритуальный агент, it: impresario funebre, tr: cenaze hizmetleri görevlisi, pl: przedsiębiorca pogrzebowy, hi: अंत्येष्टि प्रबंधक, ko: 장례지도사, vi: người tổ chức tang lễ, id: pengurus pemakaman, ar: متعهد الجنازات }
+    picture: scene funeral-director background=blue
