@@ -52,7 +52,7 @@ terms:
     partOfSpeech: verb
     definition: In notes, to say no when asked about a symptom; it does not suggest lying.
     examples:
-      - inNotes: Admits to a mild cough but [denies] fever or breathlessness.
+      - inNotes: Reports a mild cough but [denies] fever or breathlessness.
       - toColleague: I asked her directly, and she [denied] any suicidal thoughts.
       - fromPatient: Why does my letter say I [deny] smoking, as if you don't believe me?
     translations: { es: negar, pt: negar, fr: ne pas rapporter, de: verneinen, ru: отрицать, it: negare, tr: olmadığını belirtmek, pl: negować, hi: इनकार करना, ko: 부인하다, vi: phủ nhận, id: menyangkal, ar: ينفي }
@@ -132,7 +132,7 @@ terms:
     ipa: ˈsɛkənˌdɛri tə
     partOfSpeech: phrase
     definition: Used in notes to say that one problem is caused by another.
-    variants: [abbreviation: 2/2]
+    variants: [abbreviation: 2° to, abbreviation: 2/2]
     layTerm: caused by
     examples:
       - inNotes: Iron deficiency anaemia [secondary to] heavy periods.
@@ -235,9 +235,10 @@ terms:
     partOfSpeech: phrase
     definition: Used in formal writing to introduce the fact that explains a decision.
     layTerm: because of
+    synonymIds: [secondary-to, as-per]
     examples:
       - inNotes: "[In view of] her weight loss, I have requested an urgent CT."
-      - toColleague: We stopped the aspirin [in view of] his recent bleed.
+      - toColleague: Let's withhold the aspirin [in view of] his recent bleed.
       - inNotes: Home discharge is considered unsafe [in view of] his frequent falls.
     translations: { es: en vista de, pt: tendo em vista, fr: compte tenu de, de: in Anbetracht, ru: ввиду, it: in considerazione di, tr: göz önüne alındığında, pl: z uwagi na, hi: को देखते हुए, ko: 이를 고려하여, vi: xét thấy, id: mengingat, ar: نظرًا إلى }
     picture: scene in-view-of background=green
@@ -291,7 +292,7 @@ terms:
       - inNotes: His blood pressure remains high [despite] three different medicines.
       - toColleague: She's still in agony [despite] the morphine.
       - inNotes: "[Despite] being 94, Mrs Kaur lives alone and does her own shopping."
-    translations: { es: a pesar de, pt: apesar de, fr: malgré, de: trotz, ru: несмотря на, it: nonostante, tr: rağmen, pl: pomimo, hi: के बावजूद, ko: 그럼에도 불구하고, vi: mặc dù, id: meskipun, ar: على الرغم من }
+    translations: { es: a pesar de, pt: apesar de, fr: malgré, de: trotz, ru: несмотря на, it: nonostante, tr: rağmen, pl: pomimo, hi: के बावजूद, ko: 에도 불구하고, vi: mặc dù, id: meskipun, ar: على الرغم من }
     picture: scene despite background=amber
 
   - id: attend
@@ -343,7 +344,7 @@ terms:
       - inNotes: Heparin rate adjusted [as per] protocol after the latest clotting result.
       - toColleague: I've kept him flat [as per] the surgeon's instructions.
       - inNotes: Antibiotic switched to meropenem [as per] microbiology advice.
-    translations: { es: según, pt: conforme, fr: conformément à, de: gemäß, ru: согласно, it: come da, tr: uyarınca, pl: zgodnie z, hi: के अनुसार, ko: 정해진 바에 따라, vi: theo đúng, id: sesuai dengan, ar: وفقًا لما هو محدد }
+    translations: { es: según, pt: conforme, fr: conformément à, de: gemäß, ru: согласно, it: come da, tr: uyarınca, pl: zgodnie z, hi: के अनुसार, ko: 정해진 바에 따라, vi: theo đúng, id: sesuai dengan, ar: حسب }
     picture: scene as-per background=purple
 
   - id: regarding
@@ -421,7 +422,7 @@ terms:
     examples:
       - toColleague: You've written left instead of right; could you [amend] the letter before it's sent?
       - inNotes: Radiology report [amended] this morning to include a fracture missed in the first version.
-      - fromPatient: Can you [amend] the mistake in my record?
+      - fromPatient: Could you [amend] the misspelt name on my record?
     translations: { es: rectificar, pt: retificar, fr: rectifier, de: berichtigen, ru: внести исправление, it: rettificare, tr: düzeltmek, pl: skorygować, hi: संशोधित करना, ko: 정정하다, vi: sửa đổi, id: meralat, ar: يعدّل }
     picture: scene amend background=purple
 
