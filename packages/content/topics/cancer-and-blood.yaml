@@ -18,6 +18,7 @@ terms:
       - toPatient: I'm sorry, but the biopsy shows that the lump is breast [cancer].
       - inNotes: Father and uncle both died of bowel [cancer] before age fifty; genetics referral offered.
     translations: { es: cáncer, pt: câncer, fr: cancer, de: Krebs, ru: рак, it: cancro, tr: kanser, pl: nowotwór złośliwy, hi: कैंसर, ko: 암, vi: ung thư, id: kanker, ar: سرطان }
+    picture: scene cancer background=blue
 
   - id: tumour
     term: tumour
@@ -32,6 +33,7 @@ terms:
       - fromPatient: Is the [tumour] benign or malignant?
       - inNotes: Solid pituitary [tumour] pressing on the optic nerves; surgical removal planned.
     translations: { es: tumor, pt: tumor, fr: tumeur, de: Tumor, ru: опухоль, it: tumore, tr: tümör, pl: guz nowotworowy, hi: ट्यूमर, ko: 종양, vi: khối u, id: tumor, ar: ورم }
+    picture: tumour
 
   - id: anaemia
     term: anaemia
@@ -46,6 +48,7 @@ terms:
       - inNotes: Pale and breathless; haemoglobin of 64 g/L confirms severe [anaemia].
       - fromPatient: I have B12 injections every three months for my pernicious [anaemia].
     translations: { es: anemia, pt: anemia, fr: anémie, de: Anämie, ru: анемия, it: anemia, tr: anemi, pl: niedokrwistość, hi: ख़ून की कमी, ko: 빈혈, vi: thiếu máu, id: anemia, ar: فقر الدم }
+    picture: scene anaemia background=green
 
   - id: chemotherapy
     term: chemotherapy
@@ -59,6 +62,7 @@ terms:
       - inNotes: Fourth of six cycles of platinum-based [chemotherapy] given today via PICC.
       - toColleague: Wear gloves to handle his urine, because it stays cytotoxic for days after [chemotherapy].
     translations: { es: quimioterapia, pt: quimioterapia, fr: chimiothérapie, de: Chemotherapie, ru: химиотерапия, it: chemioterapia, tr: kemoterapi, pl: chemioterapia, hi: कीमोथेरेपी, ko: 항암 화학 요법, vi: hóa trị, id: kemoterapi, ar: علاج كيميائي }
+    picture: scene chemotherapy background=amber
 
   - id: radiotherapy
     term: radiotherapy
@@ -72,6 +76,7 @@ terms:
       - fromPatient: They tattooed three dots on me to line up the [radiotherapy] machine each day.
       - inNotes: Completed twenty fractions of external beam [radiotherapy] to the prostate.
     translations: { es: radioterapia, pt: radioterapia, fr: radiothérapie, de: Strahlentherapie, ru: лучевая терапия, it: radioterapia, tr: radyoterapi, pl: radioterapia, hi: विकिरण चिकित्सा, ko: 방사선 치료, vi: xạ trị, id: radioterapi, ar: علاج إشعاعي }
+    picture: radiotherapy-machine
 
   - id: benign
     term: benign
@@ -84,6 +89,7 @@ terms:
       - inNotes: Histology shows a [benign] lipoma; reassured and discharged.
       - fromPatient: I cried with relief when they said it was [benign] and not cancer.
     translations: { es: benigno, pt: benigno, fr: bénin, de: gutartig, ru: доброкачественный, it: benigno, tr: iyi huylu, pl: łagodny, hi: सौम्य, ko: 양성의, vi: lành tính, id: jinak, ar: حميد }
+    picture: scene benign background=green
 
   - id: malignant
     term: malignant
@@ -97,6 +103,7 @@ terms:
       - inNotes: Pleural fluid contains [malignant] cells, probably from a lung primary.
       - toColleague: Some polyps eventually turn [malignant] and invade the bowel.
     translations: { es: maligno, pt: maligno, fr: malin, de: bösartig, ru: злокачественный, it: maligno, tr: kötü huylu, pl: złośliwy, hi: कैंसरयुक्त, ko: 악성의, vi: ác tính, id: ganas, ar: خبيث }
+    picture: scene malignant background=amber
 
   - id: spread
     term: spread
@@ -108,6 +115,7 @@ terms:
       - toPatient: This kind of skin cancer grows slowly and almost never [spreads] to other organs.
       - toPatient: We'll check the glands under your arm, because breast cancer tends to [spread] there first.
     translations: { es: extenderse, pt: espalhar-se, fr: se propager, de: streuen, ru: распространяться, it: diffondersi, tr: yayılmak, pl: rozprzestrzeniać się, hi: फैलना, ko: 퍼지다, vi: lan rộng, id: menyebar, ar: ينتشر }
+    picture: scene spread background=blue
 
   - id: metastasis
     term: metastasis
@@ -121,6 +129,7 @@ terms:
       - toColleague: Is this lung nodule a new primary or a [metastasis]?
       - toPatient: The spot in your spine is a [metastasis], made of cells from your prostate cancer.
     translations: { es: metástasis, pt: metástase, fr: métastase, de: Metastase, ru: метастаз, it: metastasi, tr: metastaz, pl: przerzut, hi: मेटास्टेसिस, ko: 전이, vi: di căn, id: metastasis, ar: نقيلة }
+    picture: scene metastasis background=green
 
   - id: remission
     term: remission
@@ -132,6 +141,7 @@ terms:
       - toPatient: We can't see any cancer now, so you're in [remission], though that isn't yet a cure.
       - inNotes: End-of-treatment PET scan clear, confirming complete [remission].
     translations: { es: remisión, pt: remissão, fr: rémission, de: Remission, ru: ремиссия, it: remissione, tr: remisyon, pl: remisja, hi: रोग का शमन, ko: 관해, vi: lui bệnh, id: remisi, ar: هدأة المرض }
+    picture: scene remission background=green
 
   - id: recurrence
     term: recurrence
@@ -146,6 +156,7 @@ terms:
       - inNotes: New nodule in old mastectomy scar; biopsy confirms local [recurrence].
       - toColleague: His five-year scan shows no sign of [recurrence].
     translations: { es: recidiva, pt: recidiva, fr: récidive, de: Rezidiv, ru: рецидив, it: recidiva, tr: nüks, pl: wznowa, hi: पुनरावृत्ति, ko: 재발, vi: tái phát, id: kekambuhan, ar: عودة المرض }
+    picture: scene recurrence background=amber
 
   - id: staging
     term: staging
@@ -157,6 +168,7 @@ terms:
       - inNotes: Final TNM [staging] is T2 N0 M0.
       - toColleague: We can't plan surgery until [staging] tells us whether his nodes and liver are clear.
     translations: { es: estadificación, pt: estadiamento, fr: bilan d'extension, de: Stadieneinteilung, ru: стадирование, it: stadiazione, tr: evreleme, pl: ocena stopnia zaawansowania, hi: कैंसर का चरण निर्धारण, ko: 병기 결정, vi: phân giai đoạn, id: penentuan stadium, ar: تحديد مرحلة الورم }
+    picture: scene staging background=blue
 
   - id: carcinoma
     term: carcinoma
@@ -169,6 +181,7 @@ terms:
       - toPatient: This sore on your nose is a basal cell [carcinoma], the least dangerous skin cancer.
       - toColleague: The cells are epithelial, so the pathologist says it's a [carcinoma], not a sarcoma.
     translations: { es: carcinoma, pt: carcinoma, fr: carcinome, de: Karzinom, ru: карцинома, it: carcinoma, tr: karsinom, pl: rak, hi: कार्सिनोमा, ko: 암종, vi: ung thư biểu mô, id: karsinoma, ar: سرطانة }
+    picture: scene carcinoma background=blue
 
   - id: leukaemia
     term: leukaemia
@@ -183,6 +196,7 @@ terms:
       - toPatient: "[Leukaemia] is the most common childhood cancer."
       - fromPatient: She was pale and bruised, and her sky-high white count turned out to be [leukaemia].
     translations: { es: leucemia, pt: leucemia, fr: leucémie, de: Leukämie, ru: лейкоз, it: leucemia, tr: lösemi, pl: białaczka, hi: ल्यूकेमिया, ko: 백혈병, vi: bệnh bạch cầu, id: leukemia, ar: ابيضاض الدم }
+    picture: scene leukaemia background=amber
 
   - id: lymphoma
     term: lymphoma
@@ -195,6 +209,7 @@ terms:
       - toColleague: Rubbery neck nodes with night sweats and itching make me think of [lymphoma].
       - inNotes: Groin node excised; histology shows diffuse large B-cell [lymphoma].
     translations: { es: linfoma, pt: linfoma, fr: lymphome, de: Lymphom, ru: лимфома, it: linfoma, tr: lenfoma, pl: chłoniak, hi: लिम्फ़ोमा, ko: 림프종, vi: u lympho, id: limfoma, ar: لمفومة }
+    picture: scene lymphoma background=blue
 
   - id: melanoma
     term: melanoma
@@ -207,6 +222,7 @@ terms:
       - inNotes: Asymmetrical black lesion excised from back; [melanoma] with Breslow thickness 1.8 mm.
       - fromPatient: I used sunbeds for years, and then a dark freckle turned out to be [melanoma].
     translations: { es: melanoma, pt: melanoma, fr: mélanome, de: Melanom, ru: меланома, it: melanoma, tr: melanom, pl: czerniak, hi: मेलानोमा, ko: 흑색종, vi: ung thư hắc tố, id: melanoma, ar: ورم ميلانيني }
+    picture: melanoma
 
   - id: myeloma
     term: myeloma
@@ -220,6 +236,7 @@ terms:
       - inNotes: Paraprotein detected, with lytic lesions in skull and spine; [myeloma] likely.
       - toColleague: He has back pain, anaemia, high calcium and renal failure, so screen for [myeloma].
     translations: { es: mieloma, pt: mieloma, fr: myélome, de: Myelom, ru: миелома, it: mieloma, tr: miyelom, pl: szpiczak, hi: मायलोमा, ko: 골수종, vi: đa u tủy xương, id: mieloma, ar: الورم النقوي }
+    picture: scene myeloma background=blue
 
   - id: neutropenia
     term: neutropenia
@@ -233,6 +250,7 @@ terms:
       - toPatient: You have [neutropenia], so there aren't enough white cells to fight off infection.
       - inNotes: G-CSF injections started to shorten the period of [neutropenia] after each cycle.
     translations: { es: neutropenia, pt: neutropenia, fr: neutropénie, de: Neutropenie, ru: нейтропения, it: neutropenia, tr: nötropeni, pl: neutropenia, hi: न्यूट्रोफ़िल की कमी, ko: 호중구 감소증, vi: giảm bạch cầu trung tính, id: neutropenia, ar: قلة العدلات }
+    picture: scene neutropenia background=blue
 
   - id: thrombocytopenia
     term: thrombocytopenia
@@ -246,6 +264,7 @@ terms:
       - toColleague: Her platelets have halved since last week, so consider heparin-induced [thrombocytopenia].
       - toPatient: "[Thrombocytopenia] just means that your platelets are low."
     translations: { es: trombocitopenia, pt: plaquetopenia, fr: thrombopénie, de: Thrombozytopenie, ru: тромбоцитопения, it: piastrinopenia, tr: trombositopeni, pl: małopłytkowość, hi: प्लेटलेट्स की कमी, ko: 혈소판 감소증, vi: giảm tiểu cầu, id: trombositopenia, ar: قلة الصفيحات }
+    picture: scene thrombocytopenia background=purple
 
   - id: iron-deficiency
     term: iron deficiency
@@ -258,6 +277,7 @@ terms:
       - toPatient: Heavy periods can cause [iron deficiency], using up your stores even before you become anaemic.
       - inNotes: Toddler with small, pale red cells; ferrous sulphate started for dietary [iron deficiency].
     translations: { es: ferropenia, pt: deficiência de ferro, fr: carence en fer, de: Eisenmangel, ru: дефицит железа, it: carenza di ferro, tr: demir eksikliği, pl: niedobór żelaza, hi: आयरन की कमी, ko: 철 결핍, vi: thiếu sắt, id: defisiensi besi, ar: نقص الحديد }
+    picture: scene iron-deficiency background=pink
 
   - id: precancerous
     term: precancerous
@@ -270,6 +290,7 @@ terms:
       - toColleague: Cervical screening catches changes while they're still [precancerous].
       - fromPatient: They froze some [precancerous] sun spots off my scalp before they could turn nasty.
     translations: { es: precanceroso, pt: pré-canceroso, fr: précancéreux, de: präkanzerös, ru: предраковый, it: precanceroso, tr: kanser öncülü, pl: przedrakowy, hi: कैंसर-पूर्व, ko: 전암성의, vi: tiền ung thư, id: prakanker, ar: سابق للتسرطن }
+    picture: scene precancerous background=green
 
   - id: curative
     term: curative
@@ -281,6 +302,7 @@ terms:
       - inNotes: Early tumour with no spread; surgery offered with [curative] intent.
       - toPatient: This chemotherapy isn't [curative], so it won't remove the cancer, but it may slow it.
     translations: { es: curativo, pt: curativo, fr: curatif, de: kurativ, ru: радикальный, it: curativo, tr: küratif, pl: z intencją wyleczenia, hi: रोगमुक्त करने वाला, ko: 근치적인, vi: triệt căn, id: kuratif, ar: شافٍ }
+    picture: scene curative background=green
 
   - id: adjuvant
     term: adjuvant
@@ -292,6 +314,7 @@ terms:
       - inNotes: Tumour fully resected, but two nodes positive; [adjuvant] treatment recommended to reduce recurrence.
       - toColleague: She starts [adjuvant] radiotherapy once the wound heals.
     translations: { es: adyuvante, pt: adjuvante, fr: adjuvant, de: adjuvant, ru: адъювантный, it: adiuvante, tr: adjuvan, pl: uzupełniający, hi: सहायक, ko: 보조적인, vi: bổ trợ, id: adjuvan, ar: مساعد }
+    picture: scene adjuvant background=blue
 
   - id: immunotherapy
     term: immunotherapy
@@ -304,6 +327,7 @@ terms:
       - inNotes: Melanoma responding well to [immunotherapy] with a checkpoint inhibitor.
       - toColleague: He's on [immunotherapy], not chemo, so this diarrhoea could be an autoimmune colitis.
     translations: { es: inmunoterapia, pt: imunoterapia, fr: immunothérapie, de: Immuntherapie, ru: иммунотерапия, it: immunoterapia, tr: immünoterapi, pl: immunoterapia, hi: प्रतिरक्षा चिकित्सा, ko: 면역 요법, vi: liệu pháp miễn dịch, id: imunoterapi, ar: علاج مناعي }
+    picture: scene immunotherapy background=blue
 
   - id: clear-margins
     term: clear margins
@@ -317,6 +341,7 @@ terms:
       - inNotes: Lesion completely excised with 4 mm [clear margins].
       - toColleague: There's tumour at the cut edge, so she needs more surgery to get [clear margins].
     translations: { es: márgenes libres, pt: margens livres, fr: marges saines, de: tumorfreie Schnittränder, ru: чистые края резекции, it: margini indenni, tr: temiz cerrahi sınırlar, pl: wolne marginesy, hi: कैंसर-मुक्त किनारे, ko: 음성 절제연, vi: diện cắt âm tính, id: tepi sayatan bebas tumor, ar: حواف خالية من الورم }
+    picture: scene clear-margins background=blue
 
   - id: tumour-marker
     term: tumour marker
@@ -329,6 +354,7 @@ terms:
       - toPatient: The [tumour marker] in your blood has fallen, which suggests that the treatment is working.
       - inNotes: Testicular mass; blood sent for [tumour markers], including AFP and hCG.
     translations: { es: marcador tumoral, pt: marcador tumoral, fr: marqueur tumoral, de: Tumormarker, ru: онкомаркер, it: marcatore tumorale, tr: tümör belirteci, pl: marker nowotworowy, hi: ट्यूमर मार्कर, ko: 종양 표지자, vi: chất chỉ điểm khối u, id: penanda tumor, ar: واسم ورمي }
+    picture: scene tumour-marker background=amber
 
   - id: mastectomy
     term: mastectomy
@@ -341,6 +367,7 @@ terms:
       - fromPatient: I carry the BRCA gene, so I chose a double [mastectomy] to prevent cancer.
       - inNotes: Left [mastectomy] with immediate implant reconstruction; two drains in place.
     translations: { es: mastectomía, pt: mastectomia, fr: mastectomie, de: Mastektomie, ru: мастэктомия, it: mastectomia, tr: mastektomi, pl: mastektomia, hi: स्तन निकालने का ऑपरेशन, ko: 유방 절제술, vi: cắt bỏ tuyến vú, id: mastektomi, ar: استئصال الثدي }
+    picture: scene mastectomy background=purple
 
   - id: lumpectomy
     term: lumpectomy
@@ -354,6 +381,7 @@ terms:
       - fromPatient: They only took out the tumour, so the [lumpectomy] left just a small dent.
       - inNotes: Single 12 mm cancer, suitable for breast conservation; has opted for [lumpectomy] and radiotherapy.
     translations: { es: tumorectomía mamaria, pt: setorectomia mamária, fr: tumorectomie mammaire, de: brusterhaltende Operation, ru: лампэктомия, it: tumorectomia mammaria, tr: lumpektomi, pl: operacja oszczędzająca pierś, hi: स्तन की गाँठ निकालने का ऑपरेशन, ko: 유방 부분 절제술, vi: cắt u bảo tồn vú, id: lumpektomi, ar: استئصال كتلة الثدي }
+    picture: scene lumpectomy background=green
 
   - id: lymphoedema
     term: lymphoedema
@@ -368,6 +396,7 @@ terms:
       - toPatient: This compression sleeve will help control your [lymphoedema].
       - inNotes: Firm, non-pitting [lymphoedema] of right leg following groin node dissection.
     translations: { es: linfedema, pt: linfedema, fr: lymphœdème, de: Lymphödem, ru: лимфедема, it: linfedema, tr: lenfödem, pl: obrzęk limfatyczny, hi: लसीका जमाव से सूजन, ko: 림프 부종, vi: phù bạch huyết, id: limfedema, ar: وذمة لمفية }
+    picture: scene lymphoedema background=blue
 
   - id: sickle-cell-disease
     term: sickle cell disease
@@ -380,6 +409,7 @@ terms:
       - fromPatient: I have [sickle cell disease], and I'm having a crisis.
       - inNotes: Known HbSS [sickle cell disease]; admitted with acute chest syndrome after cold exposure.
     translations: { es: anemia falciforme, pt: doença falciforme, fr: drépanocytose, de: Sichelzellkrankheit, ru: серповидноклеточная анемия, it: anemia falciforme, tr: orak hücre hastalığı, pl: niedokrwistość sierpowatokrwinkowa, hi: सिकल सेल रोग, ko: 겸상 적혈구병, vi: bệnh hồng cầu hình liềm, id: penyakit sel sabit, ar: فقر الدم المنجلي }
+    picture: scene sickle-cell-disease background=amber
 
   - id: haemophilia
     term: haemophilia
@@ -393,3 +423,4 @@ terms:
       - inNotes: Severe [haemophilia] A with a spontaneous bleed into the left knee.
       - toColleague: This boy has [haemophilia] and has hit his head, so give clotting factor before scanning.
     translations: { es: hemofilia, pt: hemofilia, fr: hémophilie, de: Hämophilie, ru: гемофилия, it: emofilia, tr: hemofili, pl: hemofilia, hi: हीमोफ़ीलिया, ko: 혈우병, vi: bệnh máu khó đông, id: hemofilia, ar: الناعور }
+    picture: scene haemophilia background=blue
