@@ -45,7 +45,7 @@ terms:
     synonymIds: [opioid]
     examples:
       - inNotes: Pain score zero overnight; no [analgesics] of any kind needed.
-      - toColleague: Which [analgesic] works best for nerve pain?
+      - toColleague: He needs a stronger [analgesic] for that pain.
       - toColleague: On the pain ladder, you start with a simple [analgesic] such as paracetamol.
     translations: { es: analgésico, pt: analgésico, fr: antalgique, de: Analgetikum, ru: анальгетик, it: analgesico, tr: analjezik, pl: analgetyk, hi: दर्द निवारक, ko: 진통제, vi: thuốc giảm đau, id: analgesik, ar: مسكّن للألم }
     picture: drug vial pain-scale effect=lowers
@@ -118,7 +118,7 @@ terms:
       - toPatient: This [antiemetic] should stop you from feeling sick.
       - inNotes: Nauseated in recovery; IV [antiemetic] given and now tolerating sips.
     translations: { es: antiemético, pt: antiemético, fr: antiémétique, de: Antiemetikum, ru: противорвотное, it: antiemetico, tr: antiemetik, pl: lek przeciwwymiotny, hi: उल्टी रोकने की दवा, ko: 항구토제, vi: thuốc chống nôn, id: antiemetik, ar: مضاد للقيء }
-    picture: scene antiemetic
+    picture: change patient(face=sick,hand=hold-both,skin=light)+on(sick-bowl)@held patient(face=smile,hand=drink,skin=light) ampoule
 
   - id: diuretic
     term: diuretic
@@ -168,6 +168,7 @@ terms:
     definition: A pain and swelling medicine from the same family as ibuprofen and naproxen.
     variants: [fullForm: non-steroidal anti-inflammatory drug]
     layTerm: an ibuprofen-type painkiller
+    synonymIds: [painkiller, analgesic]
     examples:
       - toColleague: She's already on naproxen, so don't add a second [NSAID] like ibuprofen.
       - inNotes: Gastric ulcer attributed to long-term [NSAID] use; diclofenac stopped.
@@ -186,7 +187,7 @@ terms:
     examples:
       - toColleague: His pressure is only 92 over 54, so I've held all his [antihypertensives].
       - inNotes: Still 165/100 on ramipril and amlodipine; third [antihypertensive] added.
-      - toColleague: Which [antihypertensive] do we use for pre-eclampsia?
+      - toColleague: One [antihypertensive] isn't controlling her blood pressure.
     translations: { es: antihipertensivo, pt: anti-hipertensivo, fr: antihypertenseur, de: Blutdrucksenker, ru: гипотензивное средство, it: antipertensivo, tr: antihipertansif, pl: lek hipotensyjny, hi: रक्तचाप कम करने की दवा, ko: 항고혈압제, vi: thuốc hạ huyết áp, id: antihipertensi, ar: خافض لضغط الدم }
     picture: scene antihypertensive
 
@@ -197,7 +198,7 @@ terms:
     definition: A drug that slows the heart by stopping the effects of adrenaline.
     examples:
       - toPatient: Bisoprolol is a [beta blocker], so it slows your heart down.
-      - toColleague: Drug names ending in olol are usually [beta blockers].
+      - toColleague: Atenolol and other [beta blockers] can mask a tachycardia.
       - inNotes: Wheezy since starting propranolol; has asthma, so avoid any [beta blocker] in future.
     translations: { es: betabloqueante, pt: betabloqueador, fr: bêtabloquant, de: Betablocker, ru: бета-блокатор, it: betabloccante, tr: beta bloker, pl: beta-bloker, hi: बीटा ब्लॉकर, ko: 베타 차단제, vi: thuốc chẹn beta, id: penyekat beta, ar: حاصر بيتا }
     picture: scene beta-blocker
@@ -223,7 +224,7 @@ terms:
     variants: [fullForm: angiotensin-converting enzyme inhibitor, abbreviation: ACEi]
     examples:
       - toColleague: That dry cough is probably from his [ACE inhibitor].
-      - toPatient: Names ending in pril, like lisinopril, tell you that it's an [ACE inhibitor].
+      - toPatient: Lisinopril is an [ACE inhibitor], so we'll recheck your kidney function in two weeks.
       - inNotes: Tongue swelling on enalapril; must never have another [ACE inhibitor].
     translations: { es: inhibidor de la ECA, pt: inibidor da ECA, fr: inhibiteur de l'enzyme de conversion, de: ACE-Hemmer, ru: ингибитор АПФ, it: ACE-inibitore, tr: ACE inhibitörü, pl: inhibitor konwertazy angiotensyny, hi: एसीई अवरोधक, ko: 안지오텐신 전환효소 억제제, vi: thuốc ức chế men chuyển, id: penghambat ACE, ar: مثبط الإنزيم المحول للأنجيوتنسين }
     picture: scene ace-inhibitor
@@ -334,7 +335,7 @@ terms:
     examples:
       - inNotes: Temperature fell from 39.6 to 37.8 within an hour of an [antipyretic].
       - toColleague: A regular [antipyretic] could be hiding his fever.
-      - toPatient: Paracetamol is also an [antipyretic], so it will lower her temperature too.
+      - toPatient: Paracetamol is also an [antipyretic], which means it will bring her temperature down.
     translations: { es: antipirético, pt: antitérmico, fr: antipyrétique, de: Fiebersenker, ru: жаропонижающее, it: antipiretico, tr: ateş düşürücü, pl: lek przeciwgorączkowy, hi: बुखार उतारने की दवा, ko: 해열제, vi: thuốc hạ sốt, id: antipiretik, ar: خافض للحرارة }
     picture: scene antipyretic
 
@@ -518,7 +519,7 @@ terms:
     examples:
       - fromPatient: This dry tickle has me hacking all night; would a [cough suppressant] help?
       - toPatient: You need to bring that phlegm up, so a [cough suppressant] isn't a good idea.
-      - toColleague: Dextromethorphan is a common [cough suppressant].
+      - toColleague: The dextromethorphan in her syrup is a [cough suppressant].
     translations: { es: antitusivo, pt: antitussígeno, fr: antitussif, de: Hustenstiller, ru: противокашлевое, it: sedativo della tosse, tr: öksürük kesici, pl: lek przeciwkaszlowy, hi: खाँसी दबाने की दवा, ko: 진해제, vi: thuốc giảm ho, id: obat penekan batuk, ar: مثبط للسعال }
     picture: scene cough-suppressant
 
