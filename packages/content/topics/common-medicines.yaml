@@ -3,7 +3,7 @@ order: 67
 group: anatomy
 roles: [doctor, nurse, student]
 exams: [NCLEX, USMLE, PLAB]
-coverTermId: paracetamol
+coverTermId: salbutamol
 titles: { en: Medicines you hear every day, es: Medicamentos de cada día, pt: Medicamentos do dia a dia, fr: Médicaments courants, de: Häufige Medikamente, ru: Самые частые лекарства, it: Farmaci di ogni giorno, tr: Sık kullanılan ilaçlar, pl: Najczęściej stosowane leki, hi: रोज़ सुनाई देने वाली दवाएँ, ko: 매일 듣는 약 이름, vi: Thuốc thường gặp hằng ngày, id: Obat yang sering didengar, ar: أدوية تسمعها كل يوم }
 terms:
   - id: paracetamol
@@ -17,6 +17,7 @@ terms:
       - inNotes: Four-hour [paracetamol] level above the treatment line; acetylcysteine started.
       - toColleague: She's feverish and can't have anti-inflammatories, so I've given her some [paracetamol].
     translations: { es: paracetamol, pt: paracetamol, fr: paracétamol, de: Paracetamol, ru: парацетамол, it: paracetamolo, tr: parasetamol, pl: paracetamol, hi: पैरासिटामोल, ko: 아세트아미노펜, vi: paracetamol, id: parasetamol, ar: باراسيتامول }
+    picture: scene paracetamol background=blue
 
   - id: ibuprofen
     term: ibuprofen
@@ -28,6 +29,7 @@ terms:
       - toPatient: An anti-inflammatory like [ibuprofen] may ease your sprain.
       - inNotes: Gastritis after taking over-the-counter [ibuprofen] for backache; advised to avoid all NSAIDs.
     translations: { es: ibuprofeno, pt: ibuprofeno, fr: ibuprofène, de: Ibuprofen, ru: ибупрофен, it: ibuprofene, tr: ibuprofen, pl: ibuprofen, hi: आइबुप्रोफ़ेन, ko: 이부프로펜, vi: ibuprofen, id: ibuprofen, ar: إيبوبروفين }
+    picture: scene ibuprofen background=green
 
   - id: aspirin
     term: aspirin
@@ -40,6 +42,7 @@ terms:
       - fromPatient: I take a baby [aspirin] daily for my heart.
       - toColleague: We avoid [aspirin] in children because of the risk of Reye's syndrome.
     translations: { es: aspirina, pt: aspirina, fr: aspirine, de: Acetylsalicylsäure, ru: аспирин, it: aspirina, tr: aspirin, pl: aspiryna, hi: एस्पिरिन, ko: 아스피린, vi: aspirin, id: aspirin, ar: أسبرين }
+    picture: scene aspirin background=amber
 
   - id: morphine
     term: morphine
@@ -51,6 +54,7 @@ terms:
       - inNotes: Fractured femur, pain ten out of ten; IV [morphine] titrated and respiratory rate monitored.
       - fromPatient: I'm frightened that the [morphine] for my cancer pain will make me an addict.
     translations: { es: morfina, pt: morfina, fr: morphine, de: Morphin, ru: морфин, it: morfina, tr: morfin, pl: morfina, hi: मॉर्फ़ीन, ko: 모르핀, vi: morphin, id: morfin, ar: مورفين }
+    picture: scene morphine background=purple
 
   - id: codeine
     term: codeine
@@ -62,6 +66,7 @@ terms:
       - toColleague: Some people get no relief from [codeine], because their liver can't turn it into morphine.
       - inNotes: Pain now only moderate; stepped down from oxycodone to a weak opioid, [codeine].
     translations: { es: codeína, pt: codeína, fr: codéine, de: Codein, ru: кодеин, it: codeina, tr: kodein, pl: kodeina, hi: कोडीन, ko: 코데인, vi: codein, id: kodein, ar: كودين }
+    picture: scene codeine background=green
 
   - id: amoxicillin
     term: amoxicillin
@@ -74,6 +79,7 @@ terms:
       - toColleague: Our first-line antibiotic for mild pneumonia is [amoxicillin].
       - inNotes: Widespread rash after [amoxicillin] for a sore throat, which proved to be glandular fever.
     translations: { es: amoxicilina, pt: amoxicilina, fr: amoxicilline, de: Amoxicillin, ru: амоксициллин, it: amoxicillina, tr: amoksisilin, pl: amoksycylina, hi: एमोक्सिसिलिन, ko: 아목시실린, vi: amoxicilin, id: amoksisilin, ar: أموكسيسيلين }
+    picture: scene amoxicillin background=blue
 
   - id: penicillin
     term: penicillin
@@ -87,6 +93,7 @@ terms:
       - toPatient: Amoxicillin belongs to the [penicillin] family of antibiotics.
       - inNotes: Early syphilis treated with intramuscular benzathine [penicillin]; no reaction.
     translations: { es: penicilina, pt: penicilina, fr: pénicilline, de: Penicillin, ru: пенициллин, it: penicillina, tr: penisilin, pl: penicylina, hi: पेनिसिलिन, ko: 페니실린, vi: penicilin, id: penisilin, ar: بنسلين }
+    picture: scene penicillin background=purple
 
   - id: co-amoxiclav
     term: co-amoxiclav
@@ -99,6 +106,7 @@ terms:
       - inNotes: Deep cat bite to hand, no drug allergies; wound irrigated and [co-amoxiclav] prescribed.
       - toPatient: We're changing you to [co-amoxiclav], which adds clavulanic acid to the antibiotic you had before.
     translations: { es: amoxicilina con ácido clavulánico, pt: amoxicilina com clavulanato, fr: amoxicilline-acide clavulanique, de: Amoxicillin-Clavulansäure, ru: амоксициллин с клавулановой кислотой, it: amoxicillina e acido clavulanico, tr: amoksisilin-klavulanat, pl: amoksycylina z kwasem klawulanowym, hi: को-एमोक्सिक्लैव, ko: 아목시실린-클라불란산, vi: amoxicilin-acid clavulanic, id: amoksisilin-klavulanat, ar: أموكسيسيلين مع حمض الكلافولانيك }
+    picture: scene co-amoxiclav background=amber
 
   - id: salbutamol
     term: salbutamol
@@ -113,6 +121,7 @@ terms:
       - inNotes: Acute asthma; wheeze much better after three back-to-back [salbutamol] nebulisers.
       - fromPatient: The [salbutamol] opens up my chest in minutes, but it makes my hands shake.
     translations: { es: salbutamol, pt: salbutamol, fr: salbutamol, de: Salbutamol, ru: сальбутамол, it: salbutamolo, tr: salbutamol, pl: salbutamol, hi: सैल्बुटामोल, ko: 살부타몰, vi: salbutamol, id: salbutamol, ar: سالبوتامول }
+    picture: scene salbutamol background=amber
 
   - id: furosemide
     term: furosemide
@@ -125,6 +134,7 @@ terms:
       - inNotes: Pulmonary oedema; passed 1.5 litres of urine after IV [furosemide] and breathing easier.
       - toColleague: The loop diuretic we usually use is [furosemide].
     translations: { es: furosemida, pt: furosemida, fr: furosémide, de: Furosemid, ru: фуросемид, it: furosemide, tr: furosemid, pl: furosemid, hi: फ़्यूरोसेमाइड, ko: 푸로세미드, vi: furosemid, id: furosemid, ar: فوروسيميد }
+    picture: scene furosemide background=blue
 
   - id: omeprazole
     term: omeprazole
@@ -137,6 +147,7 @@ terms:
       - toColleague: He's on long-term naproxen, so I've added [omeprazole] to protect his stomach.
       - inNotes: Gastric ulcer healed after eight weeks of acid suppression with [omeprazole].
     translations: { es: omeprazol, pt: omeprazol, fr: oméprazole, de: Omeprazol, ru: омепразол, it: omeprazolo, tr: omeprazol, pl: omeprazol, hi: ओमेप्राज़ोल, ko: 오메프라졸, vi: omeprazol, id: omeprazol, ar: أوميبرازول }
+    picture: scene omeprazole background=purple
 
   - id: metformin
     term: metformin
@@ -149,6 +160,7 @@ terms:
       - fromPatient: My sugars are better on the [metformin], but it gives me diarrhoea.
       - inNotes: Diabetic, with sepsis and kidney injury; [metformin] withheld because of lactic acidosis risk.
     translations: { es: metformina, pt: metformina, fr: metformine, de: Metformin, ru: метформин, it: metformina, tr: metformin, pl: metformina, hi: मेटफ़ॉर्मिन, ko: 메트포르민, vi: metformin, id: metformin, ar: ميتفورمين }
+    picture: scene metformin background=green
 
   - id: ondansetron
     term: ondansetron
@@ -161,6 +173,7 @@ terms:
       - toPatient: The [ondansetron] should stop the chemotherapy making you sick.
       - inNotes: Nausea settled twenty minutes after IV [ondansetron]; now eating toast.
     translations: { es: ondansetrón, pt: ondansetrona, fr: ondansétron, de: Ondansetron, ru: ондансетрон, it: ondansetrone, tr: ondansetron, pl: ondansetron, hi: ओन्डैनसेट्रॉन, ko: 온단세트론, vi: ondansetron, id: ondansetron, ar: أوندانسيترون }
+    picture: scene ondansetron background=blue
 
   - id: prednisolone
     term: prednisolone
@@ -174,6 +187,7 @@ terms:
       - inNotes: Polymyalgia much improved; [prednisolone] to be tapered slowly, and steroid card given.
       - fromPatient: Months of [prednisolone] have given me a moon face and a huge appetite.
     translations: { es: prednisolona, pt: prednisolona, fr: prednisolone, de: Prednisolon, ru: преднизолон, it: prednisolone, tr: prednizolon, pl: prednizolon, hi: प्रेडनिसोलोन, ko: 프레드니솔론, vi: prednisolon, id: prednisolon, ar: بريدنيزولون }
+    picture: scene prednisolone background=blue
 
   - id: warfarin
     term: warfarin
@@ -186,6 +200,7 @@ terms:
       - fromPatient: I have a mechanical heart valve, so I'm on [warfarin] for life.
       - inNotes: Gums bleeding and INR 9; [warfarin] stopped and vitamin K given.
     translations: { es: warfarina, pt: varfarina, fr: warfarine, de: Warfarin, ru: варфарин, it: warfarin, tr: varfarin, pl: warfaryna, hi: वारफ़ेरिन, ko: 와파린, vi: warfarin, id: warfarin, ar: وارفارين }
+    picture: scene warfarin background=green
 
   - id: heparin
     term: heparin
@@ -198,6 +213,7 @@ terms:
       - toColleague: Her APTT is too high, so I've turned the [heparin] infusion down.
       - inNotes: DVT in pregnancy; started on low molecular weight [heparin].
     translations: { es: heparina, pt: heparina, fr: héparine, de: Heparin, ru: гепарин, it: eparina, tr: heparin, pl: heparyna, hi: हेपरिन, ko: 헤파린, vi: heparin, id: heparin, ar: هيبارين }
+    picture: scene heparin background=purple
 
   - id: apixaban
     term: apixaban
@@ -210,6 +226,7 @@ terms:
       - inNotes: New atrial fibrillation; started on a direct oral anticoagulant, [apixaban].
       - fromPatient: My blood thinner says Eliquis on the box, but you keep calling it [apixaban].
     translations: { es: apixabán, pt: apixabana, fr: apixaban, de: Apixaban, ru: апиксабан, it: apixaban, tr: apiksaban, pl: apiksaban, hi: एपिक्साबैन, ko: 아픽사반, vi: apixaban, id: apiksaban, ar: أبيكسابان }
+    picture: scene apixaban background=blue
 
   - id: clopidogrel
     term: clopidogrel
@@ -222,6 +239,7 @@ terms:
       - inNotes: Allergic to aspirin, so [clopidogrel] chosen as long-term antiplatelet after her stroke.
       - toColleague: He's on Plavix, which is [clopidogrel]; does the surgeon want it stopped?
     translations: { es: clopidogrel, pt: clopidogrel, fr: clopidogrel, de: Clopidogrel, ru: клопидогрел, it: clopidogrel, tr: klopidogrel, pl: klopidogrel, hi: क्लोपिडोग्रेल, ko: 클로피도그렐, vi: clopidogrel, id: klopidogrel, ar: كلوبيدوغريل }
+    picture: scene clopidogrel background=blue
 
   - id: atorvastatin
     term: atorvastatin
@@ -234,6 +252,7 @@ terms:
       - inNotes: LDL still above target after his heart attack; [atorvastatin] increased, repeat lipids in three months.
       - toPatient: Your cholesterol tablet, [atorvastatin], occasionally causes muscle pain, so tell us if that happens.
     translations: { es: atorvastatina, pt: atorvastatina, fr: atorvastatine, de: Atorvastatin, ru: аторвастатин, it: atorvastatina, tr: atorvastatin, pl: atorwastatyna, hi: एटोरवास्टैटिन, ko: 아토르바스타틴, vi: atorvastatin, id: atorvastatin, ar: أتورفاستاتين }
+    picture: scene atorvastatin background=purple
 
   - id: amlodipine
     term: amlodipine
@@ -246,6 +265,7 @@ terms:
       - toColleague: Her only calcium channel blocker is [amlodipine].
       - inNotes: Flushing and gum overgrowth attributed to [amlodipine]; changed to another antihypertensive.
     translations: { es: amlodipino, pt: anlodipino, fr: amlodipine, de: Amlodipin, ru: амлодипин, it: amlodipina, tr: amlodipin, pl: amlodypina, hi: एम्लोडिपिन, ko: 암로디핀, vi: amlodipin, id: amlodipin, ar: أملوديبين }
+    picture: scene amlodipine background=green
 
   - id: ramipril
     term: ramipril
@@ -260,6 +280,7 @@ terms:
       - toColleague: The usual ACE inhibitor in British hospitals is [ramipril].
       - inNotes: Hypertensive and planning a pregnancy, so [ramipril] changed to labetalol.
     translations: { es: ramipril, pt: ramipril, fr: ramipril, de: Ramipril, ru: рамиприл, it: ramipril, tr: ramipril, pl: ramipryl, hi: रैमिप्रिल, ko: 라미프릴, vi: ramipril, id: ramipril, ar: راميبريل }
+    picture: scene ramipril background=amber
 
   - id: lisinopril
     term: lisinopril
@@ -273,6 +294,7 @@ terms:
       - toPatient: Zestril is just another name for [lisinopril].
       - toPatient: As well as lowering your blood pressure, [lisinopril] helps protect your kidneys from the diabetes.
     translations: { es: lisinopril, pt: lisinopril, fr: lisinopril, de: Lisinopril, ru: лизиноприл, it: lisinopril, tr: lizinopril, pl: lizynopryl, hi: लिसिनोप्रिल, ko: 리시노프릴, vi: lisinopril, id: lisinopril, ar: ليزينوبريل }
+    picture: scene lisinopril background=blue
 
   - id: metoprolol
     term: metoprolol
@@ -285,6 +307,7 @@ terms:
       - inNotes: Fast atrial fibrillation slowed from 150 to 95 after beta blockade with IV [metoprolol].
       - toPatient: By blocking adrenaline, [metoprolol] lets your heart beat more slowly and gently.
     translations: { es: metoprolol, pt: metoprolol, fr: métoprolol, de: Metoprolol, ru: метопролол, it: metoprololo, tr: metoprolol, pl: metoprolol, hi: मेटोप्रोलोल, ko: 메토프롤롤, vi: metoprolol, id: metoprolol, ar: ميتوبرولول }
+    picture: scene metoprolol background=purple
 
   - id: glyceryl-trinitrate
     term: glyceryl trinitrate
@@ -298,6 +321,7 @@ terms:
       - inNotes: Angina on climbing stairs, relieved within two minutes by sublingual [glyceryl trinitrate].
       - fromPatient: The [glyceryl trinitrate] spray stops my chest pain, but it gives me a thumping headache.
     translations: { es: nitroglicerina, pt: nitroglicerina, fr: trinitrine, de: Nitroglycerin, ru: нитроглицерин, it: nitroglicerina, tr: nitrogliserin, pl: nitrogliceryna, hi: नाइट्रोग्लिसरीन, ko: 니트로글리세린, vi: nitroglycerin, id: nitrogliserin, ar: نيتروغليسرين }
+    picture: scene glyceryl-trinitrate background=green
 
   - id: adrenaline
     term: adrenaline
@@ -310,6 +334,7 @@ terms:
       - fromPatient: His throat closed up after the peanuts, so I used his [adrenaline] pen.
       - inNotes: Asystole at 02:14; CPR continued and first IV [adrenaline] given at 02:16.
     translations: { es: adrenalina, pt: adrenalina, fr: adrénaline, de: Adrenalin, ru: адреналин, it: adrenalina, tr: adrenalin, pl: adrenalina, hi: एड्रेनालिन, ko: 에피네프린, vi: adrenalin, id: adrenalin, ar: أدرينالين }
+    picture: scene adrenaline background=blue
 
   - id: lidocaine
     term: lidocaine
@@ -323,6 +348,7 @@ terms:
       - inNotes: Ring block with plain [lidocaine]; finger fully anaesthetised before suturing.
       - fromPatient: My lip stayed numb for hours after the dentist injected the [lidocaine].
     translations: { es: lidocaína, pt: lidocaína, fr: lidocaïne, de: Lidocain, ru: лидокаин, it: lidocaina, tr: lidokain, pl: lidokaina, hi: लिडोकेन, ko: 리도카인, vi: lidocain, id: lidokain, ar: ليدوكائين }
+    picture: scene lidocaine background=amber
 
   - id: naloxone
     term: naloxone
@@ -335,6 +361,7 @@ terms:
       - toPatient: This [naloxone] spray can reverse a heroin overdose.
       - inNotes: Unrousable after too much oxycodone; woke within a minute of IV [naloxone].
     translations: { es: naloxona, pt: naloxona, fr: naloxone, de: Naloxon, ru: налоксон, it: naloxone, tr: nalokson, pl: nalokson, hi: नैलोक्सोन, ko: 날록손, vi: naloxon, id: nalokson, ar: نالوكسون }
+    picture: scene naloxone background=green
 
   - id: lorazepam
     term: lorazepam
@@ -347,6 +374,7 @@ terms:
       - toPatient: A little [lorazepam] will calm you for the scan.
       - inNotes: Alcohol withdrawal with cirrhosis; [lorazepam] chosen as the safer benzodiazepine.
     translations: { es: lorazepam, pt: lorazepam, fr: lorazépam, de: Lorazepam, ru: лоразепам, it: lorazepam, tr: lorazepam, pl: lorazepam, hi: लोराज़ेपाम, ko: 로라제팜, vi: lorazepam, id: lorazepam, ar: لورازيبام }
+    picture: scene lorazepam background=purple
 
   - id: sertraline
     term: sertraline
@@ -358,6 +386,7 @@ terms:
       - inNotes: Mood brighter after six weeks of [sertraline]; no suicidal thoughts.
       - toColleague: She's breastfeeding and needs an SSRI, so the psychiatrist suggested [sertraline].
     translations: { es: sertralina, pt: sertralina, fr: sertraline, de: Sertralin, ru: сертралин, it: sertralina, tr: sertralin, pl: sertralina, hi: सर्ट्रालीन, ko: 설트랄린, vi: sertralin, id: sertralin, ar: سيرترالين }
+    picture: scene sertraline background=blue
 
   - id: gabapentin
     term: gabapentin
@@ -369,6 +398,7 @@ terms:
       - toPatient: Although [gabapentin] was developed for epilepsy, you're taking it for the pain left by shingles.
       - inNotes: Neuropathic foot pain no better on [gabapentin]; switching to the related drug pregabalin.
     translations: { es: gabapentina, pt: gabapentina, fr: gabapentine, de: Gabapentin, ru: габапентин, it: gabapentin, tr: gabapentin, pl: gabapentyna, hi: गैबापेंटिन, ko: 가바펜틴, vi: gabapentin, id: gabapentin, ar: غابابنتين }
+    picture: scene gabapentin background=green
 
   - id: levothyroxine
     term: levothyroxine
@@ -383,6 +413,7 @@ terms:
       - inNotes: Still tired and cold, with TSH of 12; [levothyroxine] increased.
       - fromPatient: I take my thyroid tablet, the [levothyroxine], half an hour before my morning coffee.
     translations: { es: levotiroxina, pt: levotiroxina, fr: lévothyroxine, de: Levothyroxin, ru: левотироксин, it: levotiroxina, tr: levotiroksin, pl: lewotyroksyna, hi: लेवोथायरोक्सिन, ko: 레보티록신, vi: levothyroxin, id: levotiroksin, ar: ليفوثيروكسين }
+    picture: scene levothyroxine background=amber
 
   - id: senna
     term: senna
@@ -394,6 +425,7 @@ terms:
       - toColleague: Her stool is soft but isn't moving, so she needs a stimulant laxative like [senna].
       - fromPatient: I take [senna] for my constipation because it comes from a plant.
     translations: { es: sen, pt: sene, fr: séné, de: Sennesblätter, ru: сенна, it: senna, tr: sinameki, pl: senes, hi: सनाय, ko: 센나, vi: phan tả diệp, id: daun sena, ar: السنا }
+    picture: scene senna background=amber
 
   - id: metronidazole
     term: metronidazole
@@ -405,6 +437,7 @@ terms:
       - toColleague: It's a perforated bowel, so add [metronidazole] to the cefuroxime for anaerobic cover.
       - inNotes: Bacterial vaginosis cleared with [metronidazole], though it left a metallic taste.
     translations: { es: metronidazol, pt: metronidazol, fr: métronidazole, de: Metronidazol, ru: метронидазол, it: metronidazolo, tr: metronidazol, pl: metronidazol, hi: मेट्रोनिडाज़ोल, ko: 메트로니다졸, vi: metronidazol, id: metronidazol, ar: ميترونيدازول }
+    picture: scene metronidazole background=green
 
   - id: vancomycin
     term: vancomycin
@@ -417,6 +450,7 @@ terms:
       - toColleague: His face and neck went bright red because the [vancomycin] ran in too fast.
       - toPatient: We treat C. diff with oral [vancomycin].
     translations: { es: vancomicina, pt: vancomicina, fr: vancomycine, de: Vancomycin, ru: ванкомицин, it: vancomicina, tr: vankomisin, pl: wankomycyna, hi: वैनकोमाइसिन, ko: 반코마이신, vi: vancomycin, id: vankomisin, ar: فانكومايسين }
+    picture: scene vancomycin background=blue
 
   - id: digoxin
     term: digoxin
@@ -428,6 +462,7 @@ terms:
       - inNotes: Nauseated, bradycardic and seeing yellow haloes; urgent [digoxin] level sent.
       - toPatient: Your heart tablet, [digoxin], originally came from the foxglove plant.
     translations: { es: digoxina, pt: digoxina, fr: digoxine, de: Digoxin, ru: дигоксин, it: digossina, tr: digoksin, pl: digoksyna, hi: डिगॉक्सिन, ko: 디곡신, vi: digoxin, id: digoksin, ar: ديجوكسين }
+    picture: scene digoxin background=green
 
   - id: enoxaparin
     term: enoxaparin
@@ -441,6 +476,7 @@ terms:
       - toPatient: You'll go home with ready-filled syringes of [enoxaparin] to prevent clots after your hip replacement.
       - inNotes: Evening [enoxaparin] injection given for DVT prophylaxis; abdominal sites rotated.
     translations: { es: enoxaparina, pt: enoxaparina, fr: énoxaparine, de: Enoxaparin, ru: эноксапарин, it: enoxaparina, tr: enoksaparin, pl: enoksaparyna, hi: एनोक्सापैरिन, ko: 에녹사파린, vi: enoxaparin, id: enoksaparin, ar: إينوكسابارين }
+    picture: scene enoxaparin background=purple
 
   - id: lactulose
     term: lactulose
@@ -452,6 +488,7 @@ terms:
       - toColleague: He needs regular [lactulose] for his hepatic encephalopathy.
       - toPatient: This syrup, [lactulose], pulls water into the bowel, so your stools get softer.
     translations: { es: lactulosa, pt: lactulose, fr: lactulose, de: Laktulose, ru: лактулоза, it: lattulosio, tr: laktüloz, pl: laktuloza, hi: लैक्टुलोज़, ko: 락툴로오스, vi: lactulose, id: laktulosa, ar: لاكتولوز }
+    picture: scene lactulose background=green
 
   - id: ceftriaxone
     term: ceftriaxone
@@ -463,3 +500,4 @@ terms:
       - inNotes: Gonorrhoea was treated with one intramuscular injection of [ceftriaxone].
       - toColleague: We need a once-daily cephalosporin for her home infusions, so [ceftriaxone] would suit.
     translations: { es: ceftriaxona, pt: ceftriaxona, fr: ceftriaxone, de: Ceftriaxon, ru: цефтриаксон, it: ceftriaxone, tr: seftriakson, pl: ceftriakson, hi: सेफ़्ट्रियाक्सोन, ko: 세프트리악손, vi: ceftriaxon, id: seftriakson, ar: سيفترياكسون }
+    picture: scene ceftriaxone background=amber
