@@ -3,7 +3,7 @@ order: 72
 group: anatomy
 roles: [student]
 exams: [NCLEX, USMLE, PLAB]
-coverTermId: bone
+coverTermId: skull
 titles: { en: "Bones, joints and muscles", es: "Huesos, articulaciones y músculos", pt: "Ossos, articulações e músculos", fr: "Os, articulations et muscles", de: "Knochen, Gelenke und Muskeln", ru: "Кости, суставы и мышцы", it: "Ossa, articolazioni e muscoli", tr: "Kemikler, eklemler ve kaslar", pl: "Kości, stawy i mięśnie", hi: "हड्डियाँ, जोड़ और मांसपेशियाँ", ko: "뼈, 관절과 근육", vi: "Xương, khớp và cơ", id: "Tulang, sendi, dan otot", ar: العظام والمفاصل والعضلات }
 terms:
   - id: bone
@@ -16,6 +16,7 @@ terms:
       - toPatient: Children need calcium to build strong [bones] and teeth.
       - inNotes: X-ray at four weeks shows new [bone] forming across the fracture.
     translations: { es: hueso, pt: osso, fr: os, de: Knochen, ru: кость, it: osso, tr: kemik, pl: kość, hi: हड्डी, ko: 뼈, vi: xương, id: tulang, ar: عظم }
+    picture: bone
 
   - id: muscle
     term: muscle
@@ -27,6 +28,7 @@ terms:
       - fromPatient: I lift weights to build [muscle].
       - inNotes: Considerable loss of [muscle] bulk and power after a month in intensive care.
     translations: { es: músculo, pt: músculo, fr: muscle, de: Muskel, ru: мышца, it: muscolo, tr: kas, pl: mięsień, hi: मांसपेशी, ko: 근육, vi: cơ, id: otot, ar: عضلة }
+    picture: muscle
 
   - id: joint
     term: joint
@@ -38,6 +40,7 @@ terms:
       - fromPatient: All my [joints] are stiff and swollen, especially my knees, wrists and knuckles.
       - inNotes: Knee aspirated, then steroid injected into the [joint] through the same needle.
     translations: { es: articulación, pt: articulação, fr: articulation, de: Gelenk, ru: сустав, it: articolazione, tr: eklem, pl: staw, hi: जोड़, ko: 관절, vi: khớp, id: sendi, ar: مفصل }
+    picture: joint
 
   - id: spine
     term: spine
@@ -50,6 +53,7 @@ terms:
       - toColleague: Log roll him, keeping his whole [spine] straight.
       - inNotes: MRI of the lumbar [spine] requested for back pain with leg weakness.
     translations: { es: columna vertebral, pt: coluna vertebral, fr: colonne vertébrale, de: Wirbelsäule, ru: позвоночник, it: colonna vertebrale, tr: omurga, pl: kręgosłup, hi: रीढ़, ko: 척추, vi: cột sống, id: tulang belakang, ar: العمود الفقري }
+    picture: scene spine background=purple
 
   - id: spinal
     term: spinal
@@ -61,6 +65,7 @@ terms:
       - fromPatient: I had a [spinal] fusion in my lower back.
       - inNotes: Tumour in the back is narrowing the [spinal] canal at T8.
     translations: { es: espinal, pt: espinhal, fr: rachidien, de: spinal, ru: спинальный, it: spinale, tr: omurgayla ilgili, pl: kręgosłupowy, hi: रीढ़ संबंधी, ko: 척추의, vi: thuộc cột sống, id: terkait tulang belakang, ar: شوكي }
+    picture: scene spinal background=green
 
   - id: tissue
     term: tissue
@@ -72,6 +77,7 @@ terms:
       - inNotes: No fracture seen on X-ray; managed as a soft [tissue] injury.
       - fromPatient: Is this hard ridge under my old wound just scar [tissue]?
     translations: { es: tejido, pt: tecido, fr: tissu, de: Gewebe, ru: ткань, it: tessuto, tr: doku, pl: tkanka, hi: ऊतक, ko: 조직, vi: mô, id: jaringan, ar: نسيج }
+    picture: body-tissue
 
   - id: rib
     term: rib
@@ -83,6 +89,7 @@ terms:
       - inNotes: Fractures of the left fifth, sixth and seventh [ribs], with a small pneumothorax.
       - toColleague: Insert the chest drain just above the [rib], because the vessels run underneath each one.
     translations: { es: costilla, pt: costela, fr: côte, de: Rippe, ru: ребро, it: costola, tr: kaburga, pl: żebro, hi: पसली, ko: 갈비뼈, vi: xương sườn, id: tulang rusuk, ar: ضلع }
+    picture: ribcage(tint=orange).rib
 
   - id: skull
     term: skull
@@ -94,6 +101,7 @@ terms:
       - toColleague: Bruising behind the ear and panda eyes suggest a fractured base of [skull].
       - fromPatient: They drilled a hole in my [skull] to let the blood out.
     translations: { es: cráneo, pt: crânio, fr: crâne, de: Schädel, ru: череп, it: cranio, tr: kafatası, pl: czaszka, hi: खोपड़ी, ko: 두개골, vi: hộp sọ, id: tengkorak, ar: جمجمة }
+    picture: skull
 
   - id: pelvis
     term: pelvis
@@ -105,6 +113,7 @@ terms:
       - toColleague: A lorry crushed him across both hips, so put a binder around his [pelvis].
       - inNotes: X-ray of [pelvis] shows fractured pubic rami; both hip joints intact.
     translations: { es: pelvis, pt: pelve, fr: bassin, de: Becken, ru: таз, it: bacino, tr: leğen kemiği, pl: miednica, hi: श्रोणि, ko: 골반, vi: khung chậu, id: panggul, ar: الحوض }
+    picture: pelvis
 
   - id: ligament
     term: ligament
@@ -116,6 +125,7 @@ terms:
       - fromPatient: It was such a bad ankle sprain that I tore two [ligaments].
       - inNotes: Thumb unstable after skiing fall; ulnar collateral [ligament] completely ruptured.
     translations: { es: ligamento, pt: ligamento, fr: ligament, de: Band, ru: связка, it: legamento, tr: bağ, pl: więzadło, hi: स्नायुबंधन, ko: 인대, vi: dây chằng, id: ligamen, ar: رباط }
+    picture: scene ligament background=green
 
   - id: tendon
     term: tendon
@@ -127,6 +137,7 @@ terms:
       - toColleague: He can't bend his fingertip, so the knife must have cut a flexor [tendon].
       - inNotes: Deep [tendon] reflexes present and equal in all four limbs.
     translations: { es: tendón, pt: tendão, fr: tendon, de: Sehne, ru: сухожилие, it: tendine, tr: tendon, pl: ścięgno, hi: कंडरा, ko: 힘줄, vi: gân, id: tendon, ar: وتر }
+    picture: scene tendon background=amber
 
   - id: cartilage
     term: cartilage
@@ -139,6 +150,7 @@ terms:
       - toPatient: Your outer ear is made of bendy [cartilage].
       - inNotes: Septal haematoma drained urgently to prevent destruction of the nasal [cartilage].
     translations: { es: cartílago, pt: cartilagem, fr: cartilage, de: Knorpel, ru: хрящ, it: cartilagine, tr: kıkırdak, pl: chrząstka, hi: उपास्थि, ko: 연골, vi: sụn, id: tulang rawan, ar: غضروف }
+    picture: scene cartilage background=pink
 
   - id: femur
     term: femur
@@ -151,6 +163,7 @@ terms:
       - toPatient: You've broken your [femur], which is your thigh bone.
       - inNotes: Right thigh tense and deformed; X-ray confirms a mid-shaft fracture of the [femur].
     translations: { es: fémur, pt: fêmur, fr: fémur, de: Oberschenkelknochen, ru: бедренная кость, it: femore, tr: uyluk kemiği, pl: kość udowa, hi: जाँघ की हड्डी, ko: 대퇴골, vi: xương đùi, id: tulang paha, ar: عظم الفخذ }
+    picture: locator femur at=thigh disc=blue
 
   - id: sacrum
     term: sacrum
@@ -162,6 +175,7 @@ terms:
       - toPatient: The flat, triangular bone just above your buttocks is your [sacrum].
       - inNotes: Pain over left sacroiliac joint, where the ilium meets the [sacrum].
     translations: { es: sacro, pt: sacro, fr: sacrum, de: Kreuzbein, ru: крестец, it: osso sacro, tr: sakrum, pl: kość krzyżowa, hi: त्रिकास्थि, ko: 천골, vi: xương cùng, id: tulang kelangkang, ar: العجز }
+    picture: pelvis(tint=orange).sacrum
 
   - id: coccyx
     term: coccyx
@@ -174,6 +188,7 @@ terms:
       - fromPatient: I landed on my [coccyx] while skating, and now I sit on a ring cushion.
       - inNotes: Tender at the very tip of the [coccyx], just behind the anus.
     translations: { es: cóccix, pt: cóccix, fr: coccyx, de: Steißbein, ru: копчик, it: coccige, tr: kuyruk sokumu, pl: kość guziczna, hi: पुच्छास्थि, ko: 꼬리뼈, vi: xương cụt, id: tulang ekor, ar: العصعص }
+    picture: sacrum(tint=orange).coccyx
 
   - id: vertebra
     term: vertebra
@@ -185,6 +200,7 @@ terms:
       - toPatient: I'll press on each [vertebra] in turn, all the way down your back.
       - toColleague: For a lumbar puncture, aim between the fourth and fifth [vertebrae].
     translations: { es: vértebra, pt: vértebra, fr: vertèbre, de: Wirbel, ru: позвонок, it: vertebra, tr: omur, pl: kręg, hi: कशेरुका, ko: 척추뼈, vi: đốt sống, id: ruas tulang belakang, ar: فقرة }
+    picture: vertebra
 
   - id: intervertebral-disc
     term: intervertebral disc
@@ -198,6 +214,7 @@ terms:
       - inNotes: MRI shows the L4/5 [intervertebral disc] bulging backwards.
       - toPatient: We get shorter with age, partly because our [intervertebral discs] dry out and flatten.
     translations: { es: disco intervertebral, pt: disco intervertebral, fr: disque intervertébral, de: Bandscheibe, ru: межпозвоночный диск, it: disco intervertebrale, tr: omurlar arası disk, pl: krążek międzykręgowy, hi: रीढ़ की डिस्क, ko: 추간판, vi: đĩa đệm, id: bantalan tulang belakang, ar: قرص بين الفقرات }
+    picture: vertebrae.disc
 
   - id: sternum
     term: sternum
@@ -210,6 +227,7 @@ terms:
       - fromPatient: They wired my [sternum] together after my heart surgery.
       - inNotes: Central chest hit steering wheel; tender in the midline over the [sternum].
     translations: { es: esternón, pt: esterno, fr: sternum, de: Brustbein, ru: грудина, it: sterno, tr: göğüs kemiği, pl: mostek, hi: उरोस्थि, ko: 흉골, vi: xương ức, id: tulang dada, ar: عظم القص }
+    picture: ribcage(tint=orange).sternum
 
   - id: clavicle
     term: clavicle
@@ -222,6 +240,7 @@ terms:
       - inNotes: Cyclist landed on shoulder; mid-shaft fracture of the [clavicle] is tenting the skin.
       - toColleague: You'll feel his pacemaker just below the left [clavicle].
     translations: { es: clavícula, pt: clavícula, fr: clavicule, de: Schlüsselbein, ru: ключица, it: clavicola, tr: köprücük kemiği, pl: obojczyk, hi: हँसली, ko: 쇄골, vi: xương đòn, id: tulang selangka, ar: الترقوة }
+    picture: clavicle(tint=orange).shaft
 
   - id: scapula
     term: scapula
@@ -234,6 +253,7 @@ terms:
       - inNotes: Biliary pain radiating round to the back, at the tip of the right [scapula].
       - toColleague: When he pushes against the wall, his left [scapula] sticks out like a wing.
     translations: { es: escápula, pt: escápula, fr: omoplate, de: Schulterblatt, ru: лопатка, it: scapola, tr: kürek kemiği, pl: łopatka, hi: स्कंधास्थि, ko: 견갑골, vi: xương bả vai, id: tulang belikat, ar: لوح الكتف }
+    picture: locator scapula at=shoulder disc=blue
 
   - id: humerus
     term: humerus
@@ -246,6 +266,7 @@ terms:
       - inNotes: Shoulder X-ray shows head of [humerus] lying outside its socket.
       - toColleague: He snapped his [humerus] arm-wrestling, so check the radial nerve for wrist drop.
     translations: { es: húmero, pt: úmero, fr: humérus, de: Oberarmknochen, ru: плечевая кость, it: omero, tr: kol kemiği, pl: kość ramienna, hi: प्रगंडिका, ko: 상완골, vi: xương cánh tay, id: tulang lengan atas, ar: عظم العضد }
+    picture: locator humerus at=upper-arm disc=blue
 
   - id: radius
     term: radius
@@ -257,6 +278,7 @@ terms:
       - toPatient: You've cracked your [radius], the forearm bone on your thumb side.
       - toColleague: To find the wrist pulse, press the artery gently against the [radius].
     translations: { es: radio, pt: rádio, fr: radius, de: Speiche, ru: лучевая кость, it: radio, tr: radius, pl: kość promieniowa, hi: रेडियस हड्डी, ko: 요골, vi: xương quay, id: tulang pengumpil, ar: الكعبرة }
+    picture: scene radius background=blue
 
   - id: ulna
     term: ulna
@@ -268,6 +290,7 @@ terms:
       - inNotes: Raised forearm to block a blow; isolated nightstick fracture of the [ulna].
       - toPatient: That bump on the little-finger side of your wrist is just the end of your [ulna].
     translations: { es: cúbito, pt: ulna, fr: cubitus, de: Elle, ru: локтевая кость, it: ulna, tr: dirsek kemiği, pl: kość łokciowa, hi: अल्ना हड्डी, ko: 척골, vi: xương trụ, id: tulang hasta, ar: الزند }
+    picture: scene ulna background=green
 
   - id: tibia
     term: tibia
@@ -280,6 +303,7 @@ terms:
       - toColleague: Check for oedema by pressing on the front of the lower leg, over the [tibia].
       - inNotes: Car bumper struck just below knee, fracturing the plateau of the [tibia].
     translations: { es: tibia, pt: tíbia, fr: tibia, de: Schienbein, ru: большеберцовая кость, it: tibia, tr: kaval kemiği, pl: kość piszczelowa, hi: टिबिया हड्डी, ko: 경골, vi: xương chày, id: tulang kering, ar: الظنبوب }
+    picture: lower-leg-bones(tint=orange).tibia
 
   - id: fibula
     term: fibula
@@ -291,6 +315,7 @@ terms:
       - toPatient: The [fibula] is the skinny bone beside your shin, and it carries very little weight.
       - inNotes: Below-knee cast pressing on the peroneal nerve at the neck of the [fibula].
     translations: { es: peroné, pt: fíbula, fr: péroné, de: Wadenbein, ru: малоберцовая кость, it: perone, tr: baldır kemiği, pl: kość strzałkowa, hi: फ़िबुला हड्डी, ko: 종아리뼈, vi: xương mác, id: tulang betis, ar: الشظية }
+    picture: lower-leg-bones(tint=orange).fibula
 
   - id: patella
     term: patella
@@ -303,6 +328,7 @@ terms:
       - toColleague: For the knee jerk, tap the tendon just below the [patella].
       - inNotes: Twisted knee while dancing; [patella] dislocated laterally and slid back on straightening.
     translations: { es: rótula, pt: patela, fr: rotule, de: Kniescheibe, ru: надколенник, it: rotula, tr: diz kapağı, pl: rzepka, hi: घुटने की कटोरी, ko: 슬개골, vi: xương bánh chè, id: tempurung lutut, ar: الرضفة }
+    picture: knee-section(tint=orange).patella
 
   - id: malleolus
     term: malleolus
@@ -315,6 +341,7 @@ terms:
       - toColleague: Feel for the posterior tibial pulse just behind the medial [malleolus].
       - toPatient: You've broken the [malleolus], that knobbly bit on the inside of your ankle.
     translations: { es: maléolo, pt: maléolo, fr: malléole, de: Fußknöchel, ru: лодыжка, it: malleolo, tr: malleol, pl: kostka, hi: टखने का उभार, ko: 복사뼈, vi: mắt cá, id: mata kaki, ar: الكعب }
+    picture: scene malleolus background=purple
 
   - id: metatarsal
     term: metatarsal
@@ -326,6 +353,7 @@ terms:
       - toPatient: Each toe connects to a long [metatarsal].
       - toColleague: After any twisted ankle, also press on the base of the fifth [metatarsal].
     translations: { es: metatarsiano, pt: metatarso, fr: métatarsien, de: Mittelfußknochen, ru: плюсневая кость, it: osso metatarsale, tr: ayak tarak kemiği, pl: kość śródstopia, hi: पंजे की लंबी हड्डी, ko: 중족골, vi: xương bàn chân, id: tulang telapak kaki, ar: عظم مشط القدم }
+    picture: foot-bones(tint=orange).metatarsal
 
   - id: mandible
     term: mandible
@@ -338,6 +366,7 @@ terms:
       - inNotes: Cannot close mouth after yawning; X-ray shows the [mandible] dislocated on both sides.
       - toColleague: Her lower denture won't stay in, because the [mandible] has lost so much bone.
     translations: { es: mandíbula, pt: mandíbula, fr: mandibule, de: Unterkiefer, ru: нижняя челюсть, it: mandibola, tr: alt çene kemiği, pl: żuchwa, hi: निचला जबड़ा, ko: 하악골, vi: xương hàm dưới, id: rahang bawah, ar: الفك السفلي }
+    picture: skull-side(tint=orange).mandible
 
   - id: bone-marrow
     term: bone marrow
@@ -349,6 +378,7 @@ terms:
       - fromPatient: My brother donated his [bone marrow] when I had leukaemia.
       - inNotes: All blood counts low; [bone marrow] aspirated from the posterior iliac crest.
     translations: { es: médula ósea, pt: medula óssea, fr: moelle osseuse, de: Knochenmark, ru: костный мозг, it: midollo osseo, tr: kemik iliği, pl: szpik kostny, hi: अस्थि मज्जा, ko: 골수, vi: tủy xương, id: sumsum tulang, ar: نخاع العظم }
+    picture: scene bone-marrow background=pink
 
   - id: deltoid
     term: deltoid
@@ -361,6 +391,7 @@ terms:
       - toColleague: After a shoulder dislocation, test the axillary nerve by checking sensation over the [deltoid].
       - toPatient: The injection goes into your [deltoid], the muscle that caps your shoulder.
     translations: { es: deltoides, pt: deltoide, fr: deltoïde, de: Deltamuskel, ru: дельтовидная мышца, it: deltoide, tr: deltoid kası, pl: mięsień naramienny, hi: डेल्टॉइड मांसपेशी, ko: 삼각근, vi: cơ delta, id: otot deltoid, ar: العضلة الدالية }
+    picture: shoulder-muscles.deltoid
 
   - id: biceps
     term: biceps
@@ -373,6 +404,7 @@ terms:
       - fromPatient: Something snapped during arm curls, and my [biceps] bunched up like Popeye's.
       - toColleague: In the elbow crease, the brachial pulse lies just medial to the [biceps] tendon.
     translations: { es: bíceps, pt: bíceps, fr: biceps, de: Bizeps, ru: бицепс, it: bicipite, tr: biseps, pl: mięsień dwugłowy ramienia, hi: बाइसेप्स, ko: 이두근, vi: cơ nhị đầu, id: otot bisep, ar: العضلة ذات الرأسين }
+    picture: arm-muscles.biceps
 
   - id: rotator-cuff
     term: rotator cuff
@@ -384,6 +416,7 @@ terms:
       - toPatient: These exercises strengthen your [rotator cuff], the four small muscles that steady the joint.
       - inNotes: Supraspinatus is torn, but the rest of the [rotator cuff] appears intact.
     translations: { es: manguito rotador, pt: manguito rotador, fr: coiffe des rotateurs, de: Rotatorenmanschette, ru: вращательная манжета плеча, it: cuffia dei rotatori, tr: rotator manşet, pl: stożek rotatorów, hi: रोटेटर कफ़, ko: 회전근개, vi: chóp xoay, id: manset rotator, ar: الكفة المدورة }
+    picture: rotator-cuff
 
   - id: quadriceps
     term: quadriceps
@@ -396,6 +429,7 @@ terms:
       - inNotes: Front of left thigh visibly thinner, due to wasting of the [quadriceps].
       - toColleague: There's a gap just above his kneecap, so he's ruptured his [quadriceps] tendon.
     translations: { es: cuádriceps, pt: quadríceps, fr: quadriceps, de: Quadrizeps, ru: четырёхглавая мышца бедра, it: quadricipite, tr: kuadriseps, pl: mięsień czworogłowy uda, hi: क्वाड्रिसेप्स, ko: 대퇴 사두근, vi: cơ tứ đầu đùi, id: otot kuadriseps, ar: العضلة رباعية الرؤوس }
+    picture: leg-muscles.quadriceps
 
   - id: hamstring
     term: hamstring
@@ -407,6 +441,7 @@ terms:
       - toPatient: Tight [hamstrings] make touching your toes difficult.
       - inNotes: Posterior thigh pain on resisted knee flexion, in keeping with a [hamstring] injury.
     translations: { es: isquiotibial, pt: isquiotibial, fr: ischio-jambier, de: hinterer Oberschenkelmuskel, ru: задняя мышца бедра, it: muscolo ischiocrurale, tr: arka uyluk kası, pl: mięsień kulszowo-goleniowy, hi: हैमस्ट्रिंग, ko: 햄스트링, vi: cơ đùi sau, id: otot paha belakang, ar: عضلة الفخذ الخلفية }
+    picture: leg-muscles.hamstring
 
   - id: achilles-tendon
     term: Achilles tendon
@@ -419,6 +454,7 @@ terms:
       - toColleague: Tap the [Achilles tendon] to get the ankle jerk.
       - inNotes: Foot does not move on squeezing the calf; ruptured [Achilles tendon] suspected.
     translations: { es: tendón de Aquiles, pt: tendão de Aquiles, fr: tendon d'Achille, de: Achillessehne, ru: ахиллово сухожилие, it: tendine d'Achille, tr: Aşil tendonu, pl: ścięgno Achillesa, hi: एड़ी की कंडरा, ko: 아킬레스건, vi: gân gót, id: tendon Achilles, ar: وتر أخيل }
+    picture: achilles-tendon(tint=blue).tendon+pointer
 
   - id: meniscus
     term: meniscus
@@ -432,6 +468,7 @@ terms:
       - toPatient: The [meniscus] is a rubbery, crescent-shaped shock absorber between your thigh bone and shin.
       - inNotes: McMurray's test positive; MRI confirms a bucket-handle tear of the medial [meniscus].
     translations: { es: menisco, pt: menisco, fr: ménisque, de: Meniskus, ru: мениск, it: menisco, tr: menisküs, pl: łąkotka, hi: मेनिस्कस, ko: 반월상 연골, vi: sụn chêm, id: meniskus, ar: الغضروف الهلالي }
+    picture: meniscus
 
   - id: anterior-cruciate-ligament
     term: anterior cruciate ligament
@@ -445,6 +482,7 @@ terms:
       - toPatient: We'll rebuild your knee's [anterior cruciate ligament].
       - toPatient: Two straps cross inside your knee, and you've torn the front one, the [anterior cruciate ligament].
     translations: { es: ligamento cruzado anterior, pt: ligamento cruzado anterior, fr: ligament croisé antérieur, de: vorderes Kreuzband, ru: передняя крестообразная связка, it: legamento crociato anteriore, tr: ön çapraz bağ, pl: więzadło krzyżowe przednie, hi: अग्र क्रूसिएट लिगामेंट, ko: 전방 십자 인대, vi: dây chằng chéo trước, id: ligamen krusiatum anterior, ar: الرباط الصليبي الأمامي }
+    picture: scene anterior-cruciate-ligament background=amber
 
   - id: fascia
     term: fascia
@@ -456,3 +494,4 @@ terms:
       - toPatient: Your swollen muscles are trapped inside a tight wrapping called [fascia], which we must cut open.
       - inNotes: Infection tracking along the deep [fascia], between the fat and the muscle; extensively debrided.
     translations: { es: fascia, pt: fáscia, fr: aponévrose, de: Faszie, ru: фасция, it: fascia, tr: fasya, pl: powięź, hi: प्रावरणी, ko: 근막, vi: cân cơ, id: fasia, ar: لفافة }
+    picture: muscle-section.fascia
