@@ -18,6 +18,7 @@ terms:
       - toPatient: For the [abdominal] examination, please lie flat and uncover your tummy.
       - toPatient: Gentle sit-ups will strengthen your [abdominal] muscles.
     translations: { es: abdominal, pt: abdominal, fr: abdominal, de: abdominell, ru: брюшной, it: addominale, tr: karınla ilgili, pl: brzuszny, hi: उदर संबंधी, ko: 복부의, vi: thuộc bụng, id: terkait perut, ar: بطني }
+    picture: scene abdominal background=green
 
   - id: stomach
     term: stomach
@@ -29,6 +30,7 @@ terms:
       - toColleague: He ate an hour ago, so his [stomach] is full and he could aspirate.
       - inNotes: X-ray shows tip of nasogastric tube below the diaphragm, in the [stomach].
     translations: { es: estómago, pt: estômago, fr: estomac, de: Magen, ru: желудок, it: stomaco, tr: mide, pl: żołądek, hi: आमाशय, ko: 위, vi: dạ dày, id: lambung, ar: المعدة }
+    picture: stomach background=blue
 
   - id: bowel
     term: bowel
@@ -41,6 +43,7 @@ terms:
       - fromPatient: I sent off a poo sample for [bowel] cancer screening.
       - toPatient: Since the back injury, have you lost control of your bladder or [bowel]?
     translations: { es: intestino, pt: intestino, fr: intestin, de: Darm, ru: кишечник, it: intestino, tr: bağırsak, pl: jelito, hi: आँत, ko: 장, vi: ruột, id: usus, ar: الأمعاء }
+    picture: bowel
 
   - id: bladder
     term: bladder
@@ -52,6 +55,7 @@ terms:
       - toPatient: The catheter will keep your [bladder] empty.
       - inNotes: No urine passed for twelve hours; distended [bladder] palpable up to the umbilicus.
     translations: { es: vejiga, pt: bexiga, fr: vessie, de: Harnblase, ru: мочевой пузырь, it: vescica, tr: mesane, pl: pęcherz moczowy, hi: मूत्राशय, ko: 방광, vi: bàng quang, id: kandung kemih, ar: المثانة }
+    picture: bladder
 
   - id: kidney
     term: kidney
@@ -63,6 +67,7 @@ terms:
       - fromPatient: I want to donate a [kidney] so my wife can come off dialysis.
       - inNotes: Renal ultrasound shows a 6 mm stone in the lower pole of the left [kidney].
     translations: { es: riñón, pt: rim, fr: rein, de: Niere, ru: почка, it: rene, tr: böbrek, pl: nerka, hi: गुर्दा, ko: 신장, vi: thận, id: ginjal, ar: الكلية }
+    picture: kidney background=amber
 
   - id: liver
     term: liver
@@ -74,6 +79,7 @@ terms:
       - inNotes: Firm [liver] edge palpable 4 cm below the right costal margin.
       - fromPatient: Hepatitis scarred my [liver] so badly that I needed a transplant.
     translations: { es: hígado, pt: fígado, fr: foie, de: Leber, ru: печень, it: fegato, tr: karaciğer, pl: wątroba, hi: यकृत, ko: 간, vi: gan, id: hati, ar: الكبد }
+    picture: liver
 
   - id: gallbladder
     term: gallbladder
@@ -86,6 +92,7 @@ terms:
       - fromPatient: Fatty food gave me such pain that they took my [gallbladder] out, stones and all.
       - inNotes: "[Gallbladder] not seen on ultrasound, in keeping with previous cholecystectomy."
     translations: { es: vesícula biliar, pt: vesícula biliar, fr: vésicule biliaire, de: Gallenblase, ru: жёлчный пузырь, it: colecisti, tr: safra kesesi, pl: pęcherzyk żółciowy, hi: पित्ताशय, ko: 담낭, vi: túi mật, id: kandung empedu, ar: المرارة }
+    picture: gallbladder background=pink
 
   - id: organ
     term: organ
@@ -97,6 +104,7 @@ terms:
       - fromPatient: Has it spread to any other [organs], like my liver or lungs?
       - inNotes: Trauma CT shows bruising of the abdominal wall but no injury to internal [organs].
     translations: { es: órgano, pt: órgão, fr: organe, de: Organ, ru: орган, it: organo, tr: organ, pl: narząd, hi: अंग, ko: 장기, vi: cơ quan, id: organ tubuh, ar: عضو }
+    picture: grid heart lungs liver kidney brain stomach
 
   - id: colon
     term: colon
@@ -109,6 +117,7 @@ terms:
       - inNotes: Scope passed to the caecum; two polyps removed from the sigmoid [colon].
       - toColleague: The X-ray shows stool filling her ascending, transverse and descending [colon].
     translations: { es: colon, pt: cólon, fr: côlon, de: Dickdarm, ru: ободочная кишка, it: colon, tr: kolon, pl: okrężnica, hi: बड़ी आँत, ko: 결장, vi: đại tràng, id: usus besar, ar: القولون }
+    picture: colon
 
   - id: small-bowel
     term: small bowel
@@ -122,6 +131,7 @@ terms:
       - toColleague: The duodenum, jejunum and ileum together make up the [small bowel].
       - inNotes: Central dilated loops of [small bowel], with a collapsed colon; obstruction likely.
     translations: { es: intestino delgado, pt: intestino delgado, fr: intestin grêle, de: Dünndarm, ru: тонкая кишка, it: intestino tenue, tr: ince bağırsak, pl: jelito cienkie, hi: छोटी आँत, ko: 소장, vi: ruột non, id: usus halus, ar: الأمعاء الدقيقة }
+    picture: bowel.small-bowel
 
   - id: intestine
     term: intestine
@@ -134,6 +144,7 @@ terms:
       - fromPatient: The surgeon said a loop of my [intestine] was trapped in the hernia.
       - toPatient: Threadworms live in the large [intestine] and come out at night to lay eggs.
     translations: { es: intestino, pt: intestino, fr: intestin, de: Darm, ru: кишка, it: intestino, tr: bağırsak, pl: jelito, hi: आंत्र, ko: 창자, vi: ruột, id: usus, ar: المعى }
+    picture: scene intestine background=green
 
   - id: gut
     term: gut
@@ -145,6 +156,7 @@ terms:
       - fromPatient: I eat live yoghurt every day, because it's supposed to be good for [gut] health.
       - toColleague: Give it intravenously, because he isn't absorbing anything from his [gut].
     translations: { es: tubo digestivo, pt: tubo digestivo, fr: tube digestif, de: Verdauungstrakt, ru: пищеварительный тракт, it: tubo digerente, tr: sindirim kanalı, pl: przewód pokarmowy, hi: पाचन नली, ko: 소화관, vi: đường ruột, id: saluran cerna, ar: القناة الهضمية }
+    picture: scene gut background=amber
 
   - id: gastric
     term: gastric
@@ -157,6 +169,7 @@ terms:
       - toColleague: Is his ulcer [gastric] or duodenal?
       - inNotes: Food still in stomach eight hours after eating, indicating delayed [gastric] emptying.
     translations: { es: gástrico, pt: gástrico, fr: gastrique, de: gastral, ru: желудочный, it: gastrico, tr: gastrik, pl: żołądkowy, hi: आमाशय संबंधी, ko: 위의, vi: thuộc dạ dày, id: terkait lambung, ar: معدي }
+    picture: scene gastric background=blue
 
   - id: oesophagus
     term: oesophagus
@@ -170,6 +183,7 @@ terms:
       - toColleague: A lump of steak is stuck in his [oesophagus]; he can breathe, but he can't swallow.
       - inNotes: Long history of reflux; endoscopy shows Barrett's [oesophagus] without dysplasia.
     translations: { es: esófago, pt: esôfago, fr: œsophage, de: Speiseröhre, ru: пищевод, it: esofago, tr: yemek borusu, pl: przełyk, hi: ग्रासनली, ko: 식도, vi: thực quản, id: kerongkongan, ar: المريء }
+    picture: oesophagus.tube
 
   - id: appendix
     term: appendix
@@ -181,6 +195,7 @@ terms:
       - toPatient: The [appendix] is a little worm-shaped pouch, low on the right of your tummy.
       - inNotes: Swollen [appendix] found behind the caecum; base tied and specimen removed.
     translations: { es: apéndice, pt: apêndice, fr: appendice, de: Wurmfortsatz, ru: аппендикс, it: appendice, tr: apandis, pl: wyrostek robaczkowy, hi: अपेंडिक्स, ko: 충수, vi: ruột thừa, id: usus buntu, ar: الزائدة الدودية }
+    picture: scene appendix background=blue
 
   - id: pancreas
     term: pancreas
@@ -192,6 +207,7 @@ terms:
       - inNotes: Painless jaundice; CT shows a mass in the head of the [pancreas].
       - fromPatient: My [pancreas] doesn't produce enough enzymes, so my poo is oily and floats.
     translations: { es: páncreas, pt: pâncreas, fr: pancréas, de: Bauchspeicheldrüse, ru: поджелудочная железа, it: pancreas, tr: pankreas, pl: trzustka, hi: अग्न्याशय, ko: 췌장, vi: tụy, id: pankreas, ar: البنكرياس }
+    picture: pancreas.gland
 
   - id: spleen
     term: spleen
@@ -203,6 +219,7 @@ terms:
       - fromPatient: I need extra vaccines because I have no [spleen].
       - toPatient: Glandular fever can enlarge your [spleen], so a rugby tackle could burst it.
     translations: { es: bazo, pt: baço, fr: rate, de: Milz, ru: селезёнка, it: milza, tr: dalak, pl: śledziona, hi: तिल्ली, ko: 비장, vi: lá lách, id: limpa, ar: الطحال }
+    picture: scene spleen background=amber
 
   - id: pelvic
     term: pelvic
@@ -214,6 +231,7 @@ terms:
       - toColleague: Her pubic bones have sprung apart in the crash, so keep the [pelvic] binder on.
       - inNotes: Chronic [pelvic] pain, felt low between the hips and worse during periods.
     translations: { es: pélvico, pt: pélvico, fr: pelvien, de: das Becken betreffend, ru: тазовый, it: pelvico, tr: pelvik, pl: miedniczny, hi: श्रोणि संबंधी, ko: 골반의, vi: thuộc vùng chậu, id: terkait panggul, ar: حوضي }
+    picture: scene pelvic background=amber
 
   - id: uterus
     term: uterus
@@ -227,6 +245,7 @@ terms:
       - toColleague: Her test's positive but the [uterus] is empty on scan, so it may be ectopic.
       - inNotes: Bimanual examination reveals a bulky, retroverted [uterus], probably due to fibroids.
     translations: { es: útero, pt: útero, fr: utérus, de: Uterus, ru: матка, it: utero, tr: uterus, pl: macica, hi: गर्भाशय, ko: 자궁, vi: tử cung, id: rahim, ar: الرحم }
+    picture: uterus
 
   - id: womb
     term: womb
@@ -238,6 +257,7 @@ terms:
       - toPatient: A period is simply the lining of your [womb] coming away.
       - fromPatient: I had my [womb] taken out at forty, so I've had no periods since.
     translations: { es: matriz, pt: útero, fr: utérus, de: Gebärmutter, ru: матка, it: utero, tr: rahim, pl: macica, hi: बच्चेदानी, ko: 자궁, vi: dạ con, id: kandungan, ar: الرحم }
+    picture: scene womb background=green
 
   - id: prostate
     term: prostate
@@ -249,6 +269,7 @@ terms:
       - inNotes: On rectal examination, [prostate] feels smooth and moderately enlarged.
       - fromPatient: Like most men my age, I'm up all night weeing because of my [prostate].
     translations: { es: próstata, pt: próstata, fr: prostate, de: Prostata, ru: предстательная железа, it: prostata, tr: prostat, pl: prostata, hi: प्रोस्टेट ग्रंथि, ko: 전립선, vi: tuyến tiền liệt, id: prostat, ar: البروستاتا }
+    picture: prostate.gland+pointer
 
   - id: rectum
     term: rectum
@@ -261,6 +282,7 @@ terms:
       - inNotes: Digital examination found the [rectum] loaded with hard faeces; enema given.
       - toColleague: The tumour is in her mid [rectum], eight centimetres from the anal verge.
     translations: { es: recto, pt: reto, fr: rectum, de: Mastdarm, ru: прямая кишка, it: retto, tr: rektum, pl: odbytnica, hi: मलाशय, ko: 직장, vi: trực tràng, id: rektum, ar: المستقيم }
+    picture: scene rectum background=green
 
   - id: anus
     term: anus
@@ -273,6 +295,7 @@ terms:
       - inNotes: "Newborn check: [anus] patent and normally positioned; meconium passed."
       - fromPatient: I can feel a pile just outside my [anus] whenever I wipe.
     translations: { es: ano, pt: ânus, fr: anus, de: After, ru: анус, it: ano, tr: anüs, pl: odbyt, hi: गुदा, ko: 항문, vi: hậu môn, id: dubur, ar: فتحة الشرج }
+    picture: rectum.anus+pointer
 
   - id: ovary
     term: ovary
@@ -284,6 +307,7 @@ terms:
       - fromPatient: They removed both my [ovaries], and I went straight into menopause.
       - inNotes: IVF monitoring scan shows six mature follicles in the right [ovary].
     translations: { es: ovario, pt: ovário, fr: ovaire, de: Eierstock, ru: яичник, it: ovaio, tr: yumurtalık, pl: jajnik, hi: अंडाशय, ko: 난소, vi: buồng trứng, id: indung telur, ar: المبيض }
+    picture: scene ovary background=purple
 
   - id: fallopian-tube
     term: fallopian tube
@@ -295,6 +319,7 @@ terms:
       - inNotes: Ectopic pregnancy found in the left [fallopian tube]; salpingectomy performed.
       - fromPatient: The dye test showed both my [fallopian tubes] are blocked, so we're trying IVF.
     translations: { es: trompa de Falopio, pt: tuba uterina, fr: trompe de Fallope, de: Eileiter, ru: маточная труба, it: tuba di Falloppio, tr: fallop tüpü, pl: jajowód, hi: डिंबवाहिनी नली, ko: 난관, vi: ống dẫn trứng, id: saluran telur, ar: قناة فالوب }
+    picture: scene fallopian-tube background=green
 
   - id: cervix
     term: cervix
@@ -307,6 +332,7 @@ terms:
       - inNotes: "[Cervix] looks healthy on speculum examination; smear taken from the os."
       - fromPatient: They put a stitch in my [cervix] to stop the baby coming too early.
     translations: { es: cuello uterino, pt: colo do útero, fr: col de l'utérus, de: Gebärmutterhals, ru: шейка матки, it: collo dell'utero, tr: rahim ağzı, pl: szyjka macicy, hi: गर्भाशय ग्रीवा, ko: 자궁 경부, vi: cổ tử cung, id: leher rahim, ar: عنق الرحم }
+    picture: uterus.cervix
 
   - id: vagina
     term: vagina
@@ -318,6 +344,7 @@ terms:
       - fromPatient: Since the menopause, the inside of my [vagina] is so dry that sex hurts.
       - inNotes: Retained tampon seen at the top of the [vagina] and removed with forceps.
     translations: { es: vagina, pt: vagina, fr: vagin, de: Scheide, ru: влагалище, it: vagina, tr: vajina, pl: pochwa, hi: योनि, ko: 질, vi: âm đạo, id: vagina, ar: المهبل }
+    picture: uterus.vagina
 
   - id: vulva
     term: vulva
@@ -330,6 +357,7 @@ terms:
       - toPatient: The labia are part of the [vulva].
       - inNotes: Shiny white patches on the [vulva], around clitoris and labia; possible lichen sclerosus.
     translations: { es: vulva, pt: vulva, fr: vulve, de: Vulva, ru: вульва, it: vulva, tr: vulva, pl: srom, hi: भग, ko: 외음부, vi: âm hộ, id: vulva, ar: الفرج }
+    picture: vulva
 
   - id: penis
     term: penis
@@ -341,6 +369,7 @@ terms:
       - fromPatient: I can't pull my foreskin back over the head of my [penis].
       - inNotes: Single painless ulcer on the shaft of the [penis]; syphilis serology sent.
     translations: { es: pene, pt: pênis, fr: pénis, de: Penis, ru: половой член, it: pene, tr: penis, pl: prącie, hi: शिश्न, ko: 음경, vi: dương vật, id: penis, ar: القضيب }
+    picture: male-pelvis.penis
 
   - id: testicle
     term: testicle
@@ -353,6 +382,7 @@ terms:
       - inNotes: Baby's left [testicle] undescended; felt in the groin rather than the scrotum.
       - fromPatient: I was checking myself in the shower, and my right [testicle] feels harder than the left.
     translations: { es: testículo, pt: testículo, fr: testicule, de: Hoden, ru: яичко, it: testicolo, tr: testis, pl: jądro, hi: वृषण, ko: 고환, vi: tinh hoàn, id: buah zakar, ar: الخصية }
+    picture: testicle.testis
 
   - id: scrotum
     term: scrotum
@@ -364,6 +394,7 @@ terms:
       - toPatient: Fluid has collected around the testicle, so one side of your [scrotum] looks swollen.
       - toColleague: His inguinal hernia is so large that it extends right down into the [scrotum].
     translations: { es: escroto, pt: escroto, fr: scrotum, de: Hodensack, ru: мошонка, it: scroto, tr: skrotum, pl: moszna, hi: अंडकोष की थैली, ko: 음낭, vi: bìu, id: kantong zakar, ar: كيس الصفن }
+    picture: testicle(skin=medium).scrotum+pointer background=green
 
   - id: urethra
     term: urethra
@@ -376,6 +407,7 @@ terms:
       - toColleague: Never inflate the catheter balloon while it's still in the [urethra].
       - toPatient: Women get more bladder infections because the female [urethra] is much shorter.
     translations: { es: uretra, pt: uretra, fr: urètre, de: Harnröhre, ru: мочеиспускательный канал, it: uretra, tr: üretra, pl: cewka moczowa, hi: मूत्रमार्ग, ko: 요도, vi: niệu đạo, id: uretra, ar: الإحليل }
+    picture: scene urethra background=blue
 
   - id: ureter
     term: ureter
@@ -387,6 +419,7 @@ terms:
       - inNotes: Stone has left the kidney and is lodged in the distal right [ureter].
       - toColleague: Before tying the uterine artery, find the [ureter], or you could obstruct her kidney.
     translations: { es: uréter, pt: ureter, fr: uretère, de: Harnleiter, ru: мочеточник, it: uretere, tr: üreter, pl: moczowód, hi: मूत्रवाहिनी, ko: 요관, vi: niệu quản, id: ureter, ar: الحالب }
+    picture: urinary-system.ureter
 
   - id: bile-duct
     term: bile duct
@@ -398,6 +431,7 @@ terms:
       - inNotes: Common [bile duct] dilated to 14 mm; stone extracted at ERCP.
       - toPatient: Rarely, gallbladder surgery injures the [bile duct], the main tube that drains your liver.
     translations: { es: conducto biliar, pt: ducto biliar, fr: voie biliaire, de: Gallengang, ru: жёлчный проток, it: dotto biliare, tr: safra kanalı, pl: przewód żółciowy, hi: पित्त नली, ko: 담관, vi: ống mật, id: saluran empedu, ar: القناة الصفراوية }
+    picture: biliary-tree.bile-duct
 
   - id: duodenum
     term: duodenum
@@ -410,6 +444,7 @@ terms:
       - inNotes: Scope passed through the pylorus; biopsies taken from the second part of the [duodenum].
       - toColleague: The [duodenum] curves like a C around the head of the pancreas.
     translations: { es: duodeno, pt: duodeno, fr: duodénum, de: Zwölffingerdarm, ru: двенадцатиперстная кишка, it: duodeno, tr: onikiparmak bağırsağı, pl: dwunastnica, hi: ग्रहणी, ko: 십이지장, vi: tá tràng, id: usus dua belas jari, ar: الاثنا عشر }
+    picture: duodenum.loop
 
   - id: perineum
     term: perineum
@@ -421,6 +456,7 @@ terms:
       - toPatient: Your [perineum] is the skin between your vagina and your back passage.
       - toColleague: He fell astride his bike's crossbar and has a bruised [perineum], just behind the scrotum.
     translations: { es: periné, pt: períneo, fr: périnée, de: Damm, ru: промежность, it: perineo, tr: perine, pl: krocze, hi: मूलाधार, ko: 회음부, vi: tầng sinh môn, id: perineum, ar: العجان }
+    picture: scene perineum background=green
 
   - id: pelvic-floor
     term: pelvic floor
@@ -432,6 +468,7 @@ terms:
       - fromPatient: After three babies, my [pelvic floor] is so weak that I daren't sneeze.
       - toPatient: Think of your [pelvic floor] as a hammock that supports your bladder, womb and bowel.
     translations: { es: suelo pélvico, pt: assoalho pélvico, fr: plancher pelvien, de: Beckenboden, ru: тазовое дно, it: pavimento pelvico, tr: pelvik taban, pl: dno miednicy, hi: श्रोणि तल, ko: 골반저, vi: sàn chậu, id: dasar panggul, ar: قاع الحوض }
+    picture: pelvic-floor
 
   - id: sphincter
     term: sphincter
@@ -443,6 +480,7 @@ terms:
       - toPatient: A ring of muscle, called a [sphincter], should keep the top of your stomach shut.
       - toColleague: His urinary [sphincter] was damaged during the prostatectomy, so he leaks constantly.
     translations: { es: esfínter, pt: esfíncter, fr: sphincter, de: Schließmuskel, ru: сфинктер, it: sfintere, tr: sfinkter, pl: zwieracz, hi: अवरोधिनी पेशी, ko: 괄약근, vi: cơ thắt, id: sfingter, ar: العضلة العاصرة }
+    picture: sphincter
 
   - id: peritoneum
     term: peritoneum
@@ -455,6 +493,7 @@ terms:
       - toPatient: This kind of dialysis uses a membrane in your abdomen, the [peritoneum], as a filter.
       - inNotes: Muscle layers split and [peritoneum] opened, releasing free fluid from the abdominal cavity.
     translations: { es: peritoneo, pt: peritônio, fr: péritoine, de: Bauchfell, ru: брюшина, it: peritoneo, tr: periton, pl: otrzewna, hi: उदरावरण, ko: 복막, vi: phúc mạc, id: selaput perut, ar: الصفاق }
+    picture: scene peritoneum background=purple
 
   - id: adrenal-gland
     term: adrenal gland
@@ -467,3 +506,4 @@ terms:
       - toPatient: After months on steroids, your own [adrenal glands] need time to start making cortisol again.
       - inNotes: Episodic hypertension and sweating; CT shows a phaeochromocytoma in the left [adrenal gland].
     translations: { es: glándula suprarrenal, pt: glândula suprarrenal, fr: glande surrénale, de: Nebenniere, ru: надпочечник, it: ghiandola surrenale, tr: böbrek üstü bezi, pl: nadnercze, hi: अधिवृक्क ग्रंथि, ko: 부신, vi: tuyến thượng thận, id: kelenjar adrenal, ar: الغدة الكظرية }
+    picture: adrenal-gland.gland
