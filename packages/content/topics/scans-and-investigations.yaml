@@ -70,7 +70,7 @@ terms:
     synonymIds: [doppler]
     acceptedWarnings: { wrong-stress: The first syllable has primary stress; CMUdict is incorrect. }
     examples:
-      - toPatient: The gel for the [ultrasound] will feel cold.
+      - toPatient: The [ultrasound] gel will feel cold on your tummy.
       - toColleague: Pass me the [ultrasound] probe, and I'll look for a vein.
       - inNotes: Pregnant, so radiation avoided; bedside [ultrasound] shows several gallstones.
     translations: { es: ecografía, pt: ultrassom, fr: échographie, de: Ultraschall, ru: УЗИ, it: ecografia, tr: ultrason, pl: USG, hi: अल्ट्रासाउंड, ko: 초음파 검사, vi: siêu âm, id: ultrasonografi, ar: تصوير بالموجات فوق الصوتية }
@@ -171,7 +171,7 @@ terms:
       - toColleague: He's vomiting blood and needs an emergency [endoscopy].
       - inNotes: Upper GI [endoscopy] found three oesophageal varices, which were banded.
     translations: { es: endoscopia, pt: endoscopia, fr: endoscopie, de: Endoskopie, ru: эндоскопия, it: endoscopia, tr: endoskopi, pl: endoskopia, hi: एंडोस्कोपी, ko: 내시경 검사, vi: nội soi, id: endoskopi, ar: تنظير داخلي }
-    picture: stomach+scope
+    picture: scene endoscopy
 
   - id: colonoscopy
     term: colonoscopy
@@ -223,7 +223,7 @@ terms:
     variants: [us: spinal tap, abbreviation: LP]
     examples:
       - toColleague: We need a [lumbar puncture] to confirm meningitis.
-      - toPatient: For the [lumbar puncture], curl up on your side so the needle can pass between vertebrae.
+      - toPatient: For the [lumbar puncture], curl up on your side while I numb your lower back.
       - inNotes: Clear cerebrospinal fluid obtained at [lumbar puncture]; opening pressure normal.
     translations: { es: punción lumbar, pt: punção lombar, fr: ponction lombaire, de: Lumbalpunktion, ru: люмбальная пункция, it: puntura lombare, tr: lomber ponksiyon, pl: nakłucie lędźwiowe, hi: लम्बर पंक्चर, ko: 요추 천자, vi: chọc dò dịch não tủy, id: pungsi lumbal, ar: بزل قطني }
     picture: scene lumbar-puncture background=green
@@ -317,7 +317,7 @@ terms:
     synonymIds: [nodule, mass, lesion]
     examples:
       - toPatient: The X-ray shows a [shadow] on your left lung.
-      - fromPatient: They said there's a [shadow] on my X-ray; does that mean cancer?
+      - fromPatient: I've smoked for forty years, so could this [shadow] on my lung be cancer?
       - inNotes: Faint, hazy [shadow] at right apex persists on repeat film; CT advised.
     translations: { es: mancha, pt: mancha, fr: tache, de: Schatten, ru: затемнение, it: ombra, tr: leke, pl: cień, hi: धब्बा, ko: 음영, vi: bóng mờ, id: bercak, ar: ظل }
     picture: chest-x-ray-shadow+pointer@right-lung
@@ -410,12 +410,13 @@ terms:
     definition: A look inside the airways of the lungs with a thin camera.
     layTerm: a camera test of your lungs
     wordParts: [bronch-, -scopy]
+    synonymIds: [endoscopy]
     examples:
       - toPatient: The [bronchoscopy] may make you cough, as the camera passes down your windpipe.
       - toColleague: The inhaled peanut was removed at [bronchoscopy].
       - inNotes: Left lung collapsed; large mucus plug cleared from the airway by bedside [bronchoscopy].
     translations: { es: broncoscopia, pt: broncoscopia, fr: bronchoscopie, de: Bronchoskopie, ru: бронхоскопия, it: broncoscopia, tr: bronkoskopi, pl: bronchoskopia, hi: ब्रोंकोस्कोपी, ko: 기관지 내시경, vi: nội soi phế quản, id: bronkoskopi, ar: تنظير القصبات }
-    picture: lungs+scope
+    picture: scene bronchoscopy
 
   - id: cystoscopy
     term: cystoscopy
@@ -424,6 +425,7 @@ terms:
     definition: An examination of the inside of the bladder with a thin camera.
     layTerm: a camera test of your bladder
     wordParts: [cyst-, -scopy]
+    synonymIds: [endoscopy]
     examples:
       - toPatient: A [cystoscopy] lets us look inside your bladder.
       - inNotes: Painless haematuria; flexible [cystoscopy] shows a small tumour near the left ureteric opening.
