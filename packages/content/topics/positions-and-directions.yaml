@@ -3,7 +3,7 @@ order: 76
 group: anatomy
 roles: [doctor, nurse, student]
 exams: [NCLEX, USMLE, PLAB]
-coverTermId: supine
+coverTermId: distal
 titles: { en: "Positions, directions and movements", es: "Posiciones, direcciones y movimientos", pt: "Posições, direções e movimentos", fr: "Positions, directions et mouvements", de: "Lagen, Richtungen und Bewegungen", ru: "Положения, направления и движения", it: "Posizioni, direzioni e movimenti", tr: "Pozisyonlar, yönler ve hareketler", pl: "Pozycje, kierunki i ruchy", hi: "स्थितियाँ, दिशाएँ और गतियाँ", ko: "체위, 방향과 움직임", vi: "Tư thế, hướng và cử động", id: "Posisi, arah, dan gerakan", ar: الوضعيات والاتجاهات والحركات }
 terms:
   - id: bilateral
@@ -19,6 +19,7 @@ terms:
       - toColleague: Is the hearing loss [bilateral] or just one-sided?
       - toPatient: Your letter says [bilateral] cataracts, which means that both eyes are affected.
     translations: { es: bilateral, pt: bilateral, fr: bilatéral, de: beidseitig, ru: двусторонний, it: bilaterale, tr: iki taraflı, pl: obustronny, hi: दोनों ओर का, ko: 양측의, vi: hai bên, id: kedua sisi, ar: ثنائي الجانب }
+    picture: scene bilateral background=blue
 
   - id: unilateral
     term: unilateral
@@ -32,6 +33,7 @@ terms:
       - toColleague: Cluster headache is strictly [unilateral], around one eye.
       - inNotes: Toddler with [unilateral] nasal discharge, the other nostril being clear; foreign body suspected.
     translations: { es: unilateral, pt: unilateral, fr: unilatéral, de: einseitig, ru: односторонний, it: monolaterale, tr: tek taraflı, pl: jednostronny, hi: एक ओर का, ko: 편측의, vi: một bên, id: satu sisi, ar: أحادي الجانب }
+    picture: scene unilateral background=amber
 
   - id: anterior
     term: anterior
@@ -44,6 +46,7 @@ terms:
       - inNotes: Seat belt bruising across [anterior] chest wall, over the sternum; back uninjured.
       - toColleague: There's ST elevation in V2 to V4, so it's an [anterior] infarct.
     translations: { es: anterior, pt: anterior, fr: antérieur, de: vorderer, ru: передний, it: anteriore, tr: ön, pl: przedni, hi: अग्र, ko: 전방의, vi: phía trước, id: bagian depan, ar: أمامي }
+    picture: scene anterior background=green
 
   - id: posterior
     term: posterior
@@ -58,6 +61,7 @@ terms:
       - inNotes: Baker's cyst felt on [posterior] aspect of knee.
       - toColleague: The blood's running down her throat from far back, so it's a [posterior] nosebleed.
     translations: { es: posterior, pt: posterior, fr: postérieur, de: hinterer, ru: задний, it: posteriore, tr: arka, pl: tylny, hi: पश्च, ko: 후방의, vi: phía sau, id: bagian belakang, ar: خلفي }
+    picture: scene posterior background=purple
 
   - id: lateral
     term: lateral
@@ -71,6 +75,7 @@ terms:
       - toColleague: Turn her onto her side, into the left [lateral] position.
       - toPatient: You've torn the [lateral] meniscus, the one on the outer side of your knee.
     translations: { es: lateral, pt: lateral, fr: latéral, de: seitlich, ru: латеральный, it: laterale, tr: dış yan, pl: boczny, hi: पार्श्व, ko: 외측의, vi: phía ngoài, id: sisi luar, ar: وحشي }
+    picture: scene lateral background=blue
 
   - id: medial
     term: medial
@@ -83,6 +88,7 @@ terms:
       - inNotes: Bunion on [medial] side of foot, at the base of the big toe.
       - toColleague: Her eye won't turn towards her nose, so the [medial] rectus is weak.
     translations: { es: medial, pt: medial, fr: médial, de: medial, ru: медиальный, it: mediale, tr: iç yan, pl: przyśrodkowy, hi: भीतरी ओर का, ko: 내측의, vi: phía trong, id: sisi dalam, ar: إنسي }
+    picture: scene medial background=green
 
   - id: distal
     term: distal
@@ -95,6 +101,7 @@ terms:
       - toColleague: After splinting his thigh, check the foot to confirm there's a pulse [distal] to the injury.
       - inNotes: Tumour in [distal] oesophagus, immediately above the stomach.
     translations: { es: distal, pt: distal, fr: distal, de: körperfern, ru: дистальный, it: distale, tr: distal, pl: dalszy, hi: दूरस्थ, ko: 원위의, vi: đầu xa, id: distal, ar: قاصٍ }
+    picture: scene distal background=amber
 
   - id: proximal
     term: proximal
@@ -107,6 +114,7 @@ terms:
       - toColleague: His hands are strong but his hips and shoulders aren't, so it's [proximal] weakness.
       - inNotes: Blockage in [proximal] right coronary artery, only 5 mm from its origin.
     translations: { es: proximal, pt: proximal, fr: proximal, de: körpernah, ru: проксимальный, it: prossimale, tr: proksimal, pl: bliższy, hi: समीपस्थ, ko: 근위의, vi: đầu gần, id: proksimal, ar: دانٍ }
+    picture: scene proximal background=blue
 
   - id: supine
     term: supine
@@ -119,6 +127,7 @@ terms:
       - inNotes: Sleep study shows apnoeas only when [supine]; advised to avoid lying on his back.
       - toColleague: Don't leave a heavily pregnant woman [supine], because the uterus presses on her vena cava.
     translations: { es: en decúbito supino, pt: em decúbito dorsal, fr: en décubitus dorsal, de: in Rückenlage, ru: лёжа на спине, it: supino, tr: sırtüstü, pl: leżący na plecach, hi: पीठ के बल लेटा, ko: 앙와위의, vi: nằm ngửa, id: telentang, ar: مستلقٍ على الظهر }
+    picture: scene supine background=green
 
   - id: prone
     term: prone
@@ -131,6 +140,7 @@ terms:
       - inNotes: Severe ARDS; turned [prone] for sixteen hours, with face and chest padded.
       - toPatient: Lying [prone], on your tummy, can help more oxygen reach the back of your lungs.
     translations: { es: en decúbito prono, pt: em decúbito ventral, fr: en décubitus ventral, de: in Bauchlage, ru: лёжа на животе, it: prono, tr: yüzüstü, pl: leżący na brzuchu, hi: पेट के बल लेटा, ko: 복와위의, vi: nằm sấp, id: tengkurap, ar: منبطح }
+    picture: scene prone background=purple
 
   - id: upright
     term: upright
@@ -142,6 +152,7 @@ terms:
       - fromPatient: I can only breathe if I'm bolt [upright]; even leaning back a little is impossible.
       - toPatient: After this tablet, stay [upright], either sitting or standing, so it doesn't irritate your gullet.
     translations: { es: erguido, pt: ereto, fr: bien droit, de: aufrecht, ru: в вертикальном положении, it: eretto, tr: dik, pl: wyprostowany, hi: सीधा, ko: 똑바로 세운, vi: thẳng người, id: tegak, ar: منتصب القامة }
+    picture: scene upright background=amber
 
   - id: semi-recumbent
     term: semi-recumbent
@@ -155,6 +166,7 @@ terms:
       - inNotes: Ventilated patient nursed [semi-recumbent], with bed head raised 30 degrees to reduce aspiration.
       - toColleague: She can't lie flat or sit straight, so examine her [semi-recumbent], halfway between.
     translations: { es: semiincorporado, pt: semissentado, fr: demi-assis, de: halbsitzend, ru: полулёжа, it: semiseduto, tr: yarı oturur, pl: w pozycji półleżącej, hi: अधलेटा, ko: 반좌위의, vi: nửa nằm nửa ngồi, id: setengah duduk, ar: شبه مستلقٍ }
+    picture: scene semi-recumbent background=pink
 
   - id: peripheral
     term: peripheral
@@ -167,6 +179,7 @@ terms:
       - inNotes: Fingers and toes blue but tongue pink, indicating [peripheral] cyanosis only.
       - toPatient: Glaucoma first affects your [peripheral] vision, at the very edges of what you see.
     translations: { es: periférico, pt: periférico, fr: périphérique, de: peripher, ru: периферический, it: periferico, tr: periferik, pl: obwodowy, hi: परिधीय, ko: 말초의, vi: ngoại biên, id: perifer, ar: محيطي }
+    picture: scene peripheral background=blue
 
   - id: superficial
     term: superficial
@@ -180,6 +193,7 @@ terms:
       - toPatient: The cut is only [superficial], so it hasn't gone past the top layer of skin.
       - inNotes: Clot confined to a [superficial] vein just under the skin; deep veins clear.
     translations: { es: superficial, pt: superficial, fr: superficiel, de: oberflächlich, ru: поверхностный, it: superficiale, tr: yüzeyel, pl: powierzchowny, hi: सतही, ko: 표재성의, vi: nông, id: superfisial, ar: سطحي }
+    picture: scene superficial background=green
 
   - id: superior
     term: superior
@@ -192,6 +206,7 @@ terms:
       - inNotes: Laceration on forehead, 2 cm [superior] to the right eyebrow.
       - toColleague: The adrenal sits on top, at the [superior] pole of the kidney.
     translations: { es: superior, pt: superior, fr: supérieur, de: oberer, ru: верхний, it: superiore, tr: üst, pl: górny, hi: ऊपरी, ko: 상부의, vi: phía trên, id: bagian atas, ar: علوي }
+    picture: scene superior background=purple
 
   - id: inferior
     term: inferior
@@ -204,6 +219,7 @@ terms:
       - toPatient: An [inferior] heart attack isn't a lesser one; it affects the bottom of the heart.
       - inNotes: Bruise on upper shin, 3 cm [inferior] to the patella.
     translations: { es: inferior, pt: inferior, fr: inférieur, de: unterer, ru: нижний, it: inferiore, tr: alt, pl: dolny, hi: निचला, ko: 하부의, vi: phía dưới, id: bagian bawah, ar: سفلي }
+    picture: scene inferior background=green
 
   - id: lumbar
     term: lumbar
@@ -216,6 +232,7 @@ terms:
       - fromPatient: A [lumbar] cushion behind my waist makes driving much more comfortable.
       - inNotes: Fifth [lumbar] vertebra has slipped forward on the sacrum.
     translations: { es: lumbar, pt: lombar, fr: lombaire, de: lumbal, ru: поясничный, it: lombare, tr: lomber, pl: lędźwiowy, hi: कमर का, ko: 요추의, vi: thuộc thắt lưng, id: lumbal, ar: قطني }
+    picture: scene lumbar background=blue
 
   - id: cervical
     term: cervical
@@ -228,6 +245,7 @@ terms:
       - inNotes: Sore throat with tender [cervical] lymph nodes.
       - toPatient: On this report, [cervical] refers to the bones in your neck, not to your womb.
     translations: { es: cervical, pt: cervical, fr: cervical, de: zervikal, ru: шейный, it: cervicale, tr: servikal, pl: szyjny, hi: ग्रीवा संबंधी, ko: 경부의, vi: thuộc cổ, id: servikal, ar: عنقي }
+    picture: scene cervical background=green
 
   - id: thoracic
     term: thoracic
@@ -240,6 +258,7 @@ terms:
       - inNotes: Tender over the [thoracic] spine, between the shoulder blades.
       - toColleague: Count the ribs, because each pair attaches to one of the twelve [thoracic] vertebrae.
     translations: { es: torácico, pt: torácico, fr: thoracique, de: thorakal, ru: грудной, it: toracico, tr: torasik, pl: piersiowy, hi: वक्षीय, ko: 흉부의, vi: thuộc lồng ngực, id: torakal, ar: صدري }
+    picture: scene thoracic background=purple
 
   - id: cranial
     term: cranial
@@ -254,6 +273,7 @@ terms:
       - toPatient: The [cranial] ultrasound looks at your baby's brain through the soft spot on her head.
       - toColleague: Point the spinal needle in a slightly [cranial] direction, towards his head.
     translations: { es: craneal, pt: craniano, fr: crânien, de: kranial, ru: черепной, it: cranico, tr: kraniyal, pl: czaszkowy, hi: कपालीय, ko: 두개의, vi: thuộc sọ, id: kranial, ar: قحفي }
+    picture: scene cranial background=amber
 
   - id: midline
     term: midline
@@ -265,6 +285,7 @@ terms:
       - toColleague: Shingles stays on one half of the body, so it rarely crosses the [midline].
       - toColleague: The bleed has pushed her brain eight millimetres across the [midline], towards the left.
     translations: { es: línea media, pt: linha média, fr: ligne médiane, de: Mittellinie, ru: срединная линия, it: linea mediana, tr: orta hat, pl: linia pośrodkowa, hi: मध्य रेखा, ko: 정중선, vi: đường giữa, id: garis tengah, ar: الخط الناصف }
+    picture: scene midline background=pink
 
   - id: quadrant
     term: quadrant
@@ -276,6 +297,7 @@ terms:
       - inNotes: Abdomen soft, with bowel sounds heard in all four [quadrants].
       - inNotes: Firm 2 cm lump in the upper outer [quadrant] of the left breast.
     translations: { es: cuadrante, pt: quadrante, fr: quadrant, de: Quadrant, ru: квадрант, it: quadrante, tr: kadran, pl: kwadrant, hi: चतुर्थांश, ko: 사분면, vi: góc phần tư, id: kuadran, ar: ربع }
+    picture: abdomen-quadrants
 
   - id: transverse
     term: transverse
@@ -289,6 +311,7 @@ terms:
       - inNotes: Caesarean performed through a low [transverse] incision along the bikini line.
       - toColleague: The break goes straight across the shaft, so it's a [transverse] fracture rather than a spiral.
     translations: { es: transverso, pt: transverso, fr: transversal, de: quer, ru: поперечный, it: trasversale, tr: enine, pl: poprzeczny, hi: अनुप्रस्थ, ko: 가로 방향의, vi: ngang, id: melintang, ar: مستعرض }
+    picture: scene transverse background=green
 
   - id: dorsal
     term: dorsal
@@ -300,6 +323,7 @@ terms:
       - toColleague: Is the ganglion on the palmar or [dorsal] side?
       - inNotes: Dropped a weight on top of foot; [dorsal] swelling where the laces sit.
     translations: { es: dorsal, pt: dorsal, fr: dorsal, de: dorsal, ru: тыльный, it: dorsale, tr: dorsal, pl: grzbietowy, hi: पृष्ठीय, ko: 등 쪽의, vi: mặt mu, id: sisi punggung, ar: ظهري }
+    picture: scene dorsal background=blue
 
   - id: plantar
     term: plantar
@@ -312,6 +336,7 @@ terms:
       - inNotes: Trod on a drawing pin; small wound on [plantar] surface of the forefoot.
       - fromPatient: With this [plantar] fasciitis, the underside of my heel hurts when I first stand up.
     translations: { es: plantar, pt: plantar, fr: plantaire, de: plantar, ru: подошвенный, it: plantare, tr: ayak tabanına ait, pl: podeszwowy, hi: तलवे का, ko: 발바닥의, vi: thuộc gan chân, id: sisi telapak kaki, ar: أخمصي }
+    picture: scene plantar background=purple
 
   - id: contralateral
     term: contralateral
@@ -325,6 +350,7 @@ terms:
       - toColleague: Compare the injured knee with the [contralateral] one.
       - inNotes: Right mastectomy in 2019; now has a new lump in the [contralateral] breast.
     translations: { es: contralateral, pt: contralateral, fr: controlatéral, de: kontralateral, ru: контралатеральный, it: controlaterale, tr: karşı taraftaki, pl: przeciwstronny, hi: विपरीत ओर का, ko: 반대측의, vi: đối bên, id: kontralateral, ar: في الجانب المقابل }
+    picture: scene contralateral background=amber
 
   - id: ipsilateral
     term: ipsilateral
@@ -338,6 +364,7 @@ terms:
       - inNotes: Left breast cancer involving [ipsilateral] axillary nodes; right axilla clear.
       - toColleague: Cerebellar lesions cause [ipsilateral] signs, on the same side.
     translations: { es: homolateral, pt: ipsilateral, fr: homolatéral, de: gleichseitig, ru: ипсилатеральный, it: omolaterale, tr: aynı taraftaki, pl: tożstronny, hi: उसी ओर का, ko: 동측의, vi: cùng bên, id: sisi yang sama, ar: في الجانب نفسه }
+    picture: scene ipsilateral background=green
 
   - id: flexion
     term: flexion
@@ -350,6 +377,7 @@ terms:
       - inNotes: Forward [flexion] of spine limited; cannot touch toes.
       - toColleague: Test elbow [flexion] by asking her to pull her hand towards her shoulder.
     translations: { es: flexión, pt: flexão, fr: flexion, de: Beugung, ru: сгибание, it: flessione, tr: fleksiyon, pl: zgięcie, hi: आकुंचन, ko: 굴곡, vi: động tác gấp, id: fleksi, ar: ثني }
+    picture: scene flexion background=blue
 
   - id: extension
     term: extension
@@ -362,6 +390,7 @@ terms:
       - inNotes: Neck pain on [extension], when looking at the ceiling.
       - toPatient: Press your knee flat to the bed, because we need to get your [extension] back.
     translations: { es: extensión, pt: extensão, fr: extension, de: Streckung, ru: разгибание, it: estensione, tr: ekstansiyon, pl: wyprost, hi: जोड़ सीधा करना, ko: 신전, vi: động tác duỗi, id: ekstensi, ar: بسط }
+    picture: scene extension background=amber
 
   - id: abduction
     term: abduction
@@ -374,6 +403,7 @@ terms:
       - inNotes: Finger [abduction] weak; cannot spread fingers apart.
       - toPatient: This [abduction] pillow holds your legs apart, which protects your new hip.
     translations: { es: abducción, pt: abdução, fr: abduction, de: Abduktion, ru: отведение, it: abduzione, tr: abdüksiyon, pl: odwodzenie, hi: अपावर्तन, ko: 외전, vi: động tác dạng, id: abduksi, ar: تبعيد }
+    picture: scene abduction background=purple
 
   - id: adduction
     term: adduction
@@ -386,6 +416,7 @@ terms:
       - inNotes: Shoulder pain on [adduction], when bringing the arm across the chest.
       - toColleague: He can't grip paper between his straight fingers, so [adduction] is weak.
     translations: { es: aducción, pt: adução, fr: adduction, de: Adduktion, ru: приведение, it: adduzione, tr: addüksiyon, pl: przywodzenie, hi: अभिवर्तन, ko: 내전, vi: động tác khép, id: aduksi, ar: تقريب }
+    picture: scene adduction background=green
 
   - id: rotation
     term: rotation
@@ -398,6 +429,7 @@ terms:
       - toColleague: Her foot points outwards because the broken hip is lying in external [rotation].
       - toPatient: Twist at the waist so I can check [rotation].
     translations: { es: rotación, pt: rotação, fr: rotation, de: Drehung, ru: ротация, it: rotazione, tr: rotasyon, pl: rotacja, hi: घूर्णन, ko: 회전, vi: động tác xoay, id: rotasi, ar: تدوير }
+    picture: scene rotation background=blue
 
   - id: pronation
     term: pronation
@@ -409,6 +441,7 @@ terms:
       - inNotes: Forearm [pronation] limited since fracture; cannot lay hand palm-down on a keyboard.
       - toColleague: When he holds both palms up, the left one slowly turns over into [pronation].
     translations: { es: pronación, pt: pronação, fr: pronation, de: Pronation, ru: пронация, it: pronazione, tr: pronasyon, pl: nawracanie, hi: हथेली नीचे घुमाना, ko: 회내, vi: động tác sấp, id: pronasi, ar: كبّ }
+    picture: scene pronation background=blue
 
   - id: supination
     term: supination
@@ -420,6 +453,7 @@ terms:
       - inNotes: Loss of [supination]; cannot hold hand out flat to receive coins.
       - toColleague: Her biceps is ruptured, so [supination] is weak and she struggles to tighten screws.
     translations: { es: supinación, pt: supinação, fr: supination, de: Supination, ru: супинация, it: supinazione, tr: supinasyon, pl: odwracanie, hi: हथेली ऊपर घुमाना, ko: 회외, vi: động tác ngửa, id: supinasi, ar: استلقاء الساعد }
+    picture: scene supination background=green
 
   - id: dorsiflexion
     term: dorsiflexion
@@ -432,6 +466,7 @@ terms:
       - inNotes: Can stand on tiptoe but not on heels; left [dorsiflexion] power is 2/5.
       - toPatient: Pull your toes up towards your nose; that movement is called [dorsiflexion].
     translations: { es: flexión dorsal, pt: dorsiflexão, fr: flexion dorsale, de: Dorsalextension, ru: тыльное сгибание, it: dorsiflessione, tr: dorsifleksiyon, pl: zgięcie grzbietowe, hi: पंजा ऊपर मोड़ना, ko: 발등 굽힘, vi: gập mu bàn chân, id: dorsofleksi, ar: ثني ظهري }
+    picture: scene dorsiflexion background=amber
 
   - id: lithotomy
     term: lithotomy
@@ -444,6 +479,7 @@ terms:
       - inNotes: Positioned in [lithotomy] for prostate resection, with both leg supports well padded.
       - toColleague: When you take him out of [lithotomy], lower both legs slowly and together.
     translations: { es: posición de litotomía, pt: posição de litotomia, fr: position gynécologique, de: Steinschnittlage, ru: литотомическое положение, it: posizione litotomica, tr: litotomi pozisyonu, pl: pozycja litotomijna, hi: लिथोटॉमी स्थिति, ko: 쇄석위, vi: tư thế sản khoa, id: posisi litotomi, ar: وضعية بضع الحصاة }
+    picture: inpatient(pose=lithotomy,age=older) background=blue
 
   - id: trendelenburg
     term: Trendelenburg
@@ -456,3 +492,4 @@ terms:
       - inNotes: Placed in [Trendelenburg] to fill the neck veins before central line insertion.
       - toColleague: Her face is puffy after four hours tilted in steep [Trendelenburg] for robotic surgery.
     translations: { es: posición de Trendelenburg, pt: posição de Trendelenburg, fr: position de Trendelenburg, de: Kopftieflage, ru: положение Тренделенбурга, it: posizione di Trendelenburg, tr: Trendelenburg pozisyonu, pl: pozycja Trendelenburga, hi: ट्रेंडेलनबर्ग स्थिति, ko: 트렌델렌부르크 자세, vi: tư thế đầu thấp, id: posisi Trendelenburg, ar: وضعية ترندلنبورغ }
+    picture: scene trendelenburg background=green
