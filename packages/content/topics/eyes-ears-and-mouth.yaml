@@ -16,6 +16,7 @@ terms:
       - toColleague: He opens his [eyes] when I call his name, but he doesn't look at me.
       - inNotes: Blind in right [eye] since a childhood injury; sees well with the left.
     translations: { es: ojo, pt: olho, fr: œil, de: Auge, ru: глаз, it: occhio, tr: göz, pl: oko, hi: आँख, ko: 눈, vi: mắt, id: mata, ar: العين }
+    picture: eye
 
   - id: mouth
     term: mouth
@@ -27,6 +28,7 @@ terms:
       - fromPatient: She's at the age where she puts everything in her [mouth] and chews it.
       - inNotes: Food left in [mouth] after lunch; removed, and teeth and tongue cleaned.
     translations: { es: boca, pt: boca, fr: bouche, de: Mund, ru: рот, it: bocca, tr: ağız, pl: jama ustna, hi: मुँह, ko: 입, vi: miệng, id: mulut, ar: الفم }
+    picture: mouth
 
   - id: throat
     term: throat
@@ -39,6 +41,7 @@ terms:
       - fromPatient: There's a fish bone stuck in my [throat].
       - inNotes: Coughs and clears her [throat] after every sip; swallow assessment requested.
     translations: { es: garganta, pt: garganta, fr: gorge, de: Kehle, ru: горло, it: gola, tr: boğaz, pl: gardło, hi: गला, ko: 목구멍, vi: họng, id: tenggorokan, ar: الحلق }
+    picture: scene throat background=green
 
   - id: ear
     term: ear
@@ -50,6 +53,7 @@ terms:
       - toPatient: I'm going to whisper a number into each [ear], and I'd like you to repeat it.
       - toPatient: Your vertigo is coming from the balance organ in your inner [ear].
     translations: { es: oído, pt: ouvido, fr: oreille, de: Ohr, ru: ухо, it: orecchio, tr: kulak, pl: ucho, hi: कान, ko: 귀, vi: tai, id: telinga, ar: الأذن }
+    picture: ear
 
   - id: nose
     term: nose
@@ -61,6 +65,7 @@ terms:
       - fromPatient: My [nose] has been crooked since I broke it, and I can hardly smell anything.
       - inNotes: Skin red over the bridge of the [nose], where the CPAP mask presses.
     translations: { es: nariz, pt: nariz, fr: nez, de: Nase, ru: нос, it: naso, tr: burun, pl: nos, hi: नाक, ko: 코, vi: mũi, id: hidung, ar: الأنف }
+    picture: nose
 
   - id: pupil
     term: pupil
@@ -72,6 +77,7 @@ terms:
       - toPatient: I'll shine this torch in your eyes to see whether your [pupils] get smaller.
       - inNotes: Drowsy with pinpoint [pupils]; opioid toxicity suspected.
     translations: { es: pupila, pt: pupila, fr: pupille, de: Pupille, ru: зрачок, it: pupilla, tr: göz bebeği, pl: źrenica, hi: पुतली, ko: 동공, vi: đồng tử, id: pupil, ar: الحدقة }
+    picture: scene pupil background=purple
 
   - id: tongue
     term: tongue
@@ -83,6 +89,7 @@ terms:
       - fromPatient: I bit my [tongue] during the seizure.
       - toColleague: He's unconscious and snoring because his [tongue] has fallen back and is blocking his airway.
     translations: { es: lengua, pt: língua, fr: langue, de: Zunge, ru: язык, it: lingua, tr: dil, pl: język, hi: जीभ, ko: 혀, vi: lưỡi, id: lidah, ar: اللسان }
+    picture: tongue
 
   - id: tooth
     term: tooth
@@ -94,6 +101,7 @@ terms:
       - toPatient: I'll tap each [tooth] in turn; tell me which one hurts when you chew.
       - inNotes: Anaesthetist warned about one loose upper [tooth] before intubation.
     translations: { es: diente, pt: dente, fr: dent, de: Zahn, ru: зуб, it: dente, tr: diş, pl: ząb, hi: दाँत, ko: 치아, vi: răng, id: gigi, ar: سن }
+    picture: tooth
 
   - id: lip
     term: lip
@@ -105,6 +113,7 @@ terms:
       - toPatient: Seal your [lips] tightly around the mouthpiece, so that no air escapes.
       - inNotes: Mouth care given and balm applied to dry, cracked [lips].
     translations: { es: labio, pt: lábio, fr: lèvre, de: Lippe, ru: губа, it: labbro, tr: dudak, pl: warga, hi: होंठ, ko: 입술, vi: môi, id: bibir, ar: شفة }
+    picture: lips
 
   - id: gums
     term: gums
@@ -116,6 +125,7 @@ terms:
       - fromPatient: My teeth look longer now that my [gums] have shrunk back.
       - inNotes: No teeth; dentures removed overnight and [gums] cleaned with a soft brush.
     translations: { es: encías, pt: gengivas, fr: gencives, de: Zahnfleisch, ru: дёсны, it: gengive, tr: diş etleri, pl: dziąsła, hi: मसूड़े, ko: 잇몸, vi: nướu, id: gusi, ar: اللثة }
+    picture: scene gums background=blue
 
   - id: jaw
     term: jaw
@@ -128,6 +138,7 @@ terms:
       - inNotes: Punched on the chin; teeth no longer meet properly, so [jaw] may be fractured.
       - toPatient: Unclench your teeth and let your lower [jaw] hang loose.
     translations: { es: mandíbula, pt: mandíbula, fr: mâchoire, de: Kiefer, ru: челюсть, it: mascella, tr: çene, pl: szczęka, hi: जबड़ा, ko: 턱, vi: hàm, id: rahang, ar: الفك }
+    picture: scene jaw background=green
 
   - id: nasal
     term: nasal
@@ -141,6 +152,7 @@ terms:
       - inNotes: Cannot smell and breathes through mouth; large [nasal] polyps on both sides.
       - toColleague: She wants to eat, so swap her oxygen mask for [nasal] prongs.
     translations: { es: nasal, pt: nasal, fr: nasal, de: nasal, ru: носовой, it: nasale, tr: nazal, pl: nosowy, hi: नाक संबंधी, ko: 코의, vi: thuộc mũi, id: terkait hidung, ar: أنفي }
+    picture: scene nasal background=purple
 
   - id: nostril
     term: nostril
@@ -152,6 +164,7 @@ terms:
       - inNotes: Nasogastric tube passed via right [nostril] and taped at 58 cm.
       - fromPatient: He's pushed a pea up his left [nostril].
     translations: { es: orificio nasal, pt: narina, fr: narine, de: Nasenloch, ru: ноздря, it: narice, tr: burun deliği, pl: nozdrze, hi: नथुना, ko: 콧구멍, vi: lỗ mũi, id: lubang hidung, ar: فتحة الأنف }
+    picture: scene nostril background=green
 
   - id: eyelid
     term: eyelid
@@ -163,6 +176,7 @@ terms:
       - fromPatient: My upper [eyelid] is so swollen that I can't blink.
       - inNotes: Left ptosis, with the drooping [eyelid] covering half of the pupil.
     translations: { es: párpado, pt: pálpebra, fr: paupière, de: Augenlid, ru: веко, it: palpebra, tr: göz kapağı, pl: powieka, hi: पलक, ko: 눈꺼풀, vi: mí mắt, id: kelopak mata, ar: الجفن }
+    picture: scene eyelid background=blue
 
   - id: tonsils
     term: tonsils
@@ -174,6 +188,7 @@ terms:
       - inNotes: Throat red; both [tonsils] enlarged and almost touching, with white exudate.
       - toPatient: I can see pus on both of your [tonsils].
     translations: { es: amígdalas, pt: amígdalas, fr: amygdales, de: Mandeln, ru: миндалины, it: tonsille, tr: bademcikler, pl: migdałki, hi: टॉन्सिल, ko: 편도, vi: amiđan, id: amandel, ar: اللوزتان }
+    picture: scene tonsils background=green
 
   - id: eardrum
     term: eardrum
@@ -186,6 +201,7 @@ terms:
       - fromPatient: I think the explosion has burst my [eardrum].
       - toPatient: A grommet is a tiny tube that sits in the [eardrum] and lets air through.
     translations: { es: tímpano, pt: tímpano, fr: tympan, de: Trommelfell, ru: барабанная перепонка, it: timpano, tr: kulak zarı, pl: błona bębenkowa, hi: कान का पर्दा, ko: 고막, vi: màng nhĩ, id: gendang telinga, ar: طبلة الأذن }
+    picture: scene eardrum background=purple
 
   - id: ear-canal
     term: ear canal
@@ -198,6 +214,7 @@ terms:
       - toColleague: Pull the pinna up and back to straighten the [ear canal].
       - inNotes: Otitis externa; [ear canal] so swollen and narrow that the drum cannot be seen.
     translations: { es: conducto auditivo, pt: canal auditivo, fr: conduit auditif, de: Gehörgang, ru: слуховой проход, it: condotto uditivo, tr: dış kulak yolu, pl: przewód słuchowy, hi: कान की नली, ko: 외이도, vi: ống tai, id: liang telinga, ar: قناة الأذن }
+    picture: scene ear-canal background=blue
 
   - id: earlobe
     term: earlobe
@@ -209,6 +226,7 @@ terms:
       - toColleague: His fingers are too cold for a reading, so clip the sats probe to his [earlobe].
       - inNotes: Stud embedded in left [earlobe] a week after piercing; removed under local anaesthetic.
     translations: { es: lóbulo de la oreja, pt: lóbulo da orelha, fr: lobe de l'oreille, de: Ohrläppchen, ru: мочка уха, it: lobo dell'orecchio, tr: kulak memesi, pl: płatek ucha, hi: कान की लौ, ko: 귓불, vi: dái tai, id: cuping telinga, ar: شحمة الأذن }
+    picture: scene earlobe background=blue
 
   - id: sinus
     term: sinus
@@ -220,6 +238,7 @@ terms:
       - fromPatient: When my [sinuses] are blocked, my whole face aches if I bend forward.
       - inNotes: Tender over right cheek; CT shows fluid in the maxillary [sinus].
     translations: { es: seno paranasal, pt: seio da face, fr: sinus, de: Nasennebenhöhle, ru: околоносовая пазуха, it: seno paranasale, tr: sinüs, pl: zatoka przynosowa, hi: साइनस, ko: 부비동, vi: xoang, id: rongga sinus, ar: جيب أنفي }
+    picture: sinuses
 
   - id: cornea
     term: cornea
@@ -231,6 +250,7 @@ terms:
       - inNotes: Slept in contact lenses; fluorescein shows a 2 mm ulcer on the left [cornea].
       - fromPatient: My sight was restored by a donated [cornea].
     translations: { es: córnea, pt: córnea, fr: cornée, de: Hornhaut, ru: роговица, it: cornea, tr: kornea, pl: rogówka, hi: कॉर्निया, ko: 각막, vi: giác mạc, id: kornea, ar: القرنية }
+    picture: scene cornea background=amber
 
   - id: retina
     term: retina
@@ -242,6 +262,7 @@ terms:
       - fromPatient: I had emergency surgery for a detached [retina].
       - inNotes: New floaters; dilated fundoscopy shows a small tear in the peripheral [retina].
     translations: { es: retina, pt: retina, fr: rétine, de: Netzhaut, ru: сетчатка, it: retina, tr: retina, pl: siatkówka, hi: दृष्टिपटल, ko: 망막, vi: võng mạc, id: retina, ar: الشبكية }
+    picture: scene retina background=purple
 
   - id: lens
     term: lens
@@ -253,6 +274,7 @@ terms:
       - toPatient: You need reading glasses because the [lens] inside your eye has stiffened and can't focus.
       - inNotes: Day one after cataract extraction; artificial [lens] well centred behind the pupil.
     translations: { es: cristalino, pt: cristalino, fr: cristallin, de: Augenlinse, ru: хрусталик, it: cristallino, tr: göz merceği, pl: soczewka, hi: आँख का लेंस, ko: 수정체, vi: thủy tinh thể, id: lensa mata, ar: عدسة العين }
+    picture: scene lens background=green
 
   - id: iris
     term: iris
@@ -264,6 +286,7 @@ terms:
       - fromPatient: Why is my baby's left [iris] blue when the right one is brown?
       - inNotes: Teardrop-shaped pupil after penetrating injury; brown [iris] tissue visible in the corneal wound.
     translations: { es: iris, pt: íris, fr: iris, de: Regenbogenhaut, ru: радужка, it: iride, tr: iris, pl: tęczówka, hi: परितारिका, ko: 홍채, vi: mống mắt, id: selaput pelangi, ar: القزحية }
+    picture: scene iris background=amber
 
   - id: sclera
     term: sclera
@@ -277,6 +300,7 @@ terms:
       - toColleague: Ask him to look down, and check whether the [sclera] is white or yellow.
       - inNotes: Child with repeated fractures and a bluish [sclera] in each eye; possible brittle bone disease.
     translations: { es: esclerótica, pt: esclera, fr: sclère, de: Sklera, ru: склера, it: sclera, tr: sklera, pl: twardówka, hi: श्वेतपटल, ko: 공막, vi: củng mạc, id: sklera, ar: الصلبة }
+    picture: scene sclera background=green
 
   - id: conjunctiva
     term: conjunctiva
@@ -288,6 +312,7 @@ terms:
       - toPatient: A tiny vessel has bled under the [conjunctiva], the clear film over your eye's white part.
       - toPatient: Pink eye is an inflammation of the [conjunctiva].
     translations: { es: conjuntiva, pt: conjuntiva, fr: conjonctive, de: Bindehaut, ru: конъюнктива, it: congiuntiva, tr: konjonktiva, pl: spojówka, hi: नेत्रश्लेष्मला, ko: 결막, vi: kết mạc, id: konjungtiva, ar: الملتحمة }
+    picture: scene conjunctiva background=blue
 
   - id: optic-nerve
     term: optic nerve
@@ -299,6 +324,7 @@ terms:
       - inNotes: Advanced glaucoma, with marked cupping of the right [optic nerve] head.
       - toColleague: The tumour is pressing on her left [optic nerve], so she's losing sight in that eye.
     translations: { es: nervio óptico, pt: nervo óptico, fr: nerf optique, de: Sehnerv, ru: зрительный нерв, it: nervo ottico, tr: görme siniri, pl: nerw wzrokowy, hi: दृष्टि तंत्रिका, ko: 시신경, vi: dây thần kinh thị giác, id: saraf optik, ar: العصب البصري }
+    picture: scene optic-nerve background=blue
 
   - id: tear-duct
     term: tear duct
@@ -310,6 +336,7 @@ terms:
       - toPatient: You can taste the drops because they run down your [tear duct] into your nose.
       - inNotes: Left eye still watering at eighteen months; [tear duct] to be probed under anaesthetic.
     translations: { es: conducto lagrimal, pt: canal lacrimal, fr: canal lacrymal, de: Tränenkanal, ru: слёзный канал, it: dotto lacrimale, tr: gözyaşı kanalı, pl: kanalik łzowy, hi: अश्रु नली, ko: 눈물관, vi: lệ đạo, id: saluran air mata, ar: القناة الدمعية }
+    picture: tear-duct(skin=light) background=green
 
   - id: mucosa
     term: mucosa
@@ -322,6 +349,7 @@ terms:
       - toPatient: Chemotherapy can make the [mucosa], the soft lining of your mouth, very sore.
       - toColleague: Dry oxygen irritates the nasal [mucosa], so add a humidifier.
     translations: { es: mucosa, pt: mucosa, fr: muqueuse, de: Schleimhaut, ru: слизистая оболочка, it: mucosa, tr: mukoza, pl: błona śluzowa, hi: श्लेष्मा झिल्ली, ko: 점막, vi: niêm mạc, id: mukosa, ar: الغشاء المخاطي }
+    picture: mucosa
 
   - id: pharynx
     term: pharynx
@@ -335,6 +363,7 @@ terms:
       - toPatient: The back of your throat is called the [pharynx].
       - toColleague: After each swallow, food pools in his [pharynx], just above the larynx.
     translations: { es: faringe, pt: faringe, fr: pharynx, de: Rachen, ru: глотка, it: faringe, tr: yutak, pl: gardło, hi: ग्रसनी, ko: 인두, vi: hầu, id: faring, ar: البلعوم }
+    picture: throat.pharynx+pointer
 
   - id: palate
     term: palate
@@ -347,6 +376,7 @@ terms:
       - inNotes: Milk comes down baby's nose during feeds; cleft [palate] found on inspection.
       - toColleague: Ask her to say aah, and watch whether the soft [palate] rises evenly.
     translations: { es: paladar, pt: palato, fr: palais, de: Gaumen, ru: нёбо, it: palato, tr: damak, pl: podniebienie, hi: तालु, ko: 입천장, vi: vòm miệng, id: langit-langit mulut, ar: الحنك }
+    picture: scene palate background=purple
 
   - id: uvula
     term: uvula
@@ -359,6 +389,7 @@ terms:
       - inNotes: Right-sided quinsy, pushing the [uvula] across to the left of the midline.
       - fromPatient: I snored so hard that my [uvula] swelled up, and it's hanging onto my tongue.
     translations: { es: úvula, pt: úvula, fr: luette, de: Gaumenzäpfchen, ru: нёбный язычок, it: ugola, tr: küçük dil, pl: języczek, hi: गले का कौआ, ko: 목젖, vi: lưỡi gà, id: anak lidah, ar: اللهاة }
+    picture: scene uvula background=blue
 
   - id: salivary-gland
     term: salivary gland
@@ -371,6 +402,7 @@ terms:
       - toColleague: The parotid is the largest [salivary gland].
       - inNotes: Permanently dry mouth, as radiotherapy has damaged his [salivary glands].
     translations: { es: glándula salival, pt: glândula salivar, fr: glande salivaire, de: Speicheldrüse, ru: слюнная железа, it: ghiandola salivare, tr: tükürük bezi, pl: ślinianka, hi: लार ग्रंथि, ko: 침샘, vi: tuyến nước bọt, id: kelenjar ludah, ar: غدة لعابية }
+    picture: salivary-glands(skin=light)
 
   - id: saliva
     term: saliva
@@ -383,6 +415,7 @@ terms:
       - toPatient: Sugar-free gum helps a dry mouth, because chewing makes you produce more [saliva].
       - inNotes: Sputum sample rejected by the lab, as the pot contained only [saliva].
     translations: { es: saliva, pt: saliva, fr: salive, de: Speichel, ru: слюна, it: saliva, tr: tükürük, pl: ślina, hi: लार, ko: 침, vi: nước bọt, id: air liur, ar: اللعاب }
+    picture: scene saliva background=purple
 
   - id: molar
     term: molar
@@ -395,6 +428,7 @@ terms:
       - inNotes: Deep caries in upper left first [molar]; all three roots look sound on X-ray.
       - toPatient: At about six, his first adult [molars] will come through behind all the baby teeth.
     translations: { es: muela, pt: molar, fr: molaire, de: großer Backenzahn, ru: моляр, it: molare, tr: büyük azı dişi, pl: ząb trzonowy, hi: दाढ़, ko: 큰어금니, vi: răng hàm lớn, id: gigi geraham, ar: ضرس }
+    picture: scene molar background=amber
 
   - id: wisdom-tooth
     term: wisdom tooth
@@ -407,6 +441,7 @@ terms:
       - toPatient: Third molar is another name for a [wisdom tooth].
       - inNotes: Lower right [wisdom tooth] horizontally impacted against the second molar; surgical removal advised.
     translations: { es: muela del juicio, pt: dente do siso, fr: dent de sagesse, de: Weisheitszahn, ru: зуб мудрости, it: dente del giudizio, tr: yirmi yaş dişi, pl: ząb mądrości, hi: अक्ल दाढ़, ko: 사랑니, vi: răng khôn, id: gigi bungsu, ar: ضرس العقل }
+    picture: scene wisdom-tooth background=blue
 
   - id: incisor
     term: incisor
@@ -419,6 +454,7 @@ terms:
       - toPatient: Your flat front teeth are called [incisors].
       - toPatient: A baby's first tooth is usually a lower [incisor], right at the front.
     translations: { es: incisivo, pt: incisivo, fr: incisive, de: Schneidezahn, ru: резец, it: incisivo, tr: kesici diş, pl: siekacz, hi: कृंतक दाँत, ko: 앞니, vi: răng cửa, id: gigi seri, ar: سن قاطعة }
+    picture: scene incisor background=green
 
   - id: canine
     term: canine
@@ -432,6 +468,7 @@ terms:
       - fromPatient: My daughter's [canine] has come through high up, and it sticks out like a fang.
       - inNotes: Gap between lateral incisor and first premolar; X-ray shows the [canine] lying in the palate.
     translations: { es: colmillo, pt: canino, fr: canine, de: Eckzahn, ru: клык, it: canino, tr: köpek dişi, pl: kieł, hi: रदनक दाँत, ko: 송곳니, vi: răng nanh, id: gigi taring, ar: ناب }
+    picture: scene canine background=pink
 
   - id: premolar
     term: premolar
@@ -445,6 +482,7 @@ terms:
       - inNotes: Severe crowding; orthodontist has asked for all four first [premolars] to be extracted.
       - toColleague: It has two cusps and sits in front of the molars, so it's a [premolar].
     translations: { es: premolar, pt: pré-molar, fr: prémolaire, de: Prämolar, ru: премоляр, it: premolare, tr: küçük azı dişi, pl: ząb przedtrzonowy, hi: अग्रचर्वणक दाँत, ko: 작은어금니, vi: răng hàm nhỏ, id: geraham kecil, ar: ضاحك }
+    picture: scene premolar background=purple
 
   - id: milk-tooth
     term: milk tooth
@@ -458,6 +496,7 @@ terms:
       - toPatient: It's only a [milk tooth], so an adult one will grow in its place.
       - inNotes: Permanent incisor erupting behind a retained [milk tooth], which is already wobbly.
     translations: { es: diente de leche, pt: dente de leite, fr: dent de lait, de: Milchzahn, ru: молочный зуб, it: dente da latte, tr: süt dişi, pl: ząb mleczny, hi: दूध का दाँत, ko: 젖니, vi: răng sữa, id: gigi susu, ar: سن لبنية }
+    picture: scene milk-tooth background=green
 
   - id: enamel
     term: enamel
@@ -469,6 +508,7 @@ terms:
       - inNotes: Small chip confined to the outer [enamel]; no dentine exposed.
       - fromPatient: Once that hard white coating has gone, does the [enamel] ever grow back?
     translations: { es: esmalte, pt: esmalte, fr: émail, de: Zahnschmelz, ru: эмаль, it: smalto, tr: diş minesi, pl: szkliwo, hi: दाँत का इनैमल, ko: 법랑질, vi: men răng, id: email gigi, ar: مينا الأسنان }
+    picture: scene enamel background=purple
 
   - id: dentine
     term: dentine
@@ -482,6 +522,7 @@ terms:
       - inNotes: Caries extends through the enamel into [dentine], but is well clear of the pulp.
       - toColleague: Scoop out the soft [dentine] with an excavator.
     translations: { es: dentina, pt: dentina, fr: dentine, de: Dentin, ru: дентин, it: dentina, tr: dentin, pl: zębina, hi: डेंटिन, ko: 상아질, vi: ngà răng, id: dentin, ar: عاج السن }
+    picture: scene dentine background=green
 
   - id: pulp
     term: pulp
@@ -494,6 +535,7 @@ terms:
       - inNotes: Tooth grey and not responding to cold test; [pulp] is probably necrotic.
       - toColleague: I've drilled through into the [pulp] chamber.
     translations: { es: pulpa dental, pt: polpa dentária, fr: pulpe dentaire, de: Pulpa, ru: пульпа, it: polpa dentale, tr: diş özü, pl: miazga, hi: दंत मज्जा, ko: 치수, vi: tủy răng, id: pulpa gigi, ar: لب السن }
+    picture: tooth-section.pulp
 
   - id: root
     term: root
@@ -505,3 +547,4 @@ terms:
       - toPatient: Hold the knocked-out tooth without touching its [root].
       - inNotes: X-ray shows an abscess in the bone at the tip of one curved [root].
     translations: { es: raíz, pt: raiz, fr: racine, de: Zahnwurzel, ru: корень зуба, it: radice, tr: diş kökü, pl: korzeń zęba, hi: दाँत की जड़, ko: 치근, vi: chân răng, id: akar gigi, ar: جذر السن }
+    picture: scene root background=blue
