@@ -3,7 +3,7 @@ order: 77
 group: team
 roles: [doctor, nurse, student, other]
 exams: [IELTS]
-coverTermId: rota
+coverTermId: night-shift
 titles: { en: Shifts and working life, es: Turnos y vida laboral, pt: Plantões e vida profissional, fr: Horaires et vie au travail, de: Dienste und Arbeitsalltag, ru: Смены и рабочие будни, it: Turni e vita lavorativa, tr: Vardiyalar ve çalışma hayatı, pl: Dyżury i życie zawodowe, hi: शिफ़्ट और कामकाजी जीवन, ko: 교대 근무와 직장 생활, vi: Ca trực và đời sống công việc, id: Sif dan kehidupan kerja, ar: المناوبات والحياة المهنية }
 terms:
   - id: night-shift
@@ -16,6 +16,7 @@ terms:
       - toPatient: I'm on the [night shift], so I'll be your nurse until seven tomorrow morning.
       - inNotes: Mr Roy slept soundly throughout the [night shift].
     translations: { es: turno de noche, pt: plantão noturno, fr: poste de nuit, de: Nachtdienst, ru: ночная смена, it: turno di notte, tr: gece vardiyası, pl: nocny dyżur, hi: रात की शिफ़्ट, ko: 야간 근무, vi: ca đêm, id: dinas malam, ar: مناوبة ليلية }
+    picture: scene night-shift background=blue
 
   - id: rota
     term: rota
@@ -28,6 +29,7 @@ terms:
       - toColleague: Next month's [rota] is out, and they've put me down for three weekends.
       - toPatient: According to the [rota], your usual midwife isn't working again until Thursday.
     translations: { es: cuadrante de turnos, pt: escala de plantão, fr: planning de service, de: Dienstplan, ru: график дежурств, it: tabella dei turni, tr: nöbet listesi, pl: grafik dyżurów, hi: ड्यूटी रोस्टर, ko: 근무표, vi: lịch trực, id: jadwal dinas, ar: جدول المناوبات }
+    picture: rota
 
   - id: on-call
     term: on call
@@ -40,6 +42,7 @@ terms:
       - toColleague: I'm at home, but I'm [on call], so I have to keep my phone beside me.
       - toPatient: The consultant has left, but she's [on call] and will come straight back if we phone.
     translations: { es: de guardia, pt: de sobreaviso, fr: d'astreinte, de: in Rufbereitschaft, ru: на дежурстве, it: reperibile, tr: icapçı, pl: na dyżurze pod telefonem, hi: ऑन-कॉल ड्यूटी पर, ko: 당직 중인, vi: trực sẵn sàng, id: siaga panggilan, ar: مناوب تحت الطلب }
+    picture: scene on-call background=purple
 
   - id: cover
     term: cover
@@ -52,6 +55,7 @@ terms:
       - toPatient: Your usual doctor is on holiday, and I'm [covering] for her this week.
       - toColleague: Tom's off sick, and I can't find anyone to [cover] his shift.
     translations: { es: cubrir, pt: cobrir, fr: remplacer, de: vertreten, ru: подменять, it: coprire, tr: yerine bakmak, pl: zastępować, hi: किसी की जगह ड्यूटी करना, ko: 대신 근무하다, vi: làm thay, id: menggantikan, ar: ينوب عن }
+    picture: scene cover background=green
 
   - id: short-staffed
     term: short-staffed
@@ -63,6 +67,7 @@ terms:
       - fromPatient: You all look so rushed; is the ward [short-staffed]?
       - inNotes: Two nurses off sick, leaving the unit [short-staffed]; site manager asked to find help.
     translations: { es: con falta de personal, pt: com falta de pessoal, fr: en sous-effectif, de: unterbesetzt, ru: с нехваткой персонала, it: a corto di personale, tr: personeli eksik, pl: z brakami kadrowymi, hi: स्टाफ़ की कमी वाला, ko: 인력이 부족한, vi: thiếu nhân lực, id: kekurangan staf, ar: يعاني نقصًا في الطاقم }
+    picture: scene short-staffed background=amber
 
   - id: take-a-break
     term: take a break
@@ -74,6 +79,7 @@ terms:
       - toColleague: Can I [take a break] and get some coffee?
       - toPatient: If the exercises tire you, we can [take a break] and carry on in five minutes.
     translations: { es: tomarse un descanso, pt: fazer uma pausa, fr: faire une pause, de: Pause machen, ru: сделать перерыв, it: fare una pausa, tr: mola vermek, pl: zrobić sobie przerwę, hi: ब्रेक लेना, ko: 잠깐 쉬다, vi: nghỉ giải lao, id: istirahat sebentar, ar: يأخذ استراحة }
+    picture: scene take-a-break background=green
 
   - id: call-in-sick
     term: call in sick
@@ -85,6 +91,7 @@ terms:
       - toColleague: If you have diarrhoea, don't come to work; phone the ward and [call in sick].
       - fromPatient: My migraines make me [call in sick] so often that my boss is complaining.
     translations: { es: avisar de que se falta por enfermedad, pt: avisar que vai faltar por doença, fr: se faire porter malade, de: sich krankmelden, ru: сообщить о невыходе по болезни, it: darsi malato, tr: hasta olduğunu işe bildirmek, pl: zgłosić nieobecność z powodu choroby, hi: बीमारी की छुट्टी के लिए फ़ोन करना, ko: 전화로 병가를 내다, vi: gọi điện báo nghỉ ốm, id: menelepon untuk izin sakit, ar: يبلّغ عن غيابه بسبب المرض }
+    picture: scene call-in-sick background=blue
 
   - id: swap-shifts
     term: swap shifts
@@ -97,6 +104,7 @@ terms:
       - toColleague: Ben and I have [swapped shifts] this week.
       - toPatient: You were expecting Anna, but we [swapped shifts], so I'm here today and she's in tomorrow.
     translations: { es: cambiar el turno, pt: trocar de plantão, fr: échanger ses horaires, de: Dienste tauschen, ru: поменяться сменами, it: scambiarsi i turni, tr: nöbet değiştirmek, pl: zamienić się dyżurami, hi: शिफ़्ट की अदला-बदली करना, ko: 근무를 바꾸다, vi: đổi ca, id: bertukar dinas, ar: يتبادل المناوبات }
+    picture: scene swap-shifts background=purple
 
   - id: long-day
     term: long day
@@ -109,6 +117,7 @@ terms:
       - toColleague: Is it an early, a late or a [long day]?
       - toPatient: I'm doing a [long day], so I'll still be here at supper time.
     translations: { es: turno diurno de doce horas, pt: plantão diurno de doze horas, fr: journée de douze heures, de: Zwölf-Stunden-Tagdienst, ru: двенадцатичасовая дневная смена, it: turno diurno di dodici ore, tr: on iki saatlik gündüz vardiyası, pl: dwunastogodzinny dyżur dzienny, hi: बारह घंटे की दिन की शिफ़्ट, ko: 12시간 주간 근무, vi: ca ngày mười hai tiếng, id: dinas siang dua belas jam, ar: مناوبة نهارية طويلة }
+    picture: scene long-day background=blue
 
   - id: on-duty
     term: on duty
@@ -120,6 +129,7 @@ terms:
       - toColleague: Who was [on duty] when Mrs Gill fell?
       - toColleague: You must wear your uniform and name badge whenever you're [on duty].
     translations: { es: de servicio, pt: de plantão, fr: en service, de: im Dienst, ru: на смене, it: in servizio, tr: görev başında, pl: na dyżurze, hi: ड्यूटी पर, ko: 근무 중인, vi: đang trong ca, id: sedang bertugas, ar: على رأس العمل }
+    picture: scene on-duty background=green
 
   - id: off-duty
     term: off duty
@@ -131,6 +141,7 @@ terms:
       - toColleague: Don't ring Dr Cole at home; she's [off duty].
       - inNotes: Collapsed in a supermarket; CPR started by a nurse who was shopping there while [off duty].
     translations: { es: fuera de servicio, pt: de folga, fr: en repos, de: dienstfrei, ru: не на смене, it: fuori servizio, tr: mesai dışında, pl: po dyżurze, hi: ड्यूटी से मुक्त, ko: 비번인, vi: ngoài giờ trực, id: lepas dinas, ar: خارج الدوام }
+    picture: scene off-duty background=amber
 
   - id: annual-leave
     term: annual leave
@@ -143,6 +154,7 @@ terms:
       - toColleague: You get 27 days of paid [annual leave].
       - toPatient: Your surgeon is on [annual leave], but she'll see you when she's back from her holiday.
     translations: { es: vacaciones anuales, pt: férias, fr: congés annuels, de: Jahresurlaub, ru: ежегодный отпуск, it: ferie, tr: yıllık izin, pl: urlop wypoczynkowy, hi: वार्षिक अवकाश, ko: 연차 휴가, vi: nghỉ phép năm, id: cuti tahunan, ar: إجازة سنوية }
+    picture: scene annual-leave background=blue
 
   - id: sick-leave
     term: sick leave
@@ -154,6 +166,7 @@ terms:
       - fromPatient: I've been too ill to work for months, and my paid [sick leave] is running out.
       - toColleague: For more than seven days of [sick leave], you'll need a note from your doctor.
     translations: { es: baja por enfermedad, pt: licença médica, fr: congé maladie, de: Krankenstand, ru: больничный, it: congedo per malattia, tr: hastalık izni, pl: zwolnienie chorobowe, hi: बीमारी की छुट्टी, ko: 병가, vi: nghỉ ốm, id: cuti sakit, ar: إجازة مرضية }
+    picture: scene sick-leave background=green
 
   - id: overtime
     term: overtime
@@ -166,6 +179,7 @@ terms:
       - toColleague: Anything above your contracted hours counts as [overtime].
       - fromPatient: With all the [overtime], I'm working sixty hours a week instead of forty.
     translations: { es: horas extra, pt: hora extra, fr: heures supplémentaires, de: Überstunden, ru: сверхурочная работа, it: straordinario, tr: fazla mesai, pl: nadgodziny, hi: ओवरटाइम, ko: 초과 근무, vi: làm thêm giờ, id: lembur, ar: عمل إضافي }
+    picture: scene overtime background=purple
 
   - id: bank-shift
     term: bank shift
@@ -179,6 +193,7 @@ terms:
       - toColleague: Before we go to an agency, offer it to our own staff as a [bank shift].
       - toColleague: Book extra [bank shifts] through the temporary staffing office.
     translations: { es: turno de la bolsa interna, pt: plantão extra, fr: vacation de remplacement interne, de: Dienst im Springerpool, ru: дополнительная смена, it: turno aggiuntivo, tr: ek vardiya, pl: dodatkowy dyżur, hi: अस्पताल के पूल से अतिरिक्त शिफ़्ट, ko: 원내 대체 인력 근무, vi: ca làm thêm nội bộ, id: dinas tambahan internal, ar: مناوبة إضافية داخلية }
+    picture: scene bank-shift background=amber
 
   - id: agency-staff
     term: agency staff
@@ -191,6 +206,7 @@ terms:
       - toColleague: We use [agency staff] to fill last-minute gaps.
       - fromPatient: Mum's home has few permanent carers and lots of [agency staff], so she sees strangers daily.
     translations: { es: personal de agencia, pt: pessoal terceirizado, fr: personnel intérimaire, de: Leiharbeitskräfte, ru: персонал из агентства, it: personale interinale, tr: ajans personeli, pl: personel agencyjny, hi: एजेंसी का स्टाफ़, ko: 파견 인력, vi: nhân viên thuê ngoài, id: staf alih daya, ar: موظفو وكالة مؤقتون }
+    picture: scene agency-staff background=blue
 
   - id: clock-in
     term: clock in
@@ -202,6 +218,7 @@ terms:
       - toColleague: I forgot to [clock in] this morning, so payroll thinks I never came to work.
       - toColleague: The system shows that he [clocked in] at 06:55, five minutes before his shift began.
     translations: { es: fichar la entrada, pt: bater o ponto de entrada, fr: pointer à l'arrivée, de: einstempeln, ru: отметить приход на работу, it: timbrare l'entrata, tr: girişte kart basmak, pl: odbić kartę na wejściu, hi: आने की हाज़िरी लगाना, ko: 출근을 찍다, vi: chấm công vào ca, id: absen masuk, ar: يسجّل الحضور }
+    picture: scene clock-in background=green
 
   - id: line-manager
     term: line manager
@@ -215,6 +232,7 @@ terms:
       - toColleague: I report directly to Sister Evans, so she's my [line manager].
       - toPatient: Could you ask your [line manager] at work for lighter duties while your back heals?
     translations: { es: superior directo, pt: chefe imediato, fr: supérieur hiérarchique, de: direkter Vorgesetzter, ru: непосредственный руководитель, it: responsabile diretto, tr: birinci amir, pl: bezpośredni przełożony, hi: रिपोर्टिंग मैनेजर, ko: 직속 상사, vi: quản lý trực tiếp, id: atasan langsung, ar: المدير المباشر }
+    picture: scene line-manager background=purple
 
   - id: orientation
     term: orientation
@@ -226,6 +244,7 @@ terms:
       - toColleague: On the first day of [orientation], you'll get your badge and a tour of the hospital.
       - toPatient: This is Leo; he's an experienced nurse, but he's new here and still on [orientation].
     translations: { es: periodo de acogida, pt: integração, fr: période d'intégration, de: Einarbeitung, ru: вводное обучение, it: periodo di inserimento, tr: oryantasyon, pl: wdrożenie do pracy, hi: शुरुआती परिचय प्रशिक्षण, ko: 신규 직원 교육, vi: đào tạo hội nhập, id: masa orientasi, ar: فترة التهيئة الوظيفية }
+    picture: scene orientation background=amber
 
   - id: shadowing
     term: shadowing
@@ -237,6 +256,7 @@ terms:
       - toColleague: New doctors observe during their week of [shadowing].
       - toPatient: Sam is here for a day of [shadowing], so he'll only watch, if you don't mind.
     translations: { es: aprendizaje por observación, pt: acompanhamento observacional, fr: stage d'observation, de: Hospitation, ru: наблюдение за работой наставника, it: affiancamento, tr: gözlemcilik, pl: obserwacja pracy, hi: साथ रहकर काम देखना, ko: 업무 참관, vi: kiến tập, id: magang observasi, ar: التدريب بالملازمة }
+    picture: scene shadowing background=blue
 
   - id: preceptor
     term: preceptor
@@ -249,6 +269,7 @@ terms:
       - toColleague: I'll be your [preceptor], so I'll guide and teach you through your first year after qualifying.
       - toPatient: I've only just qualified, so my [preceptor], a senior nurse, will check this with me.
     translations: { es: tutor clínico, pt: preceptor, fr: tuteur, de: Praxisanleiter, ru: наставник, it: tutor clinico, tr: klinik rehber, pl: opiekun zawodowy, hi: क्लिनिकल मार्गदर्शक, ko: 프리셉터, vi: người hướng dẫn lâm sàng, id: pembimbing klinis, ar: مدرب سريري }
+    picture: scene preceptor background=green
 
   - id: placement
     term: placement
@@ -261,6 +282,7 @@ terms:
       - toColleague: The university has sent me to the children's ward for my next eight-week [placement].
       - toColleague: Our students finish their [placement] on Friday and go back to lectures next week.
     translations: { es: prácticas clínicas, pt: estágio, fr: stage, de: Praxiseinsatz, ru: клиническая практика, it: tirocinio, tr: staj, pl: praktyka zawodowa, hi: क्लिनिकल पोस्टिंग, ko: 임상 실습, vi: kỳ thực tập, id: praktik klinik, ar: تدريب ميداني }
+    picture: scene placement background=purple
 
   - id: mandatory-training
     term: mandatory training
@@ -272,6 +294,7 @@ terms:
       - toColleague: Basic life support isn't optional; it's [mandatory training], and yours expires next month.
       - toColleague: I spent all afternoon clicking through the online modules for my yearly [mandatory training].
     translations: { es: formación obligatoria, pt: treinamento obrigatório, fr: formation obligatoire, de: Pflichtschulung, ru: обязательное обучение, it: formazione obbligatoria, tr: zorunlu eğitim, pl: szkolenie obowiązkowe, hi: अनिवार्य प्रशिक्षण, ko: 필수 교육, vi: đào tạo bắt buộc, id: pelatihan wajib, ar: تدريب إلزامي }
+    picture: scene mandatory-training background=blue
 
   - id: competency
     term: competency
@@ -283,6 +306,7 @@ terms:
       - toColleague: Have you passed your IV medicines [competency] assessment?
       - toColleague: This booklet lists all the [competencies], or practical skills, that you must demonstrate by June.
     translations: { es: competencia, pt: competência, fr: compétence, de: Fachkompetenz, ru: профессиональный навык, it: competenza, tr: yetkinlik, pl: kompetencja, hi: कार्य दक्षता, ko: 직무 역량, vi: năng lực thực hành, id: kompetensi, ar: كفاءة مهنية }
+    picture: scene competency background=amber
 
   - id: sign-off
     term: sign off
@@ -294,6 +318,7 @@ terms:
       - toColleague: Could you [sign off] this skill in my portfolio?
       - inNotes: Father observed changing tracheostomy tube three times and [signed off] as safe to do it alone.
     translations: { es: dar por apto, pt: atestar a competência, fr: valider une compétence, de: die Befähigung bescheinigen, ru: допустить к самостоятельной работе, it: certificare l'idoneità, tr: yeterliliğini onaylamak, pl: zaliczyć umiejętność, hi: सक्षम प्रमाणित करना, ko: 단독 수행을 승인하다, vi: ký xác nhận đạt, id: mengesahkan kompetensi, ar: يعتمد الكفاءة }
+    picture: scene sign-off background=green
 
   - id: appraisal
     term: appraisal
@@ -306,6 +331,7 @@ terms:
       - toColleague: At your [appraisal], we'll look back at your year's work and agree some new goals.
       - toColleague: Keep that thank-you card as evidence of good performance for your next [appraisal].
     translations: { es: evaluación del desempeño, pt: avaliação de desempenho, fr: entretien d'évaluation, de: Mitarbeitergespräch, ru: ежегодная оценка работы, it: colloquio di valutazione, tr: performans değerlendirmesi, pl: ocena okresowa, hi: कार्य मूल्यांकन, ko: 근무 평가, vi: đánh giá công việc, id: penilaian kinerja, ar: تقييم الأداء }
+    picture: scene appraisal background=purple
 
   - id: registration
     term: registration
@@ -318,6 +344,7 @@ terms:
       - toColleague: I passed PLAB in March, and my GMC [registration] has finally come through.
       - toColleague: If you falsify records, the regulator could take away your [registration].
     translations: { es: colegiación, pt: registro profissional, fr: inscription à l'ordre, de: Berufszulassung, ru: профессиональная регистрация, it: iscrizione all'albo, tr: mesleki tescil, pl: prawo wykonywania zawodu, hi: पेशेवर पंजीकरण, ko: 면허 등록, vi: đăng ký hành nghề, id: registrasi profesi, ar: التسجيل المهني }
+    picture: scene registration background=blue
 
   - id: scope-of-practice
     term: scope of practice
@@ -330,6 +357,7 @@ terms:
       - toPatient: As an assistant, I can't explain your results; that's beyond my [scope of practice].
       - toColleague: I sutured wounds back home, but here it isn't within a ward nurse's [scope of practice].
     translations: { es: ámbito de competencias, pt: escopo de atuação, fr: champ de compétences, de: beruflicher Kompetenzbereich, ru: круг профессиональных полномочий, it: ambito di competenza, tr: mesleki yetki alanı, pl: zakres uprawnień zawodowych, hi: पेशेवर कार्यक्षेत्र, ko: 업무 범위, vi: phạm vi hành nghề, id: lingkup praktik, ar: نطاق الممارسة المهنية }
+    picture: scene scope-of-practice background=amber
 
   - id: burnout
     term: burnout
@@ -342,6 +370,7 @@ terms:
       - toColleague: Years of overwork can lead to [burnout].
       - inNotes: ICU nurse, emotionally drained and detached from her job; referred to occupational health for [burnout].
     translations: { es: desgaste profesional, pt: esgotamento profissional, fr: épuisement professionnel, de: berufliches Ausgebranntsein, ru: профессиональное выгорание, it: esaurimento professionale, tr: tükenmişlik, pl: wypalenie zawodowe, hi: बर्नआउट, ko: 번아웃, vi: kiệt sức nghề nghiệp, id: kejenuhan kerja, ar: الاحتراق الوظيفي }
+    picture: scene burnout background=purple
 
   - id: occupational-health
     term: occupational health
@@ -354,3 +383,4 @@ terms:
       - toColleague: Before you start work here, [occupational health] will check your hepatitis B immunity.
       - toPatient: Your employer's [occupational health] team can arrange a gradual return to work.
     translations: { es: salud laboral, pt: saúde ocupacional, fr: médecine du travail, de: betriebsärztlicher Dienst, ru: служба медицины труда, it: medicina del lavoro, tr: iş sağlığı birimi, pl: medycyna pracy, hi: व्यावसायिक स्वास्थ्य सेवा, ko: 직원 보건 관리 부서, vi: y tế lao động, id: layanan kesehatan kerja, ar: الصحة المهنية }
+    picture: scene occupational-health background=green
