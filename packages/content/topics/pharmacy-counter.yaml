@@ -91,7 +91,7 @@ terms:
     definition: The sticker on a medicine that gives the patient's name and the directions.
     examples:
       - toPatient: I've stuck a [label] on the box with your name and the directions.
-      - fromPatient: The print on the [label] is too small.
+      - fromPatient: The directions on the sticky [label] have smudged.
       - toColleague: Don't use that bottle; its [label] has peeled off, so we can't tell what's inside.
     translations: { es: etiqueta, pt: rótulo, fr: étiquette, de: Etikett, ru: этикетка, it: etichetta, tr: etiket, pl: etykieta, hi: लेबल, ko: 라벨, vi: nhãn thuốc, id: etiket obat, ar: ملصق الدواء }
     picture: scene label background=green
@@ -129,7 +129,7 @@ terms:
     examples:
       - toPatient: Naproxen can irritate an empty stomach, so take it [with or after food].
       - fromPatient: The label says [with or after food]; does a biscuit count as a meal?
-      - toColleague: Her metformin must be given [with or after food].
+      - toColleague: Give her metformin [with or after food], never before.
     translations: { es: con o después de las comidas, pt: durante ou após as refeições, fr: pendant ou après le repas, de: zum oder nach dem Essen, ru: во время или после еды, it: durante o dopo i pasti, tr: yemekle veya yemekten sonra, pl: w trakcie lub po posiłku, hi: भोजन के साथ या बाद में, ko: 식사 중 또는 식후에, vi: trong hoặc sau bữa ăn, id: bersama atau sesudah makan, ar: مع الطعام أو بعده }
     picture: scene with-or-after-food background=amber
 
@@ -178,7 +178,7 @@ terms:
     definition: What one company calls its own version of a medicine.
     examples:
       - toPatient: Ventolin is just a [brand name] for salbutamol.
-      - toColleague: Lithium products aren't interchangeable, so prescribe it by [brand name] rather than generically.
+      - toColleague: Lithium products aren't interchangeable, so always prescribe by [brand name] rather than generically.
       - fromPatient: In Brazil, the company sells the same drug under a different [brand name].
     translations: { es: nombre comercial, pt: nome comercial, fr: nom de marque, de: Handelsname, ru: торговое название, it: nome commerciale, tr: ticari ad, pl: nazwa handlowa, hi: ब्रांड नाम, ko: 상품명, vi: tên biệt dược, id: nama dagang, ar: الاسم التجاري }
     picture: branded-medicine-box+clean background=green
@@ -292,7 +292,7 @@ terms:
     examples:
       - fromPatient: I drive a bus, so I need a [non-drowsy] hay fever tablet.
       - toPatient: The night capsules make you sleepy, but the daytime ones are [non-drowsy].
-      - toPatient: A [non-drowsy] antihistamine shouldn't make you sleepy.
+      - toPatient: You'll stay more alert with a [non-drowsy] antihistamine.
     translations: { es: que no da sueño, pt: que não dá sono, fr: sans somnolence, de: nicht müde machend, ru: не вызывающий сонливости, it: che non dà sonnolenza, tr: uyku yapmayan, pl: niepowodujący senności, hi: नींद न लाने वाली, ko: 졸리지 않는, vi: không gây buồn ngủ, id: tidak menyebabkan kantuk, ar: لا يسبب النعاس }
     picture: scene non-drowsy background=amber
 
@@ -368,7 +368,7 @@ terms:
     examples:
       - toPatient: Kitchen cutlery varies in size, so use the [measuring spoon] that comes in the box.
       - fromPatient: My hand shakes, and the syrup spills off the [measuring spoon].
-      - toPatient: Pour the syrup carefully onto the [measuring spoon].
+      - toPatient: The [measuring spoon] holds exactly five millilitres.
     translations: { es: cuchara dosificadora, pt: colher dosadora, fr: cuillère-mesure, de: Messlöffel, ru: мерная ложка, it: cucchiaio dosatore, tr: ölçü kaşığı, pl: łyżka miarowa, hi: नापने का चम्मच, ko: 계량스푼, vi: thìa đong, id: sendok takar, ar: ملعقة قياس }
     picture: measuring-spoon background=amber
 
