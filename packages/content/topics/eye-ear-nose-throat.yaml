@@ -91,9 +91,9 @@ terms:
     definition: Pain inside the organ of hearing.
     examples:
       - fromPatient: He's been crying and pulling at his earlobe, so I think he has [earache].
-      - toPatient: Flying with a cold can give you [earache].
+      - toPatient: Paracetamol should ease the [earache] while your eardrum heals.
       - inNotes: Throbbing right [earache] since swimming; canal red and swollen on otoscopy.
-    translations: { es: dolor de oído, pt: dor de ouvido, fr: mal d'oreille, de: Ohrenschmerzen, ru: боль в ухе, it: mal d'orecchio, tr: kulak ağrısı, pl: ból ucha, hi: कान का दर्द, ko: 귀앓이, vi: đau tai, id: sakit telinga, ar: ألم الأذن }
+    translations: { es: dolor de oído, pt: dor de ouvido, fr: mal d'oreille, de: Ohrenschmerzen, ru: боль в ухе, it: mal d'orecchio, tr: kulak ağrısı, pl: ból ucha, hi: कान का दर्द, ko: 귀 통증, vi: đau tai, id: sakit telinga, ar: ألم الأذن }
     picture: patient(age=child,face=pain,hand=ear,hair=short)+pain@right-ear
 
   - id: nosebleed
@@ -131,7 +131,7 @@ terms:
     examples:
       - inNotes: Mouth-breathing because of [nasal congestion]; both nostrils feel blocked.
       - toPatient: This spray should unblock your nose, but using it too long makes [nasal congestion] worse.
-      - toColleague: The baby's [nasal congestion] makes feeding difficult.
+      - toColleague: The baby's [nasal congestion] makes her snuffle during feeds.
     translations: { es: congestión nasal, pt: congestão nasal, fr: congestion nasale, de: verstopfte Nase, ru: заложенность носа, it: congestione nasale, tr: burun tıkanıklığı, pl: niedrożność nosa, hi: नाक बंद होना, ko: 코막힘, vi: nghẹt mũi, id: hidung tersumbat, ar: احتقان الأنف }
     picture: scene nasal-congestion background=blue
 
@@ -343,7 +343,7 @@ terms:
     examples:
       - inNotes: Year-round sneezing and blocked nose; allergic [rhinitis] due to house dust mite.
       - toPatient: The lining of your nose is inflamed, a condition known as [rhinitis].
-      - toColleague: A steroid nasal spray should control her [rhinitis].
+      - toColleague: A nasal spray should control her non-allergic [rhinitis].
     translations: { es: rinitis, pt: rinite, fr: rhinite, de: Rhinitis, ru: ринит, it: rinite, tr: rinit, pl: nieżyt nosa, hi: नाक की अंदरूनी सूजन, ko: 비염, vi: viêm mũi, id: rinitis, ar: التهاب الأنف }
     picture: scene rhinitis background=green
 
@@ -392,7 +392,7 @@ terms:
     examples:
       - fromPatient: With this [loss of smell], I didn't even notice the toast burning.
       - inNotes: Complete [loss of smell] since COVID; cannot identify coffee or peppermint on testing.
-      - toPatient: Nasal polyps often cause a [loss of smell].
+      - toPatient: Your [loss of smell] explains why food tastes bland.
     translations: { es: pérdida del olfato, pt: perda do olfato, fr: perte de l'odorat, de: Geruchsverlust, ru: потеря обоняния, it: perdita dell'olfatto, tr: koku kaybı, pl: utrata węchu, hi: सूँघने की शक्ति जाना, ko: 후각 상실, vi: mất khứu giác, id: hilang penciuman, ar: فقدان حاسة الشم }
     picture: scene loss-of-smell background=blue
 
@@ -430,9 +430,9 @@ terms:
     variants: [us: nearsighted]
     examples:
       - fromPatient: I'm [short-sighted], so I can read fine but I need glasses for driving.
-      - toPatient: A [short-sighted] child struggles to see the school board.
+      - toPatient: A [short-sighted] child struggles to see the classroom whiteboard.
       - inNotes: Very [short-sighted], at minus nine dioptres, so at higher risk of retinal detachment.
-    translations: { es: miope, pt: míope, fr: myope, de: kurzsichtig, ru: близорукий, it: miope, tr: miyop, pl: krótkowzroczny, hi: निकट दृष्टि दोष वाला, ko: 근시인, vi: cận thị, id: rabun jauh, ar: قصير النظر }
+    translations: { es: miope, pt: míope, fr: myope, de: kurzsichtig, ru: близорукий, it: miope, tr: miyop, pl: krótkowzroczny, hi: निकट दृष्टि दोष वाला, ko: 근시가 있는, vi: cận thị, id: rabun jauh, ar: قصير النظر }
     picture: scene short-sighted background=green
 
   - id: long-sighted
@@ -445,7 +445,7 @@ terms:
       - fromPatient: Being [long-sighted], I can read road signs but not my own phone.
       - toPatient: Close work strains your eyes because you're [long-sighted].
       - inNotes: Four-year-old found to be [long-sighted], at plus five dioptres; glasses prescribed.
-    translations: { es: hipermétrope, pt: hipermetrope, fr: hypermétrope, de: weitsichtig, ru: дальнозоркий, it: ipermetrope, tr: hipermetrop, pl: dalekowzroczny, hi: दूर दृष्टि दोष वाला, ko: 원시인, vi: viễn thị, id: rabun dekat, ar: طويل النظر }
+    translations: { es: hipermétrope, pt: hipermetrope, fr: hypermétrope, de: weitsichtig, ru: дальнозоркий, it: ipermetrope, tr: hipermetrop, pl: dalekowzroczny, hi: दूर दृष्टि दोष वाला, ko: 원시가 있는, vi: viễn thị, id: rabun dekat, ar: طويل النظر }
     picture: scene long-sighted background=amber
 
   - id: macular-degeneration
@@ -483,7 +483,7 @@ terms:
     variants: [us: sty]
     examples:
       - toPatient: That sore little lump on your eyelid is a [stye].
-      - fromPatient: Can I wear mascara while I've got a [stye], or will it spread to other lashes?
+      - fromPatient: I've got a [stye] among my lashes, like a tiny boil; should I squeeze it?
       - inNotes: Small [stye] pointing at the base of an upper eyelash; warm compresses advised.
     translations: { es: orzuelo, pt: terçol, fr: orgelet, de: Gerstenkorn, ru: ячмень, it: orzaiolo, tr: arpacık, pl: jęczmień, hi: गुहेरी, ko: 다래끼, vi: lẹo mắt, id: bintitan, ar: شعيرة الجفن }
     picture: scene stye background=blue
