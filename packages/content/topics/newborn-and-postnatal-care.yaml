@@ -94,7 +94,7 @@ terms:
     examples:
       - toPatient: Most babies regain their [birth weight] within three weeks.
       - inNotes: Girl delivered at 06:42; [birth weight] 3,250 g.
-      - toColleague: It's day three and he's already twelve percent below his [birth weight].
+      - toColleague: It's day three and he's already twelve per cent below his [birth weight].
     translations: { es: peso al nacer, pt: peso ao nascer, fr: poids de naissance, de: Geburtsgewicht, ru: масса тела при рождении, it: peso alla nascita, tr: doğum ağırlığı, pl: masa urodzeniowa, hi: जन्म के समय वज़न, ko: 출생 체중, vi: cân nặng lúc sinh, id: berat lahir, ar: الوزن عند الولادة }
     picture: scene birth-weight background=green
 
@@ -198,7 +198,7 @@ terms:
     definition: A few days of tears and mood changes soon after giving birth, which pass by themselves.
     examples:
       - toPatient: Feeling weepy on day three is usually just the [baby blues], and it soon passes.
-      - fromPatient: My [baby blues] only lasted a few days.
+      - fromPatient: My [baby blues] lifted after one weepy weekend.
       - inNotes: Tearful for two days after the birth but now bright; consistent with [baby blues].
     translations: { es: tristeza posparto, pt: tristeza puerperal, fr: blues du post-partum, de: Heultage, ru: послеродовая хандра, it: malinconia post-parto, tr: lohusalık hüznü, pl: smutek poporodowy, hi: प्रसव के बाद की अस्थायी उदासी, ko: 산후 우울감, vi: buồn thoáng qua sau sinh, id: kemurungan sesaat pascamelahirkan, ar: كآبة النفاس العابرة }
     picture: scene baby-blues background=blue
@@ -278,7 +278,7 @@ terms:
       - toPatient: That soft spot on his head is the [fontanelle].
       - toColleague: This baby is feverish with a bulging [fontanelle], so I'm worried about meningitis.
       - inNotes: Dry mouth and sunken anterior [fontanelle], indicating dehydration.
-    translations: { es: fontanela, pt: fontanela, fr: fontanelle, de: Fontanelle, ru: родничок, it: fontanella, tr: bıngıldak, pl: ciemiączko, hi: शिशु के सिर का नरम भाग, ko: 숨구멍, vi: thóp, id: ubun-ubun, ar: اليافوخ }
+    translations: { es: fontanela, pt: fontanela, fr: fontanelle, de: Fontanelle, ru: родничок, it: fontanella, tr: bıngıldak, pl: ciemiączko, hi: शिशु के सिर का नरम भाग, ko: 숫구멍, vi: thóp, id: ubun-ubun, ar: اليافوخ }
     picture: scene fontanelle background=green
 
   - id: incubator
@@ -331,9 +331,9 @@ terms:
     layTerm: overfull breasts
     examples:
       - toPatient: Both breasts feel hard and overfull because your milk has come in; that's [engorgement].
-      - toPatient: Emptying your breasts regularly helps to prevent [engorgement].
+      - toPatient: Frequent feeding relieves the tight fullness of [engorgement].
       - inNotes: Day three, both breasts tight and shiny from [engorgement]; no redness or fever.
-    translations: { es: ingurgitación mamaria, pt: ingurgitamento mamário, fr: engorgement mammaire, de: Milchstau, ru: нагрубание молочных желёз, it: ingorgo mammario, tr: meme dolgunluğu, pl: obrzęk piersi, hi: दूध भरने से स्तनों में कड़ापन, ko: 유방 울혈, vi: cương sữa, id: bendungan ASI, ar: احتقان الثدي }
+    translations: { es: ingurgitación mamaria, pt: ingurgitamento mamário, fr: engorgement mammaire, de: Brustdrüsenschwellung, ru: нагрубание молочных желёз, it: ingorgo mammario, tr: meme dolgunluğu, pl: obrzęk piersi, hi: दूध भरने से स्तनों में कड़ापन, ko: 유방 울혈, vi: cương sữa, id: bendungan ASI, ar: احتقان الثدي }
     picture: scene engorgement background=blue
 
   - id: mastitis
@@ -370,7 +370,7 @@ terms:
     examples:
       - toPatient: Not everyone feels a rush of love straight away; [bonding] can take weeks.
       - inNotes: Good mother and baby [bonding] observed; she cuddles him and talks to him warmly.
-      - toPatient: Lots of cuddles will help with [bonding].
+      - toPatient: Eye contact during feeds encourages [bonding] between you.
     translations: { es: vínculo afectivo, pt: vínculo afetivo, fr: lien d'attachement, de: Bindungsaufbau, ru: формирование привязанности, it: legame affettivo, tr: bağlanma, pl: budowanie więzi, hi: भावनात्मक जुड़ाव, ko: 애착 형성, vi: sự gắn kết tình cảm, id: ikatan batin, ar: الترابط العاطفي }
     picture: scene bonding background=pink
 
@@ -384,7 +384,7 @@ terms:
       - fromPatient: She [spits up] a mouthful of milk on my shoulder whenever I burp her.
       - toPatient: It's normal for babies to [spit up] after feeding.
       - inNotes: Took full bottle, then [spat up] about a teaspoonful; not forceful, baby content.
-    translations: { es: echar un poco de leche, pt: golfar, fr: régurgiter, de: spucken, ru: срыгивать, it: avere un rigurgito, tr: süt çıkarmak, pl: ulewać, hi: दूध पलटना, ko: 젖을 게우다, vi: trớ sữa, id: gumoh, ar: يقشط الحليب }
+    translations: { es: echar un poco de leche, pt: golfar, fr: régurgiter, de: spucken, ru: срыгивать, it: avere un rigurgito, tr: süt çıkarmak, pl: ulewać, hi: दूध पलटना, ko: 젖을 게우다, vi: trớ sữa, id: gumoh, ar: يُرجِع الحليب }
     picture: scene spit-up background=blue
 
   - id: tongue-tie
