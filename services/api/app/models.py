@@ -51,3 +51,7 @@ class MediaFileRow(Base):
     kind: Mapped[str] = mapped_column(primary_key=True)
     path: Mapped[str]
     size_bytes: Mapped[int]
+
+
+# In deletion order: each table references the next.
+CONTENT_TABLES = (MediaFileRow, TermRow, TopicRow)

@@ -28,8 +28,8 @@ class CatalogSource:
     def save_document(self) -> None:
         self.path.write_text(json.dumps(self.document), encoding="utf-8")
 
-    def publish_file(self) -> PublishResult:
-        return publish_catalog(self.path, self.engine, self.media_store)
+    def publish_file(self, track_progress=iter) -> PublishResult:
+        return publish_catalog(self.path, self.engine, self.media_store, track_progress)
 
     def publish_document(self) -> PublishResult:
         self.save_document()

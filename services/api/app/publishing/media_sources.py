@@ -13,6 +13,10 @@ def get_media_paths(term: Term) -> dict[MediaKind, str]:
     return {"image": term.image_path, "audio": term.audio_path}
 
 
+def list_media_paths(terms: list[Term]) -> list[str]:
+    return [path for term in terms for path in get_media_paths(term).values()]
+
+
 def validate_media_file(catalog_directory: Path, media_path: str, kind: MediaKind) -> int:
     """Return the file's size in bytes, or raise ValueError. catalog_directory is resolved."""
     if Path(media_path).suffix.lower() not in CONTENT_TYPES[kind]:

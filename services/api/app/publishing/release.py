@@ -8,7 +8,7 @@ from sqlalchemy import delete, insert, update
 from sqlalchemy.orm import Session
 
 from app.media_store import MediaStore, hash_content
-from app.models import MediaFileRow, PublishLockRow, ReleaseRow, TermRow, TopicRow
+from app.models import CONTENT_TABLES, MediaFileRow, PublishLockRow, ReleaseRow, TermRow, TopicRow
 from app.queries import find_live_release
 from app.schemas import Catalog, MediaKind
 
@@ -34,7 +34,7 @@ def serialize_document(document: dict[str, Any]) -> bytes:
 def replace_content(
     session: Session, content: dict[str, Any], media_files: list[StoredMediaFile]
 ) -> None:
-    for table in (MediaFileRow, TermRow, TopicRow):
+    for table in CONTENT_TABLES:
         session.execute(delete(table))
     topic_rows = [{"id": topic["id"], "document": topic} for topic in content["topics"]]
     term_rows = [
@@ -67,10 +67,10 @@ def save_release(
             content_hash=content_hash,
             published_at=catalog.published_at,
         )
-        replace_content(session, content, media_files)
         session.add(release)
 
-    # For unchanged content this only restores a missing or damaged catalog file.
+    # For unchanged content this only restores missing or corrupt rows and catalog files.
+    replace_content(session, content, media_files)
     header = {"version": release.version, "publishedAt": release.published_at}
     media_store.save_catalog(release, serialize_document(header | content))
     return PublishResult(release.version, is_changed=release is not live_release)

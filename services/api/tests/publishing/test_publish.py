@@ -7,15 +7,15 @@ from unittest.mock import Mock
 
 import pytest
 
-from app.publishing.publish import publish_catalog
 from app.publishing.release import PublishResult
 from tests.catalog_source import CatalogSource
 
 UNCHANGED = PublishResult(version=1, is_changed=False)
 
 
-def get_modification_times(directory):
-    return {path: path.stat().st_mtime_ns for path in directory.rglob("*")}
+def get_modification_times(media_store):
+    paths = [*media_store.topics_directory.rglob("*"), *media_store.catalogs_directory.iterdir()]
+    return {path: path.stat().st_mtime_ns for path in paths}
 
 
 def publish_concurrently(sources):
@@ -27,9 +27,7 @@ def publish_concurrently(sources):
 
     def publish_source(source):
         source.save_document()
-        return publish_catalog(
-            source.path, source.engine, source.media_store, wait_before_transaction
-        )
+        return source.publish_file(wait_before_transaction)
 
     with ThreadPoolExecutor(len(sources)) as executor:
         return list(executor.map(publish_source, sources))
@@ -43,13 +41,13 @@ def sources(source, tmp_path):
     ]
 
 
-def test_unchanged_content_writes_nothing(source, settings):
+def test_unchanged_content_rewrites_no_served_file(source):
     source.publish_document()
-    expected_times = get_modification_times(settings.media_directory)
+    expected_times = get_modification_times(source.media_store)
     source.document.update(version=9, publishedAt="2027-02-01T08:00:00Z")
 
     assert source.publish_document() == UNCHANGED
-    assert get_modification_times(settings.media_directory) == expected_times
+    assert get_modification_times(source.media_store) == expected_times
 
 
 @pytest.mark.parametrize(("file_version", "expected_version"), [(1, 2), (2**40, 2**40)])
@@ -102,7 +100,7 @@ def test_stored_paths_have_only_safe_characters(client, source):
     assert client.get(file["url"]).status_code == 200
 
 
-def test_removed_term_leaves_the_media_list(client, source):
+def test_removed_term_is_absent_from_the_media_list(client, source):
     source.publish_document()
     source.document["terms"].pop()
     source.topic["termIds"].pop()
