@@ -15,7 +15,7 @@ terms:
     synonymIds: [infarct]
     examples:
       - fromPatient: Her face has dropped and she can't lift her arm; I think it's a [stroke].
-      - toPatient: A clot in your brain has caused a [stroke].
+      - toPatient: A clot in your brain has caused a major [stroke].
       - inNotes: Permanent right-sided weakness and aphasia since a [stroke] in 2021.
     translations: { es: ictus, pt: acidente vascular cerebral, fr: accident vasculaire cérébral, de: Schlaganfall, ru: инсульт, it: ictus, tr: inme, pl: udar mózgu, hi: मस्तिष्काघात, ko: 뇌졸중, vi: đột quỵ, id: strok, ar: سكتة دماغية }
     picture: scene stroke background=blue
@@ -67,7 +67,7 @@ terms:
     layTerm: of the brain
     wordParts: [cerebr-]
     examples:
-      - toPatient: The term [cerebral] oedema means brain swelling.
+      - toPatient: His scan shows [cerebral] oedema, which means brain swelling.
       - inNotes: Angiogram shows a clot in the left middle [cerebral] artery.
       - toColleague: The weakness is on the left, so the lesion is in the right [cerebral] hemisphere.
     translations: { es: cerebral, pt: cerebral, fr: cérébral, de: zerebral, ru: мозговой, it: cerebrale, tr: serebral, pl: mózgowy, hi: मस्तिष्क संबंधी, ko: 대뇌의, vi: thuộc não, id: serebral, ar: دماغي }
@@ -125,7 +125,7 @@ terms:
       - toColleague: She woke up with the weakness, but she was [last known well] at bedtime.
       - toColleague: What time was he [last known well]?
       - inNotes: Found aphasic at noon; [last known well] at 09:30, chatting normally on the phone.
-    translations: { es: última vez visto bien, pt: última vez visto bem, fr: dernière heure vue sans symptômes, de: zuletzt gesund gesehen, ru: когда последний раз видели здоровым, it: ultima volta visto in benessere, tr: en son sağlıklı görüldüğü zaman, pl: ostatnio widziany bez objawów, hi: आखिरी बार ठीक देखे जाने का समय, ko: 마지막 정상 확인 시각, vi: thời điểm cuối còn bình thường, id: terakhir terlihat sehat, ar: آخر وقت شوهد فيه سليمًا }
+    translations: { es: última vez visto bien, pt: última vez visto bem, fr: vu sans symptômes pour la dernière fois, de: zuletzt gesund gesehen, ru: когда последний раз видели здоровым, it: ultima volta visto in benessere, tr: en son sağlıklı görüldüğü zaman, pl: ostatnio widziany bez objawów, hi: आखिरी बार ठीक देखे जाने का समय, ko: 마지막 정상 확인 시각, vi: thời điểm cuối còn bình thường, id: terakhir terlihat sehat, ar: آخر وقت شوهد فيه سليمًا }
     picture: scene last-known-well background=amber
 
   - id: tonic-clonic
@@ -373,7 +373,7 @@ terms:
     variants: [us: ALS, abbreviation: MND]
     examples:
       - inNotes: Progressive weakness, wasting and tongue fasciculations, with normal sensation; [motor neurone disease] suspected.
-      - toPatient: In [motor neurone disease], the nerve cells that work your muscles gradually stop working.
+      - toPatient: In [motor neurone disease], the nerve cells that control your muscles gradually stop working.
       - toColleague: ALS is the commonest form of [motor neurone disease].
     translations: { es: enfermedad de la motoneurona, pt: doença do neurônio motor, fr: maladie du motoneurone, de: Motoneuronerkrankung, ru: болезнь двигательного нейрона, it: malattia del motoneurone, tr: motor nöron hastalığı, pl: choroba neuronu ruchowego, hi: मोटर न्यूरॉन रोग, ko: 운동신경세포병, vi: bệnh tế bào thần kinh vận động, id: penyakit neuron motorik, ar: مرض العصبون الحركي }
     picture: scene motor-neurone-disease background=green
@@ -388,7 +388,7 @@ terms:
     examples:
       - fromPatient: My son was starved of oxygen at birth, and he has [cerebral palsy].
       - inNotes: Born at 26 weeks; now aged six, with spastic [cerebral palsy] affecting both legs.
-      - toPatient: Physiotherapy helps children with [cerebral palsy] move more easily.
+      - toColleague: His [cerebral palsy] has affected his movement since infancy.
     translations: { es: parálisis cerebral, pt: paralisia cerebral, fr: paralysie cérébrale, de: Zerebralparese, ru: детский церебральный паралич, it: paralisi cerebrale, tr: serebral palsi, pl: mózgowe porażenie dziecięce, hi: सेरेब्रल पाल्सी, ko: 뇌성마비, vi: bại não, id: palsi serebral, ar: الشلل الدماغي }
     picture: scene cerebral-palsy background=amber
 
@@ -431,7 +431,7 @@ terms:
     examples:
       - toPatient: The [shunt] runs under her skin and carries the extra fluid from brain to tummy.
       - fromPatient: He has hydrocephalus, and he vomited like this the last time his [shunt] blocked.
-      - toColleague: Neurosurgery will replace her blocked ventriculoperitoneal [shunt].
+      - toColleague: The neurosurgeons are inserting a ventriculoperitoneal [shunt].
     translations: { es: válvula de derivación, pt: derivação ventricular, fr: dérivation ventriculaire, de: Liquorshunt, ru: шунт, it: derivazione liquorale, tr: şant, pl: zastawka komorowa, hi: शंट, ko: 뇌실 션트, vi: ống dẫn lưu não thất, id: pirau, ar: تحويلة دماغية }
     picture: scene shunt background=green
 
