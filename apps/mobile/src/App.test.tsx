@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { createDueCards, createLog, LIMIT_REACHED_LOG, TODAY, YESTERDAY } from '../test/factories';
 import {
@@ -15,6 +16,7 @@ import {
   triggerDeviceEvent,
 } from '../test/renderApp';
 import { createTestDevice } from '../test/testDevice';
+import { DARK_THEME } from './constants/theme';
 import { getTranslator } from './i18n/translator';
 
 describe('onboarding', () => {
@@ -165,4 +167,30 @@ test('a crash in a screen offers a way back to Home', async () => {
 
   expect(screen.getByRole('button', { name: 'Start session' })).toBeOnTheScreen();
   consoleError.mockRestore();
+});
+
+describe('native views', () => {
+  test('receive the stored theme', async () => {
+    const { services } = await renderApp({ settings: { theme: 'dark' } });
+
+    expect(services.device.applyTheme).toHaveBeenLastCalledWith('dark', DARK_THEME.colors.page);
+  });
+
+  test('receive an explicit text alignment on iOS', async () => {
+    await renderApp({ isFreshInstall: true });
+
+    const { textAlign } = StyleSheet.flatten(screen.getByText('Deutsch').props.style);
+    expect(textAlign).toBe(Platform.OS === 'ios' ? 'left' : undefined);
+  });
+
+  test('receive aria-live of a text as accessibilityLiveRegion', async () => {
+    await renderApp({ isFreshInstall: true });
+
+    await pressTestId('onboarding-continue');
+    await pressTestId('role-option-nurse');
+    await pressTestId('onboarding-continue');
+    await pressTestId('onboarding-continue');
+
+    expect(screen.getByText('19')).toHaveProp('accessibilityLiveRegion', 'polite');
+  });
 });

@@ -136,6 +136,8 @@ export function createTestDevice(options: TestDeviceOptions = {}): TestDevice {
         openSystemSettings: jest.fn(async () => undefined),
         openUrl: jest.fn(async () => undefined),
         hideSplashScreen: jest.fn(),
+        applyTheme: jest.fn(),
+        moveScreenReaderFocus: jest.fn(),
       },
     },
   };

@@ -24,11 +24,9 @@ export async function createBrowserFileStore(): Promise<FileStore> {
       const blob = blobsByPath.get(path);
       return blob && URL.createObjectURL(blob);
     },
-    listFiles: async (directoryPath) =>
-      listPaths(directoryPath).map((path) => ({
-        path,
-        sizeBytes: blobsByPath.get(path)?.size ?? 0,
-      })),
+    listFiles: async (directoryPath) => listPaths(directoryPath),
+    measureDirectoryBytes: async (directoryPath) =>
+      listPaths(directoryPath).reduce((sum, path) => sum + (blobsByPath.get(path)?.size ?? 0), 0),
     async deletePath(deletedPath) {
       for (const path of listPaths(deletedPath)) {
         await del(path, database);

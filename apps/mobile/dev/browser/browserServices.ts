@@ -52,6 +52,9 @@ export async function createBrowserServices(device: Device): Promise<Partial<Ser
     audioPlayer: createBrowserAudioPlayer(),
     device: {
       ...device,
+      // react-native-web has no `setColorScheme` and no `sendAccessibilityEvent`.
+      applyTheme: () => undefined,
+      moveScreenReaderFocus: () => undefined,
       openSystemSettings: async () => void devSettingsStore.setState({ notifications: 'allow' }),
     },
     fileExchange: browserFileExchange,

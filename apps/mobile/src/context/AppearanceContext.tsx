@@ -3,6 +3,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
   useContext,
+  useEffect,
   useMemo,
 } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -11,6 +12,7 @@ import { useColorScheme } from 'react-native';
 import { type LanguageCode, LANGUAGES, type TextDirection } from '../constants/languages';
 import { DARK_THEME, LIGHT_THEME, type Theme } from '../constants/theme';
 import { createI18nInstance } from '../i18n/translator';
+import { useServices } from './AppContext';
 import { useSetting } from './storeHooks';
 
 const ThemeContext = createContext<Theme>(LIGHT_THEME);
@@ -18,14 +20,21 @@ const LanguageContext = createContext<LanguageCode>('en');
 
 /** Provides the theme and the interface language that the settings select. */
 export function AppearanceProvider({ children }: PropsWithChildren): ReactElement {
+  const { device } = useServices();
   const language = useSetting('uiLanguage');
   const themePreference = useSetting('theme');
   const systemScheme = useColorScheme();
   const scheme = themePreference === 'system' ? systemScheme : themePreference;
+  const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
   const i18n = useMemo(() => createI18nInstance(language), [language]);
 
+  useEffect(
+    () => device.applyTheme(themePreference, theme.colors.page),
+    [device, themePreference, theme],
+  );
+
   return (
-    <ThemeContext value={scheme === 'dark' ? DARK_THEME : LIGHT_THEME}>
+    <ThemeContext value={theme}>
       <LanguageContext value={language}>
         <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
       </LanguageContext>

@@ -15,7 +15,9 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator
       tabBar={(props) => <FloatingTabBar {...props} />}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      // With `freezeOnBlur`, quick tab changes can leave the wrong screen attached:
+      // https://github.com/software-mansion/react-native-screens/issues/4518
+      screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Topics" component={TopicsScreen} />

@@ -5,7 +5,6 @@ import type { AudioPlayer } from '../types/services';
 /** Plays every clip through one native player: Android limits the number of live players. */
 export function createAudioPlayer(): AudioPlayer {
   let player: Audio.AudioPlayer | undefined;
-  // Configured at start-up, because speech synthesis on iOS shares this audio session.
   const audioModeSettled = Promise.allSettled([
     Audio.setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' }),
   ]);

@@ -1,9 +1,13 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Appearance } from 'react-native';
 
+import { DARK_THEME } from '../constants/theme';
 import { createDevice } from './device';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'uuid' }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn() }));
+jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),
   deactivateKeepAwake: jest.fn(),
@@ -25,3 +29,18 @@ test('the screen lock is released with the tag that acquired it', async () => {
   expect(activateKeepAwakeAsync).toHaveBeenCalledWith('uuid');
   expect(deactivateKeepAwake).toHaveBeenCalledWith('uuid');
 });
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+] as const)(
+  'the theme %s sets the colour scheme %s and the window background',
+  (preference, expected) => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+    createDevice().applyTheme(preference, DARK_THEME.colors.page);
+
+    expect(setColorScheme).toHaveBeenCalledWith(expected);
+    expect(setBackgroundColorAsync).toHaveBeenCalledWith(DARK_THEME.colors.page);
+  },
+);

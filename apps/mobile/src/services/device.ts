@@ -2,7 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
-import { Linking } from 'react-native';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { AccessibilityInfo, Appearance, Linking } from 'react-native';
 
 import type { Device } from '../types/services';
 
@@ -26,5 +27,11 @@ export function createDevice(): Device {
     openSystemSettings: () => Linking.openSettings(),
     openUrl: (url) => Linking.openURL(url),
     hideSplashScreen: () => SplashScreen.hide(),
+    applyTheme(preference, backgroundColor) {
+      Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+      // Rejects while Android has no current activity.
+      setBackgroundColorAsync(backgroundColor).catch(() => undefined);
+    },
+    moveScreenReaderFocus: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
   };
 }

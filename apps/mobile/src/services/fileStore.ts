@@ -1,15 +1,13 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { FileStore, StoredFile } from '../types/services';
+import type { FileStore } from '../types/services';
 
 const TEMPORARY_SUFFIX = '.partial';
 
-function listFilesRecursively(directory: Directory, directoryPath: string): StoredFile[] {
+function listFilesRecursively(directory: Directory, directoryPath: string): string[] {
   return directory.list().flatMap((entry) => {
     const path = `${directoryPath}/${entry.name}`;
-    return entry instanceof Directory
-      ? listFilesRecursively(entry, path)
-      : [{ path, sizeBytes: entry.size }];
+    return entry instanceof Directory ? listFilesRecursively(entry, path) : [path];
   });
 }
 
@@ -32,6 +30,11 @@ export function createFileStore(): FileStore {
     async listFiles(directoryPath) {
       const directory = new Directory(Paths.document, directoryPath);
       return directory.exists ? listFilesRecursively(directory, directoryPath) : [];
+    },
+    async measureDirectoryBytes(directoryPath) {
+      // One native call: `list` parses URLs and creates a native object for each file.
+      const directory = new Directory(Paths.document, directoryPath);
+      return directory.exists ? (directory.size ?? 0) : 0;
     },
     async deletePath(path) {
       const entries = [new File(Paths.document, path), new Directory(Paths.document, path)];

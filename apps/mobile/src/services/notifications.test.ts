@@ -8,7 +8,6 @@ const mockRequests = new Map<string, { identifier: string }>();
 const mockEvents: string[] = [];
 
 jest.mock('expo-notifications', () => ({
-  PermissionStatus: { UNDETERMINED: 'undetermined' },
   AndroidImportance: { DEFAULT: 5 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   getPermissionsAsync: jest.fn(),
@@ -54,16 +53,31 @@ test('only Android creates a channel, before the permission request', async () =
   );
 });
 
-test.each(['granted', 'denied', 'undetermined'])(
-  'the system status %s is reported',
-  async (status) => {
-    jest
-      .mocked(ExpoNotifications.getPermissionsAsync)
-      .mockResolvedValue({
-        status,
-        granted: status === 'granted',
-      } as ExpoNotifications.NotificationPermissionsStatus);
+function setSystemPermission(permission: { status: string; canAskAgain: boolean }): void {
+  jest.mocked(ExpoNotifications.getPermissionsAsync).mockResolvedValue({
+    ...permission,
+    granted: permission.status === 'granted',
+  } as ExpoNotifications.NotificationPermissionsStatus);
+}
 
-    expect(await createNotifications().getPermission()).toBe(status);
+test.each([
+  ['granted', true, 'granted'],
+  ['undetermined', true, 'undetermined'],
+  ['denied', true, 'undetermined'],
+  ['denied', false, 'denied'],
+])(
+  'before a request, status %s with canAskAgain %s is reported as %s',
+  async (status, canAskAgain, expected) => {
+    setSystemPermission({ status, canAskAgain });
+
+    expect(await createNotifications().getPermission()).toBe(expected);
   },
 );
+
+test('after a request, a refusal is reported as denied although Android can ask again', async () => {
+  const notifications = createNotifications();
+  await notifications.requestPermission('Channel');
+  setSystemPermission({ status: 'denied', canAskAgain: true });
+
+  expect(await notifications.getPermission()).toBe('denied');
+});

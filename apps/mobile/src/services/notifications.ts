@@ -5,12 +5,13 @@ import type { NotificationPermission, Notifications } from '../types/services';
 
 const CHANNEL_ID = 'reminders';
 
-function toPermission({
-  granted,
-  status,
-}: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
+/** Ignores `status`, which Android 13 reports as `denied` before the first request. */
+function toPermission(
+  { granted, canAskAgain }: ExpoNotifications.NotificationPermissionsStatus,
+  wasRequested: boolean,
+): NotificationPermission {
   if (granted) return 'granted';
-  return status === ExpoNotifications.PermissionStatus.UNDETERMINED ? 'undetermined' : 'denied';
+  return canAskAgain && !wasRequested ? 'undetermined' : 'denied';
 }
 
 /** Android 13 shows the permission prompt only after a channel exists. */
@@ -23,13 +24,15 @@ async function createChannel(name: string): Promise<void> {
 }
 
 export function createNotifications(): Notifications {
+  let wasRequested = false;
   return {
     async getPermission() {
-      return toPermission(await ExpoNotifications.getPermissionsAsync());
+      return toPermission(await ExpoNotifications.getPermissionsAsync(), wasRequested);
     },
     async requestPermission(channelName) {
       await createChannel(channelName);
-      return toPermission(await ExpoNotifications.requestPermissionsAsync());
+      wasRequested = true;
+      return toPermission(await ExpoNotifications.requestPermissionsAsync(), wasRequested);
     },
     async replaceReminders(reminders, channelName) {
       await createChannel(channelName);

@@ -4,6 +4,8 @@ import type { KeyValueStorage } from '../types/services';
 
 export const STORAGE_FORMAT_VERSION = 1;
 const FORMAT_VERSION_KEY = 'formatVersion';
+/** AsyncStorage's `multiGet` checks its keys for duplicates in quadratic time. */
+export const READ_BATCH_SIZE = 250;
 
 export class NewerStorageFormatError extends Error {}
 
@@ -12,12 +14,22 @@ interface LoadedLearner {
   invalidRowCount: number;
 }
 
+async function readAllRows(storage: KeyValueStorage): ReturnType<KeyValueStorage['multiGet']> {
+  const keys = await storage.getAllKeys();
+  const rows = [];
+  // Sequential, because AsyncStorage merges concurrent calls into one batch.
+  for (let startIndex = 0; startIndex < keys.length; startIndex += READ_BATCH_SIZE) {
+    rows.push(...(await storage.multiGet(keys.slice(startIndex, startIndex + READ_BATCH_SIZE))));
+  }
+  return rows;
+}
+
 export async function readLearnerData(
   storage: KeyValueStorage,
   defaults: LearnerRecords,
   now: Date,
 ): Promise<LoadedLearner> {
-  const rows = await storage.multiGet(await storage.getAllKeys());
+  const rows = await readAllRows(storage);
   const jsonByKey = new Map(rows.map(([key, json]) => [key, json ?? TOMBSTONE_JSON]));
 
   const formatVersion = Number(jsonByKey.get(FORMAT_VERSION_KEY));

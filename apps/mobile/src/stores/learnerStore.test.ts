@@ -1,7 +1,8 @@
-import { createDueCards } from '../../test/factories';
+import { createDueCards, createReviewCard } from '../../test/factories';
 import storedRows from '../../test/fixtures/device-storage-v1.json';
 import { launchStores } from '../../test/launchStores';
 import { createTestDevice } from '../../test/testDevice';
+import { READ_BATCH_SIZE } from './learnerStorage';
 
 test('storage format 1 opens whole', async () => {
   const device = createTestDevice({ isFreshInstall: true, billingOutcome: 'network-error' });
@@ -90,4 +91,17 @@ test('concurrent changes build on each other', async () => {
   await Promise.all([updateSettings({ theme: 'dark' }), updateSettings({ dailyGoalMin: 20 })]);
 
   expect(device.readStoredLearner().settings).toMatchObject({ theme: 'dark', dailyGoalMin: 20 });
+});
+
+test('every row loads, in batches of at most READ_BATCH_SIZE keys', async () => {
+  const cards = Array.from({ length: 2 * READ_BATCH_SIZE }, (_, index) =>
+    createReviewCard(`term-${index}`),
+  );
+  const device = createTestDevice({ cards });
+
+  const { learnerStore } = await launchStores(device);
+
+  const batchSizes = device.storage.multiGet.mock.calls.map(([keys]) => keys.length);
+  expect(Math.max(...batchSizes)).toBe(READ_BATCH_SIZE);
+  expect(learnerStore.getState().learner.cards.size).toBe(cards.length);
 });

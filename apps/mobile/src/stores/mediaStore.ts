@@ -124,10 +124,7 @@ export function createMediaStore(
         return manifest;
       },
 
-      async measureCacheBytes() {
-        const files = await fileStore.listFiles(MEDIA_DIRECTORY);
-        return files.reduce((sum, file) => sum + file.sizeBytes, 0);
-      },
+      measureCacheBytes: () => fileStore.measureDirectoryBytes(MEDIA_DIRECTORY),
 
       async clearCache() {
         await fileStore.deletePath(MEDIA_DIRECTORY);
@@ -142,7 +139,7 @@ export function createMediaStore(
         const currentPaths = new Set(
           listMediaReferences(catalog.terms).map(({ cachePath }) => cachePath),
         );
-        for (const { path } of await fileStore.listFiles(MEDIA_DIRECTORY)) {
+        for (const path of await fileStore.listFiles(MEDIA_DIRECTORY)) {
           if (currentPaths.has(path)) continue;
           entriesByPath.delete(path);
           await fileStore.deletePath(path);

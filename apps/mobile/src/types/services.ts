@@ -1,6 +1,8 @@
+import type { HostInstance } from 'react-native';
+
 import type { Billing } from './billing';
 import type { Catalog, MediaFile } from './catalog';
-import type { LocalDate } from './learner';
+import type { LocalDate, Settings } from './learner';
 
 export type Unsubscribe = () => void;
 
@@ -16,11 +18,6 @@ export interface KeyValueStorage {
   multiRemove(keys: readonly string[]): Promise<void>;
 }
 
-export interface StoredFile {
-  path: string;
-  sizeBytes: number;
-}
-
 /** Paths are relative to the app's document directory, whose location changes on app updates. */
 export interface FileStore {
   /** Resolves to undefined when the file does not exist. */
@@ -29,8 +26,10 @@ export interface FileStore {
   writeFile(path: string, content: string | Uint8Array<ArrayBuffer>): Promise<void>;
   /** Returns undefined when the file does not exist. */
   findUri(path: string): string | undefined;
-  /** Lists files recursively. */
-  listFiles(directoryPath: string): Promise<StoredFile[]>;
+  /** Lists file paths recursively. */
+  listFiles(directoryPath: string): Promise<string[]>;
+  /** Resolves to 0 when the directory does not exist. */
+  measureDirectoryBytes(directoryPath: string): Promise<number>;
   /** Deletes a file or a directory, if it exists. */
   deletePath(path: string): Promise<void>;
 }
@@ -93,6 +92,9 @@ export interface Device {
   openSystemSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;
   hideSplashScreen(): void;
+  /** Sets the colour scheme of system views, such as the share sheet, and the window background. */
+  applyTheme(preference: Settings['theme'], backgroundColor: string): void;
+  moveScreenReaderFocus(element: HostInstance): void;
 }
 
 export interface PickedFile {

@@ -18,8 +18,9 @@ export function createMemoryFileStore(): MemoryFileStore {
     findUri: jest.fn((path) =>
       files.has(path) ? `file://${fileStore.documentDirectory}/${path}` : undefined,
     ),
-    listFiles: jest.fn(async (directoryPath) =>
-      listEntries(directoryPath).map(([path, content]) => ({ path, sizeBytes: content.length })),
+    listFiles: jest.fn(async (directoryPath) => listEntries(directoryPath).map(([path]) => path)),
+    measureDirectoryBytes: jest.fn(async (directoryPath) =>
+      listEntries(directoryPath).reduce((sum, [, content]) => sum + content.length, 0),
     ),
     deletePath: jest.fn(async (deletedPath) =>
       listEntries(deletedPath).forEach(([path]) => files.delete(path)),

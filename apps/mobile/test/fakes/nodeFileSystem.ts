@@ -61,7 +61,11 @@ export class Directory extends Entry {
     return fs.existsSync(this.uri) && fs.statSync(this.uri).isDirectory();
   }
 
-  list(): Entry[] {
+  get size(): number {
+    return this.list().reduce((sum, entry) => sum + entry.size, 0);
+  }
+
+  list(): (Directory | File)[] {
     return fs
       .readdirSync(this.uri, { withFileTypes: true })
       .map((entry) =>

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type Text, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import type { TextVariant } from '../../constants/typography';
+import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import type { Term } from '../../types/catalog';
 import { AppText } from '../common/AppText';
 import { DirectionView } from '../common/DirectionView';
@@ -17,6 +18,11 @@ const VARIANTS_BY_SIZE = {
   small: { short: 'heading', long: 'subheading' },
 } satisfies Record<string, { short: TextVariant; long: TextVariant }>;
 
+/** Word joiners prevent the line breaks that Unicode permits before a stress mark inside a word. */
+function formatIpa(ipa: string): string {
+  return `/${ipa}/`.replace(/(\S)([ˈˌ])/g, '$1\u2060$2');
+}
+
 interface TermHeadingProps {
   term: Term;
   /** `large` is centred. Only `medium` shows the part of speech. */
@@ -25,11 +31,19 @@ interface TermHeadingProps {
 
 export function TermHeading({ term, size }: TermHeadingProps): ReactElement {
   const { t } = useTranslation();
+  const focusRef = useScreenReaderFocus<Text>();
   const variant = VARIANTS_BY_SIZE[size][term.term.length > LONG_TERM_LENGTH ? 'long' : 'short'];
   const align = size === 'large' ? 'center' : 'layout';
   return (
     <DirectionView direction="ltr" style={styles.heading}>
-      <FittedText role="heading" variant={variant} language="en" align={align} testID="card-term">
+      <FittedText
+        ref={focusRef}
+        role="heading"
+        variant={variant}
+        language="en"
+        align={align}
+        testID="card-term"
+      >
         {term.term}
       </FittedText>
       <View style={[styles.details, align === 'center' && styles.centeredDetails]}>
@@ -42,7 +56,7 @@ export function TermHeading({ term, size }: TermHeadingProps): ReactElement {
             align={align}
             style={styles.ipa}
           >
-            /{term.ipa}/
+            {formatIpa(term.ipa)}
           </AppText>
         )}
         {size === 'medium' && term.partOfSpeech && (

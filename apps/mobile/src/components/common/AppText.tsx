@@ -1,5 +1,5 @@
-import { createContext, type ReactElement, useContext } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { createContext, type ReactElement, type Ref, useContext } from 'react';
+import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { type LanguageCode, LANGUAGES } from '../../constants/languages';
 import type { ColorName } from '../../constants/theme';
@@ -31,6 +31,7 @@ const ParentTextContext = createContext<TextAppearance>({});
 export interface AppTextProps extends TextProps, TextAppearance {
   /** `layout` is the start of the layout direction; `language` is the start of the text's own. */
   align?: 'layout' | 'language' | 'center';
+  ref?: Ref<Text>;
 }
 
 /** A nested AppText inherits the appearance properties that it does not set. */
@@ -46,6 +47,7 @@ export function AppText(props: AppTextProps): ReactElement {
     fontSize = (props.variant ? undefined : parentAppearance.fontSize) ??
       TEXT_VARIANTS[variant].fontSize,
     align = 'layout',
+    'aria-live': ariaLive,
     style,
     ...textProps
   } = props;
@@ -64,6 +66,8 @@ export function AppText(props: AppTextProps): ReactElement {
     // Android falls back to the system font when a bundled family is combined with fontWeight.
     ...(typeface.families ? { fontFamily: typeface.families[weight] } : { fontWeight: weight }),
     ...(isHeading && typeface === DEFAULT_TYPEFACE && { letterSpacing: -0.5 }),
+    // Only an explicit `left` follows the `direction` style on iOS. Android's default follows it.
+    ...(Platform.OS === 'ios' && { textAlign: 'left' }),
     ...(align === 'center' && { textAlign: 'center' }),
     ...(align === 'language' && { direction }),
   };
@@ -72,6 +76,8 @@ export function AppText(props: AppTextProps): ReactElement {
     <ParentTextContext value={{ variant, color, language, weight, fontSize }}>
       <Text
         accessibilityLanguage={language}
+        // Unlike View, Text ignores `aria-live`.
+        accessibilityLiveRegion={ariaLive === 'off' ? 'none' : ariaLive}
         maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
         style={[textStyle, style]}
         {...textProps}

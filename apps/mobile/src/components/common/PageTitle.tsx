@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type Text, View } from 'react-native';
 
+import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import { AppText } from './AppText';
 import { FittedText } from './FittedText';
 
@@ -11,9 +12,10 @@ interface PageTitleProps {
 }
 
 export function PageTitle({ title, subtitle, align }: PageTitleProps): ReactElement {
+  const focusRef = useScreenReaderFocus<Text>();
   return (
     <View style={styles.container}>
-      <FittedText role="heading" variant="title" align={align}>
+      <FittedText ref={focusRef} role="heading" variant="title" align={align}>
         {title}
       </FittedText>
       {subtitle !== undefined && (

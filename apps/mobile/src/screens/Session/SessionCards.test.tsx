@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createCatalog, createReviewCard, createTerm } from '../../../test/factories';
 import {
+  advanceTime,
   pressButton,
   pressElement,
   pressTestId,
@@ -96,6 +97,17 @@ describe('an introduction', () => {
     });
     expect(screen.getByText('ألم!')).toHaveStyle({ writingDirection: 'rtl', direction: 'rtl' });
   });
+});
+
+test('the screen reader focus moves to the introduction, the question and the answer', async () => {
+  const { services } = await renderIntroduction();
+
+  await advanceTime();
+  await pressTestId('introduction-continue');
+  await pressTestId('reveal-answer');
+  await advanceTime();
+
+  expect(services.device.moveScreenReaderFocus).toHaveBeenCalledTimes(3);
 });
 
 describe('a mixed card', () => {

@@ -20,6 +20,7 @@ import { type CardFront, createFirstLetterHint } from '../../../domain/session/c
 import { getMeaning } from '../../../domain/termText';
 import { createStyles } from '../../../hooks/createStyles';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
+import { useScreenReaderFocus } from '../../../hooks/useScreenReaderFocus';
 import type { Term } from '../../../types/catalog';
 
 const FRONT_ICONS = { recall: 'mic', listen: 'headset', context: 'chatbubbles' } as const;
@@ -32,7 +33,12 @@ function QuestionPicture({ term }: TermProps): ReactElement {
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const maxWidth = height * (useIsShortWindow() ? 0.3 : 0.42);
-  return <TermPicture term={term} style={[styles.centered, { maxWidth }]} />;
+  // Yoga applies `aspectRatio` before `maxWidth`, so they must be on different views.
+  return (
+    <View style={[styles.picture, { maxWidth }]}>
+      <TermPicture term={term} />
+    </View>
+  );
 }
 
 function RecallPrompt({ term }: TermProps): ReactElement {
@@ -78,13 +84,16 @@ export function QuestionFace({ term, front, onDisableListening }: QuestionFacePr
   const { t } = useTranslation();
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
+  const focusRef = useScreenReaderFocus<View>();
   const { kind } = front;
   const hasPicture = kind === 'standard' || kind === 'recall';
 
   return (
     <View style={styles.face} testID={`card-front-${kind}`}>
       {kind !== 'standard' && (
-        <Badge icon={FRONT_ICONS[kind]} label={t(`cardFronts.${kind}`)} style={styles.centered} />
+        <View ref={focusRef} accessible style={styles.centered}>
+          <Badge icon={FRONT_ICONS[kind]} label={t(`cardFronts.${kind}`)} />
+        </View>
       )}
       {hasPicture && <QuestionPicture term={term} />}
       <View style={styles.prompt}>
@@ -124,6 +133,7 @@ export function QuestionFace({ term, front, onDisableListening }: QuestionFacePr
 const useStyles = createStyles((colors) => ({
   face: { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.sm },
   centered: { alignSelf: 'center' },
+  picture: { width: '100%', alignSelf: 'center' },
   prompt: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg },
   hint: { letterSpacing: 3 },
   sentence: { padding: SPACING.lg, borderRadius: RADII.card, backgroundColor: colors.neutralTint },
