@@ -7,7 +7,8 @@ import type { Term } from '../src/types/catalog';
 import { catalogSchema } from '../src/types/catalogSchemas';
 import type { GameType } from '../src/types/learner';
 
-const DRAG_STEP_COUNT = 6;
+/** Keeps each step shorter than half a tile: the browser build can miss a longer pointer move. */
+const DRAG_STEP_COUNT = 20;
 
 /** Derives every answer from the text on the page and from the served catalog. */
 export interface GameDriver {

@@ -6,7 +6,12 @@ import { createTerm } from './factories';
 
 /** Creates a source whose candidates are `terms`, in their order. */
 export function createSource(terms: Term[], language: LanguageCode = 'es'): PuzzleSource {
-  return { learnedTerms: terms, candidateTerms: terms, language, random: createRandom('seed') };
+  return {
+    sampleLearnedTerms: (count, isEligible) => terms.filter(isEligible).slice(0, count),
+    candidateTerms: terms,
+    language,
+    random: createRandom('seed'),
+  };
 }
 
 export function createTerms(...texts: string[]): Term[] {

@@ -1,6 +1,6 @@
 import type { Term } from '../../types/catalog';
 import { type Example, listExamples } from '../termText';
-import { type Random, sampleItems, shuffleItems } from './random';
+import { type Random, shuffleItems } from './random';
 import type { GameAnswer } from './scoring';
 import { areInterchangeable, type PuzzleSource } from './termSelection';
 
@@ -44,16 +44,14 @@ function maskArticle(example: Example): Example {
 
 function selectDistractors(
   term: Term,
-  { learnedTerms, candidateTerms, language, random }: PuzzleSource,
+  { sampleLearnedTerms, candidateTerms, language, random }: PuzzleSource,
 ): Term[] {
-  const samePartOfSpeechTerms = learnedTerms.filter(
+  const samePartOfSpeechTerms = sampleLearnedTerms(
+    DISTRACTOR_SAMPLE_SIZE,
     (other) => other.partOfSpeech === term.partOfSpeech,
   );
   const distractors: Term[] = [];
-  for (const other of [
-    ...sampleItems(samePartOfSpeechTerms, DISTRACTOR_SAMPLE_SIZE, random),
-    ...shuffleItems(candidateTerms, random),
-  ]) {
+  for (const other of [...samePartOfSpeechTerms, ...shuffleItems(candidateTerms, random)]) {
     if (distractors.length === DISTRACTOR_COUNT) break;
     const isDuplicate = distractors.some((distractor) => distractor.term === other.term);
     if (!isDuplicate && !areInterchangeable(term, other, language)) distractors.push(other);

@@ -19,8 +19,8 @@ export function getRandomIndex(length: number, random: Random): number {
 }
 
 /**
- * Samples up to `count` items without replacement. `getWeight` returns a value above 0 and at most
- * 1. Rejection sampling calls it only for drawn items, so large inputs need no sort.
+ * Samples up to `count` items without replacement. `getWeight` returns a value from 0, which
+ * excludes the item, to 1. Rejection sampling calls it only for the items that are drawn.
  */
 export function sampleItems<Item>(
   items: readonly Item[],
@@ -34,9 +34,11 @@ export function sampleItems<Item>(
     const index = getRandomIndex(remainingItems.length, random);
     const item = remainingItems[index];
     if (item === undefined) break;
-    if (getWeight && random() >= getWeight(item)) continue;
-    remainingItems.splice(index, 1);
-    sample.push(item);
+    const weight = getWeight?.(item) ?? 1;
+    if (weight > 0 && random() >= weight) continue;
+    if (weight > 0) sample.push(item);
+    // Constant-time removal: the last item overwrites the drawn one.
+    remainingItems.copyWithin(index, -1).pop();
   }
   return sample;
 }

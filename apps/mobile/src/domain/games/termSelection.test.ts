@@ -1,4 +1,10 @@
-import { createContext, createLearnedCards, createTerm, YESTERDAY } from '../../../test/factories';
+import {
+  createContext,
+  createLearnedCards,
+  createReviewCard,
+  createTerm,
+  YESTERDAY,
+} from '../../../test/factories';
 import type { Term } from '../../types/catalog';
 import { createRandom } from './random';
 import { areInterchangeable, createPuzzleSource } from './termSelection';
@@ -32,4 +38,16 @@ test.each<[Partial<Term>, boolean]>([
 
   expect(areInterchangeable(fever, other, 'es')).toBe(expected);
   expect(areInterchangeable(other, fever, 'es')).toBe(expected);
+});
+
+test('terms that are still in learning or were removed from the catalog are not candidates', () => {
+  const cards = [
+    createReviewCard('pulse'),
+    createReviewCard('rash', { state: 'learning', learnedOn: undefined }),
+    createReviewCard('removed-term'),
+  ];
+
+  const { candidateTerms } = createPuzzleSource(createContext({ cards }), createRandom('seed'));
+
+  expect(candidateTerms.map(({ id }) => id)).toEqual(['pulse']);
 });

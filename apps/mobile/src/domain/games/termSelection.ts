@@ -2,7 +2,7 @@ import type { LanguageCode } from '../../constants/languages';
 import type { Term } from '../../types/catalog';
 import type { CardProgress, LocalDate } from '../../types/learner';
 import type { StudyContext } from '../../types/session';
-import { filterLearnedTerms } from '../cardQueries';
+import { listTermsByIds } from '../catalogIndex';
 import { addDays, toLocalDate } from '../localDate';
 import { findTranslation } from '../termText';
 import { type Random, sampleItems } from './random';
@@ -15,19 +15,19 @@ const WEIGHT_PER_CRITERION = 0.3;
 
 /** The input of every puzzle generator. */
 export interface PuzzleSource {
-  learnedTerms: readonly Term[];
-  /** A weighted sample of `learnedTerms`. Generators take terms from its start. */
+  /** Returns a uniform sample of the learned terms that satisfy `isEligible`. */
+  sampleLearnedTerms: (count: number, isEligible: (term: Term) => boolean) => Term[];
+  /** A weighted sample of the learned terms. Generators take terms from its start. */
   candidateTerms: readonly Term[];
   language: LanguageCode;
   random: Random;
 }
 
-function getCardWeight(card: CardProgress | undefined, recentDate: LocalDate): number {
-  if (!card?.learnedOn) return BASE_WEIGHT;
+function getCardWeight(card: CardProgress, recentDate: LocalDate): number {
   const criteria = [
     card.lapses > 0,
     card.easeFactor < LOW_EASE_FACTOR,
-    card.learnedOn >= recentDate,
+    card.learnedOn !== undefined && card.learnedOn >= recentDate,
   ];
   return BASE_WEIGHT + WEIGHT_PER_CRITERION * criteria.filter(Boolean).length;
 }
@@ -36,12 +36,30 @@ export function createPuzzleSource(
   { catalog, learner, now }: StudyContext,
   random: Random,
 ): PuzzleSource {
-  const learnedTerms = filterLearnedTerms(catalog.terms, learner.cards);
+  const cards = [...learner.cards.values()];
   const recentDate = addDays(toLocalDate(now), -RECENT_DAY_COUNT);
-  const candidateTerms = sampleItems(learnedTerms, CANDIDATE_COUNT, random, (term) =>
-    getCardWeight(learner.cards.get(term.id), recentDate),
-  );
-  return { learnedTerms, candidateTerms, language: learner.settings.translationLanguage, random };
+
+  function sampleTerms(
+    count: number,
+    getWeight: (card: CardProgress, term: Term) => number,
+  ): Term[] {
+    const sampledCards = sampleItems(cards, count, random, (card) => {
+      const term = catalog.termsById.get(card.termId);
+      return term && card.learnedOn ? getWeight(card, term) : 0;
+    });
+    return listTermsByIds(
+      catalog,
+      sampledCards.map(({ termId }) => termId),
+    );
+  }
+
+  return {
+    sampleLearnedTerms: (count, isEligible) =>
+      sampleTerms(count, (_, term) => Number(isEligible(term))),
+    candidateTerms: sampleTerms(CANDIDATE_COUNT, (card) => getCardWeight(card, recentDate)),
+    language: learner.settings.translationLanguage,
+    random,
+  };
 }
 
 function listSpellings(term: Term): string[] {

@@ -1,11 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  Gesture,
-  GestureDetector,
-  type PanGestureHandlerEventPayload,
-} from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -57,17 +53,6 @@ export function WordTile({
     offsetY.set(withSpring(y, MOVE_SPRING));
   }, [isDragging, x, y, offsetX, offsetY]);
 
-  const followPointer = ({ absoluteX, absoluteY }: PanGestureHandlerEventPayload): void => {
-    'worklet';
-    const dragPosition = {
-      x: pointerOffset.get().x + absoluteX,
-      y: pointerOffset.get().y + absoluteY,
-    };
-    offsetX.set(dragPosition.x);
-    offsetY.set(dragPosition.y);
-    scheduleOnRN(onDrag, dragPosition);
-  };
-
   const panGesture = Gesture.Pan()
     .enabled(!isDisabled)
     .minDistance(DRAG_ACTIVATION_DISTANCE)
@@ -76,9 +61,14 @@ export function WordTile({
       pressProgress.set(withTiming(1, PRESS_TIMING));
     })
     .onStart(() => scheduleOnRN(setIsDragging, true))
-    .onUpdate(followPointer)
-    .onEnd((event, isCompleted) => {
-      if (isCompleted) followPointer(event);
+    .onUpdate(({ absoluteX, absoluteY }) => {
+      const offset = pointerOffset.get();
+      const dragPosition = { x: offset.x + absoluteX, y: offset.y + absoluteY };
+      offsetX.set(dragPosition.x);
+      offsetY.set(dragPosition.y);
+      scheduleOnRN(onDrag, dragPosition);
+    })
+    .onEnd(() => {
       // The effect does not run when React batches the start and the end of a short drag.
       offsetX.set(withSpring(x, MOVE_SPRING));
       offsetY.set(withSpring(y, MOVE_SPRING));

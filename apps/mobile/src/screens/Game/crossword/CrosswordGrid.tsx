@@ -11,7 +11,7 @@ import type { CellInput, CellStatus, CrosswordState } from '../../../domain/game
 import { type CellPosition, getCellPosition } from '../../../domain/games/gridWords';
 import { GridCellTarget } from '../components/GridCellTarget';
 
-const MINIMUM_CELL_SIZE = 20;
+const MINIMUM_CELL_SIZE = 18;
 const MAXIMUM_CELL_SIZE = 44;
 /** The side of a cell in the coordinates of the SVG view box. */
 const CELL_UNITS = 30;
