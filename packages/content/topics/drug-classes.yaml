@@ -536,3 +536,15 @@ terms:
       - toColleague: His catheter is giving him painful bladder cramps; could you prescribe an [antispasmodic]?
     translations: { es: antiespasmódico, pt: antiespasmódico, fr: antispasmodique, de: Spasmolytikum, ru: спазмолитик, it: antispastico, tr: spazm giderici, pl: lek rozkurczowy, hi: मरोड़ की दवा, ko: 진경제, vi: thuốc chống co thắt, id: antispasmodik, ar: مضاد تشنج }
     picture: change bowel+cramp bowel tablet
+
+  - id: broad-spectrum
+    term: broad-spectrum
+    ipa: ˌbrɔd ˈspɛktrəm
+    partOfSpeech: adjective
+    definition: Describes an antibiotic that works against many different kinds of germ.
+    examples:
+      - toColleague: Start [broad-spectrum] antibiotics until we know the organism.
+      - toPatient: This is a [broad-spectrum] medicine, so it kills lots of different bacteria.
+      - inNotes: Cultures back; [broad-spectrum] cover narrowed to amoxicillin alone.
+    translations: { es: de amplio espectro, pt: de amplo espectro, fr: à large spectre, de: mit breitem Wirkspektrum, ru: широкого спектра действия, it: ad ampio spettro, tr: geniş spektrumlu, pl: o szerokim spektrum, hi: व्यापक प्रभाव वाला, ko: 광범위한, vi: phổ rộng, id: berspektrum luas, ar: واسع الطيف }
+    picture: scene broad-spectrum

@@ -448,3 +448,16 @@ terms:
       - toColleague: Tell the [funeral director] about his pacemaker before cremation.
     translations: { es: agente funerario, pt: agente funerário, fr: entrepreneur de pompes funèbres, de: Bestatter, ru: ритуальный агент, it: impresario funebre, tr: cenaze hizmetleri görevlisi, pl: przedsiębiorca pogrzebowy, hi: अंत्येष्टि प्रबंधक, ko: 장례지도사, vi: người tổ chức tang lễ, id: pengurus pemakaman, ar: متعهد الجنازات }
     picture: scene funeral-director background=blue
+
+  - id: die
+    term: die
+    ipa: ˈdaɪ
+    partOfSpeech: verb
+    definition: To stop living; the plain word that leaves no room for misunderstanding.
+    synonymIds: [pass-away, slip-away]
+    examples:
+      - fromPatient: "Tell me honestly, doctor: am I going to [die]?"
+      - toPatient: I'm so sorry; your husband [died] a few minutes ago.
+      - inNotes: Father [died] of a heart attack aged 52; mother alive and well.
+    translations: { es: morir, pt: morrer, fr: mourir, de: sterben, ru: умереть, it: morire, tr: ölmek, pl: umrzeć, hi: मरना, ko: 사망하다, vi: chết, id: meninggal, ar: يموت }
+    picture: ecg wilted-flower rhythm=arrest organ=none

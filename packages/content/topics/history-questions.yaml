@@ -519,3 +519,15 @@ terms:
       - toColleague: His travel history was [non-contributory]; nothing in it helps to explain the fever.
     translations: { es: sin interés para el caso, pt: sem relevância para o caso, fr: non contributif, de: nicht wegweisend, ru: не имеющий отношения к заболеванию, it: non contributivo, tr: tanıya katkısı olmayan, pl: bez znaczenia dla rozpoznania, hi: निदान के लिए अप्रासंगिक, ko: 진단과 관련 없는, vi: không có gì liên quan, id: tidak relevan, ar: غير ذي صلة بالتشخيص }
     picture: scene non-contributory
+
+  - id: medical
+    term: medical
+    ipa: ˈmɛdɪkəl
+    partOfSpeech: adjective
+    definition: To do with illness and its treatment, often as opposed to surgery.
+    examples:
+      - toPatient: Do you have any other [medical] problems?
+      - toColleague: The surgeons don't need to operate, so she's going to a [medical] ward.
+      - toPatient: If the rash spreads over the weekend, seek [medical] advice straight away.
+    translations: { es: médico, pt: médico, fr: médical, de: medizinisch, ru: медицинский, it: medico, tr: tıbbi, pl: medyczny, hi: चिकित्सीय, ko: 의학적인, vi: thuộc y khoa, id: medis, ar: طبي }
+    picture: scene medical

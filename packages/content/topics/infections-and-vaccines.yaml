@@ -505,3 +505,28 @@ terms:
       - inNotes: Suspected whooping cough; statutory [notifiable disease] form sent to the health protection team.
     translations: { es: enfermedad de declaración obligatoria, pt: doença de notificação compulsória, fr: maladie à déclaration obligatoire, de: meldepflichtige Krankheit, ru: "заболевание, подлежащее обязательной регистрации", it: malattia soggetta a notifica, tr: bildirimi zorunlu hastalık, pl: choroba podlegająca zgłoszeniu, hi: अधिसूचनीय रोग, ko: 법정 감염병, vi: bệnh phải khai báo, id: penyakit wajib lapor, ar: مرض واجب الإبلاغ }
     picture: scene notifiable-disease background=blue
+
+  - id: septic
+    term: septic
+    ipa: ˈsɛptɪk
+    partOfSpeech: adjective
+    definition: Dangerously ill because the body is overreacting to an infection.
+    synonymIds: [sepsis]
+    examples:
+      - toColleague: "She looks [septic]: hot, confused and hypotensive."
+      - inNotes: Became [septic] from an infected line; cultures taken and antibiotics given.
+      - fromPatient: Last time I had a kidney infection, I went [septic] and needed intensive care.
+    translations: { es: séptico, pt: séptico, fr: septique, de: septisch, ru: септический, it: settico, tr: septik, pl: septyczny, hi: सेप्सिस से ग्रस्त, ko: 패혈성의, vi: bị nhiễm khuẩn huyết, id: septik, ar: إنتاني }
+    picture: inpatient(pose=sit-in-bed,face=drowsy,complexion=grey,wear=oxygen-mask)+sweat blood-drop+infected thermometer+up
+
+  - id: gram-negative
+    term: Gram-negative
+    ipa: ˌɡræm ˈnɛɡətɪv
+    partOfSpeech: adjective
+    definition: Describes bacteria, such as E. coli, that turn pink rather than purple with the standard laboratory stain.
+    examples:
+      - toColleague: "The lab phoned: his blood cultures are growing [Gram-negative] rods, probably E. coli."
+      - inNotes: Gentamicin added for [Gram-negative] cover, as a urinary source is likely.
+      - toColleague: Vancomycin does not work against [Gram-negative] bacteria.
+    translations: { es: gramnegativo, pt: gram-negativo, fr: à Gram négatif, de: gramnegativ, ru: грамотрицательный, it: gram-negativo, tr: gram negatif, pl: Gram-ujemny, hi: ग्राम-नेगेटिव, ko: 그람 음성, vi: Gram âm, id: Gram negatif, ar: سلبي الغرام }
+    picture: scene gram-negative

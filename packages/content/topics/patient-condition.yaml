@@ -525,3 +525,44 @@ terms:
       - fromPatient: She was born at 25 weeks, and for a month it was [touch and go].
     translations: { es: entre la vida y la muerte, pt: por um fio, fr: entre la vie et la mort, de: auf Messers Schneide, ru: на волоске, it: appeso a un filo, tr: bıçak sırtında, pl: na granicy życia i śmierci, hi: ज़िंदगी और मौत के बीच, ko: 생사를 장담할 수 없는, vi: ngàn cân treo sợi tóc, id: antara hidup dan mati, ar: بين الحياة والموت }
     picture: scene touch-and-go
+
+  - id: awake
+    term: awake
+    ipa: əˈweɪk
+    partOfSpeech: adjective
+    definition: Not sleeping and not under a general anaesthetic.
+    synonymIds: [conscious, alert]
+    examples:
+      - fromPatient: The cough keeps me [awake] all night.
+      - toPatient: You'll be [awake] during the operation, but numb from the waist down.
+      - inNotes: Slept until 04:00, then wide [awake] and asking for tea.
+    translations: { es: despierto, pt: acordado, fr: éveillé, de: wach, ru: бодрствующий, it: sveglio, tr: uyanık, pl: rozbudzony, hi: जागा हुआ, ko: 깨어 있는, vi: thức, id: terjaga, ar: مستيقظ }
+    picture: inpatient(pose=sit-in-bed,face=happy,hand=arms-up) sun
+
+  - id: serious
+    term: serious
+    ipa: ˈsɪriəs
+    partOfSpeech: adjective
+    definition: Describes an illness or injury that is dangerous or could cause lasting harm.
+    synonymIds: [severe, critical, life-threatening]
+    examples:
+      - fromPatient: Is it something [serious], doctor, like cancer?
+      - toPatient: Most headaches are not caused by anything [serious].
+      - toColleague: The driver has only bruises, but his passenger has [serious] chest injuries.
+    translations: { es: grave, pt: grave, fr: grave, de: ernst, ru: серьёзный, it: grave, tr: ciddi, pl: poważny, hi: गंभीर, ko: 심각한, vi: nghiêm trọng, id: serius, ar: خطير }
+    picture: talk doctor(face=serious,hand=clasp) relative(face=scared,hand=mouth) chest-x-ray-shadow warning
+
+  - id: haemodynamically-stable
+    term: haemodynamically stable
+    ipa: ˌhimoʊdaɪˈnæmɪkli ˈsteɪbəl
+    partOfSpeech: adjective
+    definition: Having a blood pressure and pulse that are steady and good enough to supply the organs.
+    variants: [us: hemodynamically stable, abbreviation: HDS]
+    wordParts: [haem-]
+    synonymIds: [stable]
+    examples:
+      - toColleague: She's [haemodynamically stable], with a pressure of 124/76 and a pulse of 72.
+      - inNotes: One further episode of melaena overnight but remains [haemodynamically stable].
+      - toColleague: He has been [haemodynamically stable] since we stopped vasopressors.
+    translations: { es: hemodinámicamente estable, pt: hemodinamicamente estável, fr: hémodynamiquement stable, de: kreislaufstabil, ru: гемодинамически стабильный, it: emodinamicamente stabile, tr: hemodinamik olarak stabil, pl: stabilny hemodynamicznie, hi: रक्तसंचार की दृष्टि से स्थिर, ko: 혈역학적으로 안정된, vi: huyết động ổn định, id: stabil secara hemodinamik, ar: مستقر ديناميكيًا دمويًا }
+    picture: monitor circulation+tick text=120/80 trace=yes

@@ -509,3 +509,112 @@ terms:
       - toColleague: We're considering ECT for her [refractory] depression, as no medicine has worked.
     translations: { es: refractario, pt: refratário, fr: réfractaire, de: therapierefraktär, ru: рефрактерный, it: refrattario, tr: tedaviye dirençli, pl: oporny na leczenie, hi: इलाज से काबू न आने वाला, ko: 불응성의, vi: kháng trị, id: refrakter, ar: مستعصٍ على العلاج }
     picture: scene refractory
+
+  - id: recommend
+    term: recommend
+    ipa: ˌrɛkəˈmɛnd
+    partOfSpeech: verb
+    definition: To say which test or treatment you think is best for someone.
+    synonymIds: [id-strongly-advise]
+    examples:
+      - fromPatient: Which of the two treatments would you [recommend], doctor?
+      - inNotes: Discussed with microbiology, who [recommended] switching to oral antibiotics.
+      - toPatient: We [recommend] a flu jab every autumn for people of your age.
+    translations: { es: recomendar, pt: recomendar, fr: recommander, de: empfehlen, ru: рекомендовать, it: raccomandare, tr: önermek, pl: zalecać, hi: सलाह देना, ko: 권하다, vi: khuyến nghị, id: menganjurkan, ar: يوصي }
+    picture: choice doctor(hand=point,face=talk) inhaler pill-bottle syringe pick=1
+
+  - id: avoid
+    term: avoid
+    ipa: əˈvɔɪd
+    partOfSpeech: verb
+    definition: To keep away from something, or not do it, because it could cause harm.
+    layTerm: stay away from
+    examples:
+      - toPatient: You must [avoid] alcohol while taking this antibiotic.
+      - fromPatient: I've been [avoiding] the stairs because they make my knee worse.
+      - inNotes: Previous stomach ulcer, so NSAIDs are best [avoided].
+    translations: { es: evitar, pt: evitar, fr: éviter, de: vermeiden, ru: избегать, it: evitare, tr: kaçınmak, pl: unikać, hi: परहेज़ करना, ko: 피하다, vi: tránh, id: menghindari, ar: يتجنب }
+    picture: scene avoid
+
+  - id: rest
+    term: rest
+    ipa: ˈrɛst
+    partOfSpeech: verb
+    definition: To stop being active, or stop using a body part, so that it can recover.
+    synonymIds: [take-it-easy]
+    examples:
+      - toPatient: Try to [rest] your ankle for two days.
+      - fromPatient: The chest pain goes when I sit down and [rest] for five minutes.
+      - inNotes: Found [resting] quietly in bed at 14:00, awake and pain-free.
+    translations: { es: descansar, pt: repousar, fr: se reposer, de: sich ausruhen, ru: отдыхать, it: riposare, tr: dinlenmek, pl: odpoczywać, hi: आराम करना, ko: 쉬다, vi: nghỉ ngơi, id: beristirahat, ar: يستريح }
+    picture: scene rest
+
+  - id: re-evaluate
+    term: re-evaluate
+    ipa: ˌriɪˈvæljuˌeɪt
+    partOfSpeech: verb
+    definition: To look at a patient or plan again and judge whether anything should change.
+    variants: [us: reevaluate]
+    layTerm: take another look
+    synonymIds: [review, recheck]
+    examples:
+      - toColleague: Let's give the fluids and [re-evaluate] in an hour.
+      - inNotes: Abdomen [re-evaluated] after analgesia; now tender in the right lower quadrant.
+      - toPatient: If six weeks of physio doesn't help, we'll [re-evaluate] whether you need surgery.
+    translations: { es: reevaluar, pt: reavaliar, fr: réévaluer, de: erneut beurteilen, ru: повторно оценить, it: rivalutare, tr: yeniden değerlendirmek, pl: ponownie ocenić, hi: पुनर्मूल्यांकन करना, ko: 재평가하다, vi: đánh giá lại, id: mengevaluasi ulang, ar: يعيد التقييم }
+    picture: cycle doctor(hand=write,face=think) inpatient+magnified
+
+  - id: prophylactic
+    term: prophylactic
+    ipa: ˌproʊfəˈlæktɪk
+    partOfSpeech: adjective
+    definition: Given or done to stop an illness before it starts.
+    layTerm: preventive
+    synonymIds: [prophylaxis, prevent]
+    examples:
+      - toColleague: Were [prophylactic] antibiotics given before the first incision?
+      - inNotes: Immobile and at high risk of clots; [prophylactic] heparin prescribed.
+      - toPatient: Some healthy women who carry this gene choose a [prophylactic] mastectomy.
+    translations: { es: profiláctico, pt: profilático, fr: prophylactique, de: prophylaktisch, ru: профилактический, it: profilattico, tr: profilaktik, pl: profilaktyczny, hi: रोगनिरोधी, ko: 예방적인, vi: mang tính dự phòng, id: profilaktik, ar: وقائي }
+    picture: scene prophylactic
+
+  - id: stabilise
+    term: stabilise
+    ipa: ˈsteɪbəˌlaɪz
+    partOfSpeech: verb
+    definition: To bring a very ill person to a steady, safer state.
+    variants: [us: stabilize]
+    examples:
+      - toColleague: We must [stabilise] him before he goes to CT.
+      - inNotes: Blood pressure [stabilised] at 115/70 after transfusion, with no further drops.
+      - toPatient: Your mother arrived very ill, but we've [stabilised] her enough to move her safely.
+    translations: { es: estabilizar, pt: estabilizar, fr: stabiliser, de: stabilisieren, ru: стабилизировать, it: stabilizzare, tr: stabilize etmek, pl: ustabilizować, hi: स्थिर करना, ko: 안정시키다, vi: làm ổn định, id: menstabilkan, ar: يثبّت الحالة }
+    picture: scene stabilise
+
+  - id: empirical
+    term: empirical
+    ipa: ɪmˈpɪrɪkəl
+    partOfSpeech: adjective
+    definition: Describes treatment chosen for the most likely cause, before test results are known.
+    variants: [us: empiric]
+    layTerm: best-guess
+    examples:
+      - toColleague: Take cultures first, then start [empirical] antibiotics.
+      - inNotes: "[Empirical] aciclovir commenced while lumbar puncture results are awaited."
+      - toPatient: This treatment is [empirical], our best guess until the lab names the germ.
+    translations: { es: empírico, pt: empírico, fr: probabiliste, de: empirisch, ru: эмпирический, it: empirico, tr: ampirik, pl: empiryczny, hi: अनुभव-आधारित, ko: 경험적인, vi: theo kinh nghiệm, id: empiris, ar: تجريبي }
+    picture: think doctor(hand=hold,face=think)+on(vial)@held petri-dish+question hourglass-not-done
+
+  - id: non-compliant
+    term: non-compliant
+    ipa: ˌnɑnkəmˈplaɪənt
+    partOfSpeech: adjective
+    definition: Not following the agreed treatment; common in notes, though it can sound like blame.
+    variants: [us: noncompliant]
+    layTerm: not sticking to the treatment
+    examples:
+      - inNotes: "[Non-compliant] with insulin; reports skipping most evening injections."
+      - toColleague: Before calling him [non-compliant], ask whether he can afford the tablets.
+      - toColleague: She's [non-compliant] with CPAP because the mask hurts.
+    translations: { es: incumplidor, pt: não aderente, fr: non observant, de: nicht therapietreu, ru: не соблюдающий назначения, it: non aderente, tr: tedaviye uyumsuz, pl: nieprzestrzegający zaleceń, hi: इलाज का पालन न करने वाला, ko: 치료에 비순응적인, vi: không tuân thủ, id: tidak patuh, ar: غير ملتزم بالعلاج }
+    picture: scene non-compliant

@@ -550,3 +550,46 @@ terms:
       - toColleague: She says she's lost a [stone] since Christmas, so roughly six kilos.
     translations: { es: "unidad de peso de 6,35 kg", pt: "unidade de peso de 6,35 kg", fr: "unité de poids de 6,35 kg", de: "Gewichtseinheit von 6,35 kg", ru: стоун, it: "unità di peso di 6,35 kg", tr: "6,35 kg'lık ağırlık birimi", pl: "jednostka masy równa 6,35 kg", hi: 6.35 किलो की वज़न इकाई, ko: 무게 단위 스톤, vi: "đơn vị cân nặng bằng 6,35 kg", id: "satuan berat 6,35 kg", ar: وحدة الوزن ستون }
     picture: scene stone
+
+  - id: regular
+    term: regular
+    ipa: ˈrɛɡjələr
+    partOfSpeech: adjective
+    definition: Coming at even gaps, like a healthy heartbeat.
+    layTerm: steady
+    examples:
+      - toPatient: Your pulse is nice and [regular], like a clock.
+      - inNotes: Heart rate 76 and [regular], with no missed or extra beats.
+      - toColleague: Is the rhythm [regular], or could this be atrial fibrillation?
+    translations: { es: regular, pt: regular, fr: régulier, de: regelmäßig, ru: ритмичный, it: regolare, tr: düzenli, pl: miarowy, hi: नियमित, ko: 규칙적인, vi: đều, id: teratur, ar: منتظم }
+    picture: scene regular background=blue
+
+  - id: tachycardic
+    term: tachycardic
+    ipa: ˌtækɪˈkɑrdɪk
+    partOfSpeech: adjective
+    definition: Describes a patient whose heart is beating too fast.
+    layTerm: with a fast pulse
+    wordParts: [tachy-, cardi-]
+    synonymIds: [tachycardia]
+    examples:
+      - toColleague: Bed four is [tachycardic] at 130 beats per minute.
+      - inNotes: Febrile and [tachycardic] on arrival, pulse 118; sepsis screen started.
+      - toColleague: She gets [tachycardic] after every nebuliser, but her heart soon slows again.
+    translations: { es: taquicárdico, pt: taquicárdico, fr: tachycarde, de: tachykard, ru: с тахикардией, it: tachicardico, tr: taşikardik, pl: z tachykardią, hi: तेज़ हृदय गति वाला, ko: 빈맥이 있는, vi: có nhịp tim nhanh, id: mengalami takikardia, ar: مصاب بتسرع القلب }
+    picture: monitor inpatient(face=worried)+on(heart+shake)@chest text=135 colour=red trace=yes
+
+  - id: hypotensive
+    term: hypotensive
+    ipa: ˌhaɪpoʊˈtɛnsɪv
+    partOfSpeech: adjective
+    definition: Describes a patient whose blood pressure is too low.
+    layTerm: with low blood pressure
+    wordParts: [hypo-]
+    synonymIds: [hypotension]
+    examples:
+      - toColleague: Mr Okafor is still [hypotensive] at 82 over 50.
+      - inNotes: Became [hypotensive] during dialysis, systolic 78; laid flat and given fluid.
+      - toColleague: Hold her ramipril this morning if she's [hypotensive] again.
+    translations: { es: hipotenso, pt: hipotenso, fr: hypotendu, de: hypoton, ru: с гипотензией, it: ipoteso, tr: hipotansif, pl: z niedociśnieniem, hi: निम्न रक्तचाप वाला, ko: 저혈압 상태인, vi: bị tụt huyết áp, id: mengalami hipotensi, ar: منخفض ضغط الدم }
+    picture: scene hypotensive background=amber
