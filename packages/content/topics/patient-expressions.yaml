@@ -53,7 +53,7 @@ terms:
     variants: [us: lightheaded]
     synonymIds: [dizzy, faint]
     examples:
-      - fromPatient: Standing up too quickly makes me [light-headed].
+      - fromPatient: I get so [light-headed] that I see stars.
       - toPatient: Is the room spinning, or are you [light-headed], as if about to pass out?
       - inNotes: Felt [light-headed] on rising from the commode; standing BP fell to 88/54.
     translations: { es: mareado, pt: zonzo, fr: étourdi, de: schwummrig, ru: с лёгким головокружением, it: con la testa leggera, tr: bayılacak gibi, pl: bliski omdlenia, hi: सिर हल्का लगना, ko: 어질어질한, vi: choáng váng, id: kliyengan, ar: دائخ }
@@ -66,7 +66,7 @@ terms:
     definition: Said when you cannot get enough air, especially after moving or exercise.
     synonymIds: [breathless, shortness-of-breath, dyspnoea]
     examples:
-      - fromPatient: One flight of stairs leaves me [out of breath].
+      - fromPatient: I get so [out of breath] that I'm gasping.
       - toPatient: How far can you walk before you're puffing and [out of breath]?
       - toColleague: He's too [out of breath] to finish a sentence, and his sats are dropping.
     translations: { es: sin aliento, pt: sem fôlego, fr: essoufflé, de: außer Atem, ru: запыхавшийся, it: senza fiato, tr: nefes nefese, pl: zdyszany, hi: साँस फूलना, ko: 숨이 찬, vi: hụt hơi, id: ngos-ngosan, ar: مقطوع النفس }
@@ -249,7 +249,7 @@ terms:
     definition: Only half awake and slow to think, especially after sleep or strong medicine.
     synonymIds: [drowsy]
     examples:
-      - toColleague: She's still [groggy] from the anaesthetic.
+      - toColleague: She's still too [groggy] to keep her eyes open.
       - fromPatient: Those sleeping pills leave me so [groggy] that I can't think straight until lunchtime.
       - toPatient: You'll wake up a little [groggy] from the sedation, so someone must drive you home.
     translations: { es: atontado, pt: grogue, fr: dans les vapes, de: benommen, ru: как в тумане, it: intontito, tr: sersemlemiş, pl: otumaniony, hi: उनींदा और सुस्त, ko: 몽롱한, vi: lơ mơ, id: teler, ar: مشوش من النعاس }
@@ -381,7 +381,7 @@ terms:
     definition: Tired and in poor general health after a long time of stress or too much work.
     examples:
       - fromPatient: I get cold sores and mouth ulcers whenever I'm overworked and [run-down].
-      - toPatient: Months of stress have left you [run-down].
+      - toPatient: Being [run-down] makes you more prone to infections.
       - toColleague: His wife is so [run-down] from caring for him that she catches every cold.
     translations: { es: bajo de fuerzas, pt: abatido, fr: à plat, de: ausgelaugt, ru: ослабленный, it: debilitato, tr: yıpranmış, pl: przemęczony, hi: थका और कमज़ोर, ko: 기력이 떨어진, vi: suy nhược, id: loyo, ar: واهن }
     picture: scene run-down
