@@ -52,7 +52,7 @@ terms:
     definition: The overall state that a person's health is in at a given time.
     synonymIds: [health]
     examples:
-      - toColleague: Call me if his [condition] changes overnight.
+      - toColleague: He's in a stable [condition] after surgery.
       - inNotes: Daughter updated by phone on her mother's [condition], which remains serious.
       - toPatient: We want you in the best possible [condition] before such a big operation.
     translations: { es: estado, pt: estado de saúde, fr: état, de: Zustand, ru: состояние, it: condizioni, tr: durum, pl: stan, hi: हालत, ko: 상태, vi: tình trạng, id: kondisi, ar: حالة }
@@ -97,6 +97,19 @@ terms:
       - toPatient: You look much more awake and [alert] today.
     translations: { es: alerta, pt: alerta, fr: vigile, de: wach, ru: в ясном сознании, it: vigile, tr: uyanık, pl: w pełni przytomny, hi: सजग, ko: 의식이 명료한, vi: tỉnh táo, id: sadar penuh, ar: يقظ }
     picture: scene alert
+
+  - id: awake
+    term: awake
+    ipa: əˈweɪk
+    partOfSpeech: adjective
+    definition: Not sleeping and not under a general anaesthetic.
+    synonymIds: [conscious, alert]
+    examples:
+      - fromPatient: The cough keeps me [awake] all night.
+      - toPatient: You'll be [awake] during the operation, but numb from the waist down.
+      - inNotes: Slept until 04:00, then wide [awake] and asking for tea.
+    translations: { es: despierto, pt: acordado, fr: éveillé, de: wach, ru: бодрствующий, it: sveglio, tr: uyanık, pl: rozbudzony, hi: जागा हुआ, ko: 깨어 있는, vi: thức, id: terjaga, ar: مستيقظ }
+    picture: inpatient(pose=sit-in-bed,face=happy,hand=arms-up) sun
 
   - id: confused
     term: confused
@@ -151,6 +164,19 @@ terms:
       - toPatient: Has anyone else at home been [sick] with a fever or cough this week?
     translations: { es: enfermo, pt: doente, fr: malade, de: krank, ru: больной, it: malato, tr: hasta, pl: chory, hi: बीमार, ko: 아픈, vi: ốm, id: sakit, ar: مريض }
     picture: scene sick
+
+  - id: serious
+    term: serious
+    ipa: ˈsɪriəs
+    partOfSpeech: adjective
+    definition: Describes an illness or injury that is dangerous or could cause lasting harm.
+    synonymIds: [severe, critical, life-threatening]
+    examples:
+      - fromPatient: Is it something [serious], doctor, like cancer?
+      - toPatient: Most headaches are not caused by anything [serious].
+      - toColleague: The driver has only bruises, but his passenger has [serious] chest injuries.
+    translations: { es: grave, pt: grave, fr: grave, de: ernst, ru: серьёзный, it: grave, tr: ciddi, pl: poważny, hi: गंभीर, ko: 심각한, vi: nghiêm trọng, id: serius, ar: خطير }
+    picture: talk doctor(face=serious,hand=clasp) relative(face=scared,hand=mouth) chest-x-ray-shadow warning
 
   - id: settled
     term: settled
@@ -295,6 +321,21 @@ terms:
     translations: { es: inestable, pt: instável, fr: instable, de: instabil, ru: нестабильный, it: instabile, tr: stabil olmayan, pl: niestabilny, hi: अस्थिर, ko: 불안정한, vi: không ổn định, id: tidak stabil, ar: غير مستقر }
     picture: graph inpatient(face=gasp,complexion=pale,wear=electrodes) shape=fluctuating guide=range colour=red
 
+  - id: haemodynamically-stable
+    term: haemodynamically stable
+    ipa: ˌhimoʊdaɪˈnæmɪkli ˈsteɪbəl
+    partOfSpeech: adjective
+    definition: Having a blood pressure and pulse that are steady and good enough to supply the organs.
+    variants: [us: hemodynamically stable, abbreviation: HDS]
+    wordParts: [haem-]
+    synonymIds: [stable]
+    examples:
+      - toColleague: She's [haemodynamically stable], with a pressure of 124/76 and a pulse of 72.
+      - inNotes: One further episode of melaena overnight but remains [haemodynamically stable].
+      - toColleague: He has been [haemodynamically stable] since we stopped vasopressors.
+    translations: { es: hemodinámicamente estable, pt: hemodinamicamente estável, fr: hémodynamiquement stable, de: kreislaufstabil, ru: гемодинамически стабильный, it: emodinamicamente stabile, tr: hemodinamik olarak stabil, pl: stabilny hemodynamicznie, hi: रक्तसंचार की दृष्टि से स्थिर, ko: 혈역학적으로 안정된, vi: huyết động ổn định, id: stabil secara hemodinamik, ar: مستقر ديناميكيًا دمويًا }
+    picture: monitor circulation+tick text=120/80 trace=yes
+
   - id: frail
     term: frail
     ipa: ˈfreɪl
@@ -317,7 +358,7 @@ terms:
     examples:
       - inNotes: Tearful and [distressed] after hearing the diagnosis; specialist nurse sat with her.
       - toColleague: Leo gets so [distressed] by needles that he sobs as soon as he sees the tray.
-      - toPatient: I'm sorry to see you so frightened and [distressed].
+      - toPatient: Crying is normal; many people get [distressed] at first.
     translations: { es: angustiado, pt: angustiado, fr: en détresse, de: verzweifelt, ru: страдающий, it: angosciato, tr: sıkıntılı, pl: roztrzęsiony, hi: व्याकुल, ko: 괴로워하는, vi: đau khổ, id: tertekan, ar: مكروب }
     picture: patient(face=cry,hand=both-head)+sweat
 
@@ -394,7 +435,7 @@ terms:
     definition: Exactly the same as last time, neither better nor worse.
     examples:
       - inNotes: Left arm weakness [unchanged] since admission; power remains 3/5.
-      - toColleague: Her chest X-ray is [unchanged] from last week.
+      - toColleague: Her chest X-ray is [unchanged], neither better nor worse.
       - toPatient: The size of your aneurysm is [unchanged]; it's four centimetres, just like last year.
     translations: { es: sin cambios, pt: inalterado, fr: inchangé, de: unverändert, ru: без изменений, it: invariato, tr: değişmemiş, pl: bez zmian, hi: अपरिवर्तित, ko: 변화 없는, vi: không thay đổi, id: tidak berubah, ar: دون تغيير }
     picture: scene unchanged
@@ -457,7 +498,7 @@ terms:
     definition: Said cheerfully when someone is steadily getting better after illness or injury.
     synonymIds: [improve, recover]
     examples:
-      - toPatient: I'm glad to see you're [on the mend].
+      - toPatient: The worst is over and you're [on the mend].
       - fromPatient: I must be [on the mend], because I fancied a cooked breakfast today.
       - toColleague: Bed nine is [on the mend]; his fever's gone and he walks further each day.
     translations: { es: en vías de recuperación, pt: em franca recuperação, fr: en voie de guérison, de: auf dem Weg der Besserung, ru: идёт на поправку, it: in via di guarigione, tr: iyileşme yolunda, pl: wraca do zdrowia, hi: ठीक होने की राह पर, ko: 회복 중인, vi: đang khỏe dần, id: berangsur pulih, ar: يتماثل للشفاء }
@@ -508,9 +549,9 @@ terms:
     partOfSpeech: phrase
     definition: Said when the danger has passed; usually used with "not yet" as a warning.
     examples:
-      - toPatient: You're doing better, but you're not [out of the woods] yet.
+      - toPatient: You're improving, but you're not [out of the woods] yet.
       - fromPatient: Is my husband [out of the woods] now, or could we still lose him?
-      - toColleague: Nobody with sepsis is [out of the woods] this early.
+      - toColleague: Her lactate is falling, but I wouldn't say she's [out of the woods].
     translations: { es: fuera de peligro, pt: fora de perigo, fr: tiré d'affaire, de: über den Berg, ru: вне опасности, it: fuori pericolo, tr: tehlikeyi atlatmış, pl: mieć najgorsze za sobą, hi: ख़तरे से बाहर, ko: 고비를 넘긴, vi: qua cơn nguy hiểm, id: melewati masa kritis, ar: تجاوز مرحلة الخطر }
     picture: scene out-of-the-woods
 
@@ -525,44 +566,3 @@ terms:
       - fromPatient: She was born at 25 weeks, and for a month it was [touch and go].
     translations: { es: entre la vida y la muerte, pt: por um fio, fr: entre la vie et la mort, de: auf Messers Schneide, ru: на волоске, it: appeso a un filo, tr: bıçak sırtında, pl: na granicy życia i śmierci, hi: ज़िंदगी और मौत के बीच, ko: 생사를 장담할 수 없는, vi: ngàn cân treo sợi tóc, id: antara hidup dan mati, ar: بين الحياة والموت }
     picture: scene touch-and-go
-
-  - id: awake
-    term: awake
-    ipa: əˈweɪk
-    partOfSpeech: adjective
-    definition: Not sleeping and not under a general anaesthetic.
-    synonymIds: [conscious, alert]
-    examples:
-      - fromPatient: The cough keeps me [awake] all night.
-      - toPatient: You'll be [awake] during the operation, but numb from the waist down.
-      - inNotes: Slept until 04:00, then wide [awake] and asking for tea.
-    translations: { es: despierto, pt: acordado, fr: éveillé, de: wach, ru: бодрствующий, it: sveglio, tr: uyanık, pl: rozbudzony, hi: जागा हुआ, ko: 깨어 있는, vi: thức, id: terjaga, ar: مستيقظ }
-    picture: inpatient(pose=sit-in-bed,face=happy,hand=arms-up) sun
-
-  - id: serious
-    term: serious
-    ipa: ˈsɪriəs
-    partOfSpeech: adjective
-    definition: Describes an illness or injury that is dangerous or could cause lasting harm.
-    synonymIds: [severe, critical, life-threatening]
-    examples:
-      - fromPatient: Is it something [serious], doctor, like cancer?
-      - toPatient: Most headaches are not caused by anything [serious].
-      - toColleague: The driver has only bruises, but his passenger has [serious] chest injuries.
-    translations: { es: grave, pt: grave, fr: grave, de: ernst, ru: серьёзный, it: grave, tr: ciddi, pl: poważny, hi: गंभीर, ko: 심각한, vi: nghiêm trọng, id: serius, ar: خطير }
-    picture: talk doctor(face=serious,hand=clasp) relative(face=scared,hand=mouth) chest-x-ray-shadow warning
-
-  - id: haemodynamically-stable
-    term: haemodynamically stable
-    ipa: ˌhimoʊdaɪˈnæmɪkli ˈsteɪbəl
-    partOfSpeech: adjective
-    definition: Having a blood pressure and pulse that are steady and good enough to supply the organs.
-    variants: [us: hemodynamically stable, abbreviation: HDS]
-    wordParts: [haem-]
-    synonymIds: [stable]
-    examples:
-      - toColleague: She's [haemodynamically stable], with a pressure of 124/76 and a pulse of 72.
-      - inNotes: One further episode of melaena overnight but remains [haemodynamically stable].
-      - toColleague: He has been [haemodynamically stable] since we stopped vasopressors.
-    translations: { es: hemodinámicamente estable, pt: hemodinamicamente estável, fr: hémodynamiquement stable, de: kreislaufstabil, ru: гемодинамически стабильный, it: emodinamicamente stabile, tr: hemodinamik olarak stabil, pl: stabilny hemodynamicznie, hi: रक्तसंचार की दृष्टि से स्थिर, ko: 혈역학적으로 안정된, vi: huyết động ổn định, id: stabil secara hemodinamik, ar: مستقر ديناميكيًا دمويًا }
-    picture: monitor circulation+tick text=120/80 trace=yes
