@@ -41,7 +41,7 @@ terms:
     examples:
       - inNotes: "[Mobilised] 20 metres along the corridor with physio; no dizziness."
       - toColleague: Can she [mobilise] to the toilet with her frame?
-      - toColleague: Mr Costa is [mobilising] around the ward now, so he won't need the commode.
+      - toColleague: Mr Costa started [mobilising] around the ward today, so he won't need the commode.
     translations: { es: deambular, pt: deambular, fr: se mobiliser, de: mobilisieren, ru: активизировать, it: mobilizzare, tr: mobilize etmek, pl: uruchamiać, hi: चलाना-फिराना, ko: 거동하다, vi: vận động đi lại, id: melakukan mobilisasi, ar: يحرّك المريض }
     picture: scene mobilise
 
@@ -77,7 +77,7 @@ terms:
     variants: [us: walker]
     layTerm: Zimmer
     examples:
-      - toPatient: Keep both hands on your [walking frame].
+      - toPatient: Push your [walking frame] forward, then step into it.
       - fromPatient: I'd like a [walking frame] with front wheels, because lifting this one tires me.
       - toColleague: Check that all four legs of his [walking frame] are set to the same height.
     translations: { es: andador, pt: andador, fr: déambulateur, de: Gehgestell, ru: ходунки, it: deambulatore, tr: yürüteç, pl: balkonik, hi: वॉकर, ko: 보행기, vi: khung tập đi, id: alat bantu jalan berkaki empat, ar: مشّاية }
@@ -245,8 +245,8 @@ terms:
     partOfSpeech: verb
     definition: To catch your foot on something, so that you fall or nearly fall.
     examples:
-      - fromPatient: I [tripped] over the cat and landed on my wrist.
-      - toPatient: Mind you don't [trip] over your oxygen tubing.
+      - fromPatient: The cat [tripped] me up and I landed on my wrist.
+      - toPatient: That trailing oxygen tubing could [trip] you up.
       - inNotes: Caught toe on kerb and [tripped]; no dizziness or palpitations beforehand.
     translations: { es: tropezar, pt: tropeçar, fr: trébucher, de: stolpern, ru: споткнуться, it: inciampare, tr: ayağı takılmak, pl: potknąć się, hi: ठोकर खाना, ko: 걸려 넘어지다, vi: vấp, id: tersandung, ar: يتعثر }
     picture: scene trip
@@ -257,8 +257,8 @@ terms:
     partOfSpeech: verb
     definition: To have your foot slide by accident on a wet or smooth surface.
     examples:
-      - fromPatient: I [slipped] on a patch of ice.
-      - toPatient: The floor's just been mopped, so be careful you don't [slip].
+      - fromPatient: My foot [slipped] on a patch of ice.
+      - toPatient: The floor's just been mopped, so your feet could [slip] from under you.
       - inNotes: Bruised coccyx after [slipping] on soapy tiles while getting out of the shower.
     translations: { es: resbalar, pt: escorregar, fr: glisser, de: ausrutschen, ru: поскользнуться, it: scivolare, tr: kaymak, pl: poślizgnąć się, hi: फिसलना, ko: 미끄러지다, vi: trượt chân, id: terpeleset, ar: ينزلق }
     picture: scene slip
@@ -269,7 +269,7 @@ terms:
     partOfSpeech: phrase
     definition: Said when someone starts to tip over and cannot stay upright.
     examples:
-      - toPatient: Stand on one leg; I'll catch you if you [lose your balance].
+      - toPatient: Stand on one leg, and put your foot down if you start to [lose your balance].
       - fromPatient: Turning quickly makes me sway and [lose my balance].
       - inNotes: "[Lost her balance] while reaching for a high shelf and toppled backwards."
     translations: { es: perder el equilibrio, pt: perder o equilíbrio, fr: perdre l'équilibre, de: das Gleichgewicht verlieren, ru: потерять равновесие, it: perdere l'equilibrio, tr: dengesini kaybetmek, pl: stracić równowagę, hi: संतुलन खोना, ko: 균형을 잃다, vi: mất thăng bằng, id: kehilangan keseimbangan, ar: يفقد توازنه }
@@ -360,7 +360,7 @@ terms:
     examples:
       - toColleague: Good [manual handling] technique protects your back.
       - toColleague: You can't use the hoist until you've done your [manual handling] training.
-      - inNotes: "[Manual handling] plan updated: large sling and three staff for every move."
+      - inNotes: Staff back injury while lifting a patient; reported to the [manual handling] adviser.
     translations: { es: movilización manual de pacientes, pt: movimentação manual de pacientes, fr: manutention des patients, de: Heben und Bewegen von Patienten, ru: ручное перемещение пациентов, it: movimentazione manuale dei pazienti, tr: elle taşıma, pl: ręczne przemieszczanie pacjentów, hi: मरीज़ों को सुरक्षित उठाना-खिसकाना, ko: 환자 이동 기법, vi: nâng chuyển người bệnh bằng tay, id: pemindahan pasien secara manual, ar: المناولة اليدوية }
     picture: scene manual-handling
 
@@ -373,7 +373,7 @@ terms:
     layTerm: getting up from a chair
     examples:
       - inNotes: Achieved [sit-to-stand] on third attempt, pushing up from the armrests.
-      - toColleague: A higher chair would make her [sit-to-stand] easier.
+      - toColleague: Her [sit-to-stand] is poor; she rocks three times before she can rise from the chair.
       - toPatient: For the [sit-to-stand] test, get up from this chair five times with your arms folded.
     translations: { es: paso de sedestación a bipedestación, pt: transferência de sentado para em pé, fr: transfert assis-debout, de: Sitz-Stand-Transfer, ru: вставание из положения сидя, it: passaggio da seduto a in piedi, tr: oturmadan ayağa kalkma, pl: wstawanie z siadu, hi: बैठे से खड़ा होना, ko: 앉았다 일어서기, vi: chuyển từ ngồi sang đứng, id: gerakan duduk ke berdiri, ar: الانتقال من الجلوس إلى الوقوف }
     picture: scene sit-to-stand
