@@ -14,7 +14,7 @@ terms:
     synonymIds: [breathe-in]
     examples:
       - toPatient: "[Take a deep breath] and fill your lungs right to the bottom."
-      - fromPatient: It hurts my ribs to [take a deep breath].
+      - fromPatient: It hurts to [take a deep breath] or cough.
       - toColleague: He's too sore to cough or [take a deep breath], so he's at risk of pneumonia.
     translations: { es: respire hondo, pt: respire fundo, fr: inspirez profondément, de: atmen Sie tief ein, ru: сделайте глубокий вдох, it: faccia un respiro profondo, tr: derin bir nefes alın, pl: proszę wziąć głęboki wdech, hi: गहरी साँस लीजिए, ko: 숨을 깊게 들이쉬세요, vi: hít một hơi thật sâu, id: tarik napas dalam-dalam, ar: خذ نفسًا عميقًا }
     picture: scene take-a-deep-breath
@@ -26,7 +26,7 @@ terms:
     definition: Said when you need a bare arm but the shirt can stay on.
     examples:
       - toPatient: Could you [roll up your sleeve] so the cuff goes on bare skin?
-      - fromPatient: Shall I [roll up my sleeve] for the injection?
+      - fromPatient: Shall I [roll up my sleeve] or remove my shirt?
       - toColleague: When she [rolled up her sleeve], I noticed finger-shaped bruises on her arm.
     translations: { es: súbase la manga, pt: arregace a manga, fr: relevez votre manche, de: krempeln Sie den Ärmel hoch, ru: закатайте рукав, it: tiri su la manica, tr: kolunuzu sıvayın, pl: proszę podwinąć rękaw, hi: आस्तीन ऊपर कीजिए, ko: 소매를 걷어 주세요, vi: xắn tay áo lên, id: gulung lengan baju Anda, ar: شمّر كمّك }
     picture: scene roll-up-your-sleeve
@@ -90,7 +90,7 @@ terms:
     examples:
       - toPatient: Try to [keep still], because any movement will blur the pictures.
       - fromPatient: I'm shaking too much to [keep still].
-      - toColleague: Maya was brilliant and [kept still] as a statue while I stitched her chin.
+      - toColleague: Maya [kept still] while I stitched her chin and didn't wriggle once.
     translations: { es: no se mueva, pt: não se mexa, fr: ne bougez pas, de: halten Sie still, ru: не двигайтесь, it: non si muova, tr: kıpırdamayın, pl: proszę się nie ruszać, hi: हिलिए मत, ko: 움직이지 마세요, vi: giữ yên, id: jangan bergerak, ar: لا تتحرك }
     picture: scene keep-still
 
@@ -125,7 +125,7 @@ terms:
     definition: Said when you need someone to keep the air in their lungs for a few seconds.
     examples:
       - toPatient: Fill your lungs, then [hold your breath] until the X-ray machine beeps.
-      - fromPatient: I can't [hold my breath] for that long.
+      - fromPatient: I can't [hold my breath] that long without gasping.
       - inNotes: CT chest images blurred; patient too breathless to [hold her breath] for ten seconds.
     translations: { es: aguante la respiración, pt: prenda a respiração, fr: bloquez votre respiration, de: halten Sie die Luft an, ru: задержите дыхание, it: trattenga il respiro, tr: nefesinizi tutun, pl: proszę wstrzymać oddech, hi: साँस रोकिए, ko: 숨을 참으세요, vi: nín thở, id: tahan napas, ar: احبس نفسك }
     picture: scene hold-your-breath
@@ -149,7 +149,7 @@ terms:
     definition: To turn your body to face another way while you are lying down.
     examples:
       - toPatient: Can you [roll over] onto your left side?
-      - fromPatient: The room spins whenever I [roll over] in bed.
+      - fromPatient: The room spins whenever I [roll over] from one side to the other.
       - toColleague: The baby [rolled over] for the first time and fell off the changing table.
     translations: { es: darse la vuelta, pt: virar-se, fr: se retourner, de: sich umdrehen, ru: перевернуться, it: girarsi, tr: yatakta dönmek, pl: obrócić się, hi: करवट लेना, ko: 돌아눕다, vi: trở mình, id: membalikkan badan, ar: ينقلب على جنبه }
     picture: scene roll-over
@@ -196,7 +196,7 @@ terms:
     partOfSpeech: phrase
     definition: Said when you offer your hand to test how strongly someone can grip.
     examples:
-      - toPatient: "[Squeeze my fingers] as hard as you can."
+      - toPatient: "[Squeeze my fingers] so I can test your grip."
       - toColleague: She [squeezed my fingers] well on the right, but her left grip is weak.
       - toPatient: Mr Reid, I'm holding your hand; [squeeze my fingers] if you can hear me.
     translations: { es: apriéteme los dedos, pt: aperte meus dedos, fr: serrez-moi les doigts, de: drücken Sie meine Finger, ru: сожмите мои пальцы, it: mi stringa le dita, tr: parmaklarımı sıkın, pl: proszę ścisnąć moje palce, hi: मेरी उँगलियाँ कसकर दबाइए, ko: 제 손가락을 꽉 쥐어 보세요, vi: bóp chặt ngón tay tôi, id: remas jari saya, ar: اضغط على أصابعي }
@@ -222,7 +222,7 @@ terms:
     examples:
       - toPatient: "[Stick out your tongue] so I can see whether it's dry or coated."
       - toColleague: When he [stuck out his tongue], it pointed left, suggesting a twelfth nerve palsy.
-      - toPatient: Open your mouth and [stick out your tongue].
+      - toPatient: "[Stick out your tongue] and move it side to side."
     translations: { es: saque la lengua, pt: ponha a língua para fora, fr: tirez la langue, de: strecken Sie die Zunge heraus, ru: высуньте язык, it: tiri fuori la lingua, tr: dilinizi çıkarın, pl: proszę wysunąć język, hi: जीभ बाहर निकालिए, ko: 혀를 내밀어 보세요, vi: thè lưỡi ra, id: julurkan lidah Anda, ar: أخرج لسانك }
     picture: scene stick-out-your-tongue
 
@@ -294,7 +294,7 @@ terms:
     examples:
       - toPatient: "[Hold out your arms] in front of you, palms up, as if carrying a tray."
       - toColleague: When she [held out her arms], the left one slowly drifted down.
-      - fromPatient: Shall I [hold out my arms] for the gown?
+      - fromPatient: My hands shake when I [hold out my arms].
     translations: { es: extienda los brazos, pt: estenda os braços, fr: tendez les bras, de: strecken Sie die Arme aus, ru: вытяните руки, it: tenda le braccia, tr: kollarınızı öne uzatın, pl: proszę wyciągnąć ręce przed siebie, hi: बाँहें आगे फैलाइए, ko: 양팔을 앞으로 뻗으세요, vi: đưa hai tay ra trước, id: ulurkan kedua lengan Anda, ar: مدّ ذراعيك }
     picture: scene hold-out-your-arms
 
@@ -305,8 +305,8 @@ terms:
     definition: Said when someone has one knee or ankle over the other and you need them side by side.
     examples:
       - toPatient: Before I take your blood pressure, [uncross your legs] and put both feet flat.
-      - toColleague: Her ankles were hooked together, so I asked her to [uncross her legs].
-      - fromPatient: Do I need to [uncross my legs] for the ECG?
+      - toColleague: I keep reminding her to [uncross her legs] because of her new hip.
+      - fromPatient: Will [uncrossing my legs] stop the pins and needles?
     translations: { es: descruce las piernas, pt: descruze as pernas, fr: décroisez les jambes, de: stellen Sie die Beine nebeneinander, ru: не скрещивайте ноги, it: non accavalli le gambe, tr: bacak bacak üstüne atmayın, pl: proszę nie krzyżować nóg, hi: पैर पर से पैर हटाइए, ko: 꼰 다리를 풀어 주세요, vi: đừng bắt chéo chân, id: jangan silangkan kaki Anda, ar: لا تضع ساقًا على ساق }
     picture: scene uncross-your-legs background=amber
 
@@ -318,7 +318,7 @@ terms:
     examples:
       - toPatient: Here's my arm; [hold on to me] until the dizziness passes.
       - toColleague: Mrs Gray [held on to me] all the way to the toilet; she needs a frame.
-      - toPatient: You can [hold on to me] during the epidural.
+      - toPatient: You can [hold on to me] for balance.
     translations: { es: agárrese a mí, pt: segure-se em mim, fr: tenez-vous à moi, de: halten Sie sich an mir fest, ru: держитесь за меня, it: si tenga a me, tr: bana tutunun, pl: proszę się mnie trzymać, hi: मुझे पकड़े रहिए, ko: 저를 잡으세요, vi: vịn vào tôi, id: berpeganglah pada saya, ar: تمسّك بي }
     picture: scene hold-on-to-me
 
@@ -342,7 +342,7 @@ terms:
     examples:
       - toPatient: "[Push against my hand] with your foot, as if you're pressing a car pedal."
       - toColleague: He can lift the leg, but he's too weak to [push against my hand].
-      - toPatient: How hard can you [push against my hand]?
+      - toPatient: "[Push against my hand] while I resist you."
     translations: { es: empuje contra mi mano, pt: faça força contra a minha mão, fr: poussez contre ma main, de: drücken Sie gegen meine Hand, ru: надавите на мою руку, it: spinga contro la mia mano, tr: elimi itin, pl: proszę napierać na moją dłoń, hi: मेरे हाथ को धकेलिए, ko: 제 손을 밀어 보세요, vi: đẩy vào tay tôi, id: dorong tangan saya, ar: ادفع يدي }
     picture: scene push-against-my-hand
 
@@ -353,7 +353,7 @@ terms:
     definition: Said, mainly in the UK, when you need an arm or leg to be completely relaxed.
     variants: [us: let it go limp]
     examples:
-      - toPatient: Give me your arm and [let it go floppy].
+      - toPatient: Relax your arm and [let it go floppy].
       - toColleague: I couldn't get a knee reflex until she stopped tensing and [let it go floppy].
       - fromPatient: I'm trying to [let it go floppy], but my shoulder won't relax.
     translations: { es: déjelo flojo, pt: deixe bem mole, fr: relâchez complètement, de: lassen Sie ganz locker, ru: полностью расслабьте, it: lo lasci morbido, tr: tamamen gevşek bırakın, pl: proszę całkiem rozluźnić, hi: बिल्कुल ढीला छोड़ दीजिए, ko: 힘을 쭉 빼세요, vi: thả lỏng hoàn toàn, id: lemaskan saja, ar: أرخِها تمامًا }
@@ -377,7 +377,7 @@ terms:
     partOfSpeech: phrase
     definition: Said when you want someone to lower their face towards their chest.
     examples:
-      - toPatient: "[Tuck your chin in] towards your chest."
+      - toPatient: Bend your neck and [tuck your chin in].
       - toColleague: The nasogastric tube went down easily once he [tucked his chin in] and swallowed.
       - fromPatient: The speech therapist told me to look down and [tuck my chin in] when drinking.
     translations: { es: baje la barbilla al pecho, pt: encoste o queixo no peito, fr: rentrez le menton, de: nehmen Sie das Kinn zur Brust, ru: прижмите подбородок к груди, it: avvicini il mento al petto, tr: çenenizi göğsünüze yaklaştırın, pl: proszę przyciągnąć brodę do klatki piersiowej, hi: ठुड्डी छाती की ओर झुकाइए, ko: 턱을 당기세요, vi: gập cằm về phía ngực, id: tundukkan dagu ke arah dada, ar: قرّب ذقنك من صدرك }
