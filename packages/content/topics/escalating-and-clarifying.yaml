@@ -128,7 +128,7 @@ terms:
     definition: In UK hospitals, to contact a staff member through the small alert device they carry.
     variants: [us: page]
     examples:
-      - toColleague: You can [bleep] the surgical registrar on pager 2041.
+      - toColleague: Just [bleep] 2041 and wait by the phone.
       - inNotes: On-call doctor [bleeped] twice with no reply; switchboard checking her pager.
       - toPatient: I've [bleeped] the anaesthetist, and he'll ring when he sees his pager.
     translations: { es: llamar al busca, pt: bipar, fr: biper, de: anpiepen, ru: вызвать по пейджеру, it: chiamare al cercapersone, tr: çağrı cihazından aramak, pl: wezwać przez pager, hi: पेजर पर बुलाना, ko: 호출기로 호출하다, vi: gọi qua máy nhắn tin, id: memanggil lewat penyeranta, ar: يستدعي بجهاز النداء }
@@ -389,7 +389,7 @@ terms:
     partOfSpeech: phrase
     definition: Said on the phone when connecting a caller to another person.
     examples:
-      - toColleague: I'll [put you through] to the nurse in charge.
+      - toColleague: Don't hang up while I [put you through].
       - toPatient: You've rung the wrong ward, but I can [put you through] to maternity.
       - toColleague: I tried to [put you through] to pharmacy, but their line is engaged.
     translations: { es: pasarle la llamada, pt: transferir sua ligação, fr: transférer votre appel, de: Sie durchstellen, ru: соединить вас, it: trasferire la sua chiamata, tr: sizi bağlamak, pl: przełączyć rozmowę, hi: आपकी कॉल जोड़ना, ko: 전화를 연결해 드리다, vi: nối máy, id: menyambungkan telepon Anda, ar: أحوّل مكالمتك }
