@@ -53,7 +53,7 @@ terms:
     wordParts: [re-]
     synonymIds: [r-v, assess, recheck]
     examples:
-      - toPatient: The surgeon will [review] how your wound is healing.
+      - toPatient: We'll [review] you in clinic six weeks after the operation.
       - inNotes: "[Reviewed] by cardiology this afternoon; happy with progress, no change to treatment."
       - toColleague: Could you [review] her antibiotics and decide whether she still needs them intravenously?
     translations: { es: reevaluar, pt: reavaliar, fr: réévaluer, de: erneut beurteilen, ru: повторно оценить, it: rivalutare, tr: yeniden değerlendirmek, pl: ponownie ocenić, hi: दोबारा जाँचना, ko: 재평가하다, vi: đánh giá lại, id: meninjau ulang, ar: يعيد التقييم }
@@ -78,7 +78,7 @@ terms:
     definition: Said when something should be checked often in case it gets worse.
     synonymIds: [monitor]
     examples:
-      - toColleague: Could you [keep an eye on] my patients while I'm on my break?
+      - toColleague: She looked a bit pale, so [keep an eye on] her while I'm on my break.
       - toPatient: We'll [keep an eye on] that mole for changes.
       - fromPatient: My daughter's been [keeping an eye on] me since I banged my head.
     translations: { es: vigilar, pt: ficar de olho em, fr: garder un œil sur, de: im Auge behalten, ru: приглядывать за, it: tenere d'occhio, tr: göz kulak olmak, pl: mieć na oku, hi: नज़र रखना, ko: 지켜보다, vi: để mắt đến, id: mengawasi, ar: يراقب }
@@ -128,7 +128,7 @@ terms:
     definition: Already sent or requested, with the answer still to come.
     synonymIds: [outstanding]
     examples:
-      - inNotes: Blood cultures sent at 02:00; results [pending].
+      - inNotes: Started on broad-spectrum antibiotics [pending] blood culture results.
       - toColleague: Her second troponin is still [pending] in the lab.
       - toPatient: You've had the scan, but the report is [pending], so I can't tell you yet.
     translations: { es: pendiente de resultado, pt: aguardando resultado, fr: en attente, de: ausstehend, ru: в работе, it: in corso, tr: sonucu beklenen, pl: w toku, hi: लंबित, ko: 결과 대기 중인, vi: đang chờ kết quả, id: menunggu hasil, ar: قيد الانتظار }
@@ -156,7 +156,7 @@ terms:
     examples:
       - inNotes: 72-year-old admitted with pneumonia on a [background] of COPD and diabetes.
       - toColleague: That's the situation; as for [background], she had a bowel resection two days ago.
-      - toColleague: Does he have any cardiac [background]?
+      - toColleague: Can you give me some [background] on this patient?
     translations: { es: antecedentes, pt: antecedentes, fr: antécédents, de: Vorgeschichte, ru: анамнез, it: precedenti clinici, tr: özgeçmiş, pl: dotychczasowy wywiad, hi: पृष्ठभूमि, ko: 배경 병력, vi: bệnh sử nền, id: latar belakang, ar: الخلفية المرضية }
     picture: scene background
 
@@ -231,7 +231,7 @@ terms:
     definition: To arrange something or solve a practical problem; informal and mainly UK.
     examples:
       - toPatient: Don't worry, we'll [sort out] transport to get you home.
-      - toColleague: Has anyone [sorted out] the mix-up with her tablets?
+      - toColleague: Her tablets were in a muddle, and it took the pharmacist an hour to [sort out].
       - fromPatient: I can't be admitted until I've [sorted out] someone to feed the dog.
     translations: { es: solucionar, pt: resolver, fr: régler, de: regeln, ru: уладить, it: sistemare, tr: halletmek, pl: załatwić, hi: निपटाना, ko: 해결하다, vi: thu xếp, id: membereskan, ar: يدبّر }
     picture: scene sort-out
@@ -271,7 +271,7 @@ terms:
     variants: [us: prioritize]
     synonymIds: [triage]
     examples:
-      - toColleague: "[Prioritise] the man with chest pain; the paperwork can wait."
+      - toColleague: "[Prioritise] the man with chest pain over the routine discharges."
       - toPatient: We have to [prioritise] the sickest patients.
       - inNotes: Has type 1 diabetes, so [prioritised] as first case on the theatre list.
     translations: { es: priorizar, pt: priorizar, fr: prioriser, de: priorisieren, ru: расставлять приоритеты, it: dare la priorità, tr: öncelik vermek, pl: ustalać priorytety, hi: प्राथमिकता देना, ko: 우선순위를 정하다, vi: ưu tiên, id: memprioritaskan, ar: يعطي الأولوية }
@@ -336,7 +336,7 @@ terms:
     examples:
       - toColleague: Let me [fill you in] on what you missed.
       - toPatient: You slept through the doctor's visit, so I'll [fill you in] on the plan.
-      - toColleague: Welcome back from leave; has anyone [filled you in] about Mr Grant's fall?
+      - toColleague: Welcome back from leave; has anyone [filled you in] on what happened to Mr Grant?
     translations: { es: ponerte al día, pt: colocar você a par, fr: te mettre au courant, de: dich auf den neuesten Stand bringen, ru: ввести вас в курс дела, it: metterti al corrente, tr: olup biteni anlatmak, pl: wprowadzić cię w sytuację, hi: आपको पूरी बात बताना, ko: 그동안의 일을 알려 주다, vi: cập nhật tình hình cho bạn, id: memberi tahu perkembangannya, ar: أطلعك على ما فاتك }
     picture: scene fill-you-in
 
@@ -436,6 +436,6 @@ terms:
     examples:
       - toColleague: We always [debrief] after a cardiac arrest.
       - toColleague: That was a hard death for everyone, so let's sit down and [debrief] before leaving.
-      - inNotes: Parents [debriefed] by obstetrician on the events leading to yesterday's emergency caesarean.
+      - inNotes: Theatre team [debriefed] after the failed intubation; two learning points agreed.
     translations: { es: analizar lo ocurrido en equipo, pt: discutir o ocorrido em equipe, fr: débriefer, de: nachbesprechen, ru: проводить разбор, it: rivedere insieme l'accaduto, tr: olay sonrası değerlendirme yapmak, pl: omówić zdarzenie, hi: घटना के बाद चर्चा करना, ko: 디브리핑하다, vi: họp rút kinh nghiệm, id: melakukan evaluasi pascakejadian, ar: يعقد جلسة مراجعة بعد الحدث }
     picture: scene debrief
