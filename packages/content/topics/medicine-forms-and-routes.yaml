@@ -412,7 +412,7 @@ terms:
     layTerm: dissolves in water
     examples:
       - toPatient: Drop the [soluble] tablets into water and wait for the fizzing to stop.
-      - fromPatient: I prefer the [soluble] kind that you can drink.
+      - fromPatient: Has my [soluble] aspirin finished dissolving yet?
       - toColleague: Fizzy [soluble] paracetamol contains a lot of sodium, and he has heart failure.
     translations: { es: soluble, pt: solúvel, fr: soluble, de: löslich, ru: растворимый, it: solubile, tr: suda çözünen, pl: rozpuszczalny, hi: घुलनशील, ko: 물에 녹는, vi: tan trong nước, id: larut air, ar: قابل للذوبان }
     picture: soluble-tablet
@@ -436,7 +436,7 @@ terms:
     definition: Liquid medicine put into the hearing canal, for wax or infection.
     examples:
       - toPatient: These olive oil [ear drops] will soften the wax.
-      - fromPatient: How long should I lie on my side after putting in the [ear drops]?
+      - fromPatient: My hearing goes muffled for a while after I put the [ear drops] in.
       - inNotes: Right otitis externa after swimming; antibiotic [ear drops] prescribed for one week.
     translations: { es: gotas óticas, pt: gotas otológicas, fr: gouttes auriculaires, de: Ohrentropfen, ru: ушные капли, it: gocce auricolari, tr: kulak damlası, pl: krople do uszu, hi: कान की ड्रॉप, ko: 점이액, vi: thuốc nhỏ tai, id: obat tetes telinga, ar: قطرة أذن }
     picture: scene ear-drops
@@ -491,8 +491,8 @@ terms:
     layTerm: vaginal tablet
     examples:
       - toPatient: Use the applicator to push the thrush [pessary] high into your vagina at bedtime.
-      - inNotes: Prostaglandin [pessary] placed behind the cervix at 08:30 to induce labour.
-      - fromPatient: Can I use the vaginal [pessary] during my period?
+      - inNotes: Prostaglandin [pessary] removed from vagina by its tape at 08:30; now contracting regularly.
+      - fromPatient: My vaginal [pessary] fell out before it dissolved.
     translations: { es: óvulo vaginal, pt: óvulo vaginal, fr: ovule vaginal, de: Vaginalzäpfchen, ru: вагинальная свеча, it: ovulo vaginale, tr: vajinal ovül, pl: globulka dopochwowa, hi: योनि में रखने की गोली, ko: 질정, vi: viên đặt âm đạo, id: ovula vagina, ar: تحميلة مهبلية }
     picture: pessary uterus
 
