@@ -42,7 +42,7 @@ terms:
     definition: A sudden, noisy push of air out of the lungs that clears the throat.
     examples:
       - toPatient: Give me a big [cough] to clear that phlegm.
-      - fromPatient: My [cough] is so loud that it wakes the whole house.
+      - fromPatient: I've tried syrups and lozenges, but this [cough] won't go away.
       - inNotes: Two-year-old with a barking [cough] and hoarse cry; likely croup.
     translations: { es: tos, pt: tosse, fr: toux, de: Husten, ru: кашель, it: tosse, tr: öksürük, pl: kaszel, hi: खाँसी, ko: 기침, vi: ho, id: batuk, ar: سعال }
     picture: patient(face=cough,hand=chest,beard=none)+cough
@@ -97,7 +97,7 @@ terms:
     wordParts: [dys-, -pnoea]
     synonymIds: [breathless]
     examples:
-      - inNotes: Sudden [dyspnoea] and hypoxia after a long flight; pulmonary embolism suspected.
+      - inNotes: Sudden [dyspnoea] after a long flight; hypoxic and speaking in single words, but denies pain.
       - toColleague: Her COPD now causes [dyspnoea] even at rest.
       - toPatient: The word [dyspnoea] in your letter simply means that you find breathing difficult.
     translations: { es: disnea, pt: dispneia, fr: dyspnée, de: Dyspnoe, ru: одышка, it: dispnea, tr: dispne, pl: duszność, hi: श्वास कष्ट, ko: 호흡곤란, vi: chứng khó thở, id: dispnea, ar: زلة تنفسية }
@@ -166,7 +166,7 @@ terms:
     synonymIds: [chest-pain]
     examples:
       - fromPatient: The [chest tightness] feels like a belt being pulled around my ribs.
-      - toPatient: Does your inhaler loosen the [chest tightness]?
+      - toPatient: Does the [chest tightness] feel like wearing a corset?
       - inNotes: Asthma review; wheeze, cough and band-like [chest tightness] in cold air.
     translations: { es: opresión en el pecho, pt: aperto no peito, fr: oppression thoracique, de: Engegefühl in der Brust, ru: стеснение в груди, it: costrizione toracica, tr: göğüste sıkışma, pl: ucisk w klatce piersiowej, hi: सीने में जकड़न, ko: 가슴 답답함, vi: tức ngực, id: rasa sesak di dada, ar: ضيق في الصدر }
     picture: scene chest-tightness
@@ -517,7 +517,7 @@ terms:
     examples:
       - toColleague: He wakes at two fighting for air, which sounds like [paroxysmal nocturnal dyspnoea].
       - inNotes: No further [paroxysmal nocturnal dyspnoea] since diuretic increased; sleeps through without waking breathless.
-      - toColleague: Does she wake up gasping with [paroxysmal nocturnal dyspnoea]?
+      - toColleague: Could that night-time gasping be [paroxysmal nocturnal dyspnoea]?
     translations: { es: disnea paroxística nocturna, pt: dispneia paroxística noturna, fr: dyspnée paroxystique nocturne, de: paroxysmale nächtliche Dyspnoe, ru: пароксизмальная ночная одышка, it: dispnea parossistica notturna, tr: paroksismal noktürnal dispne, pl: napadowa duszność nocna, hi: रात में अचानक साँस फूलने के दौरे, ko: 발작성 야간 호흡곤란, vi: khó thở kịch phát về đêm, id: dispnea nokturnal paroksismal, ar: ضيق النفس الليلي الانتيابي }
     picture: scene paroxysmal-nocturnal-dyspnoea
 
@@ -528,7 +528,7 @@ terms:
     definition: Describes a cough set off by a light, itchy feeling in the throat.
     examples:
       - fromPatient: It's a [tickly] cough, as if there's a feather in my throat.
-      - toPatient: Warm honey and lemon can soothe a [tickly] cough.
+      - toPatient: Lozenges can soothe that itchy, [tickly] feeling.
       - toColleague: Her throat has felt itchy and [tickly] ever since she started lisinopril.
     translations: { es: con cosquilleo en la garganta, pt: com coceira na garganta, fr: qui chatouille la gorge, de: kitzelnd, ru: с першением, it: con solletico in gola, tr: gıcık yapan, pl: łaskoczący, hi: गले में खिचखिच वाली, ko: 목이 간질간질한, vi: ngứa họng, id: disertai gatal tenggorokan, ar: مصحوب بدغدغة في الحلق }
     picture: scene tickly
