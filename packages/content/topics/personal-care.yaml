@@ -159,7 +159,7 @@ terms:
     partOfSpeech: verb
     definition: To have a quick wash so that you feel clean and tidy.
     examples:
-      - toPatient: Would you like to [freshen up] before visiting time?
+      - toPatient: Here's a wet wipe so you can [freshen up].
       - fromPatient: I don't need a shower; I'll just [freshen up] at the sink.
       - toColleague: She was sweaty after the fever, so we helped her [freshen up] and change.
     translations: { es: asearse un poco, pt: refrescar-se, fr: faire un brin de toilette, de: sich frisch machen, ru: освежиться, it: darsi una rinfrescata, tr: elini yüzünü yıkamak, pl: odświeżyć się, hi: हाथ-मुँह धोना, ko: 간단히 씻다, vi: rửa ráy, id: menyegarkan diri, ar: يغتسل سريعًا }
@@ -237,7 +237,7 @@ terms:
     examples:
       - fromPatient: Can I sleep in my own [pyjamas]?
       - toPatient: Bring a pair of [pyjamas] with wide legs that will fit over the bandage.
-      - toColleague: It's lunchtime and Mr Ward is still in his [pyjamas]; let's find his day clothes.
+      - toColleague: Mr Ward has spilt tea down his [pyjamas]; has he got another pair?
     translations: { es: pijama, pt: pijama, fr: pyjama, de: Schlafanzug, ru: пижама, it: pigiama, tr: pijama, pl: piżama, hi: सोने के कपड़े, ko: 잠옷, vi: đồ ngủ, id: piama, ar: ملابس النوم }
     picture: scene pyjamas background=amber
 
@@ -262,7 +262,7 @@ terms:
     examples:
       - toPatient: Here's a soapy [flannel] to wash your face.
       - toColleague: Wring out the [flannel] first, or it'll drip all over the sheets.
-      - fromPatient: A cold, damp [flannel] on my forehead really helped during labour.
+      - fromPatient: At home I wash at the sink with soap and a [flannel].
     translations: { es: toallita de aseo, pt: toalhinha de banho, fr: gant de toilette, de: Waschlappen, ru: махровая салфетка, it: lavetta, tr: sabunluk bezi, pl: myjka, hi: बदन पोंछने का छोटा कपड़ा, ko: 물수건, vi: khăn mặt, id: waslap, ar: فوطة استحمام صغيرة }
     picture: flannel
 
@@ -275,7 +275,7 @@ terms:
     examples:
       - toColleague: Fill the [washbowl] with warm, soapy water.
       - toPatient: I'll put the [washbowl] on your table so you can soak your hands in it.
-      - inNotes: Unable to reach the sink; cleaned upper body herself using a [washbowl] at the bedside.
+      - inNotes: Unable to reach the sink; [washbowl] filled and brought to the bedside.
     translations: { es: palangana, pt: bacia, fr: cuvette, de: Waschschüssel, ru: таз для умывания, it: catino, tr: leğen, pl: miska do mycia, hi: चिलमची, ko: 세숫대야, vi: chậu rửa, id: baskom, ar: طست }
     picture: washbowl
 
@@ -287,7 +287,7 @@ terms:
     examples:
       - toPatient: Shall I [shave] that stubble off your chin?
       - fromPatient: I nicked my neck while [shaving], and it bled for an hour.
-      - toColleague: We [shaved] a small patch of his chest hair so the electrodes would stick.
+      - toColleague: We [shaved] a patch of his chest with a razor so the electrodes would stick.
     translations: { es: afeitar, pt: barbear, fr: raser, de: rasieren, ru: брить, it: radere, tr: tıraş etmek, pl: golić, hi: हजामत करना, ko: 면도하다, vi: cạo râu, id: mencukur, ar: يحلق }
     picture: scene shave background=blue
 
@@ -349,7 +349,7 @@ terms:
     definition: The washable cloth cover for the cushion under your head in bed.
     examples:
       - fromPatient: Could you put a clean [pillowcase] on this pillow?
-      - toColleague: To make up this bed I need two sheets, a blanket and two [pillowcases].
+      - toColleague: I've found two spare pillows, but there are no [pillowcases] to put on them.
       - toPatient: Your wet hair has soaked the [pillowcase], so I'll slip a fresh one on.
     translations: { es: funda de almohada, pt: fronha, fr: taie d'oreiller, de: Kissenbezug, ru: наволочка, it: federa, tr: yastık kılıfı, pl: poszewka na poduszkę, hi: तकिए का गिलाफ़, ko: 베갯잇, vi: vỏ gối, id: sarung bantal, ar: غطاء الوسادة }
     picture: scene pillowcase background=amber
@@ -398,7 +398,7 @@ terms:
     definition: To push the edges of the covers under a mattress or around a person.
     examples:
       - toColleague: "[Tuck in] the sheet firmly under each corner of the mattress."
-      - toPatient: Let's get you [tucked in] for the night.
+      - toPatient: Let's get you [tucked in] under the covers.
       - fromPatient: I can't bear anything tight over my toes, so don't [tuck in] the blanket.
     translations: { es: arropar, pt: ajeitar as cobertas, fr: border, de: gut zudecken, ru: подоткнуть одеяло, it: rimboccare, tr: örtüyü sıkıştırmak, pl: otulić, hi: चादर खोंसना, ko: 이불을 여며 주다, vi: dém chăn, id: menyelipkan selimut, ar: يدسّ أطراف الغطاء }
     picture: scene tuck-in
