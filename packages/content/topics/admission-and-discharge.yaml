@@ -132,7 +132,7 @@ terms:
     variants: [abbreviation: OP]
     examples:
       - toPatient: You can go home and have the scan later as an [outpatient].
-      - toColleague: The clinic sees about sixty [outpatients] a day.
+      - toColleague: All our [outpatients] get a text reminder before clinic.
       - inNotes: No need to admit; cardiology will see her in clinic as an [outpatient].
     translations: { es: paciente ambulatorio, pt: paciente ambulatorial, fr: patient externe, de: ambulanter Patient, ru: амбулаторный пациент, it: paziente ambulatoriale, tr: ayaktan hasta, pl: pacjent ambulatoryjny, hi: बाह्य रोगी, ko: 외래 환자, vi: bệnh nhân ngoại trú, id: pasien rawat jalan, ar: مريض خارجي }
     picture: scene outpatient
@@ -145,7 +145,7 @@ terms:
     examples:
       - toColleague: She's been an [inpatient] since March and misses home.
       - toPatient: It isn't safe to go home, so you'll have the angiogram as an [inpatient].
-      - toColleague: All [inpatients] need a blood clot risk assessment when they reach the ward.
+      - toColleague: Dr Rao sees her [inpatients] on the wards every morning until they're discharged.
     translations: { es: paciente hospitalizado, pt: paciente internado, fr: patient hospitalisé, de: stationärer Patient, ru: стационарный пациент, it: degente, tr: yatan hasta, pl: pacjent hospitalizowany, hi: भर्ती मरीज़, ko: 입원 환자, vi: bệnh nhân nội trú, id: pasien rawat inap, ar: مريض داخلي }
     picture: scene inpatient
 
@@ -366,7 +366,7 @@ terms:
     examples:
       - toPatient: The average [length of stay] is three nights.
       - toColleague: Weekend physio has cut our [length of stay] from nine days to seven.
-      - inNotes: Admitted 2 April, discharged 16 April; [length of stay] prolonged by delirium.
+      - inNotes: Admitted 2 April, discharged 16 April; total [length of stay] 14 days.
     translations: { es: duración de la estancia, pt: tempo de internação, fr: durée de séjour, de: Verweildauer, ru: длительность госпитализации, it: durata della degenza, tr: yatış süresi, pl: długość pobytu, hi: भर्ती रहने की अवधि, ko: 재원 기간, vi: thời gian nằm viện, id: lama rawat, ar: مدة الإقامة }
     picture: calendar inpatient(pose=sit-in-bed) days=3-12 text=10
 
@@ -467,7 +467,7 @@ terms:
     definition: A person who misses a booked visit without telling anyone.
     synonymIds: [dna]
     examples:
-      - toColleague: My ten o'clock patient was a [no-show].
+      - toColleague: Another [no-show] has left me with an empty slot.
       - toColleague: Since we started sending text reminders, we've had far fewer [no-shows].
       - toPatient: If you neither come nor cancel, the office records you as a [no-show].
     translations: { es: paciente que no acude, pt: paciente faltoso, fr: patient non venu, de: nicht erschienener Patient, ru: неявившийся пациент, it: paziente non presentatosi, tr: randevusuna gelmeyen hasta, pl: pacjent nieobecny na wizycie, hi: समय लेकर न आने वाला मरीज़, ko: 예약 부도 환자, vi: bệnh nhân bỏ hẹn, id: pasien mangkir, ar: متغيب عن الموعد }
