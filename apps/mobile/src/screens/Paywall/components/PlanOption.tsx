@@ -124,7 +124,8 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+  // With `flexShrink`, Yoga ignores the `flexBasis` of a row's only flexible child.
+  text: { flexGrow: 1, flexBasis: '60%' },
   nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   badge: { maxWidth: '100%', paddingHorizontal: SPACING.sm, paddingVertical: 2 },
   skeletonLine: {
