@@ -84,7 +84,7 @@ terms:
     examples:
       - fromPatient: I feel so [nauseous] that I'd better keep the sick bowl close.
       - toColleague: Mrs Wong still feels [nauseous] despite the antiemetic.
-      - toPatient: If the morphine makes you [nauseous], we can give you something for the sickness.
+      - toPatient: If the morphine makes you feel [nauseous], we can give you something for the sickness.
     translations: { es: con náuseas, pt: nauseado, fr: nauséeux, de: übel, ru: испытывающий тошноту, it: nauseato, tr: midesi bulanan, pl: mający mdłości, hi: जी मिचलाता हुआ, ko: 속이 메스꺼운, vi: thấy buồn nôn, id: merasa mual, ar: يشعر بالغثيان }
     picture: patient(face=sick,complexion=green,hand=hold-both,age=older)+on(sick-bowl)@held+sweat
 
@@ -108,7 +108,7 @@ terms:
     definition: The everyday word for pain or heavy fullness in the upper belly after eating.
     synonymIds: [upset-stomach]
     examples:
-      - fromPatient: Eating too fast always gives me [indigestion].
+      - fromPatient: I get [indigestion] after rich meals, but antacids help.
       - toColleague: He blamed a heavy dinner for his [indigestion], but the ECG shows an infarct.
       - toPatient: How often do you buy antacids or other [indigestion] remedies?
     translations: { es: indigestión, pt: má digestão, fr: digestion difficile, de: Verdauungsbeschwerden, ru: несварение, it: cattiva digestione, tr: hazımsızlık, pl: niestrawność, hi: बदहज़मी, ko: 소화불량, vi: khó tiêu, id: gangguan pencernaan, ar: عسر الهضم }
@@ -124,7 +124,7 @@ terms:
     examples:
       - toPatient: Have you noticed any [loss of appetite], or do you still feel hungry?
       - inNotes: Marked [loss of appetite] since her husband died; no interest in meals.
-      - toColleague: His [loss of appetite] explains the untouched meal trays.
+      - toColleague: His [loss of appetite] worries me; he's never hungry.
     translations: { es: pérdida de apetito, pt: perda de apetite, fr: perte d'appétit, de: Appetitlosigkeit, ru: потеря аппетита, it: inappetenza, tr: iştahsızlık, pl: utrata apetytu, hi: भूख न लगना, ko: 식욕 부진, vi: chán ăn, id: hilang nafsu makan, ar: فقدان الشهية }
     picture: scene loss-of-appetite
 
@@ -249,7 +249,7 @@ terms:
     partOfSpeech: verb
     definition: To let air from the stomach out noisily through the mouth.
     examples:
-      - fromPatient: Fizzy drinks make me [burp] all afternoon.
+      - fromPatient: Fizzy drinks make me [burp] really loudly.
       - toPatient: We put air into your stomach during the test, so you may [burp] afterwards.
       - inNotes: Baby settled once he had [burped] over his mother's shoulder.
     translations: { es: eructar, pt: arrotar, fr: roter, de: aufstoßen, ru: отрыгивать, it: ruttare, tr: geğirmek, pl: bekać, hi: डकार लेना, ko: 트림하다, vi: ợ hơi, id: bersendawa, ar: يتجشأ }
@@ -265,7 +265,7 @@ terms:
     examples:
       - toColleague: See the dark brown grains in her bowl? That's [coffee-ground vomit].
       - inNotes: On warfarin; one dark, granular [coffee-ground vomit] overnight but no fresh blood.
-      - toPatient: Old blood in the stomach comes up as [coffee-ground vomit].
+      - toColleague: Was it fresh red blood or [coffee-ground vomit]?
     translations: { es: vómito en posos de café, pt: vômito em borra de café, fr: vomissement marc de café, de: Kaffeesatzerbrechen, ru: рвота кофейной гущей, it: vomito caffeano, tr: kahve telvesi şeklinde kusma, pl: fusowate wymioty, hi: कॉफ़ी के चूरे जैसी उल्टी, ko: 커피 찌꺼기 같은 구토물, vi: chất nôn như bã cà phê, id: muntah seperti ampas kopi, ar: قيء يشبه تفل القهوة }
     picture: vomit-coffee-ground hot-beverage
 
@@ -367,7 +367,7 @@ terms:
     synonymIds: [spit-up]
     examples:
       - inNotes: Effortlessly [regurgitates] undigested food when bending over; no nausea or retching.
-      - toPatient: It's normal for babies to [regurgitate] a little milk.
+      - toPatient: Babies with reflux [regurgitate] milk without really vomiting.
       - toColleague: She hasn't fasted, so she could silently [regurgitate] and aspirate under anaesthetic.
     translations: { es: regurgitar, pt: regurgitar, fr: régurgiter, de: regurgitieren, ru: срыгивать, it: rigurgitare, tr: yediği ağzına gelmek, pl: mieć regurgitacje, hi: खाना वापस मुँह में आना, ko: 게우다, vi: trớ, id: mengalami regurgitasi, ar: يرتجع الطعام إلى فمه }
     picture: scene regurgitate
@@ -406,7 +406,7 @@ terms:
     examples:
       - toColleague: She starts meals hungry but is full after three bites, so that's [early satiety].
       - inNotes: Persistent bloating and [early satiety], with fullness after half a sandwich; pelvic ultrasound requested.
-      - toPatient: Filling up so quickly is called [early satiety].
+      - toColleague: Her enlarged spleen presses on the stomach, causing [early satiety].
     translations: { es: saciedad precoz, pt: saciedade precoce, fr: satiété précoce, de: frühes Sättigungsgefühl, ru: раннее насыщение, it: sazietà precoce, tr: erken doyma, pl: wczesne uczucie sytości, hi: जल्दी पेट भर जाना, ko: 조기 포만감, vi: no sớm, id: cepat kenyang, ar: الشبع المبكر }
     picture: scene early-satiety
 
@@ -420,7 +420,7 @@ terms:
     examples:
       - inNotes: Right upper quadrant pain is [postprandial], starting an hour after fatty meals.
       - toColleague: We need both fasting and [postprandial] glucose readings.
-      - toColleague: She's become afraid to eat because of the [postprandial] pain.
+      - toColleague: He gets dizzy half an hour after every meal; could it be [postprandial] hypotension?
     translations: { es: posprandial, pt: pós-prandial, fr: postprandial, de: postprandial, ru: постпрандиальный, it: postprandiale, tr: yemek sonrası, pl: poposiłkowy, hi: भोजन के बाद का, ko: 식후의, vi: sau ăn, id: setelah makan, ar: تالٍ للأكل }
     picture: scene postprandial
 
@@ -457,7 +457,7 @@ terms:
     definition: The low, rolling noise that people hear from a hungry or upset belly.
     examples:
       - fromPatient: The [rumbling] in my tummy is so loud that my colleagues can hear it.
-      - toPatient: That [rumbling] means your bowel is waking up.
+      - toPatient: That [rumbling] noise means your bowel is waking up.
       - inNotes: Reports wind and noisy abdominal [rumbling] within an hour of drinking milk.
     translations: { es: ruido de tripas, pt: ronco na barriga, fr: gargouillis, de: Magenknurren, ru: урчание, it: brontolio, tr: guruldama, pl: burczenie, hi: गुड़गुड़ाहट, ko: 꼬르륵 소리, vi: sôi bụng, id: bunyi keroncongan, ar: قرقرة البطن }
     picture: scene rumbling
