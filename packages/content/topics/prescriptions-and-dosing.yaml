@@ -66,7 +66,7 @@ terms:
     synonymIds: [prescription]
     examples:
       - toColleague: Did anyone give his morning tablets? The [drug chart] hasn't been signed.
-      - toPatient: The doctor has added a laxative to your [drug chart].
+      - toPatient: I sign your [drug chart] after giving each dose.
       - inNotes: All signature boxes full, so [drug chart] rewritten and allergies copied across.
     translations: { es: hoja de medicación, pt: folha de medicação, fr: feuille de traitement, de: Medikamentenkurve, ru: лист назначений, it: foglio di terapia, tr: ilaç uygulama çizelgesi, pl: karta zleceń, hi: दवाओं का चार्ट, ko: 투약 기록지, vi: phiếu thực hiện thuốc, id: catatan pemberian obat, ar: سجل إعطاء الأدوية }
     picture: drug-chart
@@ -298,7 +298,7 @@ terms:
     examples:
       - toPatient: I can't give you more paracetamol; you've already had the [maximum dose] for today.
       - inNotes: Already on the [maximum dose] of amlodipine, so cannot increase; second agent added.
-      - toPatient: Never exceed the [maximum dose] on the packet.
+      - toPatient: We can't go any higher than the [maximum dose].
     translations: { es: dosis máxima, pt: dose máxima, fr: dose maximale, de: Höchstdosis, ru: максимальная доза, it: dose massima, tr: maksimum doz, pl: dawka maksymalna, hi: अधिकतम खुराक, ko: 최대 용량, vi: liều tối đa, id: dosis maksimum, ar: الجرعة القصوى }
     picture: scene maximum-dose
 
@@ -351,7 +351,7 @@ terms:
     variants: [us: order]
     synonymIds: [prescribe]
     examples:
-      - toColleague: Could you [write up] another bag of fluids?
+      - toColleague: Could you [write up] some fluids on her chart?
       - toPatient: You're already [written up] for a sleeping tablet, so just ask if you want it.
       - toColleague: Pass me her drug chart and a pen, and I'll [write up] some painkillers.
     translations: { es: pautar, pt: incluir na prescrição, fr: ajouter à la prescription, de: ansetzen, ru: вписать в лист назначений, it: mettere in terapia, tr: tedaviye yazmak, pl: wpisać do karty zleceń, hi: चार्ट में दवा लिखना, ko: 처방을 내다, vi: ghi y lệnh, id: menulis instruksi obat, ar: يدوّن الدواء في سجل العلاج }
@@ -457,7 +457,7 @@ terms:
     layTerm: checking your list of medicines
     examples:
       - inNotes: GP list compared with drug chart; [medication reconciliation] found her eye drops missing.
-      - toColleague: Has the pharmacist done her [medication reconciliation] yet?
+      - toColleague: Pharmacy needs her GP's list for the [medication reconciliation].
       - toPatient: I'm doing your [medication reconciliation], checking that our list matches what you take at home.
     translations: { es: conciliación de la medicación, pt: conciliação medicamentosa, fr: conciliation médicamenteuse, de: Medikationsabgleich, ru: сверка лекарственных назначений, it: riconciliazione farmacologica, tr: ilaç uzlaşısı, pl: koncyliacja lekowa, hi: दवाओं की सूची का मिलान, ko: 약물 조정, vi: đối chiếu thuốc, id: rekonsiliasi obat, ar: المطابقة الدوائية }
     picture: scene medication-reconciliation
