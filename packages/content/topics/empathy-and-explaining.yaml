@@ -61,7 +61,7 @@ terms:
     partOfSpeech: phrase
     definition: An apology made when you reach someone later than they expected.
     examples:
-      - toPatient: "[Sorry to keep you waiting]; the clinic is running an hour late."
+      - toPatient: "[Sorry to keep you waiting]; I know your appointment was an hour ago."
       - toPatient: I'm [sorry to keep you waiting] so long.
       - toColleague: Are you still on the line? [Sorry to keep you waiting]; I've found her result.
     translations: { es: disculpe la espera, pt: desculpe a demora, fr: désolé de vous avoir fait attendre, de: entschuldigen Sie die Wartezeit, ru: извините за ожидание, it: scusi per l'attesa, tr: beklettiğim için özür dilerim, pl: przepraszam za oczekiwanie, hi: इंतज़ार कराने के लिए माफ़ कीजिए, ko: 기다리게 해서 죄송합니다, vi: xin lỗi đã để anh chị chờ, id: maaf membuat Anda menunggu, ar: آسف لأنني جعلتك تنتظر }
@@ -245,7 +245,7 @@ terms:
     partOfSpeech: phrase
     definition: Said of news or information that is too much to understand all at once.
     examples:
-      - toPatient: I know this is [a lot to take in].
+      - toPatient: All this information is [a lot to take in].
       - fromPatient: Diabetes, injections, a new diet; it's [a lot to take in] in one morning.
       - toColleague: Yesterday's diagnosis was [a lot to take in], so expect her to ask everything again.
     translations: { es: mucho que asimilar, pt: muita coisa para assimilar, fr: beaucoup à assimiler, de: viel auf einmal, ru: трудно сразу всё осмыслить, it: tanto da assimilare, tr: bir anda sindirmesi zor, pl: dużo jak na jeden raz, hi: एक साथ समझने के लिए बहुत कुछ, ko: 한꺼번에 받아들이기 벅찬 일, vi: quá nhiều điều để tiếp nhận, id: banyak yang harus dicerna, ar: أمور كثيرة يصعب استيعابها }
