@@ -29,7 +29,7 @@ terms:
     examples:
       - fromPatient: I'm [tired] all the time and keep yawning at my desk.
       - toPatient: You look [tired], so try to get some sleep.
-      - toColleague: Mr Idris slept badly and is a bit [tired], so let's do his physio later.
+      - toColleague: Mr Idris was awake all night and is too [tired] for physio.
     translations: { es: cansado, pt: cansado, fr: fatigué, de: müde, ru: уставший, it: stanco, tr: yorgun, pl: zmęczony, hi: थका हुआ, ko: 피곤한, vi: mệt, id: lelah, ar: متعب }
     picture: think patient(face=yawn,beard=none) bed
 
@@ -41,7 +41,7 @@ terms:
     synonymIds: [oedema, inflammation]
     examples:
       - toPatient: Ice will help the [swelling] go down.
-      - inNotes: Left calf [swelling], measuring 4 cm more than the right.
+      - inNotes: Marked [swelling] of left calf, which measures 4 cm more than the right.
       - toColleague: She has lip and tongue [swelling] after eating peanuts, and it's narrowing her airway.
     translations: { es: hinchazón, pt: inchaço, fr: gonflement, de: Schwellung, ru: припухлость, it: gonfiore, tr: şişlik, pl: opuchlizna, hi: सूजन, ko: 부기, vi: sưng, id: pembengkakan, ar: تورم }
     picture: scene swelling
@@ -387,7 +387,7 @@ terms:
     definition: Dull pains felt in the muscles all over, as with flu.
     examples:
       - fromPatient: I've got [body aches] from head to toe, like I've been hit by a bus.
-      - toPatient: Are the [body aches] in all your muscles?
+      - toPatient: Paracetamol will ease the [body aches] from your flu.
       - inNotes: Generalised [body aches] since testing positive for COVID-19, worst in back and thighs.
     translations: { es: dolores por todo el cuerpo, pt: dores no corpo, fr: courbatures, de: Gliederschmerzen, ru: ломота в теле, it: dolori diffusi, tr: vücut ağrıları, pl: bóle całego ciała, hi: बदन दर्द, ko: 몸살, vi: đau nhức mình mẩy, id: pegal-pegal, ar: آلام الجسم }
     picture: scene body-aches
