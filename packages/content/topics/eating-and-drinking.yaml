@@ -67,7 +67,7 @@ terms:
     examples:
       - toPatient: Take your tablets with a tiny [sip] of water.
       - inNotes: First day after bowel surgery; allowed small [sips] only, no full drinks.
-      - fromPatient: I only had one little [sip] of tea, and it made me cough.
+      - fromPatient: I only took a [sip], barely enough to wet my lips, and it made me cough.
     translations: { es: sorbo, pt: golinho, fr: petite gorgée, de: Schlückchen, ru: маленький глоток, it: sorso, tr: yudum, pl: łyk, hi: घूँट, ko: 한 모금, vi: ngụm nhỏ, id: tegukan kecil, ar: رشفة }
     picture: scene sip
 
@@ -105,7 +105,7 @@ terms:
     examples:
       - toPatient: Wounds need good [nutrition], especially protein, to heal.
       - toColleague: She's had nothing but saline for five days; what's the plan for her [nutrition]?
-      - fromPatient: Can my baby really get all her [nutrition] from breast milk alone?
+      - fromPatient: Dad drinks plenty but hardly eats; is he getting enough [nutrition]?
     translations: { es: nutrición, pt: nutrição, fr: nutrition, de: Ernährung, ru: питание, it: nutrizione, tr: beslenme, pl: odżywianie, hi: पोषण, ko: 영양, vi: dinh dưỡng, id: gizi, ar: تغذية }
     picture: scene nutrition
 
@@ -282,7 +282,7 @@ terms:
     variants: [us: dietary restrictions]
     examples:
       - toPatient: Do you have any [dietary requirements], such as halal or vegetarian meals?
-      - toColleague: Has anyone told the kitchen about his [dietary requirements]?
+      - toColleague: Can the kitchen meet all his [dietary requirements]?
       - inNotes: "[Dietary requirements]: kosher meals, no nuts, lactose-free milk."
     translations: { es: necesidades dietéticas, pt: restrições alimentares, fr: exigences alimentaires, de: besondere Kostanforderungen, ru: особые требования к питанию, it: esigenze alimentari, tr: özel beslenme gereksinimleri, pl: wymagania dietetyczne, hi: आहार संबंधी ज़रूरतें, ko: 식이 요구 사항, vi: yêu cầu về chế độ ăn, id: kebutuhan diet khusus, ar: متطلبات غذائية }
     picture: scene dietary-requirements
