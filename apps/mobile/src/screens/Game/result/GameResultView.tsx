@@ -42,14 +42,14 @@ export function GameResultView({
   onExit,
 }: GameResultViewProps): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
+  const { formatNumber, formatPercent } = useFormatters();
   const { answers, previousBestScore = 0 } = completion;
   const { score, correctCount, longestComboLength } = summarizeAnswers(answers);
   const missedTerms = listTermsByIds(useCatalog(), listMissedTermIds(answers));
 
   const statistics: Statistic[] = [
     {
-      value: t('common.partOfTotal', { part: correctCount, total: answers.length }),
+      value: formatPercent(correctCount / answers.length),
       label: t('gameResult.firstTry'),
       color: 'success',
     },
