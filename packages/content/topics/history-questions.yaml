@@ -28,7 +28,7 @@ terms:
     examples:
       - toPatient: Good morning, I'm Dr Rao; [what brings you in] today?
       - toPatient: "[What brings you in] to see us this evening?"
-      - toPatient: I've read the triage note, but I'd like to hear from you [what brings you in].
+      - toPatient: We haven't seen you at the practice for years, so [what brings you in]?
     translations: { es: "¿qué le trae por aquí?", pt: "o que traz você aqui?", fr: "qu'est-ce qui vous amène ?", de: "was führt Sie zu uns?", ru: "что вас к нам привело?", it: "che cosa la porta qui?", tr: "geliş sebebiniz nedir?", pl: "jaki jest powód wizyty?", hi: "कैसे आना हुआ?", ko: "어떻게 오셨어요?", vi: "anh chị đến khám vì lý do gì?", id: "ada keluhan apa?", ar: ما سبب زيارتك؟ }
     picture: scene what-brings-you-in
 
@@ -54,7 +54,7 @@ terms:
     examples:
       - toPatient: "[How long have you had] this cough, a few days or several weeks?"
       - toPatient: Roughly [how long have you had] diabetes?
-      - toPatient: There's a dark mole on your shoulder; [how long have you had] it?
+      - toPatient: "[How long have you had] this mole, or were you born with it?"
     translations: { es: desde cuándo tiene, pt: há quanto tempo você tem, fr: depuis quand avez-vous, de: seit wann haben Sie, ru: как давно у вас, it: da quanto tempo ha, tr: ne zamandır var, pl: od jak dawna występuje, hi: आपको यह कब से है, ko: 언제부터 그러셨어요, vi: anh chị bị bao lâu rồi, id: sudah berapa lama Anda mengalami, ar: منذ متى تعاني من }
     picture: scene how-long-have-you-had
 
@@ -70,6 +70,18 @@ terms:
       - inNotes: Penicillin [allergy] confirmed with mother; had hives and lip swelling aged four.
     translations: { es: alergia, pt: alergia, fr: allergie, de: Allergie, ru: аллергия, it: allergia, tr: alerji, pl: alergia, hi: एलर्जी, ko: 알레르기, vi: dị ứng, id: alergi, ar: حساسية }
     picture: scene allergy
+
+  - id: medical
+    term: medical
+    ipa: ˈmɛdɪkəl
+    partOfSpeech: adjective
+    definition: To do with illness and its treatment, often as opposed to surgery.
+    examples:
+      - toPatient: Do you have any other [medical] problems?
+      - toColleague: The surgeons don't need to operate, so she's going to a [medical] ward.
+      - toPatient: If the rash spreads over the weekend, seek [medical] advice straight away.
+    translations: { es: médico, pt: médico, fr: médical, de: medizinisch, ru: медицинский, it: medico, tr: tıbbi, pl: medyczny, hi: चिकित्सीय, ko: 의학적인, vi: thuộc y khoa, id: medis, ar: طبي }
+    picture: scene medical
 
   - id: have-you-ever-had
     term: have you ever had
@@ -183,7 +195,7 @@ terms:
     examples:
       - toPatient: Smoking is the biggest [risk factor] for lung cancer.
       - toColleague: Does she have any [risk factors] for a clot, like the pill or recent surgery?
-      - inNotes: Likelihood of coronary disease is high; [risk factors] include diabetes, obesity and hypertension.
+      - inNotes: Falls assessment completed; [risk factors] include age, loose slippers and poor lighting at home.
     translations: { es: factor de riesgo, pt: fator de risco, fr: facteur de risque, de: Risikofaktor, ru: фактор риска, it: fattore di rischio, tr: risk faktörü, pl: czynnik ryzyka, hi: जोखिम कारक, ko: 위험 인자, vi: yếu tố nguy cơ, id: faktor risiko, ar: عامل خطر }
     picture: scene risk-factor
 
@@ -225,7 +237,7 @@ terms:
     examples:
       - inNotes: Hip fracture in a patient with multiple [comorbidities], including COPD and heart failure.
       - toColleague: Besides the cancer itself, her only [comorbidity] is well-controlled asthma.
-      - toColleague: Each extra [comorbidity] makes the anaesthetic riskier.
+      - toColleague: Depression is a common [comorbidity] in heart failure.
     translations: { es: comorbilidad, pt: comorbidade, fr: comorbidité, de: Begleiterkrankung, ru: сопутствующее заболевание, it: comorbilità, tr: ek hastalık, pl: choroba współistniejąca, hi: सह-रुग्णता, ko: 동반 질환, vi: bệnh đồng mắc, id: penyakit penyerta, ar: مرض مصاحب }
     picture: scene comorbidity
 
@@ -275,8 +287,8 @@ terms:
     variants: [abbreviation: PSH]
     layTerm: operations you've had
     examples:
-      - toColleague: Her [surgical history] includes two caesareans and a hernia repair.
-      - inNotes: Has never had an operation; no [surgical history] and no abdominal scars.
+      - toColleague: All those abdominal scars suggest a long [surgical history].
+      - inNotes: Medical history of asthma only; [surgical history] includes two caesareans and a hernia repair.
       - toPatient: Let's go through your [surgical history]; which operation left this scar?
     translations: { es: antecedentes quirúrgicos, pt: antecedentes cirúrgicos, fr: antécédents chirurgicaux, de: Voroperationen, ru: перенесённые операции, it: anamnesi chirurgica, tr: ameliyat öyküsü, pl: przebyte operacje, hi: पिछले ऑपरेशनों का इतिहास, ko: 수술력, vi: tiền sử phẫu thuật, id: riwayat operasi, ar: السوابق الجراحية }
     picture: scene surgical-history
@@ -519,15 +531,3 @@ terms:
       - toColleague: His travel history was [non-contributory]; nothing in it helps to explain the fever.
     translations: { es: sin interés para el caso, pt: sem relevância para o caso, fr: non contributif, de: nicht wegweisend, ru: не имеющий отношения к заболеванию, it: non contributivo, tr: tanıya katkısı olmayan, pl: bez znaczenia dla rozpoznania, hi: निदान के लिए अप्रासंगिक, ko: 진단과 관련 없는, vi: không có gì liên quan, id: tidak relevan, ar: غير ذي صلة بالتشخيص }
     picture: scene non-contributory
-
-  - id: medical
-    term: medical
-    ipa: ˈmɛdɪkəl
-    partOfSpeech: adjective
-    definition: To do with illness and its treatment, often as opposed to surgery.
-    examples:
-      - toPatient: Do you have any other [medical] problems?
-      - toColleague: The surgeons don't need to operate, so she's going to a [medical] ward.
-      - toPatient: If the rash spreads over the weekend, seek [medical] advice straight away.
-    translations: { es: médico, pt: médico, fr: médical, de: medizinisch, ru: медицинский, it: medico, tr: tıbbi, pl: medyczny, hi: चिकित्सीय, ko: 의학적인, vi: thuộc y khoa, id: medis, ar: طبي }
-    picture: scene medical
