@@ -128,7 +128,7 @@ terms:
     variants: [us: come to]
     examples:
       - toPatient: When you [come round] from the anaesthetic, you'll be in the recovery room.
-      - fromPatient: I blacked out in the kitchen and [came round] on the floor.
+      - fromPatient: I blacked out in the kitchen and [came round] in the ambulance.
       - toColleague: She took two minutes to [come round] from the faint.
     translations: { es: volver en sí, pt: voltar a si, fr: reprendre connaissance, de: wieder zu sich kommen, ru: прийти в себя, it: riprendere i sensi, tr: kendine gelmek, pl: ocknąć się, hi: होश में आना, ko: 의식이 돌아오다, vi: tỉnh lại, id: siuman, ar: يفيق }
     picture: scene come-round
@@ -152,8 +152,8 @@ terms:
     definition: To feel well again after an illness, operation or shock.
     synonymIds: [recover, shake-off]
     examples:
-      - fromPatient: How long will it take me to [get over] the operation?
-      - toPatient: You're still tired because you're [getting over] pneumonia.
+      - fromPatient: How soon will I [get over] the operation?
+      - toPatient: The infection has gone, but you're still [getting over] it, so expect to feel tired.
       - toColleague: Mr Doyle has never really [got over] the shock of his wife's death.
     translations: { es: recuperarse de, pt: recuperar-se de, fr: se remettre de, de: sich erholen von, ru: оправиться после, it: riprendersi da, tr: atlatmak, pl: dojść do siebie po, hi: उबरना, ko: 털고 일어나다, vi: bình phục sau, id: pulih dari, ar: يتعافى من }
     picture: scene get-over background=blue
@@ -383,7 +383,7 @@ terms:
     definition: To finally get rid of a minor illness that has lasted too long.
     examples:
       - fromPatient: I can't seem to [shake off] this cold.
-      - toPatient: A cough like this can take three or four weeks to [shake off].
+      - toPatient: If you can't [shake off] that cough within three weeks, see your GP.
       - toColleague: She has only just [shaken off] the sore throat she caught at Christmas.
     translations: { es: quitarse de encima, pt: livrar-se de, fr: se débarrasser de, de: loswerden, ru: избавиться от, it: liberarsi di, tr: üzerinden atmak, pl: pozbyć się, hi: पीछा छुड़ाना, ko: 떨쳐 내다, vi: dứt được, id: lepas dari, ar: يتخلص من }
     picture: scene shake-off
