@@ -237,7 +237,7 @@ terms:
     examples:
       - inNotes: Denies urinary [Sx] such as burning or frequency.
       - inNotes: Cough and sore throat since Monday; advised to return if [Sx] worsen.
-      - toColleague: Under "[Sx]" she's listed everything he complained of, from headache to itching.
+      - toColleague: The GP's letter just says "flu-like [Sx]"; does that include a fever?
     translations: { es: síntomas, pt: sintomas, fr: symptômes, de: Symptome, ru: симптомы, it: sintomi, tr: belirtiler, pl: objawy, hi: लक्षण, ko: 증상, vi: triệu chứng, id: gejala, ar: أعراض }
     picture: scene sx background=blue
 
@@ -386,7 +386,7 @@ terms:
     variants: [fullForm: to take out, us: discharge medications]
     layTerm: tablets for home
     examples:
-      - toColleague: She can go home once pharmacy sends her [TTOs].
+      - toColleague: Every discharge letter needs a [TTO] for pharmacy.
       - inNotes: "[TTO] written for tomorrow's discharge, with a two-week supply of all medicines."
       - toColleague: Mr Gill has left without his [TTO] bag, and his insulin's in it.
     translations: { es: medicación al alta, pt: medicação de alta, fr: traitement de sortie, de: Entlassmedikation, ru: лекарства при выписке, it: terapia alla dimissione, tr: taburculuk ilaçları, pl: leki wydawane przy wypisie, hi: छुट्टी पर घर ले जाने की दवाएँ, ko: 퇴원약, vi: thuốc mang về khi ra viện, id: obat pulang, ar: أدوية الخروج }
