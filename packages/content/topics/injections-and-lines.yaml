@@ -16,7 +16,7 @@ terms:
     synonymIds: [iv-access]
     examples:
       - toPatient: The needle comes out, and only the soft plastic [cannula] stays in your hand.
-      - toColleague: He has pulled the [cannula] out of his wrist.
+      - toColleague: She needs a bigger [cannula] than this blue one.
       - inNotes: Pink 20-gauge [cannula] sited in left forearm at first attempt.
     translations: { es: catéter venoso periférico, pt: cateter venoso periférico, fr: cathéter veineux périphérique, de: Venenverweilkanüle, ru: периферический венозный катетер, it: agocannula, tr: branül, pl: wenflon, hi: कैनुला, ko: 정맥 카테터, vi: kim luồn, id: kanula intravena, ar: قنية وريدية }
     picture: scene cannula
@@ -44,7 +44,7 @@ terms:
     synonymIds: [infusion, cannula, infusion-pump]
     examples:
       - toPatient: You're dehydrated, so we're going to put you on a [drip].
-      - fromPatient: The bag on my [drip] is nearly empty.
+      - fromPatient: My [drip] has stopped, and the bag looks empty.
       - toColleague: She's drinking plenty now; can I take her [drip] down?
     translations: { es: gotero, pt: soro na veia, fr: goutte-à-goutte, de: Tropf, ru: капельница, it: flebo, tr: serum, pl: kroplówka, hi: ड्रिप, ko: 링거, vi: dịch truyền, id: infus, ar: محلول وريدي }
     picture: scene drip background=amber
@@ -174,7 +174,7 @@ terms:
     definition: A single amount of fluid or medicine given quickly, all in one go.
     examples:
       - toColleague: Her pressure is low, so give a rapid fluid [bolus] over ten minutes.
-      - toColleague: Is this drug a quick [bolus] or a slow infusion?
+      - toColleague: Is this drug a [bolus] injection or a slow infusion?
       - toPatient: Each time you press the button, the pump gives you one small [bolus] of painkiller.
     translations: { es: bolo, pt: bólus, fr: bolus, de: Bolus, ru: болюс, it: bolo, tr: bolus, pl: bolus, hi: बोलस, ko: 일시 주입, vi: liều tiêm truyền nhanh, id: bolus, ar: دفعة وريدية }
     picture: scene bolus background=purple
@@ -231,7 +231,7 @@ terms:
     examples:
       - toColleague: This cannula has [tissued]; the skin around it is cool, tight and puffy.
       - inNotes: Forearm swollen with leaked saline; [tissued] cannula removed and arm elevated.
-      - toColleague: Her hand is swelling because the drip is [tissued].
+      - toColleague: Her hand is swelling because the drip has [tissued].
     translations: { es: extravasado, pt: infiltrado, fr: diffusé, de: paravenös gelaufen, ru: вышедший из вены, it: fuori vena, tr: damar dışına kaçmış, pl: poza żyłą, hi: नस से बाहर रिसता हुआ, ko: 혈관 밖으로 샌, vi: bị chệch ven, id: mengalami infiltrasi, ar: متسرب خارج الوريد }
     picture: scene tissued background=green
 
@@ -261,7 +261,7 @@ terms:
     examples:
       - toPatient: The tube in your husband's neck is a [central line], for giving strong medicines.
       - inNotes: Triple-lumen [central line] placed in right internal jugular vein under ultrasound.
-      - toColleague: The noradrenaline is running through his [central line].
+      - toColleague: The noradrenaline is running through his subclavian [central line].
     translations: { es: vía central, pt: acesso venoso central, fr: voie veineuse centrale, de: zentraler Venenkatheter, ru: центральный венозный катетер, it: catetere venoso centrale, tr: santral kateter, pl: wkłucie centralne, hi: सेंट्रल लाइन, ko: 중심정맥관, vi: đường truyền tĩnh mạch trung tâm, id: kateter vena sentral, ar: قثطرة وريدية مركزية }
     picture: central-line
 
@@ -435,7 +435,7 @@ terms:
     examples:
       - toPatient: A [PICC line] goes into your upper arm and can stay there for months.
       - inNotes: Needs six weeks of IV antibiotics; [PICC line] placed via right basilic vein.
-      - fromPatient: Can I shower with this [PICC line] in my arm?
+      - fromPatient: Will my [PICC line] stay in my arm throughout chemotherapy?
     translations: { es: catéter central de inserción periférica, pt: cateter central de inserção periférica, fr: cathéter central inséré par voie périphérique, de: PICC-Katheter, ru: периферически вводимый центральный катетер, it: catetere centrale a inserzione periferica, tr: periferik yerleşimli santral kateter, pl: cewnik centralny z dostępu obwodowego, hi: पिक लाइन, ko: 말초삽입 중심정맥관, vi: ống thông trung tâm đặt từ ngoại biên, id: kateter sentral lewat vena perifer, ar: قثطرة مركزية مُدخلة طرفيًا }
     picture: picc-line
 
@@ -517,7 +517,7 @@ terms:
     definition: The hollow channel inside a tube; one line may have several.
     layTerm: channel
     examples:
-      - toColleague: These two drugs can't mix, so run each through a separate [lumen].
+      - toColleague: Run these two drugs through separate [lumens] of the same line.
       - toColleague: One [lumen] of his central line is blocked.
       - inNotes: Blood cultures taken from all three [lumens] of the neck line.
     translations: { es: luz del catéter, pt: lúmen, fr: lumière du cathéter, de: Katheterlumen, ru: просвет, it: lume, tr: lümen, pl: światło cewnika, hi: ल्यूमेन, ko: 내강, vi: nòng ống thông, id: lumen, ar: لمعة }
