@@ -100,6 +100,19 @@ terms:
     translations: { es: manejar, pt: manejar, fr: prendre en charge, de: unter Kontrolle halten, ru: вести заболевание, it: gestire, tr: yönetmek, pl: prowadzić leczenie, hi: नियंत्रण में रखना, ko: 관리하다, vi: kiểm soát, id: menatalaksana, ar: يدبّر الحالة }
     picture: scene manage
 
+  - id: recommend
+    term: recommend
+    ipa: ˌrɛkəˈmɛnd
+    partOfSpeech: verb
+    definition: To say which test or treatment you think is best for someone.
+    synonymIds: [id-strongly-advise]
+    examples:
+      - fromPatient: Which of the two treatments would you [recommend], doctor?
+      - inNotes: Discussed with microbiology, who [recommended] switching to oral antibiotics.
+      - toPatient: We [recommend] a flu jab every autumn for people of your age.
+    translations: { es: recomendar, pt: recomendar, fr: recommander, de: empfehlen, ru: рекомендовать, it: raccomandare, tr: önermek, pl: zalecać, hi: सलाह देना, ko: 권하다, vi: khuyến nghị, id: menganjurkan, ar: يوصي }
+    picture: choice doctor(hand=point,face=talk) inhaler pill-bottle syringe pick=1
+
   - id: care-plan
     term: care plan
     ipa: ˈkɛr ˌplæn
@@ -119,7 +132,7 @@ terms:
     definition: To take a medicine, food or test without bad effects or too much discomfort.
     layTerm: cope with
     examples:
-      - inNotes: Now [tolerating] a light diet with no nausea or vomiting.
+      - inNotes: First iron infusion well [tolerated], with no nausea or rash.
       - toColleague: She couldn't [tolerate] statins because of muscle pain.
       - toColleague: He keeps pulling the CPAP mask off; he just isn't [tolerating] it.
     translations: { es: tolerar, pt: tolerar, fr: tolérer, de: vertragen, ru: переносить, it: tollerare, tr: tolere etmek, pl: tolerować, hi: सहन कर पाना, ko: 잘 견디다, vi: dung nạp, id: menoleransi, ar: يتحمل }
@@ -133,9 +146,22 @@ terms:
     examples:
       - toPatient: These stockings help to [prevent] blood clots.
       - fromPatient: What can I do to [prevent] another stroke from happening?
-      - inNotes: Repositioned every two hours to [prevent] pressure damage; skin remains intact.
+      - inNotes: Heels raised on a pillow to [prevent] them from rubbing; skin remains intact.
     translations: { es: prevenir, pt: prevenir, fr: prévenir, de: vorbeugen, ru: предотвращать, it: prevenire, tr: önlemek, pl: zapobiegać, hi: रोकथाम करना, ko: 예방하다, vi: phòng ngừa, id: mencegah, ar: يقي من }
     picture: scene prevent
+
+  - id: avoid
+    term: avoid
+    ipa: əˈvɔɪd
+    partOfSpeech: verb
+    definition: To keep away from something, or not do it, because it could cause harm.
+    layTerm: stay away from
+    examples:
+      - toPatient: You must [avoid] alcohol while taking this antibiotic.
+      - fromPatient: I've been [avoiding] the stairs because they make my knee worse.
+      - inNotes: Previous stomach ulcer, so NSAIDs are best [avoided].
+    translations: { es: evitar, pt: evitar, fr: éviter, de: vermeiden, ru: избегать, it: evitare, tr: kaçınmak, pl: unikać, hi: परहेज़ करना, ko: 피하다, vi: tránh, id: menghindari, ar: يتجنب }
+    picture: scene avoid
 
   - id: recovery
     term: recovery
@@ -150,6 +176,19 @@ terms:
     translations: { es: recuperación, pt: recuperação, fr: rétablissement, de: Genesung, ru: выздоровление, it: recupero, tr: iyileşme, pl: powrót do zdrowia, hi: स्वास्थ्य लाभ, ko: 회복, vi: sự hồi phục, id: pemulihan, ar: تعافٍ }
     picture: scene recovery
 
+  - id: rest
+    term: rest
+    ipa: ˈrɛst
+    partOfSpeech: verb
+    definition: To stop being active, or stop using a body part, so that it can recover.
+    synonymIds: [take-it-easy]
+    examples:
+      - toPatient: Try to [rest] your ankle for two days.
+      - fromPatient: The chest pain goes when I sit down and [rest] for five minutes.
+      - inNotes: Found [resting] quietly in bed at 14:00, awake and pain-free.
+    translations: { es: descansar, pt: repousar, fr: se reposer, de: sich ausruhen, ru: отдыхать, it: riposare, tr: dinlenmek, pl: odpoczywać, hi: आराम करना, ko: 쉬다, vi: nghỉ ngơi, id: beristirahat, ar: يستريح }
+    picture: scene rest
+
   - id: respond
     term: respond
     ipa: rɪˈspɑnd
@@ -161,6 +200,19 @@ terms:
       - inNotes: Cellulitis failed to [respond] to oral antibiotics; admitted for IV treatment.
     translations: { es: responder, pt: responder, fr: répondre au traitement, de: ansprechen, ru: отвечать на лечение, it: rispondere alla terapia, tr: yanıt vermek, pl: reagować na leczenie, hi: इलाज से सुधार दिखाना, ko: 치료에 반응하다, vi: đáp ứng, id: merespons, ar: يستجيب }
     picture: change inpatient(face=sick,complexion=flushed,wear=cold-compress,hair=short) inpatient(face=happy,hand=thumbs-up,hair=short) iv-bag
+
+  - id: stabilise
+    term: stabilise
+    ipa: ˈsteɪbəˌlaɪz
+    partOfSpeech: verb
+    definition: To bring a very ill person to a steady, safer state.
+    variants: [us: stabilize]
+    examples:
+      - toColleague: It took fluids and noradrenaline to [stabilise] him.
+      - inNotes: Blood pressure [stabilised] at 115/70 after transfusion, with no further drops.
+      - toPatient: Your mother arrived very ill, but we've [stabilised] her enough to move her safely.
+    translations: { es: estabilizar, pt: estabilizar, fr: stabiliser, de: stabilisieren, ru: стабилизировать, it: stabilizzare, tr: stabilize etmek, pl: ustabilizować, hi: स्थिर करना, ko: 안정시키다, vi: làm ổn định, id: menstabilkan, ar: يثبّت الحالة }
+    picture: scene stabilise
 
   - id: therapy
     term: therapy
@@ -212,7 +264,7 @@ terms:
     examples:
       - toColleague: He's waiting for a bed on the stroke [rehabilitation] unit.
       - toPatient: Cardiac [rehabilitation] is a programme of exercise and education after your heart attack.
-      - inNotes: Brain injury; will need months of [rehabilitation] to relearn walking, speaking and dressing.
+      - inNotes: Brain injury; will need months of inpatient [rehabilitation], including physiotherapy and speech therapy.
     translations: { es: rehabilitación, pt: reabilitação, fr: réadaptation, de: Rehabilitation, ru: реабилитация, it: riabilitazione, tr: rehabilitasyon, pl: rehabilitacja, hi: पुनर्वास, ko: 재활, vi: phục hồi chức năng, id: rehabilitasi, ar: إعادة التأهيل }
     picture: scene rehabilitation
 
@@ -228,6 +280,21 @@ terms:
       - fromPatient: How [effective] is the implant at preventing pregnancy?
     translations: { es: eficaz, pt: eficaz, fr: efficace, de: wirksam, ru: эффективный, it: efficace, tr: etkili, pl: skuteczny, hi: असरदार, ko: 효과적인, vi: hiệu quả, id: efektif, ar: فعّال }
     picture: change rash(skin=light) skin-intact(skin=light)+tick cream-tube
+
+  - id: re-evaluate
+    term: re-evaluate
+    ipa: ˌriɪˈvæljuˌeɪt
+    partOfSpeech: verb
+    definition: To look at a patient or plan again and judge whether anything should change.
+    variants: [us: reevaluate]
+    layTerm: take another look
+    synonymIds: [review, recheck]
+    examples:
+      - toColleague: Let's give the fluids and [re-evaluate] in an hour.
+      - inNotes: Abdomen soft when first assessed; [re-evaluated] two hours later and now rigid.
+      - toPatient: We've decided against surgery for now, but we can [re-evaluate] that decision in six weeks.
+    translations: { es: reevaluar, pt: reavaliar, fr: réévaluer, de: erneut beurteilen, ru: повторно оценить, it: rivalutare, tr: yeniden değerlendirmek, pl: ponownie ocenić, hi: पुनर्मूल्यांकन करना, ko: 재평가하다, vi: đánh giá lại, id: mengevaluasi ulang, ar: يعيد التقييم }
+    picture: cycle doctor(hand=write,face=think) inpatient+magnified
 
   - id: intervention
     term: intervention
@@ -248,7 +315,7 @@ terms:
     definition: Describes the treatment that is normally tried before any others.
     layTerm: the usual one to start with
     examples:
-      - toColleague: What's our [first-line] antibiotic for cellulitis?
+      - toColleague: What comes next if the [first-line] drug fails?
       - toPatient: We start with metformin because it's the [first-line] medicine; other tablets come later.
       - inNotes: Cancer has progressed on [first-line] chemotherapy; second regimen to start next week.
     translations: { es: de primera línea, pt: de primeira linha, fr: de première intention, de: der ersten Wahl, ru: первой линии, it: di prima linea, tr: birinci basamak, pl: pierwszego rzutu, hi: पहली पसंद का, ko: 일차 선택의, vi: đầu tay, id: lini pertama, ar: من الخط الأول }
@@ -280,6 +347,20 @@ terms:
     translations: { es: profilaxis, pt: profilaxia, fr: prophylaxie, de: Prophylaxe, ru: профилактика, it: profilassi, tr: profilaksi, pl: profilaktyka, hi: रोगनिरोधी उपचार, ko: 예방 요법, vi: điều trị dự phòng, id: profilaksis, ar: علاج وقائي }
     picture: drug syringe thrombus effect=blocks
 
+  - id: prophylactic
+    term: prophylactic
+    ipa: ˌproʊfəˈlæktɪk
+    partOfSpeech: adjective
+    definition: Given or done to stop an illness before it starts.
+    layTerm: preventive
+    synonymIds: [prophylaxis, prevent]
+    examples:
+      - toColleague: Were [prophylactic] antibiotics given before the first incision?
+      - inNotes: Immobile and at high risk of clots; [prophylactic] heparin prescribed.
+      - toPatient: Some healthy women who carry this gene choose a [prophylactic] mastectomy.
+    translations: { es: profiláctico, pt: profilático, fr: prophylactique, de: prophylaktisch, ru: профилактический, it: profilattico, tr: profilaktik, pl: profilaktyczny, hi: रोगनिरोधी, ko: 예방적인, vi: mang tính dự phòng, id: profilaktik, ar: وقائي }
+    picture: scene prophylactic
+
   - id: adherence
     term: adherence
     ipa: ədˈhɪrəns
@@ -292,6 +373,20 @@ terms:
       - toColleague: Before we raise the dose, check her [adherence]; is she really taking it?
     translations: { es: adherencia al tratamiento, pt: adesão ao tratamento, fr: observance, de: Therapietreue, ru: приверженность лечению, it: aderenza terapeutica, tr: tedaviye uyum, pl: przestrzeganie zaleceń, hi: इलाज का पालन, ko: 치료 순응도, vi: tuân thủ điều trị, id: kepatuhan berobat, ar: الالتزام بالعلاج }
     picture: scene adherence
+
+  - id: non-compliant
+    term: non-compliant
+    ipa: ˌnɑnkəmˈplaɪənt
+    partOfSpeech: adjective
+    definition: Not following the agreed treatment; common in notes, though it can sound like blame.
+    variants: [us: noncompliant]
+    layTerm: not sticking to the treatment
+    examples:
+      - inNotes: "[Non-compliant] with insulin; reports skipping most evening injections."
+      - toColleague: Before calling him [non-compliant], ask whether he can afford the tablets.
+      - toColleague: She's [non-compliant] with CPAP because the mask hurts.
+    translations: { es: incumplidor, pt: não aderente, fr: non observant, de: nicht therapietreu, ru: не соблюдающий назначения, it: non aderente, tr: tedaviye uyumsuz, pl: nieprzestrzegający zaleceń, hi: इलाज का पालन न करने वाला, ko: 치료에 비순응적인, vi: không tuân thủ, id: tidak patuh, ar: غير ملتزم بالعلاج }
+    picture: scene non-compliant
 
   - id: lifestyle-changes
     term: lifestyle changes
@@ -338,7 +433,7 @@ terms:
     synonymIds: [pace-yourself]
     examples:
       - toPatient: Go home, put your feet up and [take it easy] for a few days.
-      - fromPatient: How can I [take it easy] with three small children?
+      - fromPatient: I'll still go jogging, but I'll [take it easy].
       - toColleague: We told him to [take it easy], but he dug the garden and burst his stitches.
     translations: { es: tomárselo con calma, pt: pegar leve, fr: lever le pied, de: sich schonen, ru: поберечь себя, it: stare a riposo, tr: kendini yormamak, pl: oszczędzać się, hi: आराम करना, ko: 무리하지 않다, vi: nghỉ ngơi cho khỏe, id: beristirahat dulu, ar: لا يُجهد نفسه }
     picture: scene take-it-easy
@@ -403,7 +498,7 @@ terms:
     layTerm: how things turn out
     synonymIds: [prognosis]
     examples:
-      - toColleague: The sooner we treat a stroke, the better the [outcome].
+      - toColleague: Her family understand that death is now the most likely [outcome].
       - fromPatient: Would coming in earlier have changed the [outcome]?
       - inNotes: Six months after cataract surgery; delighted with the final visual [outcome].
     translations: { es: resultado clínico, pt: desfecho, fr: issue, de: Behandlungsergebnis, ru: исход, it: esito, tr: klinik sonuç, pl: wynik leczenia, hi: इलाज का नतीजा, ko: 치료 결과, vi: kết cục, id: luaran, ar: النتيجة النهائية }
@@ -510,87 +605,6 @@ terms:
     translations: { es: refractario, pt: refratário, fr: réfractaire, de: therapierefraktär, ru: рефрактерный, it: refrattario, tr: tedaviye dirençli, pl: oporny na leczenie, hi: इलाज से काबू न आने वाला, ko: 불응성의, vi: kháng trị, id: refrakter, ar: مستعصٍ على العلاج }
     picture: scene refractory
 
-  - id: recommend
-    term: recommend
-    ipa: ˌrɛkəˈmɛnd
-    partOfSpeech: verb
-    definition: To say which test or treatment you think is best for someone.
-    synonymIds: [id-strongly-advise]
-    examples:
-      - fromPatient: Which of the two treatments would you [recommend], doctor?
-      - inNotes: Discussed with microbiology, who [recommended] switching to oral antibiotics.
-      - toPatient: We [recommend] a flu jab every autumn for people of your age.
-    translations: { es: recomendar, pt: recomendar, fr: recommander, de: empfehlen, ru: рекомендовать, it: raccomandare, tr: önermek, pl: zalecać, hi: सलाह देना, ko: 권하다, vi: khuyến nghị, id: menganjurkan, ar: يوصي }
-    picture: choice doctor(hand=point,face=talk) inhaler pill-bottle syringe pick=1
-
-  - id: avoid
-    term: avoid
-    ipa: əˈvɔɪd
-    partOfSpeech: verb
-    definition: To keep away from something, or not do it, because it could cause harm.
-    layTerm: stay away from
-    examples:
-      - toPatient: You must [avoid] alcohol while taking this antibiotic.
-      - fromPatient: I've been [avoiding] the stairs because they make my knee worse.
-      - inNotes: Previous stomach ulcer, so NSAIDs are best [avoided].
-    translations: { es: evitar, pt: evitar, fr: éviter, de: vermeiden, ru: избегать, it: evitare, tr: kaçınmak, pl: unikać, hi: परहेज़ करना, ko: 피하다, vi: tránh, id: menghindari, ar: يتجنب }
-    picture: scene avoid
-
-  - id: rest
-    term: rest
-    ipa: ˈrɛst
-    partOfSpeech: verb
-    definition: To stop being active, or stop using a body part, so that it can recover.
-    synonymIds: [take-it-easy]
-    examples:
-      - toPatient: Try to [rest] your ankle for two days.
-      - fromPatient: The chest pain goes when I sit down and [rest] for five minutes.
-      - inNotes: Found [resting] quietly in bed at 14:00, awake and pain-free.
-    translations: { es: descansar, pt: repousar, fr: se reposer, de: sich ausruhen, ru: отдыхать, it: riposare, tr: dinlenmek, pl: odpoczywać, hi: आराम करना, ko: 쉬다, vi: nghỉ ngơi, id: beristirahat, ar: يستريح }
-    picture: scene rest
-
-  - id: re-evaluate
-    term: re-evaluate
-    ipa: ˌriɪˈvæljuˌeɪt
-    partOfSpeech: verb
-    definition: To look at a patient or plan again and judge whether anything should change.
-    variants: [us: reevaluate]
-    layTerm: take another look
-    synonymIds: [review, recheck]
-    examples:
-      - toColleague: Let's give the fluids and [re-evaluate] in an hour.
-      - inNotes: Abdomen [re-evaluated] after analgesia; now tender in the right lower quadrant.
-      - toPatient: If six weeks of physio doesn't help, we'll [re-evaluate] whether you need surgery.
-    translations: { es: reevaluar, pt: reavaliar, fr: réévaluer, de: erneut beurteilen, ru: повторно оценить, it: rivalutare, tr: yeniden değerlendirmek, pl: ponownie ocenić, hi: पुनर्मूल्यांकन करना, ko: 재평가하다, vi: đánh giá lại, id: mengevaluasi ulang, ar: يعيد التقييم }
-    picture: cycle doctor(hand=write,face=think) inpatient+magnified
-
-  - id: prophylactic
-    term: prophylactic
-    ipa: ˌproʊfəˈlæktɪk
-    partOfSpeech: adjective
-    definition: Given or done to stop an illness before it starts.
-    layTerm: preventive
-    synonymIds: [prophylaxis, prevent]
-    examples:
-      - toColleague: Were [prophylactic] antibiotics given before the first incision?
-      - inNotes: Immobile and at high risk of clots; [prophylactic] heparin prescribed.
-      - toPatient: Some healthy women who carry this gene choose a [prophylactic] mastectomy.
-    translations: { es: profiláctico, pt: profilático, fr: prophylactique, de: prophylaktisch, ru: профилактический, it: profilattico, tr: profilaktik, pl: profilaktyczny, hi: रोगनिरोधी, ko: 예방적인, vi: mang tính dự phòng, id: profilaktik, ar: وقائي }
-    picture: scene prophylactic
-
-  - id: stabilise
-    term: stabilise
-    ipa: ˈsteɪbəˌlaɪz
-    partOfSpeech: verb
-    definition: To bring a very ill person to a steady, safer state.
-    variants: [us: stabilize]
-    examples:
-      - toColleague: We must [stabilise] him before he goes to CT.
-      - inNotes: Blood pressure [stabilised] at 115/70 after transfusion, with no further drops.
-      - toPatient: Your mother arrived very ill, but we've [stabilised] her enough to move her safely.
-    translations: { es: estabilizar, pt: estabilizar, fr: stabiliser, de: stabilisieren, ru: стабилизировать, it: stabilizzare, tr: stabilize etmek, pl: ustabilizować, hi: स्थिर करना, ko: 안정시키다, vi: làm ổn định, id: menstabilkan, ar: يثبّت الحالة }
-    picture: scene stabilise
-
   - id: empirical
     term: empirical
     ipa: ɪmˈpɪrɪkəl
@@ -604,17 +618,3 @@ terms:
       - toPatient: This treatment is [empirical], our best guess until the lab names the germ.
     translations: { es: empírico, pt: empírico, fr: probabiliste, de: empirisch, ru: эмпирический, it: empirico, tr: ampirik, pl: empiryczny, hi: अनुभव-आधारित, ko: 경험적인, vi: theo kinh nghiệm, id: empiris, ar: تجريبي }
     picture: think doctor(hand=hold,face=think)+on(vial)@held petri-dish+question hourglass-not-done
-
-  - id: non-compliant
-    term: non-compliant
-    ipa: ˌnɑnkəmˈplaɪənt
-    partOfSpeech: adjective
-    definition: Not following the agreed treatment; common in notes, though it can sound like blame.
-    variants: [us: noncompliant]
-    layTerm: not sticking to the treatment
-    examples:
-      - inNotes: "[Non-compliant] with insulin; reports skipping most evening injections."
-      - toColleague: Before calling him [non-compliant], ask whether he can afford the tablets.
-      - toColleague: She's [non-compliant] with CPAP because the mask hurts.
-    translations: { es: incumplidor, pt: não aderente, fr: non observant, de: nicht therapietreu, ru: не соблюдающий назначения, it: non aderente, tr: tedaviye uyumsuz, pl: nieprzestrzegający zaleceń, hi: इलाज का पालन न करने वाला, ko: 치료에 비순응적인, vi: không tuân thủ, id: tidak patuh, ar: غير ملتزم بالعلاج }
-    picture: scene non-compliant
