@@ -1,8 +1,3 @@
-import { browseMessages } from '../drafts/browse';
-import { gameMessages } from '../drafts/games';
-import { premiumMessages } from '../drafts/premium';
-import { profileMessages } from '../drafts/profile';
-
 export const en = {
   common: {
     back: 'Back',
@@ -216,8 +211,466 @@ export const en = {
     reviewsDue_other: '{{count, number}} reviews are due',
     nothingDue: 'No reviews today. Learn something new or play a game.',
   },
-  ...browseMessages,
-  ...gameMessages,
-  ...profileMessages,
-  ...premiumMessages,
+  // File sizes. Use the unit symbols that phones show in this language.
+  sizes: { kilobytes: '{{size, number}} kB', megabytes: '{{size, number}} MB' },
+  topicGroups: {
+    core: 'Core clinical vocabulary',
+    history: 'Symptoms and history taking',
+    treatment: 'Diagnosis and treatment',
+    anatomy: 'Anatomy and pharmacology',
+    // OR is the operating room; ICU is intensive care.
+    ward: 'Ward, OR, emergency and ICU',
+    team: 'Team English',
+  },
+  // Filter pills of one or two words. After the first two, each shortens a name in topicGroups.
+  topicFilters: {
+    all: 'All',
+    recommended: 'For you',
+    core: 'Core',
+    history: 'Symptoms',
+    treatment: 'Diagnosis',
+    anatomy: 'Anatomy',
+    ward: 'Ward',
+    team: 'Team',
+  },
+  topics: {
+    filterLabel: 'Filter topics',
+    recommendedTitle: 'Picked for you',
+    // A link to the learner's role and exams in Profile.
+    changeGoals: 'Change',
+    emptyTitle: 'No suggestions yet',
+    emptyMessage: 'No topic is marked for your role and exams, but every topic is open to you.',
+    browseAll: 'Browse all topics',
+  },
+  topicDetail: {
+    study: 'Study this topic',
+    terms: 'Terms',
+    finishedTitle: 'Topic complete',
+    finishedMessage: 'You have learned every term here. Reviews will keep them fresh.',
+    nextTopic: 'Next topic',
+    removedTitle: 'This topic is no longer available',
+    removedMessage: 'The word list was updated. Your progress has been kept.',
+  },
+  topicDownload: {
+    availableTitle: 'Study offline',
+    availableMessage: 'Pictures and audio',
+    // {{size}} is a file size, such as "1.2 MB".
+    sizeMessage: 'Pictures and audio, {{size}}',
+    download: 'Download for offline use',
+    downloadingTitle: 'Downloading',
+    // Both values are file sizes.
+    progress: '{{downloaded}} of {{total}}',
+    completeTitle: 'Available offline',
+    failedTitle: 'Download stopped',
+    failedMessage: 'Check your connection and try again.',
+    offlineTitle: 'You are offline',
+    offlineMessage: 'Connect to download pictures and audio.',
+  },
+  search: {
+    inputLabel: 'Search terms',
+    // Must fit in a one-line field: about 25 characters.
+    placeholder: 'Term or translation',
+    clearInput: 'Clear the search field',
+    keepTyping: 'Type at least two letters.',
+    resultCount_one: '{{count, number}} term found',
+    resultCount_other: '{{count, number}} terms found',
+    nearSpellings: 'No exact match. Did you mean:',
+    recentTitle: 'Recent searches',
+    // A link that deletes the recent searches.
+    clearRecent: 'Clear',
+    emptyTitle: 'Heard a new word?',
+    emptyMessage: 'Find it by its UK or US spelling, short form, translation or a patient’s words.',
+    // The screen reader's name for an example search.
+    searchFor: 'Search for {{query}}',
+    noResultsTitle: 'No terms found',
+    noResultsMessage: 'Check the spelling or try a shorter word.',
+  },
+  termDetail: {
+    addToToday: 'Add to today',
+    newTermsLeft_one: '{{count, number}} new term left today',
+    newTermsLeft_other: '{{count, number}} new terms left today',
+    // The heading above the link to the term's topic.
+    topic: 'Topic',
+    pending: 'You will meet it in your next session.',
+    nextSession: 'It comes back in your next session.',
+    dueToday: 'Next review: today',
+    dueTomorrow: 'Next review: tomorrow',
+    dueLater: 'Next review: {{date}}',
+    removedTitle: 'This term is no longer available',
+  },
+  gameNames: {
+    match: 'Match pairs',
+    blank: 'Fill in the blank',
+    crossword: 'Crossword',
+    wordsearch: 'Word search',
+    build: 'Build the sentence',
+  },
+  // Each is the title of a game's screen and should fit on one line.
+  gameInstructions: {
+    match: 'Tap the matching pairs',
+    blank: 'Choose the missing term',
+    crossword: 'Solve the clues',
+    wordsearch: 'Drag across each term',
+    build: 'Put the words in order',
+  },
+  games: {
+    subtitle_one: 'Play with the {{count, number}} term you have learned',
+    subtitle_other: 'Play with the {{count, number}} terms you have learned',
+    lockedSubtitle: 'Five ways to practise the terms you learn',
+    learnMore_one: 'Learn {{count, number}} more word to play',
+    learnMore_other: 'Learn {{count, number}} more words to play',
+    gameOfDay: 'Game of the Day',
+    // Badges. "Free" means at no cost.
+    free: 'Free',
+    freeToday: 'Free today',
+    played: 'Played',
+    premium: 'Premium',
+    play: 'Play',
+    playAgain: 'Play again',
+    bestScore: 'Best: {{score, number}}',
+    notPlayed: 'Not played yet',
+  },
+  game: {
+    progress: 'Game progress',
+    score: 'Score: {{score, number}}',
+    // Consecutive right answers; always 2 or more.
+    combo: '{{length, number}} in a row',
+    round: 'Round {{current, number}} of {{total, number}}',
+    // A button that checks the answer.
+    check: 'Check',
+    correct: 'Correct!',
+    incorrect: 'Not quite',
+    // For screen readers; text is the wording of a tile.
+    correctTile: '{{text}}, correct',
+    incorrectTile: '{{text}}, incorrect',
+    leaveTitle: 'Leave this game?',
+    leaveMessage: 'Your points are saved only when you finish.',
+    leave: 'Leave game',
+    keepPlaying: 'Keep playing',
+    backToGames: 'Back to Games',
+    unavailableTitle: 'This game needs more words',
+    unavailableMessage: 'The terms you know do not suit it yet. Learn a few more and come back.',
+  },
+  crossword: {
+    // The clue's number and direction.
+    across: '{{number, number}} Across',
+    down: '{{number, number}} Down',
+    previousClue: 'Previous clue',
+    nextClue: 'Next clue',
+    revealLetter: 'Reveal a letter',
+    deleteLetter: 'Delete letter',
+    noMistakes: 'No mistakes so far',
+    mistakes_one: '{{count, number}} wrong letter',
+    mistakes_other: '{{count, number}} wrong letters',
+  },
+  // For screen readers: one square of the crossword or the word search.
+  gameGrid: {
+    cell: '{{letter}}, row {{row, number}}, column {{column, number}}',
+    emptyCell: 'Empty, row {{row, number}}, column {{column, number}}',
+  },
+  wordSearch: {
+    showWord: 'Show the word',
+    tapHint: 'Or tap its first and last letters',
+    tapLastLetter: 'Now tap the last letter',
+  },
+  buildSentence: {
+    tryAgain: 'Not quite. Move the marked words and try once more.',
+    // For screen readers.
+    wordInSentence: '{{word}}, word {{position, number}} of the sentence',
+    addHint: 'Adds the word to the sentence',
+    removeHint: 'Takes the word out of the sentence',
+  },
+  gameResult: {
+    // Titles for one, two and three stars.
+    title1: 'Good practice',
+    title2: 'Well played',
+    title3: 'Excellent!',
+    stars_one: '{{count, number}} star out of 3',
+    stars_other: '{{count, number}} stars out of 3',
+    newBest: 'New best score',
+    // Labels below a number.
+    points_one: 'point',
+    points_other: 'points',
+    firstTry: 'right first time',
+    longestCombo: 'in a row',
+    best: 'best score',
+    scoring:
+      'Right first time: {{correct, number}} points, plus a bonus for answers in a row. After a hint or a slip: {{assisted, number}}.',
+    nothingMissed: 'You knew every term first time.',
+    saveFailed: 'Your score could not be saved. Your phone may be out of space.',
+  },
+  profile: {
+    // Headings of groups of settings.
+    studyGroup: 'Study',
+    reminderGroup: 'Reminder',
+    displayGroup: 'Language and display',
+    audioGroup: 'Audio',
+    dataGroup: 'Your data',
+    aboutGroup: 'About',
+    dailyGoal: 'Daily goal',
+    dailyGoalHint: 'Your goal sets the length of a session. You can always keep going afterwards.',
+    goalMinutes_one: '{{count, number}} minute',
+    goalMinutes_other: '{{count, number}} minutes',
+    cardStyle: 'Card style',
+    cardStyleHint: 'Only the front of a card changes. Your review schedule stays the same.',
+    role: 'Role',
+    exams: 'Exams',
+    examsHint: 'We suggest topics for each exam you choose, and show your progress in them.',
+    // No exam is chosen.
+    noExams: 'None',
+    reminder: 'Daily reminder',
+    reminderTime: 'Reminder time',
+    notificationsBlocked: 'Notifications are blocked',
+    enableInSettings: 'Enable in system settings',
+    settingsFailed: 'Settings could not be opened. Find Wardspeak in your phone’s settings.',
+    uiLanguage: 'Interface language',
+    translationLanguage: 'Translation language',
+    translationHint: 'Choose English to study with definitions only.',
+    theme: 'Theme',
+    autoplay: 'Autoplay audio',
+    autoplayHint: 'Hear each term as it appears',
+    accent: 'Read-aloud accent',
+    accentHint: 'Your phone reads the example sentences in this accent, if it has the voice.',
+    accentSample: 'Hear a sample',
+    // The version of the word list.
+    contentVersion: 'Content version',
+    contentSummary_one: '{{count, number}} term, published {{date}}',
+    contentSummary_other: '{{count, number}} terms, published {{date}}',
+  },
+  // Describe a daily goal of 10, 20 or 30 minutes.
+  dailyGoals: {
+    minutes10: 'Fits into a break',
+    minutes20: 'Steady progress',
+    minutes30: 'When an exam is close',
+  },
+  cardStyles: { standard: 'Standard', mixed: 'Mixed' },
+  cardStyleDescriptions: {
+    standard: 'See the term and recall its meaning.',
+    mixed: 'Once you know a term well, say it in English, hear it, or put it in a sentence.',
+  },
+  themes: { system: 'System', light: 'Light', dark: 'Dark' },
+  // Countries whose English accent can be chosen. Keep them short.
+  accents: { uk: 'UK', us: 'US', canada: 'Canada', australia: 'Australia' },
+  mediaCache: {
+    title: 'Downloaded media',
+    // A label below a size such as "12 MB".
+    sizeLabel: 'Pictures and audio on this phone',
+    sizeUnknown: 'Size unknown',
+    message:
+      'Clearing them frees space and keeps your progress. They download again when you study online.',
+    offlineWarning: 'You are offline. Cards will have no pictures or audio until you reconnect.',
+    clear: 'Clear downloads',
+    cleared: 'Downloaded pictures and audio were cleared.',
+    clearFailed: 'The downloads could not be cleared. Try again.',
+  },
+  reset: {
+    title: 'Reset progress',
+    warningTitle: 'This cannot be undone',
+    warning:
+      'Your learned terms, study history, streak and game results will be deleted. Your settings and purchases stay.',
+    backUpFirst: 'Make a backup first',
+    // {{word}} is RESET, in Latin letters, in every language.
+    inputLabel: 'Type {{word}} to confirm',
+    mismatch: 'That does not match. Type {{word}} in Latin letters.',
+    confirm: 'Delete my progress',
+    done: 'Your progress was reset.',
+  },
+  progress: {
+    title: 'Progress',
+    open: 'See your progress',
+    firstDayTitle: 'Your progress starts today',
+    firstDayMessage: 'Study your first terms, and you will see all of this here.',
+    noStreak: 'No streak right now',
+    studiedToday: 'Today already counts. Well done.',
+    keepStreak: 'Study today to keep it going.',
+    startStreak: 'One card today starts a new one.',
+    // Labels beside or below a number. They do not change with the number.
+    currentStreak: 'Current streak',
+    longestStreak: 'Longest streak',
+    termsLearned: 'Terms learned',
+    studyDays: 'Study days',
+    studyTime: 'Study time',
+    hoursShort: '{{hours, number}} h',
+    calendarTitle: 'Study calendar',
+    daysInMonth_one: '{{count, number}} study day',
+    daysInMonth_other: '{{count, number}} study days',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    // Terms learned since a date.
+    learnedSince_one: '{{count, number}} term since {{date}}',
+    learnedSince_other: '{{count, number}} terms since {{date}}',
+    learnedChart:
+      'Terms learned: {{startCount, number}} before {{startDate}}, {{endCount, number}} today',
+    forecastTitle: 'Next 7 days',
+    forecastTotal_one: '{{count, number}} review due',
+    forecastTotal_other: '{{count, number}} reviews due',
+    forecastDay_one: '{{day}}: {{count, number}} review',
+    forecastDay_other: '{{day}}: {{count, number}} reviews',
+    today: 'Today',
+    examsTitle: 'Exam vocabulary',
+    examsSummary: 'From the topics for each exam',
+    examsEmpty: 'Choose an exam to see how many of its terms you know.',
+    chooseExams: 'Choose exams',
+    missedTitle: 'Most often missed',
+    missedSummary: 'Terms you forgot in a review',
+    missedEmpty: 'Nothing so far. Terms you forget in a review appear here.',
+    missedTimes_one: 'Missed {{count, number}} time',
+    missedTimes_other: 'Missed {{count, number}} times',
+  },
+  // What the Progress page will show after the first day.
+  progressPreviews: {
+    calendar: 'Your streak and every day you study',
+    learned: 'How your vocabulary grows',
+    forecast: 'Reviews due in the next 7 days',
+    exams: 'How many exam terms you know',
+    missed: 'The terms that need more practice',
+  },
+  // Short labels for the period of a chart.
+  chartPeriods: { week: 'Week', month: 'Month', all: 'All time' },
+  backup: {
+    title: 'Backup',
+    rowHint: 'Save to a file, or restore from one',
+    headline: 'Keep your progress',
+    message: 'Your progress lives only on this phone. Save it to a file to move it to a new one.',
+    onThisPhone: 'On this phone',
+    inBackup: 'In the backup',
+    gamesPlayed: 'Games played',
+    contentsNote:
+      'A backup includes your settings, but not Premium. Use Restore purchases for that.',
+    export: 'Export backup',
+    exportFailed: 'The backup could not be exported. Free some space on your phone and try again.',
+    restore: 'Restore from a file',
+    confirmTitle: 'Restore this backup?',
+    savedOn: 'Saved on {{date}}',
+    replaceWarning: 'It replaces all progress and settings on this phone. This cannot be undone.',
+    newerProgress: 'This phone has newer progress',
+    confirm: 'Replace and restore',
+    restored: 'Your backup was restored.',
+    unchanged: 'Nothing on this phone has changed.',
+  },
+  backupErrorTitles: {
+    damaged: 'This backup is damaged',
+    foreign: 'Not a Wardspeak backup',
+    newerFormat: 'Update Wardspeak first',
+    oversized: 'This file is too large',
+    unreadable: 'This file could not be opened',
+  },
+  backupErrors: {
+    damaged: 'Part of the file is missing or was changed. Export it again, or try another copy.',
+    foreign: 'Choose a file made with Export backup. Its name starts with “wardspeak-backup”.',
+    newerFormat: 'This backup was made by a newer version of the app. Update it, then try again.',
+    oversized: 'A Wardspeak backup is never larger than {{size}}. Choose another file.',
+    unreadable: 'Check that it is a Wardspeak backup and that it has finished downloading.',
+  },
+  // "Wardspeak" and "Premium" are product names. "The store" is the App Store or Google Play.
+  premium: {
+    title: 'Wardspeak Premium',
+    noLimit: 'No daily limit on new terms',
+    allGames: 'All five games, every day',
+    restore: 'Restore purchases',
+    restoring: 'Restoring…',
+    freePlan: 'Free plan',
+    upgradeTitle: 'Learn without limits',
+    upgradeMessage: 'Premium removes the daily limit and opens all five games.',
+    // A badge: the learner has Premium now.
+    active: 'Premium',
+    activeMessage: 'No daily limit. All five games.',
+    periodEnd: 'Current period ends on {{date}}',
+    changePlan: 'Change plan',
+    manageSubscriptions: 'Manage subscriptions',
+    storePageFailed: 'The store could not be opened. Look for Subscriptions in your store account.',
+  },
+  plans: { monthly: 'Monthly', yearly: 'Yearly', lifetime: 'Lifetime' },
+  planNames: { monthly: 'Monthly plan', yearly: 'Yearly plan', lifetime: 'Lifetime access' },
+  planBilling: {
+    monthly: 'Billed every month',
+    yearly: 'Billed once a year',
+    lifetime: 'One payment',
+  },
+  // {{price}} includes its currency.
+  planTerms: {
+    monthly: 'Renews at {{price}} a month until you cancel in the store.',
+    yearly: 'Renews at {{price}} a year until you cancel in the store.',
+    lifetime: 'One payment of {{price}}. Nothing renews.',
+    lifetimeWithSubscription:
+      'One payment of {{price}}. Your subscription keeps renewing until you cancel it in the store.',
+  },
+  paywall: {
+    plans: 'Plans',
+    // A short badge. {{percent}} includes its percent sign.
+    saving: 'Save {{percent}}',
+    currentPlan: 'Your plan',
+    loading: 'Loading prices…',
+    purchasing: 'Waiting for the store…',
+    unavailableTitle: 'Prices are unavailable',
+    unavailableMessage: 'Check your connection and that you are signed in to the store.',
+    // Short links to the terms of use and the privacy policy.
+    terms: 'Terms',
+    privacy: 'Privacy',
+  },
+  billingStatuses: {
+    purchased: 'Premium is on. Every term and every game is open.',
+    planChangeScheduled: 'Your new plan starts when the current period ends.',
+    restored: 'Your purchase is restored. Premium is on.',
+    pending: 'Waiting for approval. Premium starts as soon as the store confirms your payment.',
+    nothingToRestore: 'This store account has no purchase to restore.',
+    purchaseFailed: 'The purchase did not go through. Check your connection and payment method.',
+    restoreFailed: 'Purchases could not be restored. Check your connection and store account.',
+    saveFailed:
+      'Your purchase is safe, but this phone could not save it. Free some space, then restore purchases.',
+  },
+  documents: {
+    terms: 'Terms of use',
+    privacy: 'Privacy policy',
+    disclaimer: 'Disclaimer',
+    credits: 'Credits',
+  },
+  documentSummaries: {
+    terms: 'What you agree to when you use Wardspeak.',
+    privacy: 'No account, no adverts and no tracking.',
+    disclaimer: 'What Wardspeak is, and what it is not.',
+    credits: 'Wardspeak is made with these open works.',
+  },
+  termsOfUse: {
+    useTitle: 'Using Wardspeak',
+    useBody:
+      'Wardspeak is for your own language study. It gives no medical advice, may contain mistakes and does not guarantee an exam result.',
+    plansTitle: 'Free and Premium',
+    plansBody:
+      'The free plan has five new terms a day, unlimited reviews and the Game of the Day. Premium removes the daily limit and opens every game.',
+    renewalTitle: 'Subscriptions',
+    renewalBody:
+      'The App Store or Google Play charges you when you confirm. Monthly and yearly plans renew automatically unless you cancel in the store at least 24 hours before the period ends. Deleting the app does not cancel them.',
+    lifetimeTitle: 'Lifetime',
+    lifetimeBody:
+      'Lifetime is one payment and never expires. Buying it does not cancel a subscription you already have.',
+    refundsTitle: 'Restoring and refunds',
+    refundsBody:
+      'You can restore a purchase on any phone that uses the same store account. The store handles refunds. When Premium ends, you keep all your progress.',
+  },
+  privacyPolicy: {
+    deviceTitle: 'Your progress stays with you',
+    deviceBody:
+      'Progress, settings and searches are saved on your phone and never sent to us. They leave it only in your phone’s own backup or in a file you choose to share.',
+    downloadsTitle: 'Downloads',
+    downloadsBody:
+      'The app contacts our server to check the connection and to download the word list, pictures and audio. The server’s logs can hold your IP address, the time and the files requested.',
+    purchasesTitle: 'Purchases',
+    purchasesBody:
+      'Apple or Google handles payment. The app learns which plan you have, and never sees your name or card details.',
+    permissionsTitle: 'Reminders and speech',
+    permissionsBody:
+      'Reminders are set on your phone. Example sentences are read by your phone’s speech service. The app never uses your microphone, camera or location.',
+    deletionTitle: 'Deleting your data',
+    deletionBody:
+      'Resetting your progress in Profile erases your study history. Deleting the app removes all its data from your phone.',
+  },
+  // What each credited work is used for.
+  credits: {
+    fluentEmoji: 'Everyday objects in the pictures',
+    voice: 'The voice of the pronunciations',
+    inter: 'Latin and Cyrillic typeface',
+    noto: 'Arabic and Devanagari typefaces',
+    ionicons: 'Icons',
+  },
 };
