@@ -142,7 +142,7 @@ terms:
     examples:
       - toPatient: Do you get [urgency], where you have to drop everything and run to the toilet?
       - inNotes: Colitis flare with faecal [urgency]; gets less than a minute's warning.
-      - toColleague: Her [urgency] makes her rush to the commode.
+      - toColleague: Her overactive bladder causes sudden, desperate [urgency].
     translations: { es: necesidad imperiosa, pt: urgência para urinar ou evacuar, fr: besoin impérieux, de: imperativer Drang, ru: императивный позыв, it: stimolo impellente, tr: ani sıkışma hissi, pl: parcie naglące, hi: अचानक तेज़ हाजत, ko: 대소변 절박감, vi: tiêu tiểu gấp, id: desakan buang air, ar: إلحاح }
     picture: scene urgency background=amber
 
@@ -398,7 +398,7 @@ terms:
     layTerm: trouble getting started
     examples:
       - toColleague: He has marked [hesitancy]; he stands there a full minute before anything comes.
-      - toPatient: Waiting for the flow to start is called [hesitancy].
+      - toPatient: Is there any [hesitancy] before the flow starts?
       - inNotes: Less [hesitancy] on tamsulosin; stream now begins within a few seconds.
     translations: { es: retardo miccional, pt: hesitação urinária, fr: retard au démarrage de la miction, de: verzögerter Miktionsbeginn, ru: затруднённое начало мочеиспускания, it: esitazione minzionale, tr: idrara başlamada güçlük, pl: wyczekiwanie na mikcję, hi: पेशाब शुरू होने में देरी, ko: 배뇨 지연, vi: tiểu ngập ngừng, id: sulit memulai berkemih, ar: تأخر بدء التبول }
     picture: scene hesitancy background=blue
@@ -438,7 +438,7 @@ terms:
     synonymIds: [urinary-retention]
     examples:
       - inNotes: Sensation of [incomplete emptying]; bladder still feels half full after voiding.
-      - toPatient: Some urine stays behind each time you go, and that [incomplete emptying] invites infection.
+      - toPatient: Some urine stays behind after you go, and this [incomplete emptying] may explain your infections.
       - toColleague: Her post-void bladder scan confirms [incomplete emptying].
     translations: { es: vaciado incompleto, pt: esvaziamento incompleto, fr: vidange incomplète, de: unvollständige Blasenentleerung, ru: неполное опорожнение, it: svuotamento incompleto, tr: tam boşaltamama, pl: niepełne opróżnienie pęcherza, hi: मूत्राशय पूरा खाली न होना, ko: 잔뇨감, vi: tiểu không hết, id: berkemih tidak tuntas, ar: إفراغ غير كامل }
     picture: scene incomplete-emptying background=amber
@@ -505,8 +505,8 @@ terms:
     definition: A constant, painful feeling of needing to poo when the bowel is empty.
     layTerm: always feeling you need a poo
     examples:
-      - inNotes: Distressing [tenesmus]; constant urge to open bowels although the rectum is empty.
+      - inNotes: Proctitis with distressing [tenesmus]; keeps needing to open bowels but passes nothing.
       - toColleague: The tumour makes his rectum feel permanently full, hence the [tenesmus].
-      - toColleague: Her [tenesmus] keeps her straining with nothing to pass.
+      - toColleague: That constant urge to defecate sounds like [tenesmus].
     translations: { es: tenesmo, pt: tenesmo, fr: ténesme, de: schmerzhafter Stuhldrang, ru: тенезмы, it: tenesmo, tr: tenezm, pl: bolesne parcie na stolec, hi: मल त्याग की झूठी हाजत, ko: 뒤무직, vi: mót rặn, id: tenesmus, ar: زحير }
     picture: scene tenesmus background=pink
