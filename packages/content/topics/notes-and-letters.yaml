@@ -42,7 +42,7 @@ terms:
     examples:
       - toColleague: He can't go home until you've written his [discharge summary].
       - toPatient: We'll send your GP a [discharge summary] explaining what happened during your stay.
-      - inNotes: According to the [discharge summary] from her last admission, warfarin was stopped in May.
+      - inNotes: Left hospital on Friday, but the GP has not yet received the [discharge summary].
     translations: { es: informe de alta, pt: resumo de alta, fr: compte rendu d'hospitalisation, de: Entlassungsbrief, ru: выписной эпикриз, it: lettera di dimissione, tr: epikriz, pl: karta wypisowa, hi: डिस्चार्ज समरी, ko: 퇴원 요약지, vi: tóm tắt ra viện, id: ringkasan pulang, ar: ملخص الخروج من المستشفى }
     picture: scene discharge-summary background=purple
 
@@ -172,7 +172,7 @@ terms:
     partOfSpeech: phrase
     definition: A polite opening of a referral letter, showing gratitude before the appointment has happened.
     examples:
-      - inNotes: Dear Dr Moss, [thank you for seeing] this 45-year-old plumber with a groin lump.
+      - inNotes: "[Thank you for seeing] this 45-year-old plumber last week, and for your helpful advice."
       - toColleague: "[Thank you for seeing] my patient so quickly."
       - inNotes: I know your clinic is full, so [thank you for seeing] Ms Tran urgently.
     translations: { es: gracias por atender a, pt: agradeço por avaliar, fr: merci de recevoir, de: vielen Dank für die Mitbeurteilung, ru: благодарю за консультацию пациента, it: grazie per voler visitare, tr: hastayı gördüğünüz için teşekkürler, pl: dziękuję za przyjęcie pacjenta, hi: मरीज़ को देखने के लिए धन्यवाद, ko: 진료해 주셔서 감사합니다, vi: cảm ơn đã nhận khám, id: terima kasih atas kesediaan memeriksa, ar: أشكركم على معاينة }
@@ -237,7 +237,7 @@ terms:
     layTerm: because of
     synonymIds: [secondary-to, as-per]
     examples:
-      - inNotes: "[In view of] her weight loss, I have requested an urgent CT."
+      - inNotes: This referral is urgent [in view of] her weight loss.
       - toColleague: Let's withhold the aspirin [in view of] his recent bleed.
       - inNotes: Home discharge is considered unsafe [in view of] his frequent falls.
     translations: { es: en vista de, pt: tendo em vista, fr: compte tenu de, de: in Anbetracht, ru: ввиду, it: in considerazione di, tr: göz önüne alındığında, pl: z uwagi na, hi: को देखते हुए, ko: 이를 고려하여, vi: xét thấy, id: mengingat, ar: نظرًا إلى }
@@ -342,7 +342,7 @@ terms:
     layTerm: following
     examples:
       - inNotes: Heparin rate adjusted [as per] protocol after the latest clotting result.
-      - toColleague: I've kept him flat [as per] the surgeon's instructions.
+      - toColleague: Keep him flat, exactly [as per] the surgeon's instructions.
       - inNotes: Antibiotic switched to meropenem [as per] microbiology advice.
     translations: { es: según, pt: conforme, fr: conformément à, de: gemäß, ru: согласно, it: come da, tr: uyarınca, pl: zgodnie z, hi: के अनुसार, ko: 정해진 바에 따라, vi: theo đúng, id: sesuai dengan, ar: حسب }
     picture: scene as-per background=purple
@@ -357,7 +357,7 @@ terms:
     examples:
       - toColleague: I'm phoning [regarding] your patient in bed twelve.
       - inNotes: Long discussion with son [regarding] his mother's care needs at home.
-      - toPatient: Do you have any questions [regarding] tomorrow's operation?
+      - toPatient: Do you have any questions [regarding] your new tablets?
     translations: { es: con respecto a, pt: a respeito de, fr: concernant, de: bezüglich, ru: по поводу, it: riguardo a, tr: ile ilgili, pl: w sprawie, hi: के संबंध में, ko: 관련하여, vi: về việc, id: mengenai, ar: بخصوص }
     picture: scene regarding background=pink
 
