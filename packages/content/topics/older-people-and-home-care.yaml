@@ -280,7 +280,7 @@ terms:
     examples:
       - toPatient: Many people with dementia get restless as it gets dark; it's called [sundowning].
       - inNotes: Calm all day but agitated from 17:00 most evenings, consistent with [sundowning].
-      - toColleague: Her [sundowning] usually starts at dusk.
+      - toColleague: That restlessness every teatime sounds like [sundowning].
     translations: { es: síndrome del ocaso, pt: síndrome do pôr do sol, fr: syndrome crépusculaire, de: abendliche Unruhe bei Demenz, ru: закатный синдром, it: sindrome del tramonto, tr: gün batımı sendromu, pl: zespół zachodzącego słońca, hi: शाम को बढ़ने वाली बेचैनी, ko: 일몰 증후군, vi: hội chứng hoàng hôn, id: sindrom matahari terbenam, ar: متلازمة الغروب }
     picture: scene sundowning background=purple
 
