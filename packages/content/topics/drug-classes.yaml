@@ -156,7 +156,7 @@ terms:
     synonymIds: [nsaid]
     examples:
       - toPatient: Ibuprofen is an [anti-inflammatory], so it reduces the swelling as well as the pain.
-      - fromPatient: I take [anti-inflammatories] for my swollen joints.
+      - fromPatient: Naproxen and other [anti-inflammatories] upset my stomach.
       - toColleague: Paracetamol eases the ache, but that hot, gouty toe needs a proper [anti-inflammatory].
     translations: { es: antiinflamatorio, pt: anti-inflamatório, fr: anti-inflammatoire, de: Entzündungshemmer, ru: противовоспалительное, it: antinfiammatorio, tr: antienflamatuvar, pl: lek przeciwzapalny, hi: सूजन कम करने की दवा, ko: 소염제, vi: thuốc kháng viêm, id: obat antiradang, ar: مضاد للالتهاب }
     picture: change knee.kneecap+inflamed knee pill
@@ -432,6 +432,18 @@ terms:
     translations: { es: antivírico, pt: antiviral, fr: antiviral, de: Virostatikum, ru: противовирусное, it: antivirale, tr: antiviral ilaç, pl: lek przeciwwirusowy, hi: एंटीवायरल दवा, ko: 항바이러스제, vi: thuốc kháng vi-rút, id: antivirus, ar: مضاد فيروسات }
     picture: drug capsule virus(tint=purple)+prohibited
 
+  - id: broad-spectrum
+    term: broad-spectrum
+    ipa: ˌbrɔd ˈspɛktrəm
+    partOfSpeech: adjective
+    definition: Describes an antibiotic that works against many different kinds of germ.
+    examples:
+      - toColleague: Start [broad-spectrum] antibiotics until we know the organism.
+      - toPatient: This is a [broad-spectrum] medicine, so it kills lots of different bacteria.
+      - inNotes: Cultures back; [broad-spectrum] cover narrowed to amoxicillin alone.
+    translations: { es: de amplio espectro, pt: de amplo espectro, fr: à large spectre, de: mit breitem Wirkspektrum, ru: широкого спектра действия, it: ad ampio spettro, tr: geniş spektrumlu, pl: o szerokim spektrum, hi: व्यापक प्रभाव वाला, ko: 광범위한, vi: phổ rộng, id: berspektrum luas, ar: واسع الطيف }
+    picture: scene broad-spectrum
+
   - id: antifungal
     term: antifungal
     ipa: ˌæntiˈfʌŋɡəl
@@ -536,15 +548,3 @@ terms:
       - toColleague: His catheter is giving him painful bladder cramps; could you prescribe an [antispasmodic]?
     translations: { es: antiespasmódico, pt: antiespasmódico, fr: antispasmodique, de: Spasmolytikum, ru: спазмолитик, it: antispastico, tr: spazm giderici, pl: lek rozkurczowy, hi: मरोड़ की दवा, ko: 진경제, vi: thuốc chống co thắt, id: antispasmodik, ar: مضاد تشنج }
     picture: change bowel+cramp bowel tablet
-
-  - id: broad-spectrum
-    term: broad-spectrum
-    ipa: ˌbrɔd ˈspɛktrəm
-    partOfSpeech: adjective
-    definition: Describes an antibiotic that works against many different kinds of germ.
-    examples:
-      - toColleague: Start [broad-spectrum] antibiotics until we know the organism.
-      - toPatient: This is a [broad-spectrum] medicine, so it kills lots of different bacteria.
-      - inNotes: Cultures back; [broad-spectrum] cover narrowed to amoxicillin alone.
-    translations: { es: de amplio espectro, pt: de amplo espectro, fr: à large spectre, de: mit breitem Wirkspektrum, ru: широкого спектра действия, it: ad ampio spettro, tr: geniş spektrumlu, pl: o szerokim spektrum, hi: व्यापक प्रभाव वाला, ko: 광범위한, vi: phổ rộng, id: berspektrum luas, ar: واسع الطيف }
-    picture: scene broad-spectrum
