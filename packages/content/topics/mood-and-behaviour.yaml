@@ -119,7 +119,7 @@ terms:
     examples:
       - fromPatient: I'm really [stressed] out about my exams.
       - toPatient: Do you smoke more when you're [stressed], say with a deadline at work?
-      - toColleague: Everyone's a bit [stressed] today because we're two nurses short and the inspectors are here.
+      - toColleague: Everyone's [stressed] by the workload, because we're two nurses short today.
     translations: { es: estresado, pt: estressado, fr: stressé, de: gestresst, ru: в стрессе, it: stressato, tr: stresli, pl: zestresowany, hi: तनावग्रस्त, ko: 스트레스를 받는, vi: bị căng thẳng, id: tertekan, ar: مضغوط نفسيًا }
     picture: scene stressed
 
@@ -132,7 +132,7 @@ terms:
     examples:
       - toPatient: Have you had any [suicidal thoughts], or felt that life isn't worth living?
       - inNotes: Daily [suicidal thoughts] but no plan or intent to end his life; safety plan agreed.
-      - toColleague: Asking directly about [suicidal thoughts] can save a life.
+      - toColleague: Asking about [suicidal thoughts] does not make suicide more likely.
     translations: { es: ideas suicidas, pt: pensamentos suicidas, fr: idées suicidaires, de: Suizidgedanken, ru: суицидальные мысли, it: pensieri suicidari, tr: intihar düşünceleri, pl: myśli samobójcze, hi: आत्महत्या के विचार, ko: 자살 사고, vi: ý nghĩ tự sát, id: pikiran bunuh diri, ar: أفكار انتحارية }
     picture: scene suicidal-thoughts
 
@@ -156,7 +156,7 @@ terms:
     definition: A sudden, short burst of extreme fear, with a racing heart and fast breathing.
     examples:
       - fromPatient: I had a [panic attack] in the supermarket and ran out, terrified and shaking.
-      - toPatient: A [panic attack] is frightening but passes within minutes.
+      - toPatient: A [panic attack] can feel like a heart attack.
       - inNotes: Ten-minute surges of dread with palpitations; heart tests normal, probably [panic attacks].
     translations: { es: ataque de pánico, pt: ataque de pânico, fr: attaque de panique, de: Panikattacke, ru: паническая атака, it: attacco di panico, tr: panik atak, pl: atak paniki, hi: घबराहट का दौरा, ko: 공황 발작, vi: cơn hoảng loạn, id: serangan panik, ar: نوبة هلع }
     picture: scene panic-attack
@@ -207,7 +207,7 @@ terms:
     examples:
       - inNotes: Quiet and [withdrawn] all shift; stayed in room and declined to see visitors.
       - fromPatient: My son used to be so sociable, but now he's [withdrawn] and hardly speaks.
-      - toPatient: Untreated deafness can make people socially [withdrawn].
+      - toPatient: People with untreated deafness often become [withdrawn] and isolated.
     translations: { es: retraído, pt: retraído, fr: replié sur soi, de: zurückgezogen, ru: замкнутый, it: chiuso in sé, tr: içine kapanık, pl: wycofany, hi: गुमसुम, ko: 위축된, vi: thu mình, id: menarik diri, ar: منطوٍ }
     picture: scene withdrawn
 
@@ -378,7 +378,7 @@ terms:
     definition: A very frightening dream that often wakes you up.
     examples:
       - fromPatient: I woke up screaming from a [nightmare].
-      - toPatient: Beta blockers sometimes cause vivid dreams or even [nightmares].
+      - toPatient: Beta blockers sometimes disturb your sleep with [nightmares].
       - inNotes: Afraid to fall asleep because of recurring [nightmares] about intensive care.
     translations: { es: pesadilla, pt: pesadelo, fr: cauchemar, de: Albtraum, ru: ночной кошмар, it: incubo, tr: kâbus, pl: koszmar senny, hi: डरावना सपना, ko: 악몽, vi: ác mộng, id: mimpi buruk, ar: كابوس }
     picture: scene nightmare
@@ -430,7 +430,7 @@ terms:
     examples:
       - inNotes: Marked [anhedonia]; still sees grandchildren but gets no pleasure from it.
       - toColleague: To check for [anhedonia], ask whether she still enjoys her hobbies.
-      - toPatient: Being unable to feel pleasure is called [anhedonia].
+      - toColleague: Her [anhedonia] is lifting; she's enjoying music again.
     translations: { es: anhedonia, pt: anedonia, fr: anhédonie, de: Anhedonie, ru: ангедония, it: anedonia, tr: anhedoni, pl: anhedonia, hi: आनंदहीनता, ko: 무쾌감증, vi: mất khả năng cảm nhận niềm vui, id: anhedonia, ar: انعدام التلذذ }
     picture: think patient(face=blank,hand=cheek) guitar(tint=grey) soccer-ball(tint=grey) shortcake(tint=grey)
 
