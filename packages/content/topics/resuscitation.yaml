@@ -95,7 +95,7 @@ terms:
     examples:
       - toColleague: Dial 2222 and put out a [crash call].
       - inNotes: Found pulseless at 05:12; [crash call] made and team arrived within two minutes.
-      - toColleague: Sorry I ran off; my bleep went with a [crash call] on Ward 8.
+      - toColleague: Ask switchboard to cancel the [crash call]; she only fainted.
     translations: { es: aviso de parada, pt: código azul, fr: appel d'urgence vitale, de: Reanimationsalarm, ru: вызов реанимационной бригады, it: chiamata per arresto cardiaco, tr: mavi kod çağrısı, pl: wezwanie zespołu reanimacyjnego, hi: कोड ब्लू कॉल, ko: 심정지 호출, vi: báo động ngừng tuần hoàn, id: panggilan kode biru, ar: نداء فريق الإنعاش }
     picture: scene crash-call background=amber
 
@@ -182,7 +182,7 @@ terms:
     definition: Puffs of air that a helper blows into the lungs of someone who has collapsed.
     layTerm: mouth-to-mouth
     examples:
-      - toColleague: For a child, start with five [rescue breaths].
+      - toColleague: Start a child's CPR with five [rescue breaths].
       - toColleague: Pinch his nose for the [rescue breaths] and watch for his chest to rise.
       - inNotes: Pulled from pool not breathing; coughed after father gave mouth-to-mouth [rescue breaths].
     translations: { es: ventilaciones de rescate, pt: ventilações de resgate, fr: insufflations, de: Atemspende, ru: искусственные вдохи, it: ventilazioni di soccorso, tr: kurtarıcı soluklar, pl: oddechy ratownicze, hi: कृत्रिम साँसें, ko: 인공호흡, vi: thổi ngạt, id: napas buatan, ar: أنفاس إنقاذية }
@@ -332,7 +332,7 @@ terms:
     layTerm: low blood volume
     wordParts: [hypo-, -aemia]
     examples:
-      - toColleague: She's lost two litres of blood, so her tachycardia is from [hypovolaemia].
+      - toColleague: Her tachycardia settled with a fluid bolus, so it was probably mild [hypovolaemia].
       - inNotes: Profuse diarrhoea with flat neck veins and postural drop, indicating [hypovolaemia].
       - toColleague: Correct the [hypovolaemia] with fluids before starting vasopressors.
     translations: { es: hipovolemia, pt: hipovolemia, fr: hypovolémie, de: Hypovolämie, ru: гиповолемия, it: ipovolemia, tr: hipovolemi, pl: hipowolemia, hi: रक्त के आयतन में कमी, ko: 저혈량증, vi: giảm thể tích tuần hoàn, id: hipovolemia, ar: نقص حجم الدم }
