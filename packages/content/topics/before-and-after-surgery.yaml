@@ -28,7 +28,7 @@ terms:
     synonymIds: [procedure, operate]
     examples:
       - toPatient: You're waking up now, Mr Hall; the [operation] is over and it went well.
-      - fromPatient: I had an [operation] on my spine in 2019.
+      - fromPatient: My only [operation] was having my tonsils out.
       - toColleague: A Whipple's is a huge [operation], so she'll be in theatre for six hours.
     translations: { es: operación, pt: operação, fr: opération, de: Operation, ru: операция, it: intervento, tr: ameliyat, pl: operacja, hi: ऑपरेशन, ko: 수술, vi: ca mổ, id: operasi, ar: عملية جراحية }
     picture: scene operation
@@ -43,7 +43,7 @@ terms:
     synonymIds: [anaesthesia, put-you-under, induction-agent]
     examples:
       - toPatient: With a [general anaesthetic], you'll be completely asleep.
-      - fromPatient: I'm frightened I won't wake up from the [general anaesthetic].
+      - fromPatient: I'd rather be unconscious, so can I have a [general anaesthetic] instead?
       - inNotes: No time for a spinal; intubated and delivered by caesarean under [general anaesthetic].
     translations: { es: anestesia general, pt: anestesia geral, fr: anesthésie générale, de: Vollnarkose, ru: общий наркоз, it: anestesia generale, tr: genel anestezi, pl: znieczulenie ogólne, hi: पूरी बेहोशी की दवा, ko: 전신 마취, vi: gây mê toàn thân, id: bius total, ar: تخدير عام }
     picture: scene general-anaesthetic
@@ -256,7 +256,7 @@ terms:
     synonymIds: [epidural]
     examples:
       - toPatient: A [spinal anaesthetic] is one injection in your back that numbs your whole lower body.
-      - fromPatient: After the [spinal anaesthetic], I couldn't move either leg.
+      - fromPatient: Is a [spinal anaesthetic] the same as an epidural?
       - inNotes: Single-shot [spinal anaesthetic] given at L3/4, after clear CSF was seen.
     translations: { es: anestesia raquídea, pt: raquianestesia, fr: rachianesthésie, de: Spinalanästhesie, ru: спинальная анестезия, it: anestesia spinale, tr: spinal anestezi, pl: znieczulenie podpajęczynówkowe, hi: रीढ़ में सुन्न करने का इंजेक्शन, ko: 척추 마취, vi: gây tê tủy sống, id: anestesi spinal, ar: تخدير نخاعي }
     picture: scene spinal-anaesthetic
@@ -443,7 +443,7 @@ terms:
     examples:
       - toPatient: In a lumbar [decompression], we trim away bone to give the squashed nerves more room.
       - toColleague: A tension pneumothorax needs immediate needle [decompression].
-      - inNotes: Night-time tingling in hand has resolved since carpal tunnel [decompression].
+      - inNotes: Haematoma pressing on the spinal cord; taken to theatre for urgent surgical [decompression].
     translations: { es: descompresión, pt: descompressão, fr: décompression, de: Dekompression, ru: декомпрессия, it: decompressione, tr: dekompresyon, pl: odbarczenie, hi: दबाव हटाने की प्रक्रिया, ko: 감압술, vi: giải ép, id: dekompresi, ar: تخفيف الضغط }
     picture: scene decompression background=purple
 
