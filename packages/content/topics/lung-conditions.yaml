@@ -113,7 +113,7 @@ terms:
     definition: The entry of food, drink or vomit into the lungs.
     layTerm: things going down the wrong way
     examples:
-      - toColleague: His weak swallow puts him at risk of [aspiration].
+      - toColleague: Coughing after every sip suggests [aspiration].
       - inNotes: Vomited while unconscious, and now hypoxic with right basal crackles; likely [aspiration].
       - toPatient: We ask you to fast to prevent [aspiration], where stomach contents get into your lungs.
     translations: { es: broncoaspiración, pt: broncoaspiração, fr: fausse route, de: Aspiration, ru: аспирация, it: aspirazione nelle vie aeree, tr: aspirasyon, pl: zachłyśnięcie, hi: भोजन या उल्टी का फेफड़ों में जाना, ko: 흡인, vi: hít sặc, id: aspirasi, ar: استنشاق رئوي }
@@ -241,7 +241,7 @@ terms:
     definition: A slow bacterial infection, usually of the lungs, that spreads by air and needs months of treatment.
     variants: [abbreviation: TB]
     examples:
-      - toColleague: Months of cough, night sweats and weight loss should make you think of [tuberculosis].
+      - toColleague: He's started rifampicin and isoniazid for [tuberculosis], and his family needs screening.
       - inNotes: Acid-fast bacilli seen in sputum; isolated in a negative-pressure room for presumed [tuberculosis].
       - toPatient: The BCG vaccine helps protect babies against [tuberculosis].
     translations: { es: tuberculosis, pt: tuberculose, fr: tuberculose, de: Tuberkulose, ru: туберкулёз, it: tubercolosi, tr: tüberküloz, pl: gruźlica, hi: क्षय रोग, ko: 결핵, vi: bệnh lao, id: tuberkulosis, ar: السل }
@@ -293,7 +293,7 @@ terms:
     layTerm: a build-up of carbon dioxide
     wordParts: [hyper-]
     examples:
-      - inNotes: Repeat gas shows worsening [hypercapnia], with PaCO2 up from 7 to 9.5 kPa.
+      - inNotes: Repeat gas shows hypoxia with [hypercapnia]; PaCO2 up from 7 to 9.5 kPa.
       - toColleague: Too much oxygen can worsen [hypercapnia] in COPD.
       - toPatient: He's drowsy because he isn't breathing out enough carbon dioxide, which we call [hypercapnia].
     translations: { es: hipercapnia, pt: hipercapnia, fr: hypercapnie, de: Hyperkapnie, ru: гиперкапния, it: ipercapnia, tr: hiperkapni, pl: hiperkapnia, hi: खून में कार्बन डाइऑक्साइड की अधिकता, ko: 고탄산혈증, vi: tăng CO2 máu, id: hiperkapnia, ar: فرط ثاني أكسيد الكربون في الدم }
@@ -390,7 +390,7 @@ terms:
     layTerm: pus around the lung
     examples:
       - toColleague: The pleural tap drew frank pus, so this is an [empyema].
-      - inNotes: Swinging fevers two weeks after pneumonia; ultrasound suggests a loculated [empyema].
+      - inNotes: Swinging fevers after pneumonia; pleural fluid thick and foul-smelling, consistent with [empyema].
       - toPatient: This tube will drain the pus from your [empyema].
     translations: { es: empiema, pt: empiema, fr: pleurésie purulente, de: Pleuraempyem, ru: эмпиема плевры, it: empiema, tr: ampiyem, pl: ropniak opłucnej, hi: फेफड़े की झिल्ली में मवाद, ko: 농흉, vi: tràn mủ màng phổi, id: empiema, ar: دبيلة }
     picture: scene empyema background=purple
