@@ -68,8 +68,10 @@ const useStyles = createStyles((colors) => ({
   },
   increment: {
     position: 'absolute',
-    width: '100%',
-    height: '100%',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,
