@@ -7,7 +7,7 @@ export const WARNING_NAMES = [
   'definition-stem',
 ] as const;
 
-export type WarningName = (typeof WARNING_NAMES)[number];
+type WarningName = (typeof WARNING_NAMES)[number];
 
 type ErrorName =
   | 'unreadable-file'

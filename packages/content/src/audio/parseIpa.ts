@@ -1,4 +1,4 @@
-export type Stress = 'primary' | 'secondary' | 'none';
+type Stress = 'primary' | 'secondary' | 'none';
 
 export interface Syllable {
   /** Festival phone names; exactly one is a vowel. */

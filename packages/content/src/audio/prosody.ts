@@ -12,7 +12,7 @@ export interface Segment extends Interval {
   kind: 'pause' | 'consonant' | 'vowel' | 'primaryVowel';
 }
 
-export interface PitchPoint {
+interface PitchPoint {
   time: number;
   frequencyHz: number;
 }

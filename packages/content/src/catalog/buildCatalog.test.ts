@@ -39,14 +39,22 @@ async function createBuiltFixture(cards?: Record<string, unknown>[]): Promise<Bu
 it('writes topics and terms in teaching order', async () => {
   const { readCatalog } = await createBuiltFixture();
   expect(readCatalog()).toMatchObject({
-    version: 1,
-    publishedAt: '2027-01-09',
     topics: [{ id: 'vital-signs', order: 1, termIds: ['tachycardia', 'fever'] }],
     terms: [
-      { id: 'tachycardia', frequencyRank: 1, wordParts: [{ text: 'tachy-', meaning: 'fast' }] },
+      { id: 'tachycardia', frequencyRank: 1 },
       { id: 'fever', frequencyRank: 2, topicId: 'vital-signs' },
     ],
   });
+});
+
+it('writes the catalog header', async () => {
+  const { readCatalog } = await createBuiltFixture();
+  expect(readCatalog()).toMatchObject({ version: 1, publishedAt: '2027-01-09' });
+});
+
+it('adds the meaning of each word part', async () => {
+  const { readCatalog } = await createBuiltFixture();
+  expect(readCatalog().terms[0]?.wordParts).toEqual([{ text: 'tachy-', meaning: 'fast' }]);
 });
 
 it('writes media at paths relative to the catalog', async () => {

@@ -1,5 +1,5 @@
 import { createFinding, type Finding } from '../findings';
-import type { Card } from '../topics/topicSchema';
+import { type Card, listTermForms } from '../topics/topicSchema';
 import { containsPhrase } from './words';
 
 /** The topic whose headwords and variants are drug names. */
@@ -14,7 +14,7 @@ const DOSE_PATTERN =
 export function checkClinicalAdvice(cards: Card[]): Finding[] {
   const drugNames = cards
     .filter((card) => card.topicId === MEDICINES_TOPIC_ID)
-    .flatMap((card) => [card.term, ...card.variants.map(({ text }) => text)]);
+    .flatMap(listTermForms);
   const hasDrugName = (text: string): boolean =>
     DRUG_STEM_PATTERN.test(text) || drugNames.some((name) => containsPhrase(text, name));
 

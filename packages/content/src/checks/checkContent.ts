@@ -23,7 +23,7 @@ export interface CheckOptions {
   skipMedia?: boolean;
 }
 
-export interface CheckResult {
+interface CheckResult {
   cardCount: number;
   findings: Finding[];
 }

@@ -1,5 +1,5 @@
 import { createFinding, type Finding } from '../findings';
-import type { Card } from '../topics/topicSchema';
+import { type Card, listTermForms } from '../topics/topicSchema';
 import { containsPhrase, countWords, getStem, splitWords } from './words';
 
 const MIN_WORD_COUNT = 5;
@@ -13,8 +13,7 @@ function checkLength(card: Card): Finding[] {
 }
 
 function checkLeak(card: Card): Finding[] {
-  const forms = [card.term, ...card.variants.map(({ text }) => text)];
-  const leakedForm = forms.find((form) => containsPhrase(card.definition, form));
+  const leakedForm = listTermForms(card).find((form) => containsPhrase(card.definition, form));
   if (leakedForm) {
     return [createFinding(card, 'leaking-definition', `definition contains "${leakedForm}"`)];
   }

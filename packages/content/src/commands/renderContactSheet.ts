@@ -1,7 +1,9 @@
 import { writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { program } from 'commander';
+
+import { Command } from 'commander';
+
 import {
   anonymizeCells,
   createSpecCell,
@@ -13,6 +15,7 @@ import {
 } from '../pictures/contactSheet/cells';
 import { formatVocabulary, VOCABULARY_SECTION_NAMES } from '../pictures/contactSheet/vocabulary';
 import { writeContactSheet } from '../pictures/contactSheet/writeContactSheet';
+import { runCommand } from './runCommand';
 
 interface CommandOptions {
   drawings?: string[];
@@ -26,7 +29,7 @@ interface CommandOptions {
   output: string;
 }
 
-async function runCommand(options: CommandOptions): Promise<void> {
+async function renderContactSheet(options: CommandOptions): Promise<void> {
   if (options.list) {
     const defaultSectionNames = VOCABULARY_SECTION_NAMES.filter((name) => name !== 'props');
     console.log(formatVocabulary(options.list === true ? defaultSectionNames : options.list));
@@ -55,17 +58,17 @@ async function runCommand(options: CommandOptions): Promise<void> {
   if (errors.length > 0) throw new Error(errors.join('\n'));
 }
 
-await program
-  .description('Renders pictures to labelled PNG grids.')
-  .option('--drawings <name...>', 'drawings or categories of drawings')
-  .option('--parts <drawing...>', 'every part of these drawings')
-  .option('--topic <id>', 'the terms of a topic')
-  .option('--terms <id...>', 'restrict --topic to these terms')
-  .option('--specs <spec...>', 'picture specs, each in quotes')
-  .option('--kit <section>', Object.keys(KIT_SECTIONS).join(', '))
-  .option('--unlabelled', 'shuffle and number the cells, and write the answer key to a file')
-  .option('--list [section...]', `print the vocabulary: ${VOCABULARY_SECTION_NAMES.join(', ')}`)
-  .option('--output <png>', 'path of the first page', path.join(tmpdir(), 'contact-sheet.png'))
-  .action(runCommand)
-  .parseAsync()
-  .catch((error: Error) => program.error(error.message));
+await runCommand(
+  new Command('content:render-contact-sheet')
+    .description('Render pictures to labelled PNG grids.')
+    .option('--drawings <name...>', 'drawings or categories of drawings')
+    .option('--parts <drawing...>', 'every part of these drawings')
+    .option('--topic <id>', 'the terms of a topic')
+    .option('--terms <id...>', 'restrict --topic to these terms')
+    .option('--specs <spec...>', 'picture specs, each in quotes')
+    .option('--kit <section>', Object.keys(KIT_SECTIONS).join(', '))
+    .option('--unlabelled', 'shuffle and number the cells, and write the answer key to a file')
+    .option('--list [section...]', `print the vocabulary: ${VOCABULARY_SECTION_NAMES.join(', ')}`)
+    .option('--output <png>', 'path of the first page', path.join(tmpdir(), 'contact-sheet.png'))
+    .action(renderContactSheet),
+);

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 
@@ -19,10 +18,9 @@ function listTopicDirectories(mediaDirectory: string): string[] {
   );
 }
 
-/** Returns `<term-id>.<hash>.<extension>`, where the hash covers the input of the rendering. */
-export function getMediaFileName(termId: string, kind: MediaKind, input: string | Buffer): string {
-  const hash = createHash('sha256').update(input).digest('hex').slice(0, HASH_LENGTH);
-  return `${termId}.${hash}${MEDIA_EXTENSIONS[kind]}`;
+/** Returns `<term-id>.<hash>.<extension>`, where inputHash covers the input of the rendering. */
+export function getMediaFileName(termId: string, kind: MediaKind, inputHash: string): string {
+  return `${termId}.${inputHash.slice(0, HASH_LENGTH)}${MEDIA_EXTENSIONS[kind]}`;
 }
 
 export function getFileTermId(fileName: string): string {

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { AUDIO_SETTINGS } from '../audio/audioSettings';
 import { parseIpa, type Syllable } from '../audio/parseIpa';
 import { listDirectory } from '../fileSystem';
+import { hashContent } from '../hashing';
 import type { Card } from '../topics/topicSchema';
 import { getMediaFileName, type MediaKind } from './mediaFiles';
 import type { PictureRenderer } from './pictureRenderer';
@@ -14,9 +15,9 @@ interface CustomSource {
 }
 
 export type AudioSource = CustomSource | { fileName: string; words: Syllable[][] };
-export type PictureSource = CustomSource | { fileName: string; svg: string };
+export type PictureSource = CustomSource | { fileName: string; composeSvg: () => string };
 
-export const CUSTOM_EXTENSIONS: Record<MediaKind, string[]> = {
+const CUSTOM_EXTENSIONS: Record<MediaKind, string[]> = {
   audio: ['.wav', '.mp3', '.m4a', '.flac', '.ogg'],
   pictures: ['.png', '.jpg', '.jpeg', '.webp', '.svg'],
 };
@@ -35,13 +36,20 @@ function findCustomSource(
     throw new Error(`custom/ has both ${customName} and ${otherNames.join(', ')}; keep one`);
   }
   const customPath = path.join(customDirectory, customName);
-  return { fileName: getMediaFileName(termId, kind, fs.readFileSync(customPath)), customPath };
+  return {
+    fileName: getMediaFileName(termId, kind, hashContent(fs.readFileSync(customPath))),
+    customPath,
+  };
 }
 
 export function getAudioSource(card: Card, customDirectory: string): AudioSource {
   return (
     findCustomSource(customDirectory, card.id, 'audio') ?? {
-      fileName: getMediaFileName(card.id, 'audio', JSON.stringify([card.ipa, AUDIO_SETTINGS])),
+      fileName: getMediaFileName(
+        card.id,
+        'audio',
+        hashContent(JSON.stringify([card.ipa, AUDIO_SETTINGS])),
+      ),
       words: parseIpa(card.ipa),
     }
   );
@@ -54,7 +62,10 @@ export function getPictureSource(
 ): PictureSource {
   const customSource = findCustomSource(customDirectory, card.id, 'pictures');
   if (customSource) return customSource;
-  if (!card.picture) throw new Error('picture is missing');
-  const svg = renderer.composePicture(card.picture, card.id);
-  return { fileName: getMediaFileName(card.id, 'pictures', svg), svg };
+  const { id, picture } = card;
+  if (!picture) throw new Error('picture is missing');
+  return {
+    fileName: getMediaFileName(id, 'pictures', renderer.hashPicture(picture, id)),
+    composeSvg: () => renderer.composePicture(picture, id),
+  };
 }

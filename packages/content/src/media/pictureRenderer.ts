@@ -1,5 +1,7 @@
 export interface PictureRenderer {
   composePicture(spec: string, termId: string): string;
+  /** Returns the hash of the result of composePicture. */
+  hashPicture(spec: string, termId: string): string;
   getPictureSignature(spec: string): string;
   rasterizePicture(svg: string): Promise<Buffer>;
 }

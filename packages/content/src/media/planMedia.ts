@@ -10,7 +10,7 @@ import {
 } from './mediaSources';
 import type { PictureRenderer } from './pictureRenderer';
 
-export interface MediaItem<Source> {
+interface MediaItem<Source> {
   card: Card;
   source: Source;
 }
@@ -18,7 +18,6 @@ export interface MediaItem<Source> {
 /** The difference between a topic's cards and its rendered files of one kind. */
 export interface MediaPlan<Source> {
   topicId: string;
-  items: MediaItem<Source>[];
   missingItems: MediaItem<Source>[];
   staleFileNames: string[];
   findings: Finding[];
@@ -50,7 +49,7 @@ function planMedia<Source extends { fileName: string }>(
     return expectedName ? fileName !== expectedName : !topic.declaredTermIds.includes(termId);
   });
   const missingItems = items.filter(({ source }) => !existingNames.includes(source.fileName));
-  return { topicId: topic.id, items, missingItems, staleFileNames, findings };
+  return { topicId: topic.id, missingItems, staleFileNames, findings };
 }
 
 export function planAudio(topic: Topic, paths: ContentPaths): MediaPlan<AudioSource> {

@@ -41,16 +41,22 @@ it('replaces only the file whose source changed', async () => {
   });
 });
 
-it('removes the media of deleted terms and topics', async () => {
-  const { paths, writeFile, writeTopic } = createContentFixture();
+it('removes the media of a deleted term', async () => {
+  const { paths, writeTopic } = createContentFixture();
   await renderMedia(paths, FAKE_RENDERERS);
   const expectedPaths = listMediaPaths(paths.mediaDirectory).filter((name) =>
     name.includes('fever'),
   );
-  writeFile('media/deleted-topic/pulse.0123456789.mp3', 'clip');
   writeTopic([FEVER]);
   await renderMedia(paths, FAKE_RENDERERS);
   expect(listMediaPaths(paths.mediaDirectory)).toEqual(expectedPaths);
+});
+
+it('removes the media of a deleted topic', async () => {
+  const { paths, writeFile } = createContentFixture();
+  writeFile('media/deleted-topic/pulse.0123456789.mp3', 'clip');
+  await renderMedia(paths, FAKE_RENDERERS);
+  expect(fs.readdirSync(paths.mediaDirectory)).toEqual(['vital-signs']);
 });
 
 it('renders audio for cards that have no picture', async () => {
@@ -59,12 +65,20 @@ it('renders audio for cards that have no picture', async () => {
   expect(result).toMatchObject({ renderedCount: 1, findings: [] });
 });
 
-it('continues after a faulty term and an unreadable topic', async () => {
-  const { paths, writeFile } = createContentFixture([{ ...FEVER, ipa: 'ˈkɒf' }, TACHYCARDIA]);
-  writeFile('topics/broken.yaml', '[');
+it('continues after an invalid term', async () => {
+  const { paths } = createContentFixture([{ ...FEVER, ipa: 'ˈkɒf' }, TACHYCARDIA]);
   expect(await renderMedia(paths, FAKE_RENDERERS)).toMatchObject({
     renderedCount: 3,
-    findings: [{ topicId: 'broken' }, { termId: 'fever', checkName: 'invalid-ipa' }],
+    findings: [{ termId: 'fever', checkName: 'invalid-ipa' }],
+  });
+});
+
+it('continues after an unreadable topic', async () => {
+  const { paths, writeFile } = createContentFixture();
+  writeFile('topics/broken.yaml', '[');
+  expect(await renderMedia(paths, FAKE_RENDERERS)).toMatchObject({
+    renderedCount: 4,
+    findings: [{ topicId: 'broken' }],
   });
 });
 

@@ -7,8 +7,8 @@ import type { Syllable } from '../audio/parseIpa';
 import type { ContentPaths } from '../contentPaths';
 import { writeFileAtomically } from '../fileSystem';
 import { type Finding, getErrorMessage } from '../findings';
+import { convertCustomPicture } from '../pictures/rasterize';
 import { loadTopics, selectTopicIds } from '../topics/loadTopics';
-import { convertCustomPicture } from './convertCustomPicture';
 import { getFileTermId, listOrphanedTopicIds } from './mediaFiles';
 import type { AudioSource, PictureSource } from './mediaSources';
 import type { PictureRenderer } from './pictureRenderer';
@@ -19,13 +19,13 @@ export interface AudioRenderer {
   encodeRecordings(inputPaths: string[]): Promise<Buffer[]>;
 }
 
-export interface RenderResult {
+interface RenderResult {
   renderedCount: number;
   removedCount: number;
   findings: Finding[];
 }
 
-export interface RenderOptions {
+interface RenderOptions {
   /** Topics to render; all when empty. */
   topicIds?: string[];
   /** A kind of media without a renderer is left unchanged. */
@@ -64,8 +64,8 @@ function createPictureBatches(plan: MediaPlan<PictureSource>, renderer: PictureR
   return plan.missingItems.map(({ source }) => ({
     fileNames: [source.fileName],
     renderFiles: async () => [
-      await ('svg' in source
-        ? renderer.rasterizePicture(source.svg)
+      await ('composeSvg' in source
+        ? renderer.rasterizePicture(source.composeSvg())
         : convertCustomPicture(source.customPath)),
     ],
   }));

@@ -1,4 +1,7 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
 import { describe, expect, it } from 'vitest';
+import { PACKAGE_DIRECTORY } from '../contentPaths';
 import { listArtNames, loadArtFile, parseArtFile, type ArtFile } from './artFiles';
 import { COLOURS } from './palette';
 
@@ -23,11 +26,15 @@ describe('parseArtFile', () => {
     );
   });
 
-  it('reads part anchors and defaults the root anchor to the centre', () => {
-    expect(parseContent('<g id="apex" data-anchor="10 20"/>').anchors).toEqual({
-      default: { x: 100, y: 50 },
-      apex: { x: 10, y: 20 },
+  it('reads the anchor of a part', () => {
+    expect(parseContent('<g id="apex" data-anchor="10 20"/>').anchors.apex).toEqual({
+      x: 10,
+      y: 20,
     });
+  });
+
+  it('defaults the root anchor to the centre', () => {
+    expect(parseContent('').anchors).toEqual({ default: { x: 100, y: 50 } });
   });
 
   it('selects the dominant colour by area', () => {
@@ -40,7 +47,17 @@ describe('parseArtFile', () => {
   });
 });
 
-describe('loadArtFile', () => {
+describe('drawings', () => {
+  it('has no name in two categories', () => {
+    const fileNames = readdirSync(path.join(PACKAGE_DIRECTORY, 'drawings'), {
+      recursive: true,
+      encoding: 'utf8',
+    })
+      .filter((filePath) => filePath.endsWith('.svg'))
+      .map((filePath) => path.basename(filePath));
+    expect(fileNames.filter((name, index) => fileNames.indexOf(name) !== index)).toEqual([]);
+  });
+
   it.each(listArtNames('drawing'))('loads drawing %s', (name) => {
     expect(loadArtFile('drawing', name).bounds.width).toBeGreaterThan(0);
   });

@@ -1,9 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Element } from '@xmldom/xmldom';
+import { PACKAGE_DIRECTORY } from '../contentPaths';
+import { getErrorMessage } from '../findings';
+import { getByName } from '../nameLookup';
+import { getCentre } from './geometry';
 import type { Box, Graphic, Point } from './graphic';
 import { memoize } from './memoize';
-import { getByName } from './nameLookup';
 import {
   getAttributes,
   getInheritedAttribute,
@@ -14,8 +17,6 @@ import { createElement } from './svg/markup';
 import { preprocessSvg } from './svg/preprocess';
 import { measureShape } from './svg/shapeSize';
 
-export const CONTENT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
-
 const ART_DIRECTORIES = {
   drawing: 'drawings',
   scene: 'scenes',
@@ -23,7 +24,7 @@ const ART_DIRECTORIES = {
   component: 'marks/components',
 } as const;
 
-export type ArtKind = keyof typeof ART_DIRECTORIES;
+type ArtKind = keyof typeof ART_DIRECTORIES;
 
 export interface ArtFile extends Graphic {
   root: Element;
@@ -36,7 +37,7 @@ export interface ArtFile extends Graphic {
 
 /** Returns the path of every SVG file of `kind`, by base name. No file is read. */
 export const getArtPaths = memoize((kind: ArtKind): Record<string, string> => {
-  const directory = path.join(CONTENT_DIRECTORY, ART_DIRECTORIES[kind]);
+  const directory = path.join(PACKAGE_DIRECTORY, ART_DIRECTORIES[kind]);
   return Object.fromEntries(
     readdirSync(directory, { recursive: true, encoding: 'utf8' })
       .filter((file) => file.endsWith('.svg'))
@@ -44,6 +45,10 @@ export const getArtPaths = memoize((kind: ArtKind): Record<string, string> => {
       .map((file) => [path.basename(file, '.svg'), path.join(directory, file)]),
   );
 });
+
+export function getArtPath(kind: ArtKind, name: string): string {
+  return getByName(kind, name, getArtPaths(kind));
+}
 
 export function listArtNames(kind: ArtKind): string[] {
   return Object.keys(getArtPaths(kind));
@@ -95,9 +100,8 @@ function findDominantColour(root: Element): string | undefined {
 export function parseArtFile(source: string): ArtFile {
   const root = preprocessSvg(source);
   const bounds = parseViewBox(root);
-  const centre = { x: bounds.x + bounds.width / 2, y: bounds.y + bounds.height / 2 };
   const anchors: Record<string, Point> = {
-    default: root.hasAttribute('data-anchor') ? parseAnchor(root) : centre,
+    default: root.hasAttribute('data-anchor') ? parseAnchor(root) : getCentre(bounds),
   };
   const parts: Record<string, Element> = {};
   for (const element of listDescendants(root)) {
@@ -122,14 +126,15 @@ export function parseArtFile(source: string): ArtFile {
   };
 }
 
-/** Reads and preprocesses one SVG file on first use. */
-export const loadArtFile = memoize((kind: ArtKind, name: string): ArtFile => {
-  const filePath = getByName(kind, name, getArtPaths(kind));
+export function readArtFile(kind: ArtKind, name: string): ArtFile {
+  const filePath = getArtPath(kind, name);
   try {
     return parseArtFile(readFileSync(filePath, 'utf8'));
   } catch (error) {
-    throw new Error(`${path.relative(CONTENT_DIRECTORY, filePath)}: ${String(error)}`, {
-      cause: error,
-    });
+    const relativePath = path.relative(PACKAGE_DIRECTORY, filePath);
+    throw new Error(`${relativePath}: ${getErrorMessage(error)}`, { cause: error });
   }
-});
+}
+
+/** Caches `readArtFile`, for files that several pictures share. */
+export const loadArtFile = memoize(readArtFile);

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
-import { CONTENT_DIRECTORY } from './artFiles';
+import { PACKAGE_DIRECTORY } from '../contentPaths';
 import { composePicture } from './composePicture';
 import { KIT_SECTIONS } from './contactSheet/cells';
 import { listModifierNames } from './items/modifiers';
@@ -76,7 +76,7 @@ describe.each(['templates', 'modifiers'].flatMap((name) => KIT_SECTIONS[name]?.(
 );
 
 describe('docs/pictures.md', () => {
-  const page = readFileSync(path.join(CONTENT_DIRECTORY, '../../docs/pictures.md'), 'utf8');
+  const page = readFileSync(path.join(PACKAGE_DIRECTORY, '../../docs/pictures.md'), 'utf8');
 
   it('documents every template and modifier', () => {
     const names = [...Object.keys(TEMPLATES), ...listModifierNames()];

@@ -1,7 +1,7 @@
-import { loadArtFile } from './artFiles';
+import { getArtPath, readArtFile } from './artFiles';
 import { CARD } from './geometry';
 import { createVariation, isFigureSpec, renderItem } from './items/renderItem';
-import { getByName } from './nameLookup';
+import { getByName } from '../nameLookup';
 import { BACKGROUNDS, type Background } from './palette';
 import type { ItemSpec } from './parseSpec';
 import { resolveSpec, type ResolvedSpec } from './resolveSpec';
@@ -26,7 +26,7 @@ function selectBackground(
 
 function renderLayers(spec: ResolvedSpec, termId: string): string[] {
   if ('sceneName' in spec) {
-    const scene = renderScene(loadArtFile('scene', spec.sceneName), termId);
+    const scene = renderScene(readArtFile('scene', spec.sceneName), termId);
     return [drawRect(CARD, selectBackground(spec.backgroundName, termId).base), scene];
   }
   const template = getByName('template', spec.templateName, TEMPLATES);
@@ -40,6 +40,12 @@ function renderLayers(spec: ResolvedSpec, termId: string): string[] {
   );
   const background = selectBackground(spec.backgroundName, termId, items[0]?.dominantColour);
   return [drawRect(CARD, background.base), ...template.render(items, spec.options, background)];
+}
+
+/** Returns the scene files that `composePicture` reads for `spec`. */
+export function listScenePaths(spec: string): string[] {
+  const resolvedSpec = resolveSpec(spec);
+  return 'sceneName' in resolvedSpec ? [getArtPath('scene', resolvedSpec.sceneName)] : [];
 }
 
 /**

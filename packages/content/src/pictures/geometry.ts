@@ -33,6 +33,11 @@ export function getPolarPoint(centre: Point, radius: number, degrees: number): P
   return { x: centre.x + radius * Math.sin(radians), y: centre.y - radius * Math.cos(radians) };
 }
 
+/** Returns the direction from `start` to `end` in degrees, clockwise from 12 o'clock. */
+export function getBearing(start: Point, end: Point): number {
+  return (Math.atan2(end.x - start.x, start.y - end.y) * 180) / Math.PI;
+}
+
 /** Returns column `index` of `box` divided into `count` columns separated by `gap`. */
 export function getColumn(box: Box, index: number, count: number, gap: number): Box {
   const width = (box.width - gap * (count - 1)) / count;

@@ -1,7 +1,7 @@
-import { assertKnownName, getByName } from './nameLookup';
+import { assertKnownName, getByName } from '../nameLookup';
 import type { OptionValues } from './parseSpec';
 
-export interface OptionDefinition<Value> {
+interface OptionDefinition<Value> {
   /** Accepted values, as printed by `--list`. */
   summary: string;
   /** `text` is undefined when the spec omits option `name`. */

@@ -19,9 +19,8 @@ export const COLOURS = {
 export interface Tone {
   base: string;
   shade: string;
+  highlight?: string;
 }
-
-export type SkinTone = Tone;
 
 /** Source files use `light`; `replaceTone` substitutes the others. */
 export const SKIN_TONES = {

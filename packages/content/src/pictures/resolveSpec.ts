@@ -1,6 +1,6 @@
 import { FIGURE_OPTION_VALUES } from './figure';
 import { isFigureSpec, listItemNames } from './items/renderItem';
-import { assertKnownName, getByName } from './nameLookup';
+import { assertKnownName, getByName } from '../nameLookup';
 import { assertKnownOptions, filterOptions } from './options';
 import { parseTokens, type ItemSpec, type OptionValues } from './parseSpec';
 import { TEMPLATES } from './templates';

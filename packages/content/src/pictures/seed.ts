@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
+import { hashContent } from '../hashing';
 
 /** Returns an unsigned 32-bit hash of `key`. */
 export function createSeed(key: string): number {
-  return createHash('sha256').update(key).digest().readUInt32BE();
+  return parseInt(hashContent(key).slice(0, 8), 16);
 }
 
 export function selectBySeed<Value>(values: readonly Value[], seed: number): Value {

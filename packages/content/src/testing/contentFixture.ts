@@ -7,6 +7,7 @@ import { onTestFinished } from 'vitest';
 
 import { type ContentPaths, getContentPaths } from '../contentPaths';
 import { writeFileAtomically } from '../fileSystem';
+import { hashContent } from '../hashing';
 import type { PictureRenderer } from '../media/pictureRenderer';
 import type { AudioRenderer } from '../media/renderMedia';
 import { TRANSLATION_LANGUAGES } from '../topics/topicSchema';
@@ -68,6 +69,7 @@ export const fakePictureRenderer: PictureRenderer = {
     if (spec === 'unknown') throw new Error('Unknown drawing "unknown"');
     return `<svg>${spec}</svg>`;
   },
+  hashPicture: (spec, termId) => hashContent(fakePictureRenderer.composePicture(spec, termId)),
   getPictureSignature: (spec) => spec,
   rasterizePicture: async (svg) => Buffer.from(svg),
 };

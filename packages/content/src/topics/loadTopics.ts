@@ -4,10 +4,11 @@ import { z } from 'zod';
 
 import { listDirectory } from '../fileSystem';
 import { type Finding, type FindingLocation, getErrorMessage } from '../findings';
-import { readYamlFile } from './readYamlFile';
+import { assertKnownName } from '../nameLookup';
+import { readYamlFile } from '../yamlFiles';
 import { type Card, cardSchema, type Topic, topicSchema } from './topicSchema';
 
-export interface LoadedTopics {
+interface LoadedTopics {
   topics: Topic[];
   findings: Finding[];
 }
@@ -31,12 +32,7 @@ export function getTopicPath(topicsDirectory: string, topicId: string): string {
 /** Returns requestedIds, or every topic id when it is empty. Throws on an id without a file. */
 export function selectTopicIds(topicsDirectory: string, requestedIds: string[]): string[] {
   const topicIds = listTopicIds(topicsDirectory);
-  const unknownId = requestedIds.find((topicId) => !topicIds.includes(topicId));
-  if (unknownId !== undefined) {
-    throw new Error(
-      `Unknown topic id "${unknownId}": ${getTopicPath(topicsDirectory, unknownId)} does not exist`,
-    );
-  }
+  for (const topicId of requestedIds) assertKnownName('topic id', topicId, topicIds);
   return requestedIds.length > 0 ? [...new Set(requestedIds)] : topicIds;
 }
 

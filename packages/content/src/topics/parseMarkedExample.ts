@@ -1,4 +1,4 @@
-export interface MarkedExample {
+interface MarkedExample {
   before: string;
   span: string;
   after: string;

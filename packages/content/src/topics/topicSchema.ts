@@ -64,6 +64,11 @@ export const topicSchema = z.strictObject({
 
 export type Card = z.output<typeof cardSchema> & { topicId: string };
 
+/** Returns the headword and its variants. */
+export function listTermForms(card: Card): string[] {
+  return [card.term, ...card.variants.map(({ text }) => text)];
+}
+
 export type Topic = Omit<z.output<typeof topicSchema>, 'terms'> & {
   cards: Card[];
   /** Ids of all cards in the file, including those that failed validation. */

@@ -1,17 +1,15 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-import { load } from 'js-yaml';
 import { z } from 'zod';
-import { CONTENT_DIRECTORY, listArtNames, listDrawingsByCategory, loadArtFile } from '../artFiles';
+import { getContentPaths } from '../../contentPaths';
+import { getTopicPath, listTopicIds } from '../../topics/loadTopics';
+import { loadYamlFile } from '../../yamlFiles';
+import { listArtNames, listDrawingsByCategory, loadArtFile } from '../artFiles';
 import { composePicture } from '../composePicture';
 import { FIGURE_OPTION_VALUES, FIGURE_ROLES } from '../figure';
 import { getModifierPlacement, hasModifierArgument, listModifierNames } from '../items/modifiers';
-import { assertKnownName, getByName } from '../nameLookup';
+import { assertKnownName, getByName } from '../../nameLookup';
 import { createSeed } from '../seed';
 import { TEMPLATES } from '../templates';
 import type { Cell } from './writeContactSheet';
-
-const TOPICS_DIRECTORY = path.join(CONTENT_DIRECTORY, 'topics');
 
 /** Only the fields that a contact sheet needs, so that an incomplete topic still renders. */
 const topicSchema = z.object({
@@ -62,20 +60,11 @@ export function listPartCells(drawingNames: readonly string[]): Cell[] {
 
 /** Returns the cells of topic `topicId`, restricted to `termIds` when given. */
 export function listTopicCells(topicId: string, termIds?: readonly string[]): Cell[] {
-  assertKnownName(
-    'topic',
-    topicId,
-    readdirSync(TOPICS_DIRECTORY).map((file) => path.basename(file, '.yaml')),
-  );
-  const { terms } = topicSchema.parse(
-    load(readFileSync(path.join(TOPICS_DIRECTORY, `${topicId}.yaml`), 'utf8')),
-  );
-  for (const termId of termIds ?? [])
-    assertKnownName(
-      'term',
-      termId,
-      terms.map(({ id }) => id),
-    );
+  const { topicsDirectory } = getContentPaths();
+  assertKnownName('topic id', topicId, listTopicIds(topicsDirectory));
+  const { terms } = loadYamlFile(getTopicPath(topicsDirectory, topicId), topicSchema);
+  const declaredTermIds = terms.map(({ id }) => id);
+  for (const termId of termIds ?? []) assertKnownName('term', termId, declaredTermIds);
   return terms
     .filter(({ id }) => termIds?.includes(id) ?? true)
     .map(({ id, term, picture }) => createSpecCell(picture ?? '', term, id));

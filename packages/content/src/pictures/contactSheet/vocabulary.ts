@@ -5,7 +5,7 @@ import { LABEL_OPTIONS } from '../items/label';
 import { hasModifierArgument, listModifierNames } from '../items/modifiers';
 import { listPropNames } from '../items/props';
 import { listFigurePartNames, listPartNames } from '../items/renderItem';
-import { getByName } from '../nameLookup';
+import { getByName } from '../../nameLookup';
 import type { OptionSchema } from '../options';
 import { TEMPLATES } from '../templates';
 

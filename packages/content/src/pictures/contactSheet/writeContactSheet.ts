@@ -1,6 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
+import { getErrorMessage } from '../../findings';
 import { CARD, createBox } from '../geometry';
 import { COLOURS, INK, WHITE } from '../palette';
 import { createRaster } from '../rasterize';
@@ -13,7 +14,7 @@ export interface Cell {
   composeSvg: () => string;
 }
 
-export interface ContactSheetResult {
+interface ContactSheetResult {
   pagePaths: string[];
   errors: string[];
 }
@@ -44,13 +45,16 @@ async function renderCell({ label, composeSvg }: Cell): Promise<{ image: Buffer;
   try {
     return { image: await rasterizeCell(composeSvg(), label) };
   } catch (error) {
-    const message = error instanceof Error ? error.message : String(error);
+    const message = getErrorMessage(error);
     // The error may name a character that the font lacks.
-    const toAscii = (text: string): string => text.replace(/[^ -~]/g, '?');
+    const replaceNonAscii = (text: string): string => text.replace(/[^ -~]/g, '?');
     const content =
       drawRect(CARD, COLOURS.steel.highlight) +
-      drawWrappedText(toAscii(message), 24, COLOURS.red.shade);
-    return { image: await rasterizeCell(content, toAscii(label)), error: `${label}: ${message}` };
+      drawWrappedText(replaceNonAscii(message), 24, COLOURS.red.shade);
+    return {
+      image: await rasterizeCell(content, replaceNonAscii(label)),
+      error: `${label}: ${message}`,
+    };
   }
 }
 

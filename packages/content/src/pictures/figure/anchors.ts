@@ -47,7 +47,7 @@ function getSideName({ view }: Skeleton, side: Side): Side {
 function getTrunkAnchors(skeleton: Skeleton): Anchors {
   const { head, face, torso, paired } = ANCHOR_POSITIONS;
   const anchors: Anchors = {};
-  const addAnchor = (name: string, frame: Frame, point: Point) => {
+  const addAnchor = (name: string, frame: Frame, point: Point): void => {
     anchors[name] = transformPoint(frame, point);
     for (const side of paired.includes(name) ? SIDES : []) {
       const x = Math.abs(point.x) * (side === 'left' ? 1 : -1);

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
-import { getByName } from '../nameLookup';
+import { getByName } from '../../nameLookup';
 import { SKIN_TONES } from '../palette';
+import { createSeed, selectBySeed } from '../seed';
 import { getLayer } from './artLayers';
 import { CLOTHING_TONES, getSkinTone, HAIR_TONES, SKIN_TINTS, type Tones } from './colours';
 import type { Role } from './data';
@@ -40,11 +40,8 @@ const MALE_HAIR_STYLES = ['balding', 'turban'];
 const DEFAULT_BEARDS = ['none', 'none', 'none', 'none', 'full'];
 
 /** Selects an entry of `values` by hashing `seed` with `trait`, so traits vary independently. */
-function selectBySeed(seed: number, trait: string, values: readonly string[]): string {
-  const hash = createHash('sha256').update(`${seed} ${trait}`).digest().readUInt32BE();
-  const value = values[hash % values.length];
-  if (value === undefined) throw new Error(`Trait "${trait}" has no values.`);
-  return value;
+function selectTrait(seed: number, trait: string, values: readonly string[]): string {
+  return selectBySeed(values, createSeed(`${seed} ${trait}`));
 }
 
 function listHairColours(age: string, skin: string, hair: string): string[] {
@@ -66,15 +63,16 @@ function listAccessories(role: Role, { wear, alsoWear }: FigureOptions): string[
 }
 
 export function resolveAppearance(role: Role, options: FigureOptions, seed: number): Appearance {
-  const resolveTrait = (trait: string, values: readonly string[]) =>
-    options[trait] ?? selectBySeed(seed, trait, values);
+  const resolveTrait = (trait: string, values: readonly string[]): string =>
+    options[trait] ?? selectTrait(seed, trait, values);
   const { age = 'adult', build = 'average', complexion } = options;
 
   const impliedSex = inferSex(options) ?? role.sex;
   const sex = resolveTrait('sex', impliedSex ? [impliedSex] : ['female', 'male']);
   const skin = resolveTrait('skin', Object.keys(SKIN_TONES));
   const accessories = listAccessories(role, options);
-  const hasAccessoryOn = (layerId: string) => getLayer('accessories', accessories, layerId) !== '';
+  const hasAccessoryOn = (layerId: string): boolean =>
+    getLayer('accessories', accessories, layerId) !== '';
   const hairStyles = getByName('sex and age', `${sex} ${age}`, DEFAULT_HAIR_STYLES).filter(
     (style) => style !== 'headscarf' || !hasAccessoryOn('head'),
   );
@@ -84,7 +82,7 @@ export function resolveAppearance(role: Role, options: FigureOptions, seed: numb
   // A beard would obscure a complexion or an accessory on the face.
   const allowsBeard = sex === 'male' && age !== 'child' && !complexion && !hasAccessoryOn('face');
   const beardStyle = resolveTrait('beard', allowsBeard ? DEFAULT_BEARDS : ['none']);
-  const outfit = selectBySeed(seed, 'outfit', Object.keys(role.outfits));
+  const outfit = selectTrait(seed, 'outfit', Object.keys(role.outfits));
   const exposesArm = hasAccessoryOn('upper-arm') || hasAccessoryOn('forearm');
   const sleeves = hair === 'headscarf' ? 'long' : getByName('outfit', outfit, role.outfits);
 

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { PACKAGE_DIRECTORY } from '../../contentPaths';
 import { listDirectory } from '../../fileSystem';
 import { memoize } from '../memoize';
-import { assertKnownName } from '../nameLookup';
+import { assertKnownName } from '../../nameLookup';
 import { listDescendants, parseElement, serializeChildren } from '../svg/dom';
 
 export const FIGURE_DIRECTORY = path.join(PACKAGE_DIRECTORY, 'figure');

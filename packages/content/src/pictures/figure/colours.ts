@@ -1,11 +1,13 @@
-import { getByName } from '../nameLookup';
-import { COLOURS, getShadeColour, mixColours, replaceColours, SKIN_TONES, WHITE } from '../palette';
-
-export interface Tone {
-  base: string;
-  shade: string;
-  highlight?: string;
-}
+import { getByName } from '../../nameLookup';
+import {
+  COLOURS,
+  getShadeColour,
+  mixColours,
+  replaceColours,
+  SKIN_TONES,
+  WHITE,
+  type Tone,
+} from '../palette';
 
 /** Placeholder colours in the figure's SVG files; `applyTones` substitutes them. */
 export const PLACEHOLDERS = {

@@ -1,7 +1,7 @@
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { load } from 'js-yaml';
+import { DEFAULT_SCHEMA } from 'js-yaml';
 import { z } from 'zod';
+import { loadYamlFile } from '../../yamlFiles';
 import { FIGURE_DIRECTORY } from './artLayers';
 import { mirrorPoint } from './frame';
 
@@ -75,7 +75,6 @@ const gestureSchema = z
 const roleSchema = z.strictObject({
   outfits: z.record(z.string(), z.enum(['short', 'long'])),
   colours: namesSchema.min(1),
-
   trousers: z.enum(['dark', 'top', 'none']).default('dark'),
   shorts: z.boolean().default(false),
   hem: z.number().min(0).max(1).default(0),
@@ -102,10 +101,7 @@ export type Gesture = z.infer<typeof gestureSchema>;
 export type Role = z.infer<typeof roleSchema>;
 
 function loadDataFile<Data>(fileName: string, schema: z.ZodType<Data>): Data {
-  const source = readFileSync(path.join(FIGURE_DIRECTORY, fileName), 'utf8');
-  const result = schema.safeParse(load(source));
-  if (!result.success) throw new Error(`figure/${fileName}: ${z.prettifyError(result.error)}`);
-  return result.data;
+  return loadYamlFile(path.join(FIGURE_DIRECTORY, fileName), schema, DEFAULT_SCHEMA);
 }
 
 export const POSES = loadDataFile('poses.yaml', z.record(z.string(), poseSchema));

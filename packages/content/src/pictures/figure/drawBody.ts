@@ -53,9 +53,9 @@ export function drawBody(
   gesture: Gesture,
   appearance: Appearance,
 ): string {
-  const drawProps = (layerId: string) =>
+  const drawProps = (layerId: string): string =>
     transformMarkup(createFrame(pose.propOffset), getLayer('props', pose.props, layerId));
-  const drawSides = (sides: Side[], draw: typeof drawArm) =>
+  const drawSides = (sides: Side[], draw: typeof drawArm): string =>
     sides.map((side) => draw(skeleton, side, appearance)).join('');
   const { arms } = skeleton;
   const rearSides = SIDES.filter((side) => arms[side].isBehindTorso);

@@ -1,17 +1,11 @@
+import { getBearing } from '../geometry';
 import type { Point } from '../graphic';
-import { getShadeColour } from '../palette';
-
+import { getShadeColour, type Tone } from '../palette';
 import { drawCircle } from '../svg/shapes';
 import type { Appearance } from './appearance';
 import { getLayer } from './artLayers';
-import { applyTones, GLOVE_TONE, PLACEHOLDERS, TROUSERS_TONE, type Tone } from './colours';
-import {
-  createFrame,
-  getBearing,
-  interpolatePoints,
-  transformMarkup,
-  transformPoint,
-} from './frame';
+import { applyTones, GLOVE_TONE, PLACEHOLDERS, TROUSERS_TONE } from './colours';
+import { createFrame, interpolatePoints, transformMarkup, transformPoint } from './frame';
 import { drawDistalSegment, drawLimb, interpolateSections, type Section } from './limbShapes';
 import { SIDES, type Side, type Skeleton } from './skeleton';
 
@@ -34,7 +28,10 @@ function createSections(
   radii: Triple<number>,
   scale: number,
 ): Triple<Section> {
-  const createSection = (index: 0 | 1 | 2) => ({ ...joints[index], radius: radii[index] * scale });
+  const createSection = (index: 0 | 1 | 2): Section => ({
+    ...joints[index],
+    radius: radii[index] * scale,
+  });
   return [createSection(0), createSection(1), createSection(2)];
 }
 

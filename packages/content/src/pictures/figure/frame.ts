@@ -37,8 +37,3 @@ export function mirrorPoint({ x, y }: Point): Point {
 export function interpolatePoints(start: Point, end: Point, ratio: number): Point {
   return { x: start.x + (end.x - start.x) * ratio, y: start.y + (end.y - start.y) * ratio };
 }
-
-/** Returns the direction from `start` to `end` in degrees, clockwise from 12 o'clock. */
-export function getBearing(start: Point, end: Point): number {
-  return (Math.atan2(end.x - start.x, start.y - end.y) * 180) / Math.PI;
-}

@@ -1,8 +1,8 @@
-import sharp from 'sharp';
+import sharp, { type OutputInfo } from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { getBottom, getCentre, insetBox } from '../geometry';
 import type { Graphic } from '../graphic';
-import { getByName } from '../nameLookup';
+import { getByName } from '../../nameLookup';
 import { SKIN_TONES } from '../palette';
 import { GLOVE_TONE, PLACEHOLDERS } from './colours';
 import { FIGURE_OPTION_VALUES, FIGURE_ROLES, renderFigure } from './index';
@@ -23,7 +23,7 @@ function measureAnchorDistance(
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
-async function measurePaintedSize({ markup, bounds }: Graphic) {
+async function measurePaintedSize({ markup, bounds }: Graphic): Promise<OutputInfo> {
   const { x, y, width, height } = insetBox(bounds, -20);
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${x} ${y} ${width} ${height}">${markup}</svg>`;
   const { info } = await sharp(Buffer.from(svg)).trim().toBuffer({ resolveWithObject: true });
@@ -116,7 +116,8 @@ describe('anchors', () => {
   });
 
   it('names sides anatomically in the front and back views', () => {
-    const getOffset = (pose: string) => renderPatient({ pose }).anchors['left-knee']?.x;
+    const getOffset = (pose: string): number | undefined =>
+      renderPatient({ pose }).anchors['left-knee']?.x;
     expect(getOffset('stand')).toBeGreaterThan(0);
     expect(getOffset('stand-back')).toBeLessThan(0);
   });

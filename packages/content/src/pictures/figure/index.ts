@@ -1,6 +1,6 @@
 import { flipGraphic } from '../geometry';
 import type { Graphic } from '../graphic';
-import { getByName } from '../nameLookup';
+import { getByName } from '../../nameLookup';
 import { WHITE } from '../palette';
 import { clipMarkup, drawRect } from '../svg/shapes';
 import { getBodyAnchors } from './anchors';

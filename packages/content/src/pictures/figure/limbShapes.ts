@@ -1,9 +1,9 @@
-import { getPolarPoint } from '../geometry';
+import { getBearing, getPolarPoint } from '../geometry';
 import type { Point } from '../graphic';
-import { createElement, formatNumbers } from '../svg/markup';
-import { drawCircle } from '../svg/shapes';
-import type { Tone } from './colours';
-import { getBearing, interpolatePoints } from './frame';
+import type { Tone } from '../palette';
+import { createElement } from '../svg/markup';
+import { drawCircle, formatPathData } from '../svg/shapes';
+import { interpolatePoints } from './frame';
 
 /** A cross-section of a limb. */
 export interface Section extends Point {
@@ -26,8 +26,7 @@ function drawSegment(start: Section, end: Section, fill: string): string {
     getPolarPoint(end, -end.radius, normal),
     getPolarPoint(start, -start.radius, normal),
   ];
-  const d = `M${corners.map(({ x, y }) => formatNumbers`${x} ${y}`).join('L')}Z`;
-  return createElement('path', { d, fill });
+  return createElement('path', { d: `${formatPathData(corners)}Z`, fill });
 }
 
 function drawSegments(sections: readonly Section[], fill: string): string {

@@ -1,4 +1,4 @@
-import { assertKnownName, getByName } from '../nameLookup';
+import { assertKnownName, getByName } from '../../nameLookup';
 import { SKIN_TONES } from '../palette';
 import { listFigureArt } from './artLayers';
 import { CLOTHING_TONES, HAIR_TONES, SKIN_TINTS } from './colours';

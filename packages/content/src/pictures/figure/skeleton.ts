@@ -1,8 +1,8 @@
-import { getPolarPoint } from '../geometry';
+import { getBearing, getPolarPoint } from '../geometry';
 import type { Point } from '../graphic';
 import type { Appearance } from './appearance';
 import type { ArmSpec, Gesture, LegSpec, Pose, View } from './data';
-import { createFrame, getBearing, transformPoint, type Frame } from './frame';
+import { createFrame, transformPoint, type Frame } from './frame';
 
 /** The figure's own side: `right` is at negative x in the front view and nearer in the side view. */
 export type Side = 'right' | 'left';
@@ -20,7 +20,7 @@ export interface Arm {
   isOverHead: boolean;
 }
 
-export interface Leg {
+interface Leg {
   hip: Point;
   knee: Point;
   ankle: Point;
@@ -65,7 +65,7 @@ const BUILD_SCALES: Record<string, number> = { thin: 0.8, heavy: 1.22 };
 /** Additional spread of the arms that keeps a large abdomen visible. */
 const ARM_SPREADS: Record<string, number> = { heavy: 1.35, pregnant: 1.25 };
 
-function getJoints(view: View) {
+function getJoints(view: View): typeof FRONT_JOINTS {
   return view === 'side' ? SIDE_JOINTS : FRONT_JOINTS;
 }
 
@@ -159,7 +159,7 @@ function buildLeg({ knee, ankle, foot }: LegSpec, side: Side, { view, torso }: T
 export function buildSkeleton(pose: Pose, gesture: Gesture, appearance: Appearance): Skeleton {
   const trunk = buildTrunk(pose, gesture.tilt, appearance);
   const widthScale = trunk.limbScale * (ARM_SPREADS[appearance.build] ?? 1);
-  const resolveArm = (side: Side) => {
+  const resolveArm = (side: Side): Arm => {
     const gestureArm = gesture[side];
     return buildArm(
       gestureArm ? convertGestureArm(gestureArm, side, trunk) : fitPoseArm(pose, side, widthScale),

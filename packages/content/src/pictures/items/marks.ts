@@ -12,7 +12,7 @@ import {
   moveGraphic,
 } from '../geometry';
 import type { Box, Graphic, Point } from '../graphic';
-import { getByName } from '../nameLookup';
+import { getByName } from '../../nameLookup';
 import { replaceColours } from '../palette';
 import { getNumberAttribute } from '../svg/dom';
 import { createElement, joinLayers, MASK_REGION } from '../svg/markup';

@@ -7,7 +7,7 @@ import {
   getCentre,
   getLongSide,
 } from '../geometry';
-import { assertKnownName } from '../nameLookup';
+import { assertKnownName } from '../../nameLookup';
 import { replaceColours, WHITE } from '../palette';
 import type { ItemSpec, ModifierSpec } from '../parseSpec';
 import { createElement, joinLayers } from '../svg/markup';

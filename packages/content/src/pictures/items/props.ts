@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import { parseArtFile, type ArtFile } from '../artFiles';
 import { memoize } from '../memoize';
-import { getByName } from '../nameLookup';
+import { getByName } from '../../nameLookup';
 import { createSvgDocument } from '../svg/markup';
 
 interface Icon {

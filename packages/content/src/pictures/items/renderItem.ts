@@ -3,9 +3,9 @@ import { FIGURE_OPTION_VALUES, FIGURE_ROLES, renderFigure } from '../figure';
 import { flipGraphic, getAnchor } from '../geometry';
 import type { Graphic } from '../graphic';
 import { memoize } from '../memoize';
-import { assertKnownName, createUnknownNameError, getByName } from '../nameLookup';
+import { assertKnownName, createUnknownNameError, getByName } from '../../nameLookup';
 import { assertKnownOptions, filterOptions, parseOptionValues } from '../options';
-import { mixColours, replaceColours, replaceTone, SKIN_TONES, type SkinTone } from '../palette';
+import { mixColours, replaceColours, replaceTone, SKIN_TONES, type Tone } from '../palette';
 import type { ItemSpec } from '../parseSpec';
 import { createSeed, selectBySeed } from '../seed';
 import { createElement } from '../svg/markup';
@@ -20,7 +20,7 @@ import { listPropNames, loadProp } from './props';
 const TINT_RATIO = 0.6;
 
 /** Values that a spec leaves unspecified. */
-export interface Variation {
+interface Variation {
   /** Determines the appearance of a figure. */
   seed: number;
   /** Key of `SKIN_TONES`, for drawings and props. */
@@ -68,7 +68,7 @@ export const listItemNames = memoize(() => [
 function renderDrawing(spec: ItemSpec, variation: Variation, tint?: string): BaseGraphic {
   assertItemOptions(spec, ['skin']);
   const skinToneName = spec.options.skin ?? variation.skinToneName;
-  const skinTone = getByName<SkinTone>('skin value', skinToneName, SKIN_TONES);
+  const skinTone = getByName<Tone>('skin value', skinToneName, SKIN_TONES);
   const drawing = loadDrawingOrProp(spec.name, skinToneName);
   const part = spec.part ? drawing.parts[spec.part] : undefined;
   const partSize = measurePart(part);

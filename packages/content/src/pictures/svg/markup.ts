@@ -9,13 +9,16 @@ export const MASK_REGION = {
   height: 2000,
 };
 
-export function roundNumber(value: number): number {
+function roundNumber(value: number): number {
   return Math.round(value * 1000) / 1000;
 }
 
 /** Tagged template that rounds interpolated numbers, so output is equal on every platform. */
 export function formatNumbers(strings: TemplateStringsArray, ...values: number[]): string {
-  return String.raw(strings, ...values.map(roundNumber));
+  return values.reduce(
+    (text, value, index) => text + roundNumber(value) + strings[index + 1],
+    strings[0] ?? '',
+  );
 }
 
 export function createElement(tagName: string, attributes: Attributes, content = ''): string {

@@ -5,10 +5,12 @@ import type { Box } from '../graphic';
 import { memoize } from '../memoize';
 import { getNumberAttribute } from './dom';
 
-const measurePath = memoize((pathData: string): Box => {
+export function getPathBounds(pathData: string): Box {
   const [left, top, right, bottom] = svgPathBbox(pathData);
   return createBox(left, top, right - left, bottom - top);
-});
+}
+
+const measurePath = memoize(getPathBounds);
 
 /** Returns the untransformed bounding box of a shape element; undefined for other elements. */
 export function measureShape(element: Element): Box | undefined {

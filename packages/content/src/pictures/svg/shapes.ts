@@ -1,4 +1,4 @@
-import { getPolarPoint } from '../geometry';
+import { getBearing, getPolarPoint } from '../geometry';
 import type { Box, Point } from '../graphic';
 import { COLOURS, INK } from '../palette';
 import { createElement, formatNumbers, joinLayers, type Attributes } from './markup';
@@ -23,7 +23,7 @@ export function drawRing(centre: Point, radius: number, stroke: string, width: n
   return drawCircle(centre, radius, 'none', { stroke, 'stroke-width': width });
 }
 
-function formatPathData(points: readonly Point[]): string {
+export function formatPathData(points: readonly Point[]): string {
   return `M${points.map(({ x, y }) => formatNumbers`${x} ${y}`).join('L')}`;
 }
 
@@ -65,7 +65,7 @@ export function drawArrow(
   const shaftEnd = shaft.at(-1);
   if (!tip || !shaftEnd)
     throw new Error(`An arrow of width ${width} must be longer than its head.`);
-  const degrees = (Math.atan2(shaftEnd.x - tip.x, tip.y - shaftEnd.y) * 180) / Math.PI;
+  const degrees = getBearing(tip, shaftEnd);
   const corners = [-36, 36].map((offset) => getPolarPoint(tip, headLength, degrees + offset));
   return (
     drawLine([...shaft, getPolarPoint(tip, headLength * 0.7, degrees)], colour, width) +

@@ -58,7 +58,7 @@ export function plotFunction(
   }));
 }
 
-export function assertItemIndex(optionName: string, itemNumber: number, itemCount: number): void {
+export function assertItemNumber(optionName: string, itemNumber: number, itemCount: number): void {
   if (itemNumber > itemCount) {
     throw new Error(`Option ${optionName}=${itemNumber} exceeds the item count of ${itemCount}.`);
   }

@@ -21,7 +21,7 @@ import {
   drawText,
   sampleArc,
 } from '../svg/shapes';
-import { assertItemIndex, drawBadge, SIDE_SUBJECT_BOX } from './layoutHelpers';
+import { assertItemNumber, drawBadge, SIDE_SUBJECT_BOX } from './layoutHelpers';
 import { defineTemplate } from './template';
 
 export const change = defineTemplate({
@@ -60,7 +60,7 @@ export const choice = defineTemplate({
   options: { pick: defineInteger(0, 3) },
   examples: ['choice patient pill scalpel pick=1', 'choice doctor heart lungs stomach'],
   render: ([subject, ...alternatives], { pick }) => {
-    assertItemIndex('pick', pick, alternatives.length);
+    assertItemNumber('pick', pick, alternatives.length);
     const spacing = 228 / alternatives.length;
     const radius = spacing / 2 - 4;
     return [
@@ -158,7 +158,7 @@ export const steps = defineTemplate({
   examples: ['steps pill syringe scalpel pick=1'],
   isSamePerson: true,
   render: (items, { slope, pick }) => {
-    assertItemIndex('pick', pick, items.length);
+    assertItemNumber('pick', pick, items.length);
     return items.flatMap((item, index) => {
       const top = 158 - slope * (index / (items.length - 1) - 0.5) * 76;
       const step = getColumn(createBox(8, top, 304, 260 - top), index, items.length, 5);

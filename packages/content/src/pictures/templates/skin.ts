@@ -26,18 +26,17 @@ function drawEllipse(centre: Point, rx: number, ry: number, fill: string): strin
   });
 }
 
+function drawCavity(halfWidth: number, depth: Point, fill: string): string {
+  return clipMarkup(
+    drawEllipse(surface, halfWidth, depth.y - surface.y, fill),
+    drawRect(createBox(0, surface.y, 320, 240), WHITE),
+  );
+}
+
 const LESIONS: Record<string, (depth: Point, fill: string) => string> = {
   none: () => '',
-  crater: (depth, fill) =>
-    clipMarkup(
-      drawEllipse(surface, 68, depth.y - surface.y, fill),
-      drawRect(createBox(0, surface.y, 320, 240), WHITE),
-    ),
-  cut: (depth, fill) =>
-    clipMarkup(
-      drawEllipse(surface, 13, depth.y - surface.y, fill),
-      drawRect(createBox(0, surface.y, 320, 240), WHITE),
-    ),
+  crater: (depth, fill) => drawCavity(68, depth, fill),
+  cut: (depth, fill) => drawCavity(13, depth, fill),
   bump: (_depth, fill) =>
     clipMarkup(
       drawEllipse(surface, 56, 44, fill),

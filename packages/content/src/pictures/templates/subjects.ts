@@ -5,6 +5,7 @@ import {
   createCentredBox,
   fitGraphic,
   getAnchor,
+  getBearing,
   getCentre,
   getColumn,
   getPolarPoint,
@@ -17,12 +18,12 @@ import { defineChoice, defineInteger, makeOptional } from '../options';
 import { COLOURS, selectDiscColour, WHITE } from '../palette';
 import { createElement } from '../svg/markup';
 import { drawCircle, drawPolygon, drawRect, drawRing, drawText } from '../svg/shapes';
-import { assertItemIndex, getGridCell } from './layoutHelpers';
+import { assertItemNumber, getGridCell } from './layoutHelpers';
 import { defineTemplate } from './template';
 
 /** Draws the translucent triangle that joins `source` to the disc at `centre`. */
 function drawZoomCone(source: Point, centre: Point, radius: number): string {
-  const degrees = (Math.atan2(source.x - centre.x, centre.y - source.y) * 180) / Math.PI;
+  const degrees = getBearing(centre, source);
   const corners = [-62, 62].map((offset) => getPolarPoint(centre, radius - 2, degrees + offset));
   return drawPolygon([source, ...corners], WHITE, { opacity: 0.5 });
 }
@@ -125,7 +126,7 @@ export const grid = defineTemplate({
   options: { pick: defineInteger(0, 6) },
   examples: ['grid heart lungs liver kidney pick=2'],
   render: (items, { pick }) => {
-    assertItemIndex('pick', pick, items.length);
+    assertItemNumber('pick', pick, items.length);
     return items.map((item, index) => {
       const cell = getGridCell(insetBox(CARD, 12), index, items.length, 10);
       const isPicked = index + 1 === pick;
@@ -146,8 +147,8 @@ export const group = defineTemplate({
   examples: ['group nurse doctor patient clipboard'],
   render: (items) => {
     const figures = items.filter((item) => item.isFigure);
-    const topics = items.filter((item) => !item.isFigure);
-    const top = topics.length > 0 ? 98 : 30;
+    const discItems = items.filter((item) => !item.isFigure);
+    const top = discItems.length > 0 ? 98 : 30;
     const members = figures.map((figure, index) => ({
       markup: placeItem(
         figure,
@@ -155,15 +156,15 @@ export const group = defineTemplate({
       ),
       centreDistance: Math.abs(index - (figures.length - 1) / 2),
     }));
-    const topicRow = createCentredBox(
+    const discRow = createCentredBox(
       { x: getRight(CARD) / 2, y: 52 },
-      Math.min(304, topics.length * 98),
+      Math.min(304, discItems.length * 98),
       90,
     );
     return [
-      ...topics.map((topic, index) => {
-        const box = getColumn(topicRow, index, topics.length, 6);
-        return placeInDisc(topic, getCentre(box), Math.min(box.width, box.height) / 2);
+      ...discItems.map((item, index) => {
+        const box = getColumn(discRow, index, discItems.length, 6);
+        return placeInDisc(item, getCentre(box), Math.min(box.width, box.height) / 2);
       }),
       ...members.sort((a, b) => b.centreDistance - a.centreDistance).map(({ markup }) => markup),
     ];

@@ -31,7 +31,7 @@ import {
   sampleArc,
 } from '../svg/shapes';
 import {
-  assertItemIndex,
+  assertItemNumber,
   drawBadge,
   getGridCell,
   SIDE_SUBJECT_BOX,
@@ -64,7 +64,7 @@ export const timeline = defineTemplate({
   examples: ['timeline pill scalpel bed pick=1', 'timeline microbe patient(face=sick) text=14_d'],
   isSamePerson: true,
   render: (items, { pick, text }) => {
-    assertItemIndex('pick', pick, items.length);
+    assertItemNumber('pick', pick, items.length);
     const radius = Math.min(70, 152 / items.length - 3);
     const axisY = (text ? 118 : 130) + radius;
     return [
@@ -192,7 +192,7 @@ export const dose = defineTemplate({
   examples: ['dose pill doseCount=2', 'dose pill doseCount=4 missed=3', 'dose pill at=night'],
   render: ([medicine], { doseCount, at, missed }) => {
     const periods = at ? [at] : (PERIODS_BY_DOSE_COUNT[doseCount - 1] ?? []);
-    assertItemIndex('missed', missed, periods.length);
+    assertItemNumber('missed', missed, periods.length);
     return periods.flatMap(({ prop, fill }, index) => {
       const getPanel = periods.length === 4 ? getGridCell : getColumn;
       const panel = getPanel(insetBox(CARD, 16), index, periods.length, 8);

@@ -16,7 +16,7 @@ function getSine(time: number, cycleCount: number): number {
   return Math.sin(2 * Math.PI * cycleCount * time);
 }
 
-function sumOver(values: readonly number[], getTerm: (value: number) => number): number {
+function sumTerms(values: readonly number[], getTerm: (value: number) => number): number {
   return values.reduce((sum, value) => sum + getTerm(value), 0);
 }
 
@@ -37,8 +37,8 @@ function getEcgValue(
     0.16 * getGaussian(time, beat + 0.06, 0.017);
   return (
     ECG_BASELINE +
-    sumOver(beatTimes, getComplex) +
-    sumOver(pWaveTimes, (centre) => 0.1 * getGaussian(time, centre, 0.012))
+    sumTerms(beatTimes, getComplex) +
+    sumTerms(pWaveTimes, (centre) => 0.1 * getGaussian(time, centre, 0.012))
   );
 }
 
@@ -69,7 +69,7 @@ export const ECG_RHYTHMS: Record<string, (time: number, rate: number) => number>
   block: (time) => getEcgValue(time, [0.2, 0.76], [0.05, 0.15, 0.36, 0.47, 0.58, 0.69, 0.93]),
   'st-elevation': (time, rate) =>
     getSinusRhythm(time, rate) +
-    sumOver(
+    sumTerms(
       listBeatTimes(rate),
       (beat) =>
         0.36 * (getSigmoid(time, beat + 0.008, 0.002) - getSigmoid(time, beat + 0.085, 0.008)),
@@ -89,7 +89,7 @@ export const BREATHING_PATTERNS: Record<string, Waveform> = {
   periodic: (time) => 0.5 + 0.5 * Math.max(0, getSine(time, 1.5)) * getSine(time, 18),
   gasping: (time) =>
     0.15 +
-    sumOver([0.12, 0.48, 0.9], (centre) => (0.9 - 0.6 * centre) * getGaussian(time, centre, 0.02)),
+    sumTerms([0.12, 0.48, 0.9], (centre) => (0.9 - 0.6 * centre) * getGaussian(time, centre, 0.02)),
   irregular: (time) => 0.5 + 0.26 * getSine(time, 5) + 0.2 * getSine(time, 8.3),
 };
 
@@ -103,18 +103,18 @@ export const GRAPH_SHAPES: Record<string, Waveform> = {
   drop: (time) => 0.9 - 0.8 * getSigmoid(time, 0.5, 0.012),
   gradual: (time) => 0.06 + 0.8 * time ** 1.6,
   stepwise: (time) =>
-    0.08 + sumOver([0.22, 0.47, 0.72], (centre) => 0.27 * getSigmoid(time, centre, 0.004)),
+    0.08 + sumTerms([0.22, 0.47, 0.72], (centre) => 0.27 * getSigmoid(time, centre, 0.004)),
   taper: (time) =>
-    0.92 - sumOver([0.22, 0.47, 0.72], (centre) => 0.27 * getSigmoid(time, centre, 0.004)),
+    0.92 - sumTerms([0.22, 0.47, 0.72], (centre) => 0.27 * getSigmoid(time, centre, 0.004)),
   spike: (time) => 0.14 + 0.82 * getGaussian(time, 0.5, 0.06),
   episode: (time) => 0.08 + 0.75 * (getSigmoid(time, 0.32, 0.015) - getSigmoid(time, 0.64, 0.015)),
   peak: (time) => 0.08 + 0.85 * getGaussian(time, 0.46, 0.22),
   dip: (time) => 0.85 - 0.75 * getGaussian(time, 0.48, 0.16),
   intermittent: (time) => 0.08 + 0.72 * getSigmoid(-getSine(time, 3.45), 0.1, 0.04),
   occasional: (time) =>
-    0.08 + sumOver([0.2, 0.7], (centre) => 0.5 * getGaussian(time, centre, 0.03)),
+    0.08 + sumTerms([0.2, 0.7], (centre) => 0.5 * getGaussian(time, centre, 0.03)),
   waves: (time) =>
-    0.08 + sumOver([0.16, 0.44, 0.72], (centre) => 0.8 * getGaussian(time, centre, 0.07)),
+    0.08 + sumTerms([0.16, 0.44, 0.72], (centre) => 0.8 * getGaussian(time, centre, 0.07)),
   fluctuating: (time) =>
     0.5 +
     (0.27 * getSine(time, 4) + 0.18 * getSine(time, 6.5)) * (1 - getSigmoid(time, 0.84, 0.02)),
