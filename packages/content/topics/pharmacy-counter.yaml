@@ -55,7 +55,7 @@ terms:
     examples:
       - toColleague: Doctors prescribe the medicine and pharmacists [dispense] it.
       - toPatient: I'm sorry, but the pharmacy can't [dispense] this until your doctor has signed it.
-      - inNotes: According to pharmacy records, his inhaler was last [dispensed] in February.
+      - inNotes: Correct strength prescribed but wrong strength [dispensed] by the pharmacy; incident form completed.
     translations: { es: dispensar, pt: dispensar, fr: délivrer, de: abgeben, ru: отпускать лекарство, it: dispensare, tr: reçeteyi karşılamak, pl: wydawać lek, hi: पर्चे की दवा देना, ko: 조제하다, vi: cấp phát thuốc, id: menyiapkan dan menyerahkan obat, ar: يصرف الدواء }
     picture: scene dispense background=blue
 
@@ -152,7 +152,7 @@ terms:
     definition: Describes a medicine that by law cannot be sold without a doctor's or other prescriber's order.
     variants: [us: Rx only, abbreviation: POM]
     examples:
-      - toPatient: I can't sell you amoxicillin, because it's [prescription-only] in this country.
+      - toPatient: It's illegal to sell amoxicillin over the counter here, because it's [prescription-only].
       - fromPatient: Is it sold over the counter or is it [prescription-only]?
       - toPatient: You can buy the mild cream, but the strong one is [prescription-only], so see your GP.
     translations: { es: de venta con receta, pt: de venda sob prescrição, fr: uniquement sur ordonnance, de: verschreibungspflichtig, ru: рецептурный, it: con obbligo di ricetta, tr: reçeteye tabi, pl: tylko na receptę, hi: केवल पर्चे पर मिलने वाली, ko: 처방전이 필요한, vi: chỉ bán theo đơn, id: harus dengan resep dokter, ar: لا يُصرف إلا بوصفة }
@@ -216,8 +216,8 @@ terms:
     definition: To give one product in place of another.
     layTerm: swap
     examples:
-      - toColleague: We have no capsules; may I [substitute] tablets of the same strength?
-      - inNotes: Epilepsy controlled on this brand only; pharmacy must not [substitute] a generic.
+      - toColleague: We've run out, so may I [substitute] tablets for the capsules you prescribed?
+      - inNotes: Seizures returned after a generic was [substituted] for her usual brand.
       - fromPatient: Could you [substitute] something cheaper for this cream?
     translations: { es: sustituir, pt: substituir, fr: substituer, de: austauschen, ru: заменить, it: sostituire, tr: eşdeğerini vermek, pl: zastąpić, hi: बदले में दूसरी दवा देना, ko: 대체하다, vi: thay thế, id: mengganti, ar: يستبدل }
     picture: scene substitute background=purple
@@ -421,7 +421,7 @@ terms:
     layTerm: approval from your insurance
     examples:
       - toPatient: Your insurance won't pay for this drug until your doctor gets [prior authorisation].
-      - toColleague: The insurer has denied our [prior authorisation] request.
+      - toColleague: Her insurer requires [prior authorisation] before the first dose.
       - inNotes: First injection delayed while awaiting [prior authorisation] from her health plan.
     translations: { es: autorización previa, pt: autorização prévia, fr: accord préalable, de: Vorabgenehmigung, ru: предварительное согласование со страховой, it: autorizzazione preventiva, tr: ön onay, pl: uprzednia zgoda ubezpieczyciela, hi: बीमा की पूर्व स्वीकृति, ko: 사전 승인, vi: phê duyệt trước của bảo hiểm, id: persetujuan awal asuransi, ar: موافقة مسبقة }
     picture: scene prior-authorisation background=amber
