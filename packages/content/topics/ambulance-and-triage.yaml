@@ -66,7 +66,7 @@ terms:
     synonymIds: [paramedic]
     examples:
       - toColleague: Who's taking handover from the [ambulance crew]? They need to get back on the road.
-      - fromPatient: The [ambulance crew] carried me down the stairs.
+      - fromPatient: Both members of the [ambulance crew] carried me downstairs.
       - inNotes: Aspirin already given by the [ambulance crew] during the journey to hospital.
     translations: { es: personal de la ambulancia, pt: equipe da ambulância, fr: équipage de l'ambulance, de: Rettungswagenbesatzung, ru: бригада скорой помощи, it: equipaggio dell'ambulanza, tr: ambulans ekibi, pl: zespół ratownictwa medycznego, hi: एम्बुलेंस दल, ko: 구급대, vi: kíp xe cấp cứu, id: kru ambulans, ar: طاقم الإسعاف }
     picture: scene ambulance-crew background=blue
@@ -307,7 +307,7 @@ terms:
     examples:
       - toColleague: We'd barely got back to the station when we had another [call-out].
       - inNotes: Fourth ambulance [call-out] to this address in a month, all for falls.
-      - toColleague: Our crew attended nine [call-outs] last night.
+      - toColleague: That last [call-out] was a hoax.
     translations: { es: salida de emergencia, pt: chamado, fr: sortie d'intervention, de: Einsatz, ru: выезд на вызов, it: uscita di soccorso, tr: vakaya çıkış, pl: wyjazd do wezwania, hi: आपात बुलावा, ko: 출동, vi: lượt xuất xe cấp cứu, id: panggilan tugas darurat, ar: مهمة إسعافية }
     picture: scene call-out background=amber
 
@@ -387,7 +387,7 @@ terms:
     examples:
       - toColleague: A train has derailed, and the hospital has declared a [major incident].
       - toColleague: Off-duty staff get called in during a [major incident].
-      - toPatient: All routine surgery is cancelled, because dozens of people were hurt in a [major incident].
+      - toPatient: Your operation is postponed because we've activated our [major incident] plan after the explosion.
     translations: { es: incidente con múltiples víctimas, pt: incidente com múltiplas vítimas, fr: événement à victimes multiples, de: Großschadensereignis, ru: происшествие с массовыми пострадавшими, it: maxiemergenza, tr: kitlesel yaralanma olayı, pl: zdarzenie masowe, hi: बड़ा हादसा, ko: 다수 사상자 사고, vi: sự cố thương vong hàng loạt, id: insiden korban massal, ar: حادث متعدد الإصابات }
     picture: scene major-incident background=amber
 
@@ -411,6 +411,6 @@ terms:
     examples:
       - toColleague: We have a gunshot wound five minutes away, so activate the [trauma team].
       - toPatient: Lots of people will be waiting; they're the [trauma team], here to check all your injuries.
-      - inNotes: The hospital's full [trauma team] received the injured cyclist.
+      - toColleague: Who is leading the [trauma team] in resus tonight?
     translations: { es: equipo de trauma, pt: equipe de trauma, fr: équipe de déchocage, de: Schockraumteam, ru: противошоковая бригада, it: équipe per il trauma, tr: travma ekibi, pl: zespół urazowy, hi: ट्रॉमा टीम, ko: 외상팀, vi: kíp cấp cứu chấn thương, id: tim trauma, ar: فريق الإصابات }
     picture: scene trauma-team
