@@ -157,7 +157,7 @@ terms:
     variants: [us: crib]
     examples:
       - toPatient: Always put her to sleep on her back, in her own [cot].
-      - fromPatient: Could you wheel his [cot] closer to my bed?
+      - toPatient: Keep pillows and soft toys out of his [cot].
       - inNotes: Now keeping warm unaided, so moved from the incubator to an open [cot].
     translations: { es: cuna, pt: berço, fr: berceau, de: Babybett, ru: детская кроватка, it: culla, tr: bebek yatağı, pl: łóżeczko, hi: पालना, ko: 아기 침대, vi: nôi, id: boks bayi, ar: سرير الرضيع }
     picture: cot background=blue
@@ -288,7 +288,7 @@ terms:
     definition: A clear, closed, heated bed for a baby who is very small or ill.
     examples:
       - toPatient: You can touch your baby through the little round doors of the [incubator].
-      - toColleague: Please warm up an [incubator] for the premature baby.
+      - toColleague: Close the [incubator] portholes to keep her warm.
       - inNotes: Born at 26 weeks; nursed in a closed [incubator] with 80% humidity.
     translations: { es: incubadora, pt: incubadora, fr: couveuse, de: Inkubator, ru: кувез, it: incubatrice, tr: kuvöz, pl: inkubator, hi: इनक्यूबेटर, ko: 인큐베이터, vi: lồng ấp, id: inkubator, ar: حاضنة }
     picture: incubator background=amber
@@ -434,7 +434,7 @@ terms:
     examples:
       - toPatient: Offer both breasts first, then give a small [top-up feed] if she's still hungry.
       - inNotes: Breastfed for ten minutes, followed by a 20 mL [top-up feed] by cup.
-      - fromPatient: Will giving [top-up feeds] reduce my milk supply?
+      - fromPatient: Does he need a [top-up feed] after every breastfeed?
     translations: { es: suplemento de leche, pt: complemento de leite, fr: complément de lait, de: Zufütterung, ru: докорм, it: aggiunta di latte, tr: takviye beslenme, pl: dokarmianie, hi: ऊपर का पूरक दूध, ko: 보충 수유, vi: cữ bú dặm, id: susu tambahan, ar: رضعة تكميلية }
     picture: scene top-up-feed background=green
 
