@@ -205,7 +205,7 @@ terms:
     examples:
       - inNotes: Sensation lost in a glove-and-stocking pattern, consistent with diabetic [peripheral neuropathy].
       - toPatient: This chemotherapy can damage the nerves in your fingers and toes, causing [peripheral neuropathy].
-      - fromPatient: My feet are numb because of [peripheral neuropathy].
+      - fromPatient: Diabetes has given me [peripheral neuropathy] in both feet.
     translations: { es: neuropatía periférica, pt: neuropatia periférica, fr: neuropathie périphérique, de: periphere Neuropathie, ru: периферическая нейропатия, it: neuropatia periferica, tr: periferik nöropati, pl: neuropatia obwodowa, hi: परिधीय न्यूरोपैथी, ko: 말초 신경병증, vi: bệnh thần kinh ngoại biên, id: neuropati perifer, ar: اعتلال الأعصاب المحيطية }
     picture: scene peripheral-neuropathy background=blue
 
@@ -402,7 +402,7 @@ terms:
     synonymIds: [paralysis]
     examples:
       - inNotes: Complete [paraplegia] since T10 cord injury; no leg movement, full power in both arms.
-      - toPatient: Paralysis of both legs is called [paraplegia].
+      - toColleague: His spinal injury left him with [paraplegia].
       - toColleague: With his [paraplegia], he can't feel anything below the waist, so check his heels and sacrum.
     translations: { es: paraplejia, pt: paraplegia, fr: paraplégie, de: Paraplegie, ru: параплегия, it: paraplegia, tr: parapleji, pl: porażenie kończyn dolnych, hi: निचले शरीर का लकवा, ko: 하반신 마비, vi: liệt hai chi dưới, id: kelumpuhan kedua tungkai, ar: شلل نصفي سفلي }
     picture: scene paraplegia background=blue
