@@ -57,7 +57,7 @@ terms:
     variants: [abbreviation: CKD]
     examples:
       - inNotes: Stage 3 [chronic kidney disease]; eGFR steady at around 45 for five years.
-      - toPatient: Mild, stable [chronic kidney disease] just needs yearly checks.
+      - toPatient: Your [chronic kidney disease] is only at stage two.
       - toColleague: Her creatinine has been this high since 2021, so it's just her [chronic kidney disease].
     translations: { es: enfermedad renal crónica, pt: doença renal crônica, fr: maladie rénale chronique, de: chronische Nierenkrankheit, ru: хроническая болезнь почек, it: malattia renale cronica, tr: kronik böbrek hastalığı, pl: przewlekła choroba nerek, hi: गुर्दे की दीर्घकालिक बीमारी, ko: 만성 콩팥병, vi: bệnh thận mạn, id: penyakit ginjal kronis, ar: مرض الكلى المزمن }
     picture: scene chronic-kidney-disease background=green
@@ -109,7 +109,7 @@ terms:
     layTerm: bladder infection
     wordParts: [cyst-, -itis]
     examples:
-      - toPatient: "[Cystitis] means that your bladder is inflamed."
+      - toPatient: This is simple [cystitis], not a kidney infection.
       - fromPatient: I get [cystitis] after sex, and then I'm weeing every ten minutes and it stings.
       - inNotes: Dysuria and frequency without fever or loin pain; uncomplicated [cystitis].
     translations: { es: cistitis, pt: cistite, fr: cystite, de: Blasenentzündung, ru: цистит, it: cistite, tr: sistit, pl: zapalenie pęcherza, hi: मूत्राशय की सूजन, ko: 방광염, vi: viêm bàng quang, id: radang kandung kemih, ar: التهاب المثانة }
@@ -182,7 +182,7 @@ terms:
     examples:
       - inNotes: Poor stream and smoothly enlarged gland, with normal PSA; consistent with [benign prostatic hyperplasia].
       - toPatient: Your prostate has grown with age, but it's [benign prostatic hyperplasia], not cancer.
-      - toColleague: He takes tamsulosin for [benign prostatic hyperplasia].
+      - toColleague: His [benign prostatic hyperplasia] makes catheters hard to pass.
     translations: { es: hiperplasia benigna de próstata, pt: hiperplasia prostática benigna, fr: hypertrophie bénigne de la prostate, de: benigne Prostatahyperplasie, ru: доброкачественная гиперплазия простаты, it: iperplasia prostatica benigna, tr: iyi huylu prostat büyümesi, pl: łagodny rozrost prostaty, hi: प्रोस्टेट की सौम्य वृद्धि, ko: 전립선 비대증, vi: tăng sinh lành tính tuyến tiền liệt, id: pembesaran prostat jinak, ar: تضخم البروستاتا الحميد }
     picture: scene benign-prostatic-hyperplasia background=green
 
@@ -273,7 +273,7 @@ terms:
     wordParts: [hydr-, nephr-, -osis]
     examples:
       - toPatient: Urine is backing up and stretching your kidney, which is called [hydronephrosis].
-      - toColleague: The blocked ureter is causing severe left [hydronephrosis].
+      - toColleague: The ultrasound shows [hydronephrosis] above the blocked ureter.
       - inNotes: Chronic retention; ultrasound shows bilateral [hydronephrosis], with both renal pelvises dilated.
     translations: { es: hidronefrosis, pt: hidronefrose, fr: hydronéphrose, de: Harnstauungsniere, ru: гидронефроз, it: idronefrosi, tr: hidronefroz, pl: wodonercze, hi: पेशाब रुकने से गुर्दे का फूलना, ko: 수신증, vi: thận ứ nước, id: hidronefrosis, ar: استسقاء الكلية }
     picture: scene hydronephrosis background=green
@@ -377,7 +377,7 @@ terms:
     wordParts: [-itis]
     examples:
       - inNotes: Febrile with perineal pain; gland boggy and very tender rectally, indicating acute [prostatitis].
-      - toPatient: "[Prostatitis] means that your prostate is inflamed."
+      - toPatient: That painful, infected gland means you have [prostatitis].
       - fromPatient: My chronic [prostatitis] gives me an ache behind my testicles, and ejaculating hurts.
     translations: { es: prostatitis, pt: prostatite, fr: prostatite, de: Prostatitis, ru: простатит, it: prostatite, tr: prostatit, pl: zapalenie prostaty, hi: प्रोस्टेट की सूजन, ko: 전립선염, vi: viêm tuyến tiền liệt, id: radang prostat, ar: التهاب البروستاتا }
     picture: prostate+inflamed@gland
