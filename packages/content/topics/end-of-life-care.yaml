@@ -29,7 +29,7 @@ terms:
     examples:
       - toColleague: Don't start compressions; she has a valid [do not resuscitate] order.
       - toPatient: A [do not resuscitate] decision only covers CPR, so all your other treatment carries on.
-      - fromPatient: Dad already has a [do not resuscitate] form.
+      - fromPatient: Does [do not resuscitate] mean no chest compressions?
     translations: { es: no reanimar, pt: não reanimar, fr: ne pas réanimer, de: keine Wiederbelebung, ru: не реанимировать, it: non rianimare, tr: canlandırma uygulanmayacak, pl: nie reanimować, hi: सीपीआर न देने का निर्देश, ko: 심폐소생술 금지, vi: không hồi sức tim phổi, id: jangan diresusitasi, ar: عدم الإنعاش }
     picture: scene do-not-resuscitate background=purple
 
@@ -59,6 +59,19 @@ terms:
       - toPatient: A [hospice] is smaller and quieter than a hospital, and its staff specialise in end-of-life care.
     translations: { es: centro de cuidados paliativos, pt: casa de cuidados paliativos, fr: maison de soins palliatifs, de: Hospiz, ru: хоспис, it: centro residenziale di cure palliative, tr: hospis, pl: hospicjum, hi: हॉस्पिस, ko: 호스피스, vi: cơ sở chăm sóc cuối đời, id: hospis, ar: دار الرعاية التلطيفية }
     picture: hospice background=green
+
+  - id: die
+    term: die
+    ipa: ˈdaɪ
+    partOfSpeech: verb
+    definition: To stop living; the plain word that leaves no room for misunderstanding.
+    synonymIds: [pass-away, slip-away]
+    examples:
+      - fromPatient: "Tell me honestly, doctor: am I going to [die]?"
+      - toPatient: I'm so sorry; your husband [died] a few minutes ago.
+      - inNotes: Father [died] of a heart attack aged 52; mother alive and well.
+    translations: { es: morir, pt: morrer, fr: mourir, de: sterben, ru: умереть, it: morire, tr: ölmek, pl: umrzeć, hi: मरना, ko: 사망하다, vi: chết, id: meninggal, ar: يموت }
+    picture: ecg wilted-flower rhythm=arrest organ=none
 
   - id: pass-away
     term: pass away
@@ -238,7 +251,7 @@ terms:
     definition: The formal word for dead, used in records.
     layTerm: has died
     examples:
-      - inNotes: Mother alive and well; father [deceased] at 58, from a heart attack.
+      - inNotes: Belongings of the [deceased] patient listed and handed to his daughter.
       - toPatient: Are your parents still living or are they [deceased]?
       - toColleague: Mark her record as [deceased], so her husband doesn't get any more appointment letters.
     translations: { es: fallecido, pt: falecido, fr: décédé, de: verstorben, ru: умерший, it: deceduto, tr: vefat etmiş, pl: zmarły, hi: मृत, ko: 사망한, vi: đã mất, id: sudah meninggal, ar: متوفى }
@@ -329,7 +342,7 @@ terms:
     definition: What a person wants in matters of faith, meaning and inner calm.
     examples:
       - toPatient: Do you have any religious or [spiritual needs]?
-      - inNotes: Asked about [spiritual needs]; would like an imam to visit and his bed to face Mecca.
+      - inNotes: Chaplain visited to assess [spiritual needs]; finds comfort in daily prayer.
       - toColleague: She isn't religious, but she still has [spiritual needs], like finding meaning in her life.
     translations: { es: necesidades espirituales, pt: necessidades espirituais, fr: besoins spirituels, de: spirituelle Bedürfnisse, ru: духовные потребности, it: bisogni spirituali, tr: manevi ihtiyaçlar, pl: potrzeby duchowe, hi: आध्यात्मिक ज़रूरतें, ko: 영적 요구, vi: nhu cầu tâm linh, id: kebutuhan spiritual, ar: الاحتياجات الروحية }
     picture: scene spiritual-needs background=amber
@@ -448,16 +461,3 @@ terms:
       - toColleague: Tell the [funeral director] about his pacemaker before cremation.
     translations: { es: agente funerario, pt: agente funerário, fr: entrepreneur de pompes funèbres, de: Bestatter, ru: ритуальный агент, it: impresario funebre, tr: cenaze hizmetleri görevlisi, pl: przedsiębiorca pogrzebowy, hi: अंत्येष्टि प्रबंधक, ko: 장례지도사, vi: người tổ chức tang lễ, id: pengurus pemakaman, ar: متعهد الجنازات }
     picture: scene funeral-director background=blue
-
-  - id: die
-    term: die
-    ipa: ˈdaɪ
-    partOfSpeech: verb
-    definition: To stop living; the plain word that leaves no room for misunderstanding.
-    synonymIds: [pass-away, slip-away]
-    examples:
-      - fromPatient: "Tell me honestly, doctor: am I going to [die]?"
-      - toPatient: I'm so sorry; your husband [died] a few minutes ago.
-      - inNotes: Father [died] of a heart attack aged 52; mother alive and well.
-    translations: { es: morir, pt: morrer, fr: mourir, de: sterben, ru: умереть, it: morire, tr: ölmek, pl: umrzeć, hi: मरना, ko: 사망하다, vi: chết, id: meninggal, ar: يموت }
-    picture: ecg wilted-flower rhythm=arrest organ=none
