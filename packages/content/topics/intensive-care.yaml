@@ -280,7 +280,7 @@ terms:
     layTerm: blood supply
     synonymIds: [circulation]
     examples:
-      - toColleague: Cold, mottled legs are a sign of poor [perfusion].
+      - toColleague: Mottled skin is a sign of poor tissue [perfusion].
       - inNotes: Peripheral [perfusion] better after fluids; hands warm and capillary refill two seconds.
       - toColleague: We're keeping his pressure high to maintain cerebral [perfusion], so his brain gets enough blood.
     translations: { es: perfusión tisular, pt: perfusão, fr: perfusion tissulaire, de: Durchblutung, ru: перфузия, it: perfusione, tr: perfüzyon, pl: perfuzja, hi: ऊतकों में रक्त प्रवाह, ko: 조직 관류, vi: tưới máu, id: perfusi, ar: تروية }
@@ -351,7 +351,7 @@ terms:
     wordParts: [multi-]
     examples:
       - toPatient: Her lungs, kidneys and liver are all shutting down; this is [multi-organ failure].
-      - inNotes: Now ventilated, on dialysis and needing two vasopressors for worsening [multi-organ failure].
+      - inNotes: Heatstroke complicated by [multi-organ failure]; now ventilated, jaundiced and on dialysis.
       - toColleague: With three systems affected, he's now in [multi-organ failure].
     translations: { es: fallo multiorgánico, pt: falência de múltiplos órgãos, fr: défaillance multiviscérale, de: Multiorganversagen, ru: полиорганная недостаточность, it: insufficienza multiorgano, tr: çoklu organ yetmezliği, pl: niewydolność wielonarządowa, hi: बहु-अंग विफलता, ko: 다발성 장기 부전, vi: suy đa tạng, id: gagal multiorgan, ar: فشل متعدد الأعضاء }
     picture: grid lungs+cross heart+cross kidney+cross liver+cross
