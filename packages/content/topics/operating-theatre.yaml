@@ -28,7 +28,7 @@ terms:
     synonymIds: [cut]
     examples:
       - toPatient: The surgeon will make a small [incision] below your navel.
-      - inNotes: Abdomen entered through a 15 cm midline [incision].
+      - inNotes: Transverse 5 cm [incision] made in a skin crease of the neck.
       - toColleague: I can't reach the appendix, so pass the knife and I'll extend the [incision].
     translations: { es: incisión, pt: incisão, fr: incision, de: Schnitt, ru: разрез, it: incisione, tr: kesi, pl: nacięcie, hi: चीरा, ko: 절개, vi: đường rạch, id: sayatan, ar: شق جراحي }
     picture: scene incision background=blue
@@ -106,7 +106,7 @@ terms:
     wordParts: [lapar-, -otomy]
     synonymIds: [open-surgery]
     examples:
-      - toColleague: His perforated bowel needs an emergency [laparotomy].
+      - toColleague: Keyhole surgery failed, so we converted to a [laparotomy].
       - toPatient: In a [laparotomy], we open your tummy with one long cut to find the problem.
       - inNotes: Long midline abdominal scar from exploratory [laparotomy] after a stabbing in 2016.
     translations: { es: laparotomía, pt: laparotomia, fr: laparotomie, de: Laparotomie, ru: лапаротомия, it: laparotomia, tr: laparotomi, pl: laparotomia, hi: पेट खोलकर ऑपरेशन, ko: 개복술, vi: mở bụng, id: laparotomi, ar: فتح البطن }
@@ -208,7 +208,7 @@ terms:
     wordParts: [therm-]
     examples:
       - toColleague: That burning smell is just the [diathermy].
-      - inNotes: Small bleeding points coagulated with bipolar [diathermy].
+      - inNotes: "[Diathermy] plate applied to right thigh; no burn seen on removal."
       - toColleague: He has a pacemaker, and the current from monopolar [diathermy] could interfere with it.
     translations: { es: electrobisturí, pt: eletrocautério, fr: bistouri électrique, de: Elektrokoagulation, ru: электрокоагуляция, it: elettrobisturi, tr: elektrokoter, pl: diatermia chirurgiczna, hi: डायाथर्मी, ko: 전기 소작, vi: đốt điện, id: kauter listrik, ar: الكي الكهربائي }
     picture: scene diathermy background=green
