@@ -65,7 +65,7 @@ terms:
     variants: [fullForm: dental calculus]
     examples:
       - toPatient: Plaque that isn't removed hardens into [tartar].
-      - fromPatient: The hygienist spent ages scraping the [tartar] from behind my bottom teeth.
+      - fromPatient: The hygienist spent ages chipping the rock-hard [tartar] from behind my bottom teeth.
       - toColleague: This [tartar] is like cement, so pass me the ultrasonic scaler.
     translations: { es: sarro, pt: tártaro, fr: tartre, de: Zahnstein, ru: зубной камень, it: tartaro, tr: diş taşı, pl: kamień nazębny, hi: दाँतों की पथरी, ko: 치석, vi: cao răng, id: karang gigi, ar: جير الأسنان }
     picture: scene tartar background=purple
