@@ -167,7 +167,7 @@ terms:
     examples:
       - toPatient: A [bridge] fills the gap by attaching a false tooth to the teeth on either side.
       - inNotes: Three-unit [bridge] cemented from canine to second premolar, replacing the missing tooth between them.
-      - fromPatient: Food gets trapped under the middle of my [bridge].
+      - fromPatient: I'd prefer a fixed [bridge] to a removable denture.
     translations: { es: puente dental, pt: ponte fixa, fr: bridge dentaire, de: Brücke, ru: мостовидный протез, it: ponte, tr: köprü, pl: most protetyczny, hi: डेंटल ब्रिज, ko: 브리지, vi: cầu răng, id: jembatan gigi, ar: جسر الأسنان }
     picture: dental-bridge
 
@@ -247,7 +247,7 @@ terms:
     definition: A tiny wire with bristles, for cleaning the spaces between the teeth.
     wordParts: [inter-, dent-]
     examples:
-      - toPatient: Push the [interdental brush] gently through each gap.
+      - toPatient: Replace your [interdental brush] when the tiny bristles flatten.
       - fromPatient: The wire on my [interdental brush] keeps bending; do I need a smaller size?
       - inNotes: Spaces between molars too wide for floss; shown how to use an [interdental brush].
     translations: { es: cepillo interdental, pt: escova interdental, fr: brossette interdentaire, de: Interdentalbürste, ru: межзубный ёршик, it: scovolino, tr: ara yüz fırçası, pl: szczoteczka międzyzębowa, hi: इंटरडेंटल ब्रश, ko: 치간 칫솔, vi: bàn chải kẽ răng, id: sikat sela gigi, ar: فرشاة ما بين الأسنان }
@@ -314,7 +314,7 @@ terms:
     layTerm: gum shield
     examples:
       - toPatient: Always wear a [mouthguard] when you play rugby.
-      - fromPatient: I grind so hard in my sleep that I've chewed through my [mouthguard].
+      - fromPatient: I grind my teeth in my sleep; would a [mouthguard] protect them?
       - inNotes: Two incisors broken by a hockey stick; was not wearing a [mouthguard].
     translations: { es: protector bucal, pt: protetor bucal, fr: protège-dents, de: Zahnschutz, ru: защитная капа, it: paradenti, tr: diş koruyucu, pl: ochraniacz na zęby, hi: माउथगार्ड, ko: 마우스가드, vi: máng bảo vệ răng, id: pelindung gigi, ar: واقي الأسنان }
     picture: mouthguard boxing-glove
