@@ -16,7 +16,7 @@ terms:
     examples:
       - inNotes: Colicky central [abdominal] pain around the umbilicus since last night.
       - toPatient: For the [abdominal] examination, please lie flat and uncover your tummy.
-      - toPatient: Gentle sit-ups will strengthen your [abdominal] muscles.
+      - toPatient: A hernia bulges through your [abdominal] wall.
     translations: { es: abdominal, pt: abdominal, fr: abdominal, de: abdominell, ru: брюшной, it: addominale, tr: karınla ilgili, pl: brzuszny, hi: उदर संबंधी, ko: 복부의, vi: thuộc bụng, id: terkait perut, ar: بطني }
     picture: scene abdominal background=green
 
@@ -113,7 +113,7 @@ terms:
     definition: The long, wide part of the gut that takes water out of waste to form stool.
     layTerm: large bowel
     examples:
-      - toPatient: The [colon] is the main part of your large bowel.
+      - toPatient: The surgeon will remove part of your sigmoid [colon].
       - inNotes: Scope passed to the caecum; two polyps removed from the sigmoid [colon].
       - toColleague: The X-ray shows stool filling her ascending, transverse and descending [colon].
     translations: { es: colon, pt: cólon, fr: côlon, de: Dickdarm, ru: ободочная кишка, it: colon, tr: kolon, pl: okrężnica, hi: बड़ी आँत, ko: 결장, vi: đại tràng, id: usus besar, ar: القولون }
@@ -128,7 +128,7 @@ terms:
     synonymIds: [intestine, bowel, gut]
     examples:
       - toPatient: Most nutrients are absorbed in your [small bowel].
-      - toColleague: The duodenum, jejunum and ileum together make up the [small bowel].
+      - toColleague: There's a stricture in her ileum, but the rest of the [small bowel] looks healthy.
       - inNotes: Central dilated loops of [small bowel], with a collapsed colon; obstruction likely.
     translations: { es: intestino delgado, pt: intestino delgado, fr: intestin grêle, de: Dünndarm, ru: тонкая кишка, it: intestino tenue, tr: ince bağırsak, pl: jelito cienkie, hi: छोटी आँत, ko: 소장, vi: ruột non, id: usus halus, ar: الأمعاء الدقيقة }
     picture: bowel.small-bowel
@@ -355,7 +355,7 @@ terms:
     layTerm: private parts
     examples:
       - toPatient: Is the itching inside the vagina or outside, on the skin of the [vulva]?
-      - toPatient: The labia are part of the [vulva].
+      - toPatient: Wash your [vulva] gently, but never wash inside.
       - inNotes: Shiny white patches on the [vulva], around clitoris and labia; possible lichen sclerosus.
     translations: { es: vulva, pt: vulva, fr: vulve, de: Vulva, ru: вульва, it: vulva, tr: vulva, pl: srom, hi: भग, ko: 외음부, vi: âm hộ, id: vulva, ar: الفرج }
     picture: vulva
@@ -441,7 +441,7 @@ terms:
     definition: The short first part of the small bowel, just after the stomach.
     acceptedWarnings: { wrong-stress: "Both stress patterns are standard in US English; this one also matches UK usage." }
     examples:
-      - toPatient: Food leaving your stomach first enters the [duodenum].
+      - toPatient: The ulcer is in your [duodenum], just beyond the stomach.
       - inNotes: Scope passed through the pylorus; biopsies taken from the second part of the [duodenum].
       - toColleague: The [duodenum] curves like a C around the head of the pancreas.
     translations: { es: duodeno, pt: duodeno, fr: duodénum, de: Zwölffingerdarm, ru: двенадцатиперстная кишка, it: duodeno, tr: onikiparmak bağırsağı, pl: dwunastnica, hi: ग्रहणी, ko: 십이지장, vi: tá tràng, id: usus dua belas jari, ar: الاثنا عشر }
@@ -466,7 +466,7 @@ terms:
     definition: The sheet of muscles that holds up the bladder and bowel from below.
     examples:
       - toPatient: Daily [pelvic floor] exercises can reduce leaking.
-      - fromPatient: After three babies, my [pelvic floor] is so weak that I daren't sneeze.
+      - fromPatient: After three babies, my [pelvic floor] muscles are so weak that I daren't sneeze.
       - toPatient: Think of your [pelvic floor] as a hammock that supports your bladder, womb and bowel.
     translations: { es: suelo pélvico, pt: assoalho pélvico, fr: plancher pelvien, de: Beckenboden, ru: тазовое дно, it: pavimento pelvico, tr: pelvik taban, pl: dno miednicy, hi: श्रोणि तल, ko: 골반저, vi: sàn chậu, id: dasar panggul, ar: قاع الحوض }
     picture: pelvic-floor
