@@ -11,7 +11,7 @@ export const devSettingsSchema = z.object({
   catalog: z.enum(['normal', 'delay', '500', 'offline']),
   billing: z.enum(BILLING_OUTCOMES),
   notifications: z.enum(['allow', 'deny']),
-  storage: z.enum(['normal', 'full']),
+  storage: z.enum(['normal', 'full', 'unreadable']),
   dayOffset: z.coerce.number().int(),
 });
 

@@ -4,7 +4,7 @@ import { createLearnerData, getDailyLog } from '../src/domain/learnerData';
 import { hashText } from '../src/domain/hash';
 import { addDays, toLocalDate } from '../src/domain/localDate';
 import { createLearningCard, gradeCard } from '../src/domain/scheduler';
-import type { CatalogIndex } from '../src/types/catalog';
+import type { CatalogIndex, Term } from '../src/types/catalog';
 import type { CardProgress, DailyLog, LearnerChange, Settings } from '../src/types/learner';
 
 export const TEST_LEARNER_NAMES = [
@@ -17,6 +17,7 @@ export const TEST_LEARNER_NAMES = [
   'back-after-three-weeks',
   'premium',
   'everything-learned',
+  'longest-texts',
 ] as const;
 
 export type TestLearnerName = (typeof TEST_LEARNER_NAMES)[number];
@@ -26,6 +27,21 @@ interface History {
   studyDayCount: number;
   daysSinceStudy: number;
   isPremium?: boolean;
+  /** Replaces the intake order. */
+  selectTerms?: (terms: readonly Term[]) => Term[];
+}
+
+function selectLongestTerms(terms: readonly Term[]): Term[] {
+  const lengthGetters: ((term: Term) => number)[] = [
+    (term) => term.term.length,
+    (term) => Math.max(...term.term.split(/[ -]/).map((word) => word.length)),
+    (term) => Object.values(term.translations).join('').length,
+    (term) => [term.definition, term.layTerm, ...term.examples].join('').length,
+  ];
+  const longestTerms = lengthGetters.flatMap((getLength) =>
+    [...terms].sort((first, second) => getLength(second) - getLength(first)).slice(0, 2),
+  );
+  return [...new Set(longestTerms)];
 }
 
 const HISTORIES: Record<TestLearnerName, History> = {
@@ -43,6 +59,12 @@ const HISTORIES: Record<TestLearnerName, History> = {
     daysSinceStudy: 0,
     isPremium: true,
   },
+  'longest-texts': {
+    learnedCount: Infinity,
+    studyDayCount: 1,
+    daysSinceStudy: 8,
+    selectTerms: selectLongestTerms,
+  },
 };
 
 /** One review in this many is a lapse. */
@@ -59,10 +81,16 @@ export function createTestLearner(
   now: Date,
   settings: Partial<Settings>,
 ): LearnerChange {
-  const { learnedCount, studyDayCount, daysSinceStudy, isPremium = false } = HISTORIES[name];
+  const {
+    learnedCount,
+    studyDayCount,
+    daysSinceStudy,
+    isPremium = false,
+    selectTerms,
+  } = HISTORIES[name];
   const lastDate = addDays(toLocalDate(now), -daysSinceStudy);
   const firstStudyTime = dayjs(addDays(lastDate, 1 - studyDayCount));
-  const terms = catalog.terms.slice(0, learnedCount);
+  const terms = (selectTerms?.(catalog.terms) ?? catalog.terms).slice(0, learnedCount);
   const logs = new Map<string, DailyLog>();
 
   function logStudy(time: Date, counter: 'newLearned' | 'reviewsDone', minutes: number): void {

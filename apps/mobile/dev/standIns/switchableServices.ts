@@ -75,7 +75,11 @@ export function createSwitchableNotifications(notifications: Notifications): Not
 
 export function createSwitchableStorage(storage: KeyValueStorage): KeyValueStorage {
   return {
-    getAllKeys: () => storage.getAllKeys(),
+    async getAllKeys() {
+      if (getDevSettings().storage === 'unreadable')
+        throw new Error('SQLITE_IOERR: disk I/O error');
+      return storage.getAllKeys();
+    },
     multiGet: (keys) => storage.multiGet(keys),
     multiRemove: (keys) => storage.multiRemove(keys),
     async multiSet(rows) {

@@ -59,3 +59,53 @@ captureFlow(
     await captureScreen('home-in-progress-offline');
   },
 );
+
+captureFlow('longest cards', { learner: 'longest-texts' }, async ({ page, captureScreen }) => {
+  await page.getByTestId('start-session').click();
+  await page.getByTestId('know-term').click();
+  for (const cardNumber of [1, 2, 3, 4, 5, 6, 7]) {
+    await page.getByTestId('reveal-answer').click();
+    await captureScreen(`session-longest-${cardNumber}`);
+    await page.getByTestId('grade-good').click();
+  }
+  await finishSession(page, 'easy');
+  await captureScreen('session-summary-mixed-offer');
+});
+
+captureFlow(
+  'mixed cards',
+  { learner: 'premium', cardStyle: 'mixed' },
+  async ({ page, captureScreen }) => {
+    const remainingFronts = new Set([
+      'card-front-recall',
+      'card-front-listen',
+      'card-front-context',
+    ]);
+    await page.getByTestId('start-session').click();
+    await page.getByTestId('know-term').click();
+    while (remainingFronts.size > 0) {
+      await page.getByTestId('reveal-answer').click({ trial: true });
+      const testId = await page.getByTestId(/^card-front-/).getAttribute('data-testid');
+      if (testId && remainingFronts.delete(testId)) await captureScreen(testId);
+      await gradeCard(page, 'good');
+    }
+  },
+);
+
+captureFlow('keep going', { learner: 'first-day' }, async ({ page, captureScreen }) => {
+  await page.getByTestId('start-session').click();
+  for (let index = 0; index < 5; index += 1) await page.getByTestId('know-term').click();
+  await chooseDevOption(page, 'Store event', 'approve-yearly');
+  await captureScreen('session-summary-keep-going');
+});
+
+captureFlow('failures', { learner: 'first-day' }, async ({ page, captureScreen }) => {
+  // A session creates a UUID for its screen lock, so this makes the session screen throw.
+  await page.evaluate(() => Object.defineProperty(crypto, 'randomUUID', { value: undefined }));
+  await page.getByTestId('start-session').click();
+  await captureScreen('error-crash');
+  await chooseDevOption(page, 'Storage', 'unreadable');
+  await page.reload();
+  await page.getByRole('heading').waitFor();
+  await captureScreen('error-storage');
+});
