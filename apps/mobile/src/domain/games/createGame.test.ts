@@ -14,7 +14,7 @@ import { createGame, type Puzzle } from './createGame';
 import type { CrosswordPuzzle } from './crossword';
 import { startCrossword, typeLetter } from './crosswordState';
 import { selectMatchTile, startMatchRound } from './matchPairs';
-import { selectCells, startWordSearch } from './wordSearch';
+import { selectCells, startWordSearch } from './wordSearchState';
 
 const RUN_COUNT = 200;
 const catalog = indexCatalog(readBuiltCatalog());

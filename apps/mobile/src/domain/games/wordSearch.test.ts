@@ -1,5 +1,10 @@
 import { createTerm } from '../../../test/factories';
-import { revealWord, selectCells, snapToLine, startWordSearch } from './wordSearch';
+import { createSource, createTerms } from '../../../test/gameFactories';
+import { snapToLine } from './gridLines';
+import { getCellPosition } from './gridWords';
+import { createRandom } from './random';
+import { createWordSearchPuzzle, type WordSearchPuzzle } from './wordSearch';
+import { revealWord, selectCells, startWordSearch } from './wordSearchState';
 
 const SIZE = { rowCount: 4, columnCount: 4 };
 const term = createTerm('vein');
@@ -45,4 +50,40 @@ test('tapping the anchor again clears it', () => {
 
 test('a word found after its hint is assisted', () => {
   expect(selectCells(revealWord(INITIAL_STATE, 'vein'), 4, 7).answers[0]?.outcome).toBe('assisted');
+});
+
+describe('blocked words', () => {
+  function createPuzzles(...texts: string[]): WordSearchPuzzle[] {
+    return Array.from({ length: 30 }, (_, seed) =>
+      createWordSearchPuzzle({
+        ...createSource(createTerms(...texts)),
+        random: createRandom(String(seed)),
+      }),
+    );
+  }
+
+  /** Lists the text between each pair of border cells, which covers every line in all eight directions. */
+  function listLineTexts(puzzle: WordSearchPuzzle): string[] {
+    const borderIndexes = [...puzzle.letters.keys()].filter((cellIndex) => {
+      const { row, column } = getCellPosition(puzzle, cellIndex);
+      return row % (puzzle.rowCount - 1) === 0 || column % (puzzle.columnCount - 1) === 0;
+    });
+    return borderIndexes
+      .flatMap((startIndex) =>
+        borderIndexes.map((endIndex) => snapToLine(puzzle, startIndex, endIndex)),
+      )
+      .map((cellIndexes) => cellIndexes.map((cellIndex) => puzzle.letters[cellIndex]).join(''));
+  }
+
+  test('do not occur in filler drawn from their own letters', () => {
+    const lineTexts = createPuzzles('hits', 'this').flatMap(listLineTexts);
+
+    expect(lineTexts.filter((text) => text.includes('SHIT'))).toEqual([]);
+  });
+
+  test('inside an answer leave that answer intact', () => {
+    for (const puzzle of createPuzzles('assess')) {
+      expect(listLineTexts(puzzle)).toContainEqual(expect.stringContaining('ASSESS'));
+    }
+  });
 });

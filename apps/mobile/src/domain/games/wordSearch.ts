@@ -1,15 +1,9 @@
 import type { Term } from '../../types/catalog';
-import {
-  type CellPosition,
-  getCellPosition,
-  type GridSize,
-  type GridWord,
-  listGridWords,
-  type PositionedWord,
-} from './gridWords';
-import { getRandomIndex, type Random, shuffleItems } from './random';
-import { type GameAnswer, hasAnswer } from './scoring';
+import { listLineCells, WORD_STEPS } from './gridLines';
+import { type GridSize, type GridWord, listGridWords, type PositionedWord } from './gridWords';
+import { type Random, shuffleItems } from './random';
 import type { PuzzleSource } from './termSelection';
+import { fillEmptyCells } from './wordSearchFiller';
 
 const WORD_COUNT = 6;
 const CANDIDATE_WORD_COUNT = 12;
@@ -17,15 +11,6 @@ const ROW_COUNT = 10;
 /** A word longer than `ROW_COUNT` can only be horizontal, which is the easiest to find. */
 const PREFERRED_LONG_WORD_LIMIT = 1;
 const MINIMUM_COLUMN_COUNT = 10;
-const SNAP_ANGLE = Math.PI / 4;
-
-/** No word runs from right to left. */
-const WORD_STEPS: readonly CellPosition[] = [
-  { row: 0, column: 1 },
-  { row: 1, column: 0 },
-  { row: 1, column: 1 },
-  { row: -1, column: 1 },
-];
 
 export interface WordSearchPuzzle extends GridSize {
   gameType: 'wordsearch';
@@ -33,29 +18,6 @@ export interface WordSearchPuzzle extends GridSize {
   words: PositionedWord[];
   /** By cell index. */
   letters: string[];
-}
-
-/** Lists up to `length` cell indexes from `startIndex`, stopping at the edge of the grid. */
-function listLineCells(
-  size: GridSize,
-  startIndex: number,
-  step: CellPosition,
-  length: number,
-): number[] {
-  const cellIndexes: number[] = [];
-  let { row, column } = getCellPosition(size, startIndex);
-  while (
-    cellIndexes.length < length &&
-    row >= 0 &&
-    row < size.rowCount &&
-    column >= 0 &&
-    column < size.columnCount
-  ) {
-    cellIndexes.push(row * size.columnCount + column);
-    row += step.row;
-    column += step.column;
-  }
-  return cellIndexes;
 }
 
 function findFreeLine(
@@ -104,76 +66,6 @@ export function createWordSearchPuzzle(source: PuzzleSource): WordSearchPuzzle {
     );
     words.unshift({ ...word, cellIndexes });
   }
-  // Filler with the letter frequencies of the words does not stand out from them.
-  const fillerLetters = words.map((word) => word.letters).join('');
-  const letters = gridLetters.map(
-    (letter) => letter || fillerLetters.charAt(getRandomIndex(fillerLetters.length, random)),
-  );
+  const letters = fillEmptyCells(size, gridLetters, random);
   return { gameType: 'wordsearch', terms: words.map(({ term }) => term), ...size, words, letters };
-}
-
-/** Returns the cells of the horizontal, vertical or diagonal line from `startIndex` that ends nearest to `endIndex`. */
-export function snapToLine(size: GridSize, startIndex: number, endIndex: number): number[] {
-  const start = getCellPosition(size, startIndex);
-  const end = getCellPosition(size, endIndex);
-  const rowOffset = end.row - start.row;
-  const columnOffset = end.column - start.column;
-  const angle = Math.round(Math.atan2(rowOffset, columnOffset) / SNAP_ANGLE) * SNAP_ANGLE;
-  const step = { row: Math.round(Math.sin(angle)), column: Math.round(Math.cos(angle)) };
-  const stepCount =
-    (rowOffset * step.row + columnOffset * step.column) / (step.row ** 2 + step.column ** 2);
-  return listLineCells(size, startIndex, step, Math.round(stepCount) + 1);
-}
-
-export interface WordSearchState {
-  puzzle: WordSearchPuzzle;
-  /** The first of two tapped cells. */
-  anchorIndex?: number;
-  /** With the cells that were selected, since a word can occur in the grid more than once. */
-  foundWords: PositionedWord[];
-  hintedTermIds: string[];
-  missCount: number;
-  answers: GameAnswer[];
-}
-
-export function startWordSearch(puzzle: WordSearchPuzzle): WordSearchState {
-  return { puzzle, foundWords: [], hintedTermIds: [], missCount: 0, answers: [] };
-}
-
-function submitLine(state: WordSearchState, startIndex: number, endIndex: number): WordSearchState {
-  const { puzzle, answers } = state;
-  const cellIndexes = snapToLine(puzzle, startIndex, endIndex);
-  const selectedLetters = cellIndexes.map((cellIndex) => puzzle.letters[cellIndex]);
-  const spellings = [selectedLetters.join(''), [...selectedLetters].reverse().join('')];
-  const word = puzzle.words.find(
-    ({ term, letters }) => spellings.includes(letters) && !hasAnswer(answers, term.id),
-  );
-  if (!word) return { ...state, anchorIndex: undefined, missCount: state.missCount + 1 };
-
-  const termId = word.term.id;
-  const outcome = state.hintedTermIds.includes(termId) ? 'assisted' : 'correct';
-  return {
-    ...state,
-    anchorIndex: undefined,
-    foundWords: [...state.foundWords, { ...word, cellIndexes }],
-    answers: [...answers, { termId, outcome }],
-  };
-}
-
-/** Equal indexes are a tap, which sets the anchor, clears it, or ends the line that starts at it. */
-export function selectCells(
-  state: WordSearchState,
-  startIndex: number,
-  endIndex: number,
-): WordSearchState {
-  const { anchorIndex } = state;
-  if (startIndex !== endIndex) return submitLine(state, startIndex, endIndex);
-  if (anchorIndex === undefined) return { ...state, anchorIndex: endIndex };
-  return anchorIndex === endIndex
-    ? { ...state, anchorIndex: undefined }
-    : submitLine(state, anchorIndex, endIndex);
-}
-
-export function revealWord(state: WordSearchState, termId: string): WordSearchState {
-  return { ...state, hintedTermIds: [...state.hintedTermIds, termId] };
 }

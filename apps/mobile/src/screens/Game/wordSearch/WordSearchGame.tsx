@@ -7,12 +7,8 @@ import { Card, ListCard } from '../../../components/common/Card';
 import { SPACING } from '../../../constants/theme';
 import type { GridWord } from '../../../domain/games/gridWords';
 import { hasAnswer } from '../../../domain/games/scoring';
-import {
-  revealWord,
-  selectCells,
-  startWordSearch,
-  type WordSearchPuzzle,
-} from '../../../domain/games/wordSearch';
+import type { WordSearchPuzzle } from '../../../domain/games/wordSearch';
+import { revealWord, selectCells, startWordSearch } from '../../../domain/games/wordSearchState';
 import { useBottomPadding } from '../../../hooks/useBottomPadding';
 import { FeedbackMotion } from '../components/FeedbackMotion';
 import { GameFrame } from '../components/GameFrame';

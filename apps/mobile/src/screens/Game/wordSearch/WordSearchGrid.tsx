@@ -9,12 +9,10 @@ import { DirectionView } from '../../../components/common/DirectionView';
 import { SvgLabel } from '../../../components/games/SvgLabel';
 import { useServices } from '../../../context/AppContext';
 import { useTheme } from '../../../context/AppearanceContext';
+import { snapToLine } from '../../../domain/games/gridLines';
 import { getCellPosition } from '../../../domain/games/gridWords';
-import {
-  snapToLine,
-  type WordSearchPuzzle,
-  type WordSearchState,
-} from '../../../domain/games/wordSearch';
+import type { WordSearchPuzzle } from '../../../domain/games/wordSearch';
+import type { WordSearchState } from '../../../domain/games/wordSearchState';
 import { GridCellTarget } from '../components/GridCellTarget';
 import { getBandColor, getCellCenter, WordBand } from './WordBand';
 
