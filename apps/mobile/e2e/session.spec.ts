@@ -53,11 +53,13 @@ test('a swipe to the right grades the card', async ({ page }) => {
   for (const testId of ['start-session', 'know-term', 'reveal-answer'])
     await page.getByTestId(testId).click();
   await page.getByTestId('grade-good').click({ trial: true });
+  const gradedTerm = await page.getByTestId('card-term').innerText();
 
   await page.mouse.move(80, 680);
   await page.mouse.down();
   await page.mouse.move(300, 680, { steps: 12 });
   await page.mouse.up();
 
-  await expect(page.getByTestId('card-term')).toHaveText(['tachycardia']);
+  await expect(page.getByTestId('reveal-answer')).toBeVisible();
+  await expect(page.getByRole('heading', { name: gradedTerm, exact: true })).toBeHidden();
 });

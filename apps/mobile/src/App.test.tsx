@@ -1,7 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform, StyleSheet } from 'react-native';
 
-import { createDueCards, createLog, LIMIT_REACHED_LOG, TODAY, YESTERDAY } from '../test/factories';
+import {
+  createDueCards,
+  createLearnedCards,
+  createLog,
+  LIMIT_REACHED_LOG,
+  TODAY,
+  YESTERDAY,
+} from '../test/factories';
 import {
   advanceTime,
   completeOnboarding,
@@ -133,6 +140,23 @@ describe('Limit reached', () => {
     expect(screen.getByText('There is nothing to review right now.')).toBeOnTheScreen();
   });
 
+  test('closes at midnight', async () => {
+    await renderSession({ now: new Date(`${TODAY}T23:59:58`), logs: [LIMIT_REACHED_LOG] });
+    expect(screen.getByText('Limit reached')).toBeOnTheScreen();
+
+    await advanceTime(2000);
+
+    expect(screen.queryByText('Limit reached')).not.toBeOnTheScreen();
+  });
+
+  test('closes when the store reports a purchase', async () => {
+    const device = await renderSession({ logs: [LIMIT_REACHED_LOG] });
+
+    await triggerDeviceEvent(() => device.billing.setOwnedProduct('yearly'));
+
+    expect(screen.queryByText('Limit reached')).not.toBeOnTheScreen();
+  });
+
   test('offers reviews only when cards are due', async () => {
     await renderApp({ cards: createDueCards(1), logs: [LIMIT_REACHED_LOG] });
     await pressTestId('topic-row-symptoms');
@@ -141,6 +165,61 @@ describe('Limit reached', () => {
     await pressButton('Reviews only');
 
     expect(getCurrentTerm()).toBe('blood pressure');
+  });
+});
+
+describe('the second tap of a double tap', () => {
+  async function pressButtonsRapidly(...names: string[]): Promise<void> {
+    for (const name of names) {
+      fireEvent.press(screen.getByRole('button', { name }));
+      await advanceTime(100);
+    }
+  }
+
+  test('on Start session does not mark the first term as known', async () => {
+    const device = await renderApp();
+
+    await pressButtonsRapidly('Start session', 'I know this');
+
+    expect(device.readStoredLearner().cards.size).toBe(0);
+  });
+
+  test('on Study this topic does not skip the first introduction', async () => {
+    await renderApp();
+    await pressTestId('topic-row-symptoms');
+
+    await pressButtonsRapidly('Study this topic', 'Continue');
+
+    expect(getCurrentTerm()).toBe('cough');
+  });
+
+  test('on Reviews only does not reveal the first answer', async () => {
+    await renderApp({ cards: createDueCards(1), logs: [LIMIT_REACHED_LOG] });
+    await pressTestId('topic-row-symptoms');
+    await pressButton('Study this topic');
+
+    await pressButtonsRapidly('Reviews only', 'Show answer');
+
+    expect(screen.getByTestId('reveal-answer')).toBeOnTheScreen();
+  });
+
+  test('on Get Premium does not start a purchase', async () => {
+    const device = await renderSession({ logs: [LIMIT_REACHED_LOG] });
+
+    await pressButtonsRapidly('Get Premium', 'Continue');
+
+    expect(device.readStoredLearner().entitlement.premium).toBe(false);
+  });
+
+  test('on Done does not press the button of the previous screen', async () => {
+    await renderApp({ cards: createLearnedCards(7) });
+    await pressTestId('topic-row-vital-signs');
+    await pressButton('Study this topic');
+    await pressButton('I know this');
+
+    await pressButtonsRapidly('Done', 'Next topic');
+
+    expect(screen.getByText('Topic complete')).toBeOnTheScreen();
   });
 });
 

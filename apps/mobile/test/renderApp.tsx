@@ -13,7 +13,7 @@ export async function advanceTime(durationMs = TAP_GUARD_MS): Promise<void> {
 
 export async function launchApp(device: TestDevice): Promise<void> {
   render(<App services={device.services} />);
-  await advanceTime(0);
+  await advanceTime();
 }
 
 export async function renderApp(options: TestDeviceOptions = {}): Promise<TestDevice> {

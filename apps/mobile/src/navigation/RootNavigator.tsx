@@ -23,6 +23,7 @@ import { SessionScreen } from '../screens/Session/SessionScreen';
 import { TermDetailScreen } from '../screens/TermDetail/TermDetailScreen';
 import { TopicDetailScreen } from '../screens/TopicDetail/TopicDetailScreen';
 import type { RootStackParamList } from '../types/navigation';
+import { FocusTapGuard } from './FocusTapGuard';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -55,6 +56,7 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
+        screenLayout={({ children }) => <FocusTapGuard>{children}</FocusTapGuard>}
         screenOptions={{
           headerShown: false,
           freezeOnBlur: true,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,15 +9,23 @@ import { DirectionView } from '../../components/common/DirectionView';
 import { SheetPanel } from '../../components/common/SheetPanel';
 import { StateIllustration } from '../../components/common/StateIllustration';
 import { FREE_DAILY_NEW_TERM_LIMIT } from '../../constants/study';
+import { getNewTermAllowance } from '../../domain/dailyLimit';
 import { getStudyPlan } from '../../domain/session/studyPlan';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
-import { useStudyContext } from '../../hooks/useStudyContext';
+import { useStudyContext, useToday } from '../../hooks/useStudyContext';
 import type { RootScreenProps } from '../../types/navigation';
 
 export function LimitReachedScreen({ navigation }: RootScreenProps<'LimitReached'>): ReactElement {
   const { t } = useTranslation();
-  const { hasCards } = getStudyPlan(useStudyContext());
+  const context = useStudyContext();
+  const { hasCards } = getStudyPlan(context);
+  const hasAllowance = getNewTermAllowance(context.learner, useToday()) > 0;
   const isShortWindow = useIsShortWindow();
+
+  // The limit ends at midnight and when the store reports a purchase.
+  useEffect(() => {
+    if (hasAllowance) navigation.goBack();
+  }, [hasAllowance, navigation]);
 
   const footer = (
     <>

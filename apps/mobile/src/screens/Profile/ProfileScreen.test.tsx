@@ -108,6 +108,17 @@ describe('reminders', () => {
     expect(device.reminders[0]?.triggerAt).toEqual(new Date(`${TODAY}T20:00`));
   });
 
+  test('a tapped reminder closes an open sheet, which would cover Home', async () => {
+    const device = await renderProfile();
+    await pressTestId('setting-reminderTime');
+
+    await triggerDeviceEvent(device.tapNotification);
+
+    expect(
+      screen.queryByTestId('sheet-close', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
+  });
+
   test('switching off cancels the reminders', async () => {
     const device = await renderProfile({ settings: { remindersOn: true } });
 

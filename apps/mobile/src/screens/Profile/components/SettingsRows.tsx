@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
@@ -96,6 +97,10 @@ interface SheetRowProps extends RowProps {
 
 export function SheetRow({ renderSheet, ...rowProps }: SheetRowProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+
+  // A tab stays mounted after a notification opens Home, and its Modal would cover that screen.
+  useFocusEffect(useCallback(() => () => setIsOpen(false), []));
+
   return (
     <>
       <ButtonRow {...rowProps} onPress={() => setIsOpen(true)} />
