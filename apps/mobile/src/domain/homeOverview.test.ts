@@ -1,4 +1,5 @@
 import {
+  CATALOG,
   type ContextOptions,
   createContext,
   createDueCards,
@@ -39,4 +40,15 @@ test('a started topic comes before a finished one', () => {
   const { topics } = getHomeOverview(createContext({ cards: createLearnedCards(9) }));
 
   expect(topics.map(({ topic }) => topic.id)).toEqual(['symptoms', 'vital-signs']);
+});
+
+test('a topic without terms is not listed', () => {
+  const catalog = {
+    ...CATALOG,
+    terms: CATALOG.terms.filter(({ topicId }) => topicId === 'symptoms'),
+  };
+
+  const { topics } = getHomeOverview(createContext({ catalog }));
+
+  expect(topics.map(({ topic }) => topic.id)).toEqual(['symptoms']);
 });

@@ -1,7 +1,7 @@
 import { ROLES } from '../constants/study';
-import type { CatalogIndex, Topic } from '../types/catalog';
-import type { LearnerData, Settings } from '../types/learner';
-import { getTopicProgress, type TopicProgress } from './topicProgress';
+import type { Topic } from '../types/catalog';
+import type { Settings } from '../types/learner';
+import { isTopicFinished, type TopicProgress } from './topicProgress';
 
 const KNOWN_GROUPS = ['core', 'history', 'treatment', 'anatomy', 'ward', 'team'] as const;
 
@@ -19,20 +19,6 @@ export function isKnownGroup(group: string): group is (typeof KNOWN_GROUPS)[numb
 /** Formats the id of a group that has no translated name: "public-health" gives "Public health". */
 export function formatGroupId(group: string): string {
   return group.charAt(0).toUpperCase() + group.slice(1).replace(/[-_]/g, ' ');
-}
-
-export function isTopicFinished({ learnedCount, termCount }: TopicProgress): boolean {
-  return learnedCount === termCount;
-}
-
-/** Lists the topics that have terms, in intake order. */
-export function listTopicProgress(
-  catalog: CatalogIndex,
-  cards: LearnerData['cards'],
-): TopicProgress[] {
-  return catalog.topics
-    .map((topic) => getTopicProgress(catalog, cards, topic))
-    .filter(({ termCount }) => termCount > 0);
 }
 
 /** Lists the known groups in their fixed order, then any other group. Omits empty groups. */
@@ -65,15 +51,4 @@ export function listRecommendedTopics(
         countRoles(first) - countRoles(second) ||
         first.topic.order - second.topic.order,
     );
-}
-
-/** Returns the first unfinished topic after `currentTopic`, wrapping around to the start. */
-export function findNextTopic(
-  topics: readonly TopicProgress[],
-  currentTopic: Topic,
-): Topic | undefined {
-  const unfinishedTopics = topics
-    .filter((progress) => !isTopicFinished(progress))
-    .map(({ topic }) => topic);
-  return unfinishedTopics.find((topic) => topic.order > currentTopic.order) ?? unfinishedTopics[0];
 }

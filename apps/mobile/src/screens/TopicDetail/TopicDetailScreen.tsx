@@ -13,8 +13,12 @@ import { useUiLanguage } from '../../context/AppearanceContext';
 import { useLearnerStore } from '../../context/storeHooks';
 import { listTopicTerms } from '../../domain/catalogIndex';
 import { getTopicTitle } from '../../domain/termText';
-import { findNextTopic, isTopicFinished, listTopicProgress } from '../../domain/topicFilters';
-import { getTopicProgress } from '../../domain/topicProgress';
+import {
+  findNextTopic,
+  getTopicProgress,
+  isTopicFinished,
+  listTopicProgress,
+} from '../../domain/topicProgress';
 import { useListContentStyle } from '../../hooks/useListContentStyle';
 import { useStartSession } from '../../hooks/useStartSession';
 import { useCatalog } from '../../hooks/useStudyContext';
