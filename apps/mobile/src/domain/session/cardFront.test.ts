@@ -9,6 +9,7 @@ import type { CardProgress } from '../../types/learner';
 import {
   type CardFront,
   createFirstLetterHint,
+  getRecallMeaning,
   selectCardFront,
   shouldOfferMixedStyle,
 } from './cardFront';
@@ -66,6 +67,8 @@ test('there is no context front when no example has a span', () => {
 test.each([
   ['nil by mouth', 'n__ b_ m____'],
   ['light-headed', 'l____-h_____'],
+  ['c/o', 'c/_'],
+  ['I&O', 'I&_'],
 ])('the hint for "%s" is "%s"', (text, expected) => {
   expect(createFirstLetterHint(text)).toBe(expected);
 });
@@ -78,3 +81,17 @@ test.each([
     shouldOfferMixedStyle(createLearner({ logs: [createLog(date, { isStudyDay: true })] }), TODAY),
   ).toBe(expected);
 });
+
+test.each([
+  ['lesion', 'Lesion', 'en'],
+  ['lesion', 'lesión', 'en'],
+  ['Doppler', 'ecografía Doppler', 'en'],
+  ['ear', 'pelear', 'es'],
+])(
+  'the recall prompt of "%s" with the translation "%s" has the language %s',
+  (text, es, expectedLanguage) => {
+    expect(getRecallMeaning(createTerm(text, { translations: { es } }), 'es').language).toBe(
+      expectedLanguage,
+    );
+  },
+);

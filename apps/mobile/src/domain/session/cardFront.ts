@@ -1,8 +1,10 @@
+import type { LanguageCode } from '../../constants/languages';
 import type { Term } from '../../types/catalog';
 import type { CardProgress, LearnerData, LocalDate, Settings } from '../../types/learner';
 import { hashText } from '../hash';
 import { addDays } from '../localDate';
-import { type Example, listExamples } from '../termText';
+import { normalizeText } from '../search/normalizeText';
+import { type Example, getMeaning, listExamples, type Meaning } from '../termText';
 
 const MIXED_MINIMUM_INTERVAL_DAYS = 4;
 const MIXED_OFFER_DELAY_DAYS = 7;
@@ -39,7 +41,17 @@ export function selectCardFront(
 
 /** Masks all but the first letter of each word: "nil by mouth" becomes "n__ b_ m____". */
 export function createFirstLetterHint(termText: string): string {
-  return termText.replace(/[^\s\-/&]+/g, (word) => word.charAt(0) + '_'.repeat(word.length - 1));
+  return termText.replace(
+    /[^\s-]+/g,
+    (word) => word.charAt(0) + word.slice(1).replace(/[^/&]/g, '_'),
+  );
+}
+
+/** Returns the definition instead of a translation that contains the term, ignoring accents. */
+export function getRecallMeaning(term: Term, language: LanguageCode): Meaning {
+  const meaning = getMeaning(term, language);
+  const containsTerm = ` ${normalizeText(meaning.text)} `.includes(` ${normalizeText(term.term)} `);
+  return containsTerm ? getMeaning(term, 'en') : meaning;
 }
 
 export function shouldOfferMixedStyle({ settings, logs }: LearnerData, today: LocalDate): boolean {

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createCatalog, createReviewCard, createTerm } from '../../../test/factories';
 import {
   advanceTime,
+  gradeCurrentCard,
   pressButton,
   pressElement,
   pressTestId,
@@ -166,6 +167,17 @@ describe('a mixed card', () => {
     await pressButton('Can’t listen now');
 
     expect(screen.getByText('Say it in English')).toBeOnTheScreen();
+  });
+
+  test('"Can’t listen now" still applies after an undo from the summary', async () => {
+    const device = await renderWithCachedClip('listen');
+    await pressButton('Can’t listen now');
+    await gradeCurrentCard('good');
+    jest.mocked(device.services.audioPlayer.playClip).mockClear();
+
+    await pressButton('Undo');
+
+    expect(device.services.audioPlayer.playClip).not.toHaveBeenCalled();
   });
 
   test('has no listening front while the clip is not cached', async () => {

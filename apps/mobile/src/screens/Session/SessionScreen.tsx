@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/common/Button';
@@ -19,6 +19,7 @@ export function SessionScreen({ navigation, route }: RootScreenProps<'Session'>)
   const clearUndoStack = useSessionStore((state) => state.clearUndoStack);
   // Shared by the cards and the summary, whose buttons replace each other.
   const tapGuard = useTapGuard();
+  const [isListeningEnabled, setIsListeningEnabled] = useState(true);
 
   useEffect(() => {
     startSession(topicId);
@@ -29,7 +30,17 @@ export function SessionScreen({ navigation, route }: RootScreenProps<'Session'>)
 
   if (!session) return <Screen />;
   const [item] = session.queue;
-  if (item) return <StudyView session={session} item={item} tapGuard={tapGuard} />;
+  if (item) {
+    return (
+      <StudyView
+        session={session}
+        item={item}
+        tapGuard={tapGuard}
+        isListeningEnabled={isListeningEnabled}
+        onDisableListening={() => setIsListeningEnabled(false)}
+      />
+    );
+  }
   if (session.answers.length > 0)
     return <SessionSummaryView session={session} tapGuard={tapGuard} />;
   return (

@@ -16,8 +16,11 @@ import { FittedText } from '../../../components/common/FittedText';
 import { StateIllustration } from '../../../components/common/StateIllustration';
 import { RADII, SPACING } from '../../../constants/theme';
 import { useSetting } from '../../../context/storeHooks';
-import { type CardFront, createFirstLetterHint } from '../../../domain/session/cardFront';
-import { getMeaning } from '../../../domain/termText';
+import {
+  type CardFront,
+  createFirstLetterHint,
+  getRecallMeaning,
+} from '../../../domain/session/cardFront';
 import { createStyles } from '../../../hooks/createStyles';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useScreenReaderFocus } from '../../../hooks/useScreenReaderFocus';
@@ -44,12 +47,7 @@ function QuestionPicture({ term }: TermProps): ReactElement {
 function RecallPrompt({ term }: TermProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const translatedMeaning = getMeaning(term, useSetting('translationLanguage'));
-  // A translation that is spelled like the term would give the answer away.
-  const meaning =
-    translatedMeaning.text.toLowerCase() === term.term.toLowerCase()
-      ? getMeaning(term, 'en')
-      : translatedMeaning;
+  const meaning = getRecallMeaning(term, useSetting('translationLanguage'));
   return (
     <>
       <FittedText

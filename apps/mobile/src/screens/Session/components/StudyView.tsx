@@ -19,19 +19,22 @@ interface StudyViewProps {
   session: Session;
   item: SessionItem;
   tapGuard: TapGuard;
+  isListeningEnabled: boolean;
+  onDisableListening: () => void;
 }
 
 export function StudyView({
   session,
   item,
   tapGuard: { isActive, runGuarded },
+  isListeningEnabled,
+  onDisableListening,
 }: StudyViewProps): ReactElement {
   const { t } = useTranslation();
   const { audioPlayer, device, haptics } = useServices();
   const { isRevealed, isSaving, failedAction, revealAnswer, submitAction, undoAction } =
     useSessionStore((state) => state);
   const term = useCatalog().termsById.get(item.termId);
-  const [isListeningEnabled, setIsListeningEnabled] = useState(true);
   const [cardExit, setCardExit] = useState<CardExit>('right');
 
   useEffect(() => device.keepScreenAwake(), [device]);
@@ -100,7 +103,7 @@ export function StudyView({
             isListeningEnabled={isListeningEnabled}
             onDisableListening={() => {
               audioPlayer.stopPlayback();
-              setIsListeningEnabled(false);
+              onDisableListening();
             }}
             onReveal={handleReveal}
             onGrade={handleAction}
