@@ -1,9 +1,7 @@
 import { registerRootComponent } from 'expo';
-import { fetch } from 'expo/fetch';
 import { createElement } from 'react';
 
 import { App } from './src/App';
-import { createCatalogClient } from './src/services/catalogClient';
 import { createDeviceServices } from './src/services/deviceServices';
 import { createPlatformGateway, createStoreBilling } from './src/services/storeBilling';
 import type { Services } from './src/types/services';
@@ -15,7 +13,6 @@ const deviceServices = createDeviceServices(apiUrl);
 const services: Services = {
   ...deviceServices,
   billing: createStoreBilling(createPlatformGateway(), deviceServices),
-  catalogClient: createCatalogClient(apiUrl, fetch),
 };
 
 registerRootComponent(() => createElement(App, { services }));

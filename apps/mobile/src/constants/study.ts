@@ -12,3 +12,11 @@ export const GAME_TYPES = ['match', 'blank', 'crossword', 'wordsearch', 'build']
 
 export const FREE_DAILY_NEW_TERM_LIMIT = 5;
 export const SLOW_PLAYBACK_RATE = 0.7;
+
+export const MINIMUM_EASE_FACTOR = 1.3;
+
+export const TIMING_ESTIMATE_BOUNDS = {
+  gradeSeconds: { minimum: 3, maximum: 30 },
+  newTermSeconds: { minimum: 15, maximum: 120 },
+  accuracy: { minimum: 0.5, maximum: 1 },
+};

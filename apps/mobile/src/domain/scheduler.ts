@@ -1,10 +1,10 @@
 import dayjs from 'dayjs';
 
+import { MINIMUM_EASE_FACTOR } from '../constants/study';
 import type { CardProgress, Grade } from '../types/learner';
 import { toLocalDate } from './localDate';
 
 export const LEARNING_STEPS_MINUTES: readonly number[] = [1, 10];
-export const MINIMUM_EASE_FACTOR = 1.3;
 export const MAXIMUM_INTERVAL_DAYS = 36_500;
 
 const INITIAL_EASE_FACTOR = 2.5;

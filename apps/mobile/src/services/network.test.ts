@@ -7,12 +7,10 @@ jest.mock('@react-native-community/netinfo', () => ({
   addEventListener: jest.fn(),
 }));
 
-test('the reachability check uses the API instead of a third party', () => {
-  createNetwork('https://api.test');
+test('the periodic reachability request is disabled', () => {
+  createNetwork();
 
-  expect(NetInfo.configure).toHaveBeenCalledWith(
-    expect.objectContaining({ reachabilityUrl: 'https://api.test/health' }),
-  );
+  expect(jest.mocked(NetInfo.configure).mock.lastCall?.[0].reachabilityShouldRun?.()).toBe(false);
 });
 
 test.each([
@@ -21,7 +19,7 @@ test.each([
   [false, false],
 ])('isConnected %s is reported as isOnline %s', (isConnected, expected) => {
   const listener = jest.fn();
-  createNetwork('https://api.test').subscribe(listener);
+  createNetwork().subscribe(listener);
 
   jest.mocked(NetInfo.addEventListener).mock.calls[0]?.[0]({ isConnected } as NetInfoState);
 

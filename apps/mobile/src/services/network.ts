@@ -2,12 +2,9 @@ import NetInfo from '@react-native-community/netinfo';
 
 import type { Network } from '../types/services';
 
-export function createNetwork(apiUrl: string): Network {
-  // The default reachability URL belongs to a third party.
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async (response) => response.status === 200,
-  });
+export function createNetwork(): Network {
+  // Only `isConnected` is read. By default, NetInfo polls a third party for `isInternetReachable`.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     subscribe: (listener) =>
       NetInfo.addEventListener((state) => listener(state.isConnected !== false)),

@@ -1,6 +1,6 @@
 import { createDueCards, createLog, LIMIT_REACHED_LOG, TODAY } from '../../test/factories';
 import { launchSession, launchStores, settlePromises, submitAction } from '../../test/launchStores';
-import { createTestDevice } from '../../test/testDevice';
+import { createTestDevice, type TestDevice } from '../../test/testDevice';
 import { getNewTermAllowance } from '../domain/dailyLimit';
 import { toLocalDate } from '../domain/localDate';
 import type { SessionAction } from '../types/session';
@@ -148,6 +148,31 @@ test('closing a session midway stores the timing estimates', async () => {
   await settlePromises();
 
   expect(device.readStoredLearner().timingEstimates.gradeSeconds).toBe(10);
+});
+
+describe('the timing estimates of a finished session', () => {
+  async function finishSlowSession(): Promise<{ device: TestDevice; stores: Stores }> {
+    const device = createTestDevice({ cards: createDueCards(1), logs: [LIMIT_REACHED_LOG] });
+    const stores = await launchSession(device);
+    await jest.advanceTimersByTimeAsync(18_000);
+    await submitAction(stores, 'good');
+    return { device, stores };
+  }
+
+  test('are stored before the summary closes', async () => {
+    const { device } = await finishSlowSession();
+
+    expect(device.readStoredLearner().timingEstimates.gradeSeconds).toBe(10);
+  });
+
+  test('are not updated again when the summary closes', async () => {
+    const { device, stores } = await finishSlowSession();
+
+    stores.sessionStore.getState().closeSession();
+    await settlePromises();
+
+    expect(device.readStoredLearner().timingEstimates.gradeSeconds).toBe(10);
+  });
 });
 
 test('a session that starts during a slow write does not repeat the graded card', async () => {

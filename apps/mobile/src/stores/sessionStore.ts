@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { answerCard } from '../domain/session/answerCard';
+import { answerCard, type AnswerResult } from '../domain/session/answerCard';
 import { createSession } from '../domain/session/createSession';
 import { refillQueue, removeExcessIntroductions } from '../domain/session/intake';
 import { updateTimingEstimates } from '../domain/session/timingEstimates';
-import type { LearnerChange } from '../types/learner';
+import type { LearnerChange, TimingEstimates } from '../types/learner';
 import type { Services } from '../types/services';
 import type { Session, SessionAction, StudyContext } from '../types/session';
 import { type CatalogStore, requireCatalog } from './catalogStore';
@@ -50,6 +50,20 @@ const IDLE_STATE = {
   undoStack: [],
 };
 
+/** Adds the updated estimates to the last answer's write, since the app can be killed on the summary. */
+function includeTimingEstimates(
+  result: AnswerResult,
+  timingEstimates: TimingEstimates,
+): AnswerResult {
+  const { session, change, undoChange } = result;
+  if (session.queue.length > 0) return result;
+  return {
+    session,
+    change: { ...change, timingEstimates: updateTimingEstimates(timingEstimates, session.answers) },
+    undoChange: { ...undoChange, timingEstimates },
+  };
+}
+
 export function createSessionStore(
   { clock }: Services,
   { learnerStore, catalogStore }: Dependencies,
@@ -63,14 +77,6 @@ export function createSessionStore(
       learner: learnerStore.getState().learner,
       now: clock.getCurrentTime(),
     };
-  }
-
-  function saveTimingEstimates(session: Session | undefined): void {
-    const answers = session?.answers ?? [];
-    if (answers.length === 0) return;
-    void saveChange((learner) => ({
-      timingEstimates: updateTimingEstimates(learner.timingEstimates, answers),
-    }));
   }
 
   return createStore<SessionState>((set, get) => {
@@ -101,8 +107,6 @@ export function createSessionStore(
       isSaving: false,
 
       startSession(topicId) {
-        // "Keep going" replaces a finished session without closing it.
-        saveTimingEstimates(get().session);
         catalogStore.getState().setCatalogLocked(true);
         showFirstCard(createSession(getContext(), topicId), []);
       },
@@ -112,7 +116,11 @@ export function createSessionStore(
       async submitAction(action) {
         const { session, undoStack, isSaving } = get();
         if (!session || isSaving) return;
-        const result = answerCard(session, getContext(), action, stopwatch.getElapsedSeconds());
+        const context = getContext();
+        const result = includeTimingEstimates(
+          answerCard(session, context, action, stopwatch.getElapsedSeconds()),
+          context.learner.timingEstimates,
+        );
 
         const isSaved = await awaitWrite(
           commitChange(() => result.change).then(
@@ -157,7 +165,13 @@ export function createSessionStore(
       setTimerRunning: (isRunning) => stopwatch.setRunning(isRunning),
 
       closeSession() {
-        saveTimingEstimates(get().session);
+        const { session } = get();
+        // A finished session stored its estimates with its last answer.
+        if (session && session.queue.length > 0 && session.answers.length > 0) {
+          void saveChange((learner) => ({
+            timingEstimates: updateTimingEstimates(learner.timingEstimates, session.answers),
+          }));
+        }
         set(IDLE_STATE);
         catalogStore.getState().setCatalogLocked(false);
       },

@@ -7,21 +7,27 @@ import {
   EXAMS,
   GAME_TYPES,
   type GRADES,
+  MINIMUM_EASE_FACTOR,
   PRODUCT_TYPES,
   ROLES,
   SPEECH_ACCENTS,
   THEME_PREFERENCES,
+  TIMING_ESTIMATE_BOUNDS,
 } from '../constants/study';
 
 const countSchema = z.int().nonnegative();
 const localDateSchema = z.iso.date();
 const timestampSchema = z.iso.datetime();
 
+function createRangeSchema(bounds: { minimum: number; maximum: number }): z.ZodNumber {
+  return z.number().min(bounds.minimum).max(bounds.maximum);
+}
+
 export const cardProgressSchema = z.object({
   termId: z.string().min(1),
   state: z.enum(['new', 'learning', 'review', 'relearning']),
   learningStepIndex: countSchema.max(1),
-  easeFactor: z.number().min(1.3),
+  easeFactor: z.number().min(MINIMUM_EASE_FACTOR),
   intervalDays: z.number().nonnegative(),
   dueAt: timestampSchema,
   reps: countSchema,
@@ -47,9 +53,9 @@ export const streakSchema = z.object({
 });
 
 export const timingEstimatesSchema = z.object({
-  gradeSeconds: z.number().positive(),
-  newTermSeconds: z.number().positive(),
-  accuracy: z.number().positive().max(1),
+  gradeSeconds: createRangeSchema(TIMING_ESTIMATE_BOUNDS.gradeSeconds),
+  newTermSeconds: createRangeSchema(TIMING_ESTIMATE_BOUNDS.newTermSeconds),
+  accuracy: createRangeSchema(TIMING_ESTIMATE_BOUNDS.accuracy),
 });
 
 export const settingsSchema = z.object({

@@ -35,26 +35,43 @@ test.each([
 test('a backup that is truncated anywhere after its format name is damaged', () => {
   const text = serializeBackup(createLearner(), NOW);
   for (let length = text.indexOf(','); length < text.length; length += 1) {
-    expect(parseBackup(text.slice(0, length))).toEqual({ error: 'damaged' });
+    expect(parseBackup(text.slice(0, length))).toEqual({
+      error: 'damaged',
+      damagedPart: 'structure',
+    });
   }
 });
 
 test('an empty file is damaged', () => {
-  expect(parseBackup('')).toEqual({ error: 'damaged' });
+  expect(parseBackup('')).toEqual({ error: 'damaged', damagedPart: 'structure' });
 });
 
 test.each([
-  ['a missing collection', { logs: undefined }],
-  ['a missing format version', { formatVersion: undefined }],
-  ['an ease factor below the minimum', { cards: [{ ...CARD, easeFactor: 0 }] }],
-  ['a nonexistent date', { cards: [{ ...CARD, learnedOn: '2027-02-30' }] }],
-  ['an invalid timestamp', { cards: [{ ...CARD, dueAt: 'tomorrow' }] }],
-  ['a duplicate card', { cards: [CARD, CARD] }],
-  ['a record that exceeds a storage row', { cards: [{ ...CARD, termId: 'x'.repeat(3_000_000) }] }],
-  ['an unsupported language', { settings: { ...backupV1.settings, uiLanguage: 'xx' } }],
-  ['a duplicate exam', { settings: { ...backupV1.settings, exams: ['OET', 'OET'] } }],
-])('a backup with %s is damaged', (_description, overrides) => {
-  expect(parseBackup(JSON.stringify({ ...backupV1, ...overrides }))).toEqual({ error: 'damaged' });
+  ['a missing collection', 'logs', { logs: undefined }],
+  ['a missing format version', 'structure', { formatVersion: undefined }],
+  ['an ease factor below the minimum', 'cards', { cards: [{ ...CARD, easeFactor: 0 }] }],
+  ['a nonexistent date', 'cards', { cards: [{ ...CARD, learnedOn: '2027-02-30' }] }],
+  ['an invalid timestamp', 'cards', { cards: [{ ...CARD, dueAt: 'tomorrow' }] }],
+  ['a duplicate card', 'cards', { cards: [CARD, CARD] }],
+  [
+    'a record that exceeds a storage row',
+    'cards',
+    { cards: [{ ...CARD, termId: 'x'.repeat(3_000_000) }] },
+  ],
+  ['an unsupported language', 'settings', { settings: { ...backupV1.settings, uiLanguage: 'xx' } }],
+  ['a duplicate exam', 'settings', { settings: { ...backupV1.settings, exams: ['OET', 'OET'] } }],
+  ['a negative streak', 'streak', { streak: { current: -1, longest: 0 } }],
+  ['a game result without fields', 'gameResults', { gameResults: [{}] }],
+  [
+    'a gradeSeconds above its bound',
+    'timingEstimates',
+    { timingEstimates: { ...backupV1.timingEstimates, gradeSeconds: 3600 } },
+  ],
+])('a backup with %s is damaged in the part %s', (_description, damagedPart, overrides) => {
+  expect(parseBackup(JSON.stringify({ ...backupV1, ...overrides }))).toEqual({
+    error: 'damaged',
+    damagedPart,
+  });
 });
 
 test.each([

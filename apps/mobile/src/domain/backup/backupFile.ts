@@ -15,6 +15,14 @@ export const MAXIMUM_BACKUP_BYTES = 20_000_000;
 
 const FORMAT_NAME = 'wardspeak-backup';
 const FORMAT_VERSION = 1;
+const DATA_KEYS = [
+  'settings',
+  'streak',
+  'timingEstimates',
+  'cards',
+  'logs',
+  'gameResults',
+] as const;
 
 /** Each record becomes a storage row, and Android cannot read a row of more than about 2 MB. */
 const MAXIMUM_RECORD_LENGTH = 100_000;
@@ -65,8 +73,14 @@ export type Backup = z.output<typeof backupSchema>;
 
 export type BackupError = 'damaged' | 'foreign' | 'newerFormat' | 'oversized' | 'unreadable';
 
+export interface BackupFailure {
+  error: BackupError;
+  /** Defined when `error` is `damaged`. `structure` is the JSON syntax, `formatVersion` or `exportedAt`. */
+  damagedPart?: 'structure' | (typeof DATA_KEYS)[number];
+}
+
 export type BackupReadResult =
-  { backup: Backup; error?: undefined } | { backup?: undefined; error: BackupError };
+  { backup: Backup; error?: undefined } | (BackupFailure & { backup?: undefined });
 
 export function createBackupFileName(now: Date): string {
   return `${FORMAT_NAME}-${toLocalDate(now)}.json`;
@@ -94,11 +108,18 @@ export function parseBackup(text: string): BackupReadResult {
   try {
     document = JSON.parse(json);
   } catch {
-    return { error: json === '' || json.includes(`"${FORMAT_NAME}"`) ? 'damaged' : 'foreign' };
+    const isBackup = json === '' || json.includes(`"${FORMAT_NAME}"`);
+    return isBackup ? { error: 'damaged', damagedPart: 'structure' } : { error: 'foreign' };
   }
 
   if (!formatSchema.safeParse(document).success) return { error: 'foreign' };
   if (newerFormatSchema.safeParse(document).success) return { error: 'newerFormat' };
-  const { data: backup } = backupSchema.safeParse(document);
-  return backup ? { backup } : { error: 'damaged' };
+  const result = backupSchema.safeParse(document);
+  if (result.success) return { backup: result.data };
+
+  const invalidKey = result.error.issues[0]?.path[0];
+  return {
+    error: 'damaged',
+    damagedPart: DATA_KEYS.find((key) => key === invalidKey) ?? 'structure',
+  };
 }

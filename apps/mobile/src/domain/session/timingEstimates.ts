@@ -1,3 +1,4 @@
+import { TIMING_ESTIMATE_BOUNDS } from '../../constants/study';
 import type { CardProgress, TimingEstimates } from '../../types/learner';
 import type { SessionAnswer } from '../../types/session';
 import { LEARNING_STEPS_MINUTES } from '../scheduler';
@@ -9,11 +10,6 @@ export const INITIAL_TIMING_ESTIMATES: TimingEstimates = {
   accuracy: 0.85,
 };
 
-const BOUNDS: Record<keyof TimingEstimates, { minimum: number; maximum: number }> = {
-  gradeSeconds: { minimum: 3, maximum: 30 },
-  newTermSeconds: { minimum: 15, maximum: 120 },
-  accuracy: { minimum: 0.5, maximum: 1 },
-};
 const SMOOTHING_FACTOR = 0.2;
 const EXTRA_GRADES_PER_LAPSE = 2.5;
 
@@ -40,7 +36,8 @@ export function updateTimingEstimates(
   function smoothEstimate(name: keyof TimingEstimates, sample: number | undefined): number {
     if (sample === undefined) return estimates[name];
     const average = estimates[name] + SMOOTHING_FACTOR * (sample - estimates[name]);
-    return Math.min(BOUNDS[name].maximum, Math.max(BOUNDS[name].minimum, average));
+    const { minimum, maximum } = TIMING_ESTIMATE_BOUNDS[name];
+    return Math.min(maximum, Math.max(minimum, average));
   }
 
   const introducedIds = collectTermIds(answers.filter((answer) => answer.previousState === 'new'));

@@ -540,6 +540,16 @@ export const de: Messages<'one' | 'other'> = {
     confirm: 'Durch Backup ersetzen',
     restored: 'Dein Backup wurde wiederhergestellt.',
     unchanged: 'Auf diesem Handy wurde nichts geändert.',
+    damagedPart: 'Beschädigter Teil',
+  },
+  backupParts: {
+    structure: 'Dateistruktur. Die Datei ist möglicherweise unvollständig.',
+    settings: 'Einstellungen',
+    streak: 'Serie',
+    timingEstimates: 'Lerntempo',
+    cards: 'Gelernte Begriffe',
+    logs: 'Lernverlauf',
+    gameResults: 'Spielergebnisse',
   },
   backupErrorTitles: {
     damaged: 'Dieses Backup ist beschädigt',
@@ -647,7 +657,7 @@ export const de: Messages<'one' | 'other'> = {
       'Fortschritt, Einstellungen und Suchanfragen werden auf deinem Handy gespeichert und nie an uns gesendet. Sie verlassen es nur im Backup deines Handys oder in einer Datei, die du selbst teilst.',
     downloadsTitle: 'Downloads',
     downloadsBody:
-      'Die App kontaktiert unseren Server, um die Verbindung zu prüfen und Wortliste, Bilder und Audio zu laden. Die Serverprotokolle können deine IP-Adresse, die Uhrzeit und die angefragten Dateien enthalten.',
+      'Die App kontaktiert unseren Server, um Wortliste, Bilder und Audio zu laden. Die Serverprotokolle können deine IP-Adresse, die Uhrzeit und die angefragten Dateien enthalten.',
     purchasesTitle: 'Käufe',
     purchasesBody:
       'Die Zahlung läuft über Apple oder Google. Die App erfährt deinen Tarif, sieht aber nie deinen Namen oder deine Kartendaten.',

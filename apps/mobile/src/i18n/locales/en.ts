@@ -547,6 +547,17 @@ export const en = {
     confirm: 'Replace and restore',
     restored: 'Your backup was restored.',
     unchanged: 'Nothing on this phone has changed.',
+    damagedPart: 'Damaged part',
+  },
+  // The parts of a backup file, shown below backup.damagedPart.
+  backupParts: {
+    structure: 'File structure. The file may be incomplete.',
+    settings: 'Settings',
+    streak: 'Streak',
+    timingEstimates: 'Study pace',
+    cards: 'Learned terms',
+    logs: 'Study history',
+    gameResults: 'Game results',
   },
   backupErrorTitles: {
     damaged: 'This backup is damaged',
@@ -654,7 +665,7 @@ export const en = {
       'Progress, settings and searches are saved on your phone and never sent to us. They leave it only in your phone’s own backup or in a file you choose to share.',
     downloadsTitle: 'Downloads',
     downloadsBody:
-      'The app contacts our server to check the connection and to download the word list, pictures and audio. The server’s logs can hold your IP address, the time and the files requested.',
+      'The app contacts our server to download the word list, pictures and audio. The server’s logs can hold your IP address, the time and the files requested.',
     purchasesTitle: 'Purchases',
     purchasesBody:
       'Apple or Google handles payment. The app learns which plan you have, and never sees your name or card details.',

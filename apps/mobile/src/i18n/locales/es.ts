@@ -533,6 +533,16 @@ export const es: Messages<'one' | 'other'> = {
     confirm: 'Sustituir y restaurar',
     restored: 'Tu copia se ha restaurado.',
     unchanged: 'No ha cambiado nada en este teléfono.',
+    damagedPart: 'Parte dañada',
+  },
+  backupParts: {
+    structure: 'Estructura del archivo. Puede que esté incompleto.',
+    settings: 'Ajustes',
+    streak: 'Racha',
+    timingEstimates: 'Ritmo de estudio',
+    cards: 'Términos aprendidos',
+    logs: 'Historial de estudio',
+    gameResults: 'Puntuaciones de los juegos',
   },
   backupErrorTitles: {
     damaged: 'Esta copia está dañada',
@@ -639,7 +649,7 @@ export const es: Messages<'one' | 'other'> = {
       'El progreso, los ajustes y las búsquedas se guardan en tu teléfono y nunca se nos envían. Solo salen de él en la copia de seguridad del propio teléfono o en un archivo que decidas compartir.',
     downloadsTitle: 'Descargas',
     downloadsBody:
-      'La app contacta con nuestro servidor para comprobar la conexión y descargar el vocabulario, las imágenes y el audio. Los registros del servidor pueden contener tu dirección IP, la hora y los archivos solicitados.',
+      'La app contacta con nuestro servidor para descargar el vocabulario, las imágenes y el audio. Los registros del servidor pueden contener tu dirección IP, la hora y los archivos solicitados.',
     purchasesTitle: 'Compras',
     purchasesBody:
       'Apple o Google gestiona el pago. La app sabe qué plan tienes, pero nunca ve tu nombre ni los datos de tu tarjeta.',

@@ -537,6 +537,16 @@ export const fr: Messages<'one' | 'other'> = {
     confirm: 'Remplacer et restaurer',
     restored: 'Votre sauvegarde a été restaurée.',
     unchanged: 'Rien n’a changé sur ce téléphone.',
+    damagedPart: 'Partie endommagée',
+  },
+  backupParts: {
+    structure: 'Structure du fichier. Il est peut-être incomplet.',
+    settings: 'Réglages',
+    streak: 'Série',
+    timingEstimates: 'Rythme d’étude',
+    cards: 'Termes appris',
+    logs: 'Historique d’étude',
+    gameResults: 'Scores des jeux',
   },
   backupErrorTitles: {
     damaged: 'Cette sauvegarde est endommagée',
@@ -646,7 +656,7 @@ export const fr: Messages<'one' | 'other'> = {
       'Progression, réglages et recherches sont enregistrés sur votre téléphone et ne nous sont jamais envoyés. Ils n’en sortent que dans la sauvegarde du téléphone ou dans un fichier que vous choisissez de partager.',
     downloadsTitle: 'Téléchargements',
     downloadsBody:
-      'L’appli contacte notre serveur pour vérifier la connexion et télécharger le lexique, les images et l’audio. Les journaux du serveur peuvent contenir votre adresse IP, l’heure et les fichiers demandés.',
+      'L’appli contacte notre serveur pour télécharger le lexique, les images et l’audio. Les journaux du serveur peuvent contenir votre adresse IP, l’heure et les fichiers demandés.',
     purchasesTitle: 'Achats',
     purchasesBody:
       'Apple ou Google gère le paiement. L’appli connaît votre formule, mais ne voit jamais votre nom ni vos données bancaires.',

@@ -500,6 +500,16 @@ export const id: Messages<'other'> = {
     confirm: 'Ganti dan pulihkan',
     restored: 'Cadangan Anda telah dipulihkan.',
     unchanged: 'Tidak ada yang berubah di ponsel ini.',
+    damagedPart: 'Bagian yang rusak',
+  },
+  backupParts: {
+    structure: 'Struktur file. File mungkin tidak lengkap.',
+    settings: 'Pengaturan',
+    streak: 'Runtunan',
+    timingEstimates: 'Kecepatan belajar',
+    cards: 'Istilah yang dipelajari',
+    logs: 'Riwayat belajar',
+    gameResults: 'Hasil game',
   },
   backupErrorTitles: {
     damaged: 'Cadangan ini rusak',
@@ -603,7 +613,7 @@ export const id: Messages<'other'> = {
       'Progres, pengaturan, dan pencarian disimpan di ponsel Anda dan tidak pernah dikirim kepada kami. Data itu hanya keluar lewat cadangan bawaan ponsel atau file yang Anda bagikan sendiri.',
     downloadsTitle: 'Unduhan',
     downloadsBody:
-      'Aplikasi menghubungi server kami untuk memeriksa koneksi serta mengunduh daftar kata, gambar, dan audio. Log server dapat memuat alamat IP Anda, waktu, dan file yang diminta.',
+      'Aplikasi menghubungi server kami untuk mengunduh daftar kata, gambar, dan audio. Log server dapat memuat alamat IP Anda, waktu, dan file yang diminta.',
     purchasesTitle: 'Pembelian',
     purchasesBody:
       'Pembayaran ditangani Apple atau Google. Aplikasi mengetahui paket Anda, tetapi tidak pernah melihat nama atau data kartu Anda.',

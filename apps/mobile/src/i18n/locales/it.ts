@@ -527,6 +527,16 @@ export const it: Messages<'one' | 'other'> = {
     confirm: 'Sostituisci e ripristina',
     restored: 'Il backup è stato ripristinato.',
     unchanged: 'Su questo telefono non è cambiato nulla.',
+    damagedPart: 'Parte danneggiata',
+  },
+  backupParts: {
+    structure: 'Struttura del file. Potrebbe essere incompleto.',
+    settings: 'Impostazioni',
+    streak: 'Serie',
+    timingEstimates: 'Ritmo di studio',
+    cards: 'Termini imparati',
+    logs: 'Cronologia di studio',
+    gameResults: 'Risultati dei giochi',
   },
   backupErrorTitles: {
     damaged: 'Questo backup è danneggiato',
@@ -636,7 +646,7 @@ export const it: Messages<'one' | 'other'> = {
       'Progressi, impostazioni e ricerche sono salvati sul telefono e non ci vengono mai inviati. Ne escono solo con il backup del telefono stesso o in un file che scegli di condividere.',
     downloadsTitle: 'Download',
     downloadsBody:
-      'L’app contatta il nostro server per verificare la connessione e scaricare vocabolario, immagini e audio. I log del server possono contenere il tuo indirizzo IP, l’ora e i file richiesti.',
+      'L’app contatta il nostro server per scaricare vocabolario, immagini e audio. I log del server possono contenere il tuo indirizzo IP, l’ora e i file richiesti.',
     purchasesTitle: 'Acquisti',
     purchasesBody:
       'Il pagamento è gestito da Apple o Google. L’app sa quale piano hai, ma non vede mai il tuo nome né i dati della carta.',

@@ -484,6 +484,16 @@ export const ko: Messages<'other'> = {
     confirm: '덮어쓰고 복원',
     restored: '백업을 복원했어요.',
     unchanged: '이 휴대폰의 데이터는 그대로예요.',
+    damagedPart: '손상된 부분',
+  },
+  backupParts: {
+    structure: '파일 구조. 파일이 완전하지 않을 수 있어요.',
+    settings: '설정',
+    streak: '연속 학습 일수',
+    timingEstimates: '학습 속도',
+    cards: '배운 용어',
+    logs: '학습 이력',
+    gameResults: '게임 결과',
   },
   backupErrorTitles: {
     damaged: '손상된 백업이에요',
@@ -582,7 +592,7 @@ export const ko: Messages<'other'> = {
       '학습 기록, 설정, 검색어는 휴대폰에 저장되며 당사로 전송되지 않습니다. 휴대폰 자체 백업이나 직접 공유한 파일을 통해서만 외부로 나갑니다.',
     downloadsTitle: '다운로드',
     downloadsBody:
-      '앱은 연결 상태를 확인하고 단어장, 그림, 음성을 받기 위해 당사 서버에 접속합니다. 서버 로그에 IP 주소, 접속 시각, 요청한 파일이 기록될 수 있습니다.',
+      '앱은 단어장, 그림, 음성을 받기 위해 당사 서버에 접속합니다. 서버 로그에 IP 주소, 접속 시각, 요청한 파일이 기록될 수 있습니다.',
     purchasesTitle: '구매',
     purchasesBody:
       '결제는 Apple 또는 Google이 처리합니다. 앱은 이용 중인 플랜만 확인하며 이름이나 카드 정보는 볼 수 없습니다.',

@@ -584,6 +584,16 @@ export const pl: Messages<'one' | 'few' | 'many' | 'other'> = {
     confirm: 'Zastąp i przywróć',
     restored: 'Kopia została przywrócona.',
     unchanged: 'W tym telefonie nic się nie zmieniło.',
+    damagedPart: 'Uszkodzona część',
+  },
+  backupParts: {
+    structure: 'Struktura pliku. Plik może być niepełny.',
+    settings: 'Ustawienia',
+    streak: 'Seria',
+    timingEstimates: 'Tempo nauki',
+    cards: 'Poznane terminy',
+    logs: 'Historia nauki',
+    gameResults: 'Wyniki gier',
   },
   backupErrorTitles: {
     damaged: 'Ta kopia jest uszkodzona',
@@ -689,7 +699,7 @@ export const pl: Messages<'one' | 'few' | 'many' | 'other'> = {
       'Postępy, ustawienia i wyszukiwania są zapisywane w telefonie i nigdy do nas nie trafiają. Opuszczają go tylko w kopii zapasowej samego telefonu lub w pliku, który zechcesz udostępnić.',
     downloadsTitle: 'Pobieranie',
     downloadsBody:
-      'Aplikacja łączy się z naszym serwerem, aby sprawdzić połączenie oraz pobrać słownik, obrazki i nagrania. Logi serwera mogą zawierać Twój adres IP, godzinę i nazwy pobieranych plików.',
+      'Aplikacja łączy się z naszym serwerem, aby pobrać słownik, obrazki i nagrania. Logi serwera mogą zawierać Twój adres IP, godzinę i nazwy pobieranych plików.',
     purchasesTitle: 'Zakupy',
     purchasesBody:
       'Płatności obsługuje Apple lub Google. Aplikacja wie, jaki masz plan, ale nigdy nie widzi Twojego nazwiska ani danych karty.',

@@ -524,6 +524,16 @@ export const pt: Messages<'one' | 'other'> = {
     confirm: 'Substituir e restaurar',
     restored: 'Seu backup foi restaurado.',
     unchanged: 'Nada mudou neste celular.',
+    damagedPart: 'Parte danificada',
+  },
+  backupParts: {
+    structure: 'Estrutura do arquivo. Ele pode estar incompleto.',
+    settings: 'Configurações',
+    streak: 'Sequência',
+    timingEstimates: 'Ritmo de estudo',
+    cards: 'Termos aprendidos',
+    logs: 'Histórico de estudo',
+    gameResults: 'Resultados dos jogos',
   },
   backupErrorTitles: {
     damaged: 'Este backup está corrompido',
@@ -629,7 +639,7 @@ export const pt: Messages<'one' | 'other'> = {
       'Progresso, configurações e buscas ficam salvos no seu celular e nunca são enviados para nós. Só saem dele no backup do próprio celular ou em um arquivo que você decida compartilhar.',
     downloadsTitle: 'Downloads',
     downloadsBody:
-      'O app acessa nosso servidor para verificar a conexão e baixar o vocabulário, as imagens e os áudios. Os registros do servidor podem conter seu endereço IP, o horário e os arquivos solicitados.',
+      'O app acessa nosso servidor para baixar o vocabulário, as imagens e os áudios. Os registros do servidor podem conter seu endereço IP, o horário e os arquivos solicitados.',
     purchasesTitle: 'Compras',
     purchasesBody:
       'A Apple ou o Google processa o pagamento. O app sabe qual é o seu plano, mas nunca vê seu nome nem os dados do seu cartão.',

@@ -520,6 +520,16 @@ export const tr: Messages<'one' | 'other'> = {
     confirm: 'Değiştir ve geri yükle',
     restored: 'Yedeğin geri yüklendi.',
     unchanged: 'Bu telefonda hiçbir şey değişmedi.',
+    damagedPart: 'Hasarlı bölüm',
+  },
+  backupParts: {
+    structure: 'Dosya yapısı. Dosya eksik olabilir.',
+    settings: 'Ayarlar',
+    streak: 'Günlük seri',
+    timingEstimates: 'Çalışma hızı',
+    cards: 'Öğrenilen terimler',
+    logs: 'Çalışma geçmişi',
+    gameResults: 'Oyun sonuçları',
   },
   backupErrorTitles: {
     damaged: 'Bu yedek bozuk',
@@ -620,7 +630,7 @@ export const tr: Messages<'one' | 'other'> = {
       'İlerlemen, ayarların ve aramaların telefonuna kaydedilir, bize asla gönderilmez. Yalnızca telefonunun kendi yedeğiyle veya paylaşmayı seçtiğin bir dosyayla dışarı çıkar.',
     downloadsTitle: 'İndirmeler',
     downloadsBody:
-      'Uygulama, bağlantıyı denetlemek ve kelime listesini, görselleri, sesleri indirmek için sunucumuza bağlanır. Sunucu kayıtlarında IP adresin, saat ve istenen dosyalar yer alabilir.',
+      'Uygulama, kelime listesini, görselleri ve sesleri indirmek için sunucumuza bağlanır. Sunucu kayıtlarında IP adresin, saat ve istenen dosyalar yer alabilir.',
     purchasesTitle: 'Satın alımlar',
     purchasesBody:
       'Ödemeyi Apple veya Google işler. Uygulama hangi planda olduğunu bilir ama adını veya kart bilgilerini asla görmez.',

@@ -499,6 +499,16 @@ export const vi: Messages<'other'> = {
     confirm: 'Thay thế và khôi phục',
     restored: 'Đã khôi phục bản sao lưu.',
     unchanged: 'Dữ liệu trên máy này không thay đổi.',
+    damagedPart: 'Phần bị hỏng',
+  },
+  backupParts: {
+    structure: 'Cấu trúc tệp. Tệp có thể không đầy đủ.',
+    settings: 'Cài đặt',
+    streak: 'Chuỗi ngày',
+    timingEstimates: 'Tốc độ học',
+    cards: 'Từ đã học',
+    logs: 'Lịch sử học',
+    gameResults: 'Kết quả trò chơi',
   },
   backupErrorTitles: {
     damaged: 'Bản sao lưu bị hỏng',
@@ -604,7 +614,7 @@ export const vi: Messages<'other'> = {
       'Tiến độ, cài đặt và lịch sử tìm kiếm được lưu trên điện thoại và không bao giờ gửi cho chúng tôi. Dữ liệu chỉ rời máy qua bản sao lưu của chính điện thoại hoặc tệp bạn chọn chia sẻ.',
     downloadsTitle: 'Tải xuống',
     downloadsBody:
-      'Ứng dụng liên hệ máy chủ của chúng tôi để kiểm tra kết nối và tải bộ từ vựng, hình ảnh, âm thanh. Nhật ký máy chủ có thể lưu địa chỉ IP của bạn, thời điểm và các tệp được yêu cầu.',
+      'Ứng dụng liên hệ máy chủ của chúng tôi để tải bộ từ vựng, hình ảnh, âm thanh. Nhật ký máy chủ có thể lưu địa chỉ IP của bạn, thời điểm và các tệp được yêu cầu.',
     purchasesTitle: 'Giao dịch mua',
     purchasesBody:
       'Apple hoặc Google xử lý thanh toán. Ứng dụng biết bạn dùng gói nào nhưng không bao giờ thấy tên hay thông tin thẻ của bạn.',

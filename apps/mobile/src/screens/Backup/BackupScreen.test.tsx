@@ -131,3 +131,9 @@ test.each([
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   expect(device.storage.multiSet).not.toHaveBeenCalled();
 });
+
+test('a damaged backup names the invalid part', async () => {
+  await pickFile(await renderBackup(), createFile(JSON.stringify({ ...backupV1, logs: [{}] })));
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Damaged part.*Study history/);
+});

@@ -60,7 +60,7 @@ export function BackupScreen(): ReactElement {
       </Card>
       <Banner icon="information-circle" tone="neutral" message={t('backup.contentsNote')} />
       {readResult?.backup && <RestoreSheet backup={readResult.backup} onClose={clearReadResult} />}
-      {readResult?.error && <BackupErrorSheet error={readResult.error} onClose={clearReadResult} />}
+      {readResult?.error && <BackupErrorSheet failure={readResult} onClose={clearReadResult} />}
     </Screen>
   );
 }

@@ -6,7 +6,11 @@ import { Button } from '../../../components/common/Button';
 import type { IconName } from '../../../components/common/Icon';
 import { Sheet } from '../../../components/common/Sheet';
 import { StateView } from '../../../components/common/StateView';
-import { type BackupError, MAXIMUM_BACKUP_BYTES } from '../../../domain/backup/backupFile';
+import {
+  type BackupError,
+  type BackupFailure,
+  MAXIMUM_BACKUP_BYTES,
+} from '../../../domain/backup/backupFile';
 import { useFormatBytes } from '../../../hooks/useFormatBytes';
 
 const ERROR_ICONS: Record<BackupError, IconName> = {
@@ -18,11 +22,14 @@ const ERROR_ICONS: Record<BackupError, IconName> = {
 };
 
 interface BackupErrorSheetProps {
-  error: BackupError;
+  failure: BackupFailure;
   onClose: () => void;
 }
 
-export function BackupErrorSheet({ error, onClose }: BackupErrorSheetProps): ReactElement {
+export function BackupErrorSheet({
+  failure: { error, damagedPart },
+  onClose,
+}: BackupErrorSheetProps): ReactElement {
   const { t } = useTranslation();
   const formatBytes = useFormatBytes();
   return (
@@ -39,6 +46,14 @@ export function BackupErrorSheet({ error, onClose }: BackupErrorSheetProps): Rea
         title={t(`backupErrorTitles.${error}`)}
         message={t(`backupErrors.${error}`, { size: formatBytes(MAXIMUM_BACKUP_BYTES) })}
       >
+        {damagedPart && (
+          <Banner
+            icon="alert-circle"
+            tone="danger"
+            title={t('backup.damagedPart')}
+            message={t(`backupParts.${damagedPart}`)}
+          />
+        )}
         <Banner icon="shield-checkmark" tone="success" message={t('backup.unchanged')} />
       </StateView>
     </Sheet>
