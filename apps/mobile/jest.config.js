@@ -28,6 +28,7 @@ module.exports = {
       ...COMMON_OPTIONS,
       displayName: 'node',
       testEnvironment: '<rootDir>/test/timeZoneEnvironment.js',
+      setupFilesAfterEnv: ['<rootDir>/test/setUpPropertyTests.ts'],
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', ...PLATFORM_TEST_PATTERNS],
     },

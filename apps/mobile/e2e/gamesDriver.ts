@@ -113,7 +113,7 @@ export async function selectBlankChoice(
     .click();
 }
 
-export async function findCrosswordAnswer({ page, terms }: GameDriver): Promise<string> {
+async function findCrosswordAnswer({ page, terms }: GameDriver): Promise<string> {
   const clue = await page.getByTestId('crossword-clue').innerText();
   const term = terms.find(({ definition }) => definition === clue);
   return requireValue(term && findGridWord(term), `the answer to "${clue}"`).letters;

@@ -134,7 +134,7 @@ export function createLog(date: string, overrides: Partial<DailyLog> = {}): Dail
 
 export const LIMIT_REACHED_LOG = createLog(TODAY, { newLearned: 5 });
 
-export interface LearnerOptions {
+interface LearnerOptions {
   cards?: CardProgress[];
   logs?: DailyLog[];
   gameResults?: GameResult[];

@@ -34,6 +34,12 @@ export async function triggerDeviceEvent(emitEvent: () => void): Promise<void> {
   await advanceTime(0);
 }
 
+/** Sends the app to the background and back to the foreground. */
+export async function resumeApp(device: TestDevice): Promise<void> {
+  await triggerDeviceEvent(() => device.setForeground(false));
+  await triggerDeviceEvent(() => device.setForeground(true));
+}
+
 export async function pressElement(element: ReturnType<typeof screen.getByTestId>): Promise<void> {
   fireEvent.press(element);
   await advanceTime();
@@ -59,6 +65,12 @@ export function getCurrentTerm(): string {
 export async function renderSession(options: TestDeviceOptions = {}): Promise<TestDevice> {
   const device = await renderApp(options);
   await pressTestId('start-session');
+  return device;
+}
+
+export async function renderProfile(options?: TestDeviceOptions): Promise<TestDevice> {
+  const device = await renderApp(options);
+  await pressTestId('tab-profile');
   return device;
 }
 

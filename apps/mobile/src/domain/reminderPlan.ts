@@ -7,7 +7,7 @@ import { combineDateAndTime, listDates, toLocalDate } from './localDate';
 /** Below the 64 pending notifications that iOS keeps. */
 const REMINDER_COUNT = 30;
 
-export interface PlannedReminder {
+interface PlannedReminder {
   date: LocalDate;
   triggerAt: Date;
   dueReviewCount: number;

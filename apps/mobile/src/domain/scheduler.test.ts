@@ -76,7 +76,6 @@ describe('for any sequence of grades', () => {
   function assertForAnyGrades(assertCard: (grades: Grade[]) => void): void {
     fc.assert(
       fc.property(fc.array(fc.constantFrom(...GRADES), { maxLength: 60, size: 'max' }), assertCard),
-      { seed: 1 },
     );
   }
 

@@ -26,6 +26,11 @@ export function listExamples(term: Term): Example[] {
   });
 }
 
+/** Lists the examples whose `parts` is defined. */
+export function listExamplesWithSpan(term: Term): Example[] {
+  return listExamples(term).filter((example) => example.parts);
+}
+
 /** Returns undefined for English and for a missing translation. */
 export function findTranslation(term: Term, language: LanguageCode): string | undefined {
   return language === 'en' ? undefined : term.translations[language] || undefined;

@@ -7,7 +7,7 @@ const KNOWN_GROUPS = ['core', 'history', 'treatment', 'anatomy', 'ward', 'team']
 
 type LearnerGoals = Pick<Settings, 'role' | 'exams'>;
 
-export interface TopicGroup {
+interface TopicGroup {
   group: string;
   topics: TopicProgress[];
 }

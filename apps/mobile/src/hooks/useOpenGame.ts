@@ -1,14 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 
-import { type GamesOverview, getGameAccess, getGamesOverview } from '../domain/games/gameAccess';
+import { type GamesOverview, getGameAccess } from '../domain/games/gameAccess';
 import type { GameType } from '../types/learner';
-import { useStudyContext } from './useStudyContext';
-
-export function useGamesOverview(): GamesOverview {
-  const context = useStudyContext();
-  return useMemo(() => getGamesOverview(context), [context]);
-}
 
 /** Returns a function that opens a game, or else the screen that says how to unlock it. */
 export function useOpenGame(overview: GamesOverview): (gameType: GameType) => void {

@@ -5,7 +5,7 @@ import { useEnvironmentStore, useMediaStore } from '../context/storeHooks';
 import { getMediaReference } from '../domain/mediaReferences';
 import type { MediaKind, Term } from '../types/catalog';
 
-export interface TermMedia {
+interface TermMedia {
   /** The cached file. Undefined while it downloads and when it is unavailable. */
   uri?: string;
   isUnavailable: boolean;

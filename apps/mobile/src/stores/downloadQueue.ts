@@ -1,6 +1,6 @@
 export type DownloadPriority = 'high' | 'low';
 
-export interface DownloadQueue<Item> {
+interface DownloadQueue<Item> {
   /** An item that is already waiting keeps one entry, and a high priority moves it forward. */
   enqueueItems(items: readonly Item[], priority: DownloadPriority): void;
   clearWaitingItems(): void;

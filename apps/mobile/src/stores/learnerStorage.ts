@@ -2,7 +2,7 @@ import { decodeRows, encodeChange, type StorageRow, TOMBSTONE_JSON } from '../do
 import type { LearnerChange, LearnerData, LearnerRecords } from '../types/learner';
 import type { KeyValueStorage } from '../types/services';
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 const FORMAT_VERSION_KEY = 'formatVersion';
 /** AsyncStorage's `multiGet` checks its keys for duplicates in quadratic time. */
 export const READ_BATCH_SIZE = 250;

@@ -14,7 +14,7 @@ const DOWNLOAD_CONCURRENCY = 6;
 
 export type MediaStatus = 'cached' | 'absent' | 'downloading' | 'failed';
 
-export interface MediaEntry {
+interface MediaEntry {
   status: MediaStatus;
   /** Defined when the status is `cached`. */
   uri?: string;

@@ -175,6 +175,19 @@ describe('the timing estimates of a finished session', () => {
   });
 });
 
+test('a refund at the limit replaces the introduction on screen with the started card', async () => {
+  const device = createTestDevice({ isPremium: true, logs: [LIMIT_REACHED_LOG] });
+  const stores = await launchSession(device);
+  await submitAction(stores, 'continue');
+
+  device.billing.setOwnedProduct(undefined);
+  await settlePromises();
+
+  expect(stores.sessionStore.getState().session?.queue).toEqual([
+    { termId: 'blood-pressure', kind: 'quiz' },
+  ]);
+});
+
 test('a session that starts during a slow write does not repeat the graded card', async () => {
   const device = createTestDevice({ cards: createDueCards(2), logs: [LIMIT_REACHED_LOG] });
   const { sessionStore } = await launchSession(device);

@@ -1,6 +1,6 @@
 import type { Clock } from '../types/services';
 
-export interface Stopwatch {
+interface Stopwatch {
   resetTime(): void;
   setRunning(isRunning: boolean): void;
   getElapsedSeconds(): number;

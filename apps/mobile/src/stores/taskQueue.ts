@@ -1,4 +1,4 @@
-export type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Creates a function that runs tasks one at a time, in the order of the calls. */
 export function createTaskQueue(): EnqueueTask {

@@ -11,7 +11,7 @@ export interface Product {
   price: number;
 }
 
-export type PurchaseResult =
+type PurchaseResult =
   | { status: 'purchased'; entitlement: Entitlement }
   | { status: 'pending' }
   | { status: 'cancelled' };
@@ -43,7 +43,7 @@ export type BillingStatus =
 /** A cancellation shows no message. */
 export type ReportedBillingStatus = Exclude<BillingStatus, 'cancelled'>;
 
-export type StoreProduct = Omit<Product, 'type'>;
+type StoreProduct = Omit<Product, 'type'>;
 
 /** A paid purchase that the store reports as valid. */
 export interface ActivePurchase {
@@ -51,7 +51,7 @@ export interface ActivePurchase {
   expiresAt?: string;
 }
 
-export type StorePurchaseResult =
+type StorePurchaseResult =
   | { status: 'purchased'; purchases: ActivePurchase[] }
   | { status: 'pending' }
   | { status: 'cancelled' };

@@ -16,7 +16,7 @@ import {
   pressTestId,
   renderApp,
   restartApp,
-  triggerDeviceEvent,
+  resumeApp,
 } from '../renderApp';
 import type { TestDevice, TestDeviceOptions } from '../testDevice';
 
@@ -169,8 +169,7 @@ describe('Term detail', () => {
       CATALOG.terms.filter(({ id }) => id !== 'rash'),
       2,
     );
-    await triggerDeviceEvent(() => device.setForeground(false));
-    await triggerDeviceEvent(() => device.setForeground(true));
+    await resumeApp(device);
 
     expect(screen.getByText('This term is no longer available')).toBeOnTheScreen();
   });

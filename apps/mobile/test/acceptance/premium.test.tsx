@@ -8,27 +8,18 @@ import {
   pressButton,
   pressTestId,
   renderApp,
+  renderProfile,
   restartApp,
+  resumeApp,
   triggerDeviceEvent,
 } from '../renderApp';
-import { createTestDevice, type TestDevice, type TestDeviceOptions } from '../testDevice';
+import { createTestDevice, type TestDevice } from '../testDevice';
 
 async function renderPaywall(billingOutcome?: BillingOutcome): Promise<TestDevice> {
   const device = await renderApp({ logs: [LIMIT_REACHED_LOG], billingOutcome });
   await pressTestId('start-session');
   await pressTestId('limit-premium');
   return device;
-}
-
-async function renderProfile(options?: TestDeviceOptions): Promise<TestDevice> {
-  const device = await renderApp(options);
-  await pressTestId('tab-profile');
-  return device;
-}
-
-async function resumeApp(device: TestDevice): Promise<void> {
-  await triggerDeviceEvent(() => device.setForeground(false));
-  await triggerDeviceEvent(() => device.setForeground(true));
 }
 
 test('11: after a yearly purchase and a reinstall, Restore purchases sets premium', async () => {

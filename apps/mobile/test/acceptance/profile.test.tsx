@@ -1,19 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressTestId, renderApp, triggerDeviceEvent } from '../renderApp';
+import { pressButton, renderProfile, triggerDeviceEvent } from '../renderApp';
 
 test('10: with reminders on and permission denied, the toggle shows "Enable in system settings"', async () => {
-  await renderApp({ settings: { remindersOn: true }, permission: 'denied' });
-
-  await pressTestId('tab-profile');
+  await renderProfile({ settings: { remindersOn: true }, permission: 'denied' });
 
   expect(screen.getByRole('switch', { name: 'Daily reminder' })).not.toBeChecked();
   expect(screen.getByText('Enable in system settings')).toBeOnTheScreen();
 });
 
 test('10: a permission that is revoked in the background shows on foreground', async () => {
-  const device = await renderApp({ settings: { remindersOn: true } });
-  await pressTestId('tab-profile');
+  const device = await renderProfile({ settings: { remindersOn: true } });
   expect(screen.queryByText('Enable in system settings')).not.toBeOnTheScreen();
 
   await triggerDeviceEvent(() => device.setForeground(false));
@@ -24,8 +21,7 @@ test('10: a permission that is revoked in the background shows on foreground', a
 });
 
 test('10: reminders turn on after the permission is granted in the system settings', async () => {
-  const device = await renderApp({ permission: 'denied' });
-  await pressTestId('tab-profile');
+  const device = await renderProfile({ permission: 'denied' });
 
   await pressButton('Enable in system settings');
   await triggerDeviceEvent(() => device.setForeground(false));

@@ -2,7 +2,7 @@ import type { Fetch } from '../../src/services/httpDownload';
 import type { Catalog, MediaFile } from '../../src/types/catalog';
 
 export const API_URL = 'https://api.test';
-export const MEDIA_FILE_BYTES = 10_000;
+const MEDIA_FILE_BYTES = 10_000;
 
 type FetchResponse = Awaited<ReturnType<Fetch>>;
 

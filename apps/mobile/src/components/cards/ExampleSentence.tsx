@@ -1,12 +1,12 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useServices } from '../../context/AppContext';
-import { useNoticeStore, useSetting } from '../../context/storeHooks';
 import type { Example } from '../../domain/termText';
 import { createStyles } from '../../hooks/createStyles';
+import { useReadAloud } from '../../hooks/useReadAloud';
 import { IconButton } from '../common/IconButton';
 import { ExampleText } from './ExampleText';
 
@@ -18,19 +18,13 @@ interface ExampleSentenceProps {
 export function ExampleSentence({ example }: ExampleSentenceProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { speech, audioPlayer } = useServices();
-  const speechAccent = useSetting('speechAccent');
-  const showNotice = useNoticeStore((state) => state.showNotice);
+  const { speech } = useServices();
+  const readAloud = useReadAloud();
   const [isSpeaking, setIsSpeaking] = useState(false);
 
-  useEffect(() => () => speech.stopSpeaking(), [speech]);
-
-  async function readAloud(): Promise<void> {
-    audioPlayer.stopPlayback();
+  async function readExample(): Promise<void> {
     setIsSpeaking(true);
-    await speech
-      .speakText(example.text, speechAccent)
-      .catch(() => showNotice({ messageKey: 'errors.speechFailed', tone: 'danger' }));
+    await readAloud(example.text);
     setIsSpeaking(false);
   }
 
@@ -43,7 +37,7 @@ export function ExampleSentence({ example }: ExampleSentenceProps): ReactElement
         icon={isSpeaking ? 'stop-circle' : 'volume-medium-outline'}
         label={isSpeaking ? t('card.stopReading') : t('card.readAloud')}
         color="primary"
-        onPress={() => (isSpeaking ? speech.stopSpeaking() : void readAloud())}
+        onPress={() => (isSpeaking ? speech.stopSpeaking() : void readExample())}
         style={styles.button}
       />
     </View>

@@ -17,7 +17,7 @@ const VARIANT_COLORS: Record<ButtonVariant, { background?: ColorName; foreground
   text: { foreground: 'primary' },
 };
 
-export interface ButtonProps extends Pick<TouchableProps, 'style' | 'testID'> {
+interface ButtonProps extends Pick<TouchableProps, 'style' | 'testID'> {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;

@@ -16,18 +16,14 @@ export type FanPictures = readonly [
 
 interface PictureFanProps {
   pictures: FanPictures;
-  maxWidth?: number;
 }
 
 /** Three decorative cards, fanned out. */
-export function PictureFan({
-  pictures: [left, center, right],
-  maxWidth = 350,
-}: PictureFanProps): ReactElement {
+export function PictureFan({ pictures: [left, center, right] }: PictureFanProps): ReactElement {
   const styles = useStyles();
   const opacityStyle = { opacity: useTheme().pictureOpacity };
   return (
-    <DirectionView aria-hidden direction="ltr" style={[styles.fan, { maxWidth }]}>
+    <DirectionView aria-hidden direction="ltr" style={styles.fan}>
       <Image
         source={BUNDLED_PICTURES[left]}
         style={[styles.sidePicture, styles.leftPicture, opacityStyle]}
@@ -44,7 +40,7 @@ export function PictureFan({
 }
 
 const useStyles = createStyles((colors) => ({
-  fan: { width: '100%', alignSelf: 'center', alignItems: 'center' },
+  fan: { width: '100%', maxWidth: 350, alignSelf: 'center', alignItems: 'center' },
   sidePicture: {
     position: 'absolute',
     top: '15%',

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { type ColorName, RADII } from '../../constants/theme';
+import { RADII } from '../../constants/theme';
 import { useTheme } from '../../context/AppearanceContext';
 import { createStyles } from '../../hooks/createStyles';
 
@@ -11,18 +11,13 @@ interface ProgressBarProps {
   progress: number;
   /** The name for screen readers. */
   label: string;
-  color?: ColorName;
   style?: StyleProp<ViewStyle>;
 }
 
-export function ProgressBar({
-  progress,
-  label,
-  color = progress >= 1 ? 'complete' : 'primary',
-  style,
-}: ProgressBarProps): ReactElement {
+export function ProgressBar({ progress, label, style }: ProgressBarProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const fillColor = progress >= 1 ? colors.complete : colors.primary;
   const animatedProgress = useSharedValue(progress);
   const fillStyle = useAnimatedStyle(() => ({ width: `${animatedProgress.get() * 100}%` }));
 
@@ -38,7 +33,7 @@ export function ProgressBar({
       aria-valuenow={Math.round(progress * 100)}
       style={[styles.track, style]}
     >
-      <Animated.View style={[styles.fill, { backgroundColor: colors[color] }, fillStyle]} />
+      <Animated.View style={[styles.fill, { backgroundColor: fillColor }, fillStyle]} />
     </View>
   );
 }

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ROLES } from '../../constants/study';
-import { SPACING } from '../../constants/theme';
 import type { Role } from '../../types/learner';
 import type { IconName } from '../common/Icon';
-import { OptionTile } from '../common/OptionTile';
+import { OptionPicker } from './OptionPicker';
 
 const ROLE_ICONS: Record<Role, IconName> = {
   doctor: 'medkit',
@@ -23,20 +21,16 @@ interface RolePickerProps {
 export function RolePicker({ value, onChange }: RolePickerProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="radiogroup" style={styles.list}>
-      {ROLES.map((role) => (
-        <OptionTile
-          key={role}
-          icon={ROLE_ICONS[role]}
-          label={t(`roles.${role}`)}
-          description={t(`roleDescriptions.${role}`)}
-          isSelected={role === value}
-          onPress={() => onChange(role)}
-          testID={`role-option-${role}`}
-        />
-      ))}
-    </View>
+    <OptionPicker
+      options={ROLES}
+      describeOption={(role) => ({
+        icon: ROLE_ICONS[role],
+        label: t(`roles.${role}`),
+        description: t(`roleDescriptions.${role}`),
+      })}
+      value={value}
+      onChange={onChange}
+      testIdPrefix="role-option"
+    />
   );
 }
-
-const styles = StyleSheet.create({ list: { gap: SPACING.sm } });

@@ -1,5 +1,5 @@
 /** Resolves to `response`, or to the response of a later call if that has already arrived. */
-export type ResolveLatest<Value> = (response: Value | Promise<Value>) => Promise<Value>;
+type ResolveLatest<Value> = (response: Value | Promise<Value>) => Promise<Value>;
 
 /** Orders responses by sequence number, because the device clock can move backwards. */
 export function createResponseSequencer<Value>(): ResolveLatest<Value> {

@@ -1,5 +1,5 @@
 import type { Term } from '../../types/catalog';
-import { type Example, listExamples } from '../termText';
+import { type Example, listExamplesWithSpan } from '../termText';
 import { type Random, reorderItems, shuffleItems } from './random';
 import type { AnswerOutcome } from './scoring';
 import type { PuzzleSource } from './termSelection';
@@ -28,7 +28,7 @@ function splitWords({ text }: Example): string[] {
 
 /** Returns a random example within `PREFERRED_WORD_LIMIT`, else the shortest. */
 function findExample(term: Term, random: Random): Example | undefined {
-  const examples = shuffleItems(listExamples(term), random).filter((example) => example.parts);
+  const examples = shuffleItems(listExamplesWithSpan(term), random);
   const shortestLength = Math.min(...examples.map((example) => splitWords(example).length));
   const wordLimit = Math.max(PREFERRED_WORD_LIMIT, shortestLength);
   return examples.find((example) => splitWords(example).length <= wordLimit);

@@ -7,7 +7,7 @@ const CROSSING_SCORE = 1000;
 
 export type EntryDirection = 'across' | 'down';
 
-export interface Placement extends CellPosition {
+interface Placement extends CellPosition {
   word: GridWord;
   direction: EntryDirection;
 }

@@ -1,5 +1,5 @@
 import type { Term } from '../../types/catalog';
-import { type Example, listExamples } from '../termText';
+import { type Example, listExamplesWithSpan } from '../termText';
 import { type Random, shuffleItems } from './random';
 import type { GameAnswer } from './scoring';
 import { areInterchangeable, type PuzzleSource } from './termSelection';
@@ -28,7 +28,7 @@ export interface BlankPuzzle {
 /** Prefers an example that contains the term once, uninflected. */
 function findExample(term: Term, random: Random): Example | undefined {
   const termText = term.term.toLowerCase();
-  const examples = shuffleItems(listExamples(term), random).filter((example) => example.parts);
+  const examples = shuffleItems(listExamplesWithSpan(term), random);
   const isPreferred = ({ text, parts }: Example): boolean =>
     parts?.term.toLowerCase() === termText && text.toLowerCase().split(termText).length === 2;
   return examples.find(isPreferred) ?? examples[0];

@@ -9,7 +9,7 @@ const TRANSLATION_PAIR_COUNT = 5;
 /** Definitions are longer than translations, so fewer fit on a screen. */
 const DEFINITION_PAIR_COUNT = 4;
 
-export interface MatchRound {
+interface MatchRound {
   terms: Term[];
   /** In a different order from `terms`. */
   meanings: { term: Term; meaning: Meaning }[];

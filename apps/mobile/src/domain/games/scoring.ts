@@ -16,7 +16,7 @@ const MAXIMUM_COMBO_BONUS = 50;
 const TWO_STAR_RATIO = 0.6;
 const THREE_STAR_RATIO = 0.9;
 
-export interface ScoreSummary {
+interface ScoreSummary {
   score: number;
   /** The points of the last answer, including its combo bonus. */
   lastPoints: number;

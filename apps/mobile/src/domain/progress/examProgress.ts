@@ -3,7 +3,7 @@ import type { Exam, LearnerData } from '../../types/learner';
 import { filterLearnedTerms } from '../cardQueries';
 import { listTopicTerms } from '../catalogIndex';
 
-export interface ExamProgress {
+interface ExamProgress {
   learnedCount: number;
   termCount: number;
   /** From 0 to 1, rounded down to a whole percentage, so that 1 means every term. */

@@ -10,7 +10,7 @@ export type HistoryPeriod = (typeof HISTORY_PERIODS)[number];
 const PERIOD_DAY_COUNTS = { week: 7, month: 30 };
 const MAXIMUM_INTERVAL_COUNT = 60;
 
-export interface LearnedHistory {
+interface LearnedHistory {
   startDate: LocalDate;
   /** The number of terms learned before `startDate`. */
   startCount: number;
@@ -51,16 +51,4 @@ export function getLearnedHistory(
       countLearnedBefore(addDays(startDate, Math.round((pointIndex * dayCount) / intervalCount))),
     ),
   };
-}
-
-/** Returns three evenly spaced round integers that span `minimum` to `maximum`, in ascending order. */
-export function getAxisTicks(minimum: number, maximum: number): [number, number, number] {
-  for (let magnitude = 1; ; magnitude *= 10) {
-    for (const multiplier of [1, 2, 3, 4, 5, 8]) {
-      const step = multiplier * magnitude;
-      const firstTick = Math.floor(minimum / step) * step;
-      if (firstTick + 2 * step >= maximum)
-        return [firstTick, firstTick + step, firstTick + 2 * step];
-    }
-  }
 }

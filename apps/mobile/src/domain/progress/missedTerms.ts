@@ -3,7 +3,7 @@ import type { CardProgress, LearnerData } from '../../types/learner';
 
 const MISSED_TERM_LIMIT = 5;
 
-export interface MissedTerm {
+interface MissedTerm {
   term: Term;
   card: CardProgress;
 }

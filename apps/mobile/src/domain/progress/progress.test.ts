@@ -12,8 +12,9 @@ import {
 } from '../../../test/factories';
 import type { CardProgress, LearnerData } from '../../types/learner';
 import { indexCatalog } from '../catalogIndex';
+import { getAxisTicks } from './axisTicks';
 import { getExamProgress } from './examProgress';
-import { getAxisTicks, getLearnedHistory } from './learnedHistory';
+import { getLearnedHistory } from './learnedHistory';
 import { listMostMissedTerms } from './missedTerms';
 import { getProgressTotals } from './progressTotals';
 import { getReviewForecast } from './reviewForecast';

@@ -5,7 +5,7 @@ import { listDates } from '../localDate';
 
 const FORECAST_DAY_COUNT = 7;
 
-export interface ForecastDay {
+interface ForecastDay {
   date: LocalDate;
   reviewCount: number;
 }

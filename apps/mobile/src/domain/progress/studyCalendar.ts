@@ -6,7 +6,7 @@ import { addDays, listWeekDates, toLocalDate } from '../localDate';
 
 const MAXIMUM_WEEKS_PER_MONTH = 6;
 
-export interface CalendarDay {
+interface CalendarDay {
   date: LocalDate;
   dayOfMonth: number;
   isStudyDay: boolean;
@@ -15,7 +15,7 @@ export interface CalendarDay {
 /** Monday to Sunday. A day of an adjacent month is undefined. */
 export type CalendarWeek = (CalendarDay | undefined)[];
 
-export interface CalendarMonth {
+interface CalendarMonth {
   firstDate: LocalDate;
   weeks: CalendarWeek[];
   studyDayCount: number;

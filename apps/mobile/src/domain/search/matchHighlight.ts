@@ -5,7 +5,7 @@ import type { SearchMatch } from './searchFields';
 const JOINING_CHARACTER_PATTERN = /[\u0621-\u065f]|[\u0670-\u06d3]|[\u0900-\u0963]|\u200c|\u200d/;
 const COMBINING_ACCENT_PATTERN = /[\u0300-\u036f]/;
 
-export interface HighlightParts {
+interface HighlightParts {
   before: string;
   highlighted: string;
   after: string;

@@ -1,7 +1,7 @@
 import type { SearchEntry } from '../../types/learner';
 import { normalizeText } from './normalizeText';
 
-export const MAXIMUM_RECENT_SEARCH_COUNT = 20;
+const MAXIMUM_RECENT_SEARCH_COUNT = 20;
 
 /**
  * Prepends `newEntry`. It replaces an equal entry, and those of its prefixes that are in

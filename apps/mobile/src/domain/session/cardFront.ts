@@ -4,7 +4,7 @@ import type { CardProgress, LearnerData, LocalDate, Settings } from '../../types
 import { hashText } from '../hash';
 import { addDays } from '../localDate';
 import { normalizeText } from '../search/normalizeText';
-import { type Example, getMeaning, listExamples, type Meaning } from '../termText';
+import { type Example, getMeaning, listExamplesWithSpan, type Meaning } from '../termText';
 
 const MIXED_MINIMUM_INTERVAL_DAYS = 4;
 const MIXED_OFFER_DELAY_DAYS = 7;
@@ -32,7 +32,7 @@ export function selectCardFront(
   const kind = MIXED_ROTATION[rotationIndex % MIXED_ROTATION.length];
   if (kind === 'listen' && canListen) return { kind };
   if (kind === 'context') {
-    const examples = listExamples(term).filter((example) => example.parts);
+    const examples = listExamplesWithSpan(term);
     const example = examples[Math.floor(rotationIndex / MIXED_ROTATION.length) % examples.length];
     if (example) return { kind, example };
   }

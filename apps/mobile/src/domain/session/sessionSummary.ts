@@ -2,7 +2,7 @@ import type { Session, StudyContext } from '../../types/session';
 import { calculateAccuracy, listMissedTermIds } from './answerStatistics';
 import { getStudyPlan, type StudyPlan, toWholeMinutes } from './studyPlan';
 
-export interface SessionSummary {
+interface SessionSummary {
   learnedCount: number;
   reviewedCount: number;
   /** From 0 to 1. Undefined when nothing was graded. */

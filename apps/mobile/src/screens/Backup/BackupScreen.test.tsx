@@ -80,18 +80,34 @@ test('cancelling the picker opens no sheet', async () => {
   expect(screen.getByTestId('backup-restore')).toBeEnabled();
 });
 
-test('confirming replaces the progress and settings in one write and keeps Premium', async () => {
-  const device = await renderBackup({ isPremium: true });
-  await pickFile(device, createFile(BACKUP_TEXT));
+describe('a confirmed restore', () => {
+  async function restoreBackup(): Promise<TestDevice> {
+    const device = await renderBackup({ isPremium: true });
+    await pickFile(device, createFile(BACKUP_TEXT));
+    await pressTestId('backup-confirm');
+    return device;
+  }
 
-  await pressTestId('backup-confirm');
+  test('replaces the progress and settings in one write', async () => {
+    const device = await restoreBackup();
 
-  const { cards, settings, entitlement } = device.readStoredLearner();
-  expect(cards).toEqual(new Map(backupV1.cards.map((card) => [card.termId, card])));
-  expect(settings).toEqual(backupV1.settings);
-  expect(entitlement.premium).toBe(true);
-  expect(device.storage.multiSet).toHaveBeenCalledTimes(1);
-  expect(screen.getByText('Your backup was restored.')).toBeOnTheScreen();
+    const { cards, settings } = device.readStoredLearner();
+    expect(cards).toEqual(new Map(backupV1.cards.map((card) => [card.termId, card])));
+    expect(settings).toEqual(backupV1.settings);
+    expect(device.storage.multiSet).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps the entitlement', async () => {
+    const device = await restoreBackup();
+
+    expect(device.readStoredLearner().entitlement.premium).toBe(true);
+  });
+
+  test('shows a success notice', async () => {
+    await restoreBackup();
+
+    expect(screen.getByText('Your backup was restored.')).toBeOnTheScreen();
+  });
 });
 
 test('restored reminders request the permission and are scheduled', async () => {

@@ -7,16 +7,11 @@ import {
   pressElement,
   pressTestId,
   renderApp,
+  renderProfile,
   triggerDeviceEvent,
 } from '../../../test/renderApp';
-import type { TestDevice, TestDeviceOptions } from '../../../test/testDevice';
+import type { TestDevice } from '../../../test/testDevice';
 import { MEDIA_DIRECTORY } from '../../domain/mediaReferences';
-
-async function renderProfile(options?: TestDeviceOptions): Promise<TestDevice> {
-  const device = await renderApp(options);
-  await pressTestId('tab-profile');
-  return device;
-}
 
 describe('settings', () => {
   test.each([
@@ -208,6 +203,17 @@ describe('reset', () => {
     expect([cards.size, logs.size, streak.longest]).toEqual([0, 0, 0]);
     expect(entitlement.premium).toBe(true);
     expect(device.storage.multiSet).toHaveBeenCalledTimes(1);
+  });
+
+  test('"Make a backup first" closes the sheet and opens Backup', async () => {
+    await renderResetSheet('');
+
+    await pressButton('Make a backup first');
+
+    expect(screen.getByTestId('backup-screen')).toBeOnTheScreen();
+    expect(
+      screen.queryByTestId('reset-input', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
   });
 
   test('reschedules the reminders', async () => {

@@ -17,6 +17,7 @@ import {
   renderApp,
   renderSession,
   restartApp,
+  resumeApp,
   triggerDeviceEvent,
 } from '../../../test/renderApp';
 import type { TestDevice, TestDeviceOptions } from '../../../test/testDevice';
@@ -60,8 +61,7 @@ async function removeSymptomsTopic(device: TestDevice): Promise<void> {
     CATALOG.terms.filter(({ topicId }) => topicId !== 'symptoms'),
     2,
   );
-  await triggerDeviceEvent(() => device.setForeground(false));
-  await triggerDeviceEvent(() => device.setForeground(true));
+  await resumeApp(device);
 }
 
 describe('Topics', () => {

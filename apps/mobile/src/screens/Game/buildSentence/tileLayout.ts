@@ -7,7 +7,7 @@ export interface Point {
   y: number;
 }
 
-export interface BoardMetrics {
+interface BoardMetrics {
   boardWidth: number;
   /** The distance between the tops of consecutive rows. */
   rowHeight: number;
@@ -15,7 +15,7 @@ export interface BoardMetrics {
   tileWidths: readonly number[];
 }
 
-export interface TileLayout {
+interface TileLayout {
   rowCount: number;
   /** The top left corner by tile index. */
   positions: Map<number, Point>;

@@ -8,7 +8,8 @@ import { Card } from '../../../components/common/Card';
 import { Touchable } from '../../../components/common/Touchable';
 import { GameArtwork } from '../../../components/games/GameArtwork';
 import { SPACING } from '../../../constants/theme';
-import { useGamesOverview, useOpenGame } from '../../../hooks/useOpenGame';
+import { useGamesOverview } from '../../../hooks/useGamesOverview';
+import { useOpenGame } from '../../../hooks/useOpenGame';
 
 export function GameOfDayCard(): ReactElement {
   const { t } = useTranslation();

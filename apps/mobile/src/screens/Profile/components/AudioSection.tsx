@@ -1,13 +1,13 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Sheet } from '../../../components/common/Sheet';
+import { OptionPicker } from '../../../components/settings/OptionPicker';
 import { SPEECH_ACCENTS } from '../../../constants/study';
-import { useServices } from '../../../context/AppContext';
-import { useLearnerStore, useNoticeStore, useSetting } from '../../../context/storeHooks';
-import { OptionPicker } from './OptionPicker';
+import { useLearnerStore, useSetting } from '../../../context/storeHooks';
+import { useReadAloud } from '../../../hooks/useReadAloud';
 import { SettingsGroup } from './SettingsGroup';
 import { SheetRow, SwitchRow } from './SettingsRows';
 
@@ -26,18 +26,9 @@ interface AccentSheetProps {
 
 function AccentSheet({ onClose }: AccentSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { speech } = useServices();
+  const readAloud = useReadAloud();
   const speechAccent = useSetting('speechAccent');
   const updateSettings = useLearnerStore((state) => state.updateSettings);
-  const showNotice = useNoticeStore((state) => state.showNotice);
-
-  useEffect(() => () => speech.stopSpeaking(), [speech]);
-
-  function speakSample(): void {
-    speech
-      .speakText(SAMPLE_SENTENCE, speechAccent)
-      .catch(() => showNotice({ messageKey: 'errors.speechFailed', tone: 'danger' }));
-  }
 
   const footer = (
     <>
@@ -45,7 +36,7 @@ function AccentSheet({ onClose }: AccentSheetProps): ReactElement {
         variant="secondary"
         icon="volume-high"
         label={t('profile.accentSample')}
-        onPress={speakSample}
+        onPress={() => void readAloud(SAMPLE_SENTENCE)}
       />
       <Button label={t('common.done')} onPress={onClose} />
     </>

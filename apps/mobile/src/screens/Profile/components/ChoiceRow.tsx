@@ -2,14 +2,10 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '../../../components/common/AppText';
 import { Sheet } from '../../../components/common/Sheet';
+import type { PickerProps } from '../../../components/settings/OptionPicker';
 import { useLearnerStore, useSetting } from '../../../context/storeHooks';
 import type { Settings } from '../../../types/learner';
 import { type RowProps, SheetRow } from './SettingsRows';
-
-export interface PickerProps<Value> {
-  value: Value;
-  onChange: (value: Value) => void;
-}
 
 interface ChoiceRowProps<Name extends keyof Settings> extends Omit<RowProps, 'testID'> {
   settingName: Name;

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LanguagePicker } from '../../../components/settings/LanguagePicker';
+import { OptionPicker } from '../../../components/settings/OptionPicker';
 import { LANGUAGES } from '../../../constants/languages';
 import { THEME_PREFERENCES } from '../../../constants/study';
 import { useLearnerStore } from '../../../context/storeHooks';
 import { ChoiceRow } from './ChoiceRow';
-import { OptionPicker } from './OptionPicker';
 import { SettingsGroup } from './SettingsGroup';
 
 const THEME_ICONS = { system: 'phone-portrait', light: 'sunny', dark: 'moon' } as const;

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExamSheet } from '../../../components/settings/ExamSheet';
+import { OptionPicker } from '../../../components/settings/OptionPicker';
 import { RolePicker } from '../../../components/settings/RolePicker';
 import { CARD_STYLES, DAILY_GOALS_MIN } from '../../../constants/study';
 import { useLearnerStore } from '../../../context/storeHooks';
 import { ChoiceRow } from './ChoiceRow';
-import { OptionPicker } from './OptionPicker';
 import { SettingsGroup } from './SettingsGroup';
 import { SheetRow } from './SettingsRows';
 

@@ -5,7 +5,7 @@ import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-nativ
 import { DirectionView } from '../../../components/common/DirectionView';
 import { SPACING } from '../../../constants/theme';
 import { useTheme } from '../../../context/AppearanceContext';
-import { getAxisTicks } from '../../../domain/progress/learnedHistory';
+import { getAxisTicks } from '../../../domain/progress/axisTicks';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { ChartLabel } from './ChartLabel';
 

@@ -8,7 +8,7 @@ import { addRecentSearch } from '../../../domain/search/recentSearches';
 
 const SAVE_DELAY_MS = 1000;
 
-export interface SearchQuery {
+interface SearchQuery {
   query: string;
   /** Sets a typed query, and saves it if it is still unchanged after `SAVE_DELAY_MS`. */
   changeQuery: (query: string) => void;

@@ -8,9 +8,9 @@ import { useCatalog } from '../../../hooks/useStudyContext';
 import type { MediaStatus } from '../../../stores/mediaStore';
 import type { MediaFile } from '../../../types/catalog';
 
-export type DownloadStatus = 'available' | 'downloading' | 'complete' | 'failed' | 'offline';
+type DownloadStatus = 'available' | 'downloading' | 'complete' | 'failed' | 'offline';
 
-export interface TopicDownload {
+interface TopicDownload {
   status: DownloadStatus;
   /** From 0 to 1. */
   progress: number;

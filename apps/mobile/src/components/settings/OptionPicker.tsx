@@ -1,19 +1,26 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { IconName } from '../../../components/common/Icon';
-import { OptionTile } from '../../../components/common/OptionTile';
-import { SPACING } from '../../../constants/theme';
-import type { PickerProps } from './ChoiceRow';
+import { SPACING } from '../../constants/theme';
+import type { IconName } from '../common/Icon';
+import { OptionTile } from '../common/OptionTile';
 
-interface OptionPickerProps<Value> extends PickerProps<Value> {
+export interface PickerProps<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+interface OptionPickerProps<Value> extends Omit<PickerProps<Value>, 'value'> {
+  value: Value | undefined;
   options: readonly Value[];
+  testIdPrefix?: string;
   describeOption: (option: Value) => { label: string; description?: string; icon?: IconName };
 }
 
 export function OptionPicker<Value extends string | number>({
   options,
   describeOption,
+  testIdPrefix = 'option',
   value,
   onChange,
 }: OptionPickerProps<Value>): ReactElement {
@@ -25,7 +32,7 @@ export function OptionPicker<Value extends string | number>({
           {...describeOption(option)}
           isSelected={option === value}
           onPress={() => onChange(option)}
-          testID={`option-${option}`}
+          testID={`${testIdPrefix}-${option}`}
         />
       ))}
     </View>
