@@ -397,7 +397,7 @@ terms:
       - toColleague: He has a fever, a stiff neck and a [splitting headache]; please come now.
       - toPatient: Does bright light make this [splitting headache] worse?
     translations: { es: dolor de cabeza terrible, pt: dor de cabeça de rachar, fr: mal de tête atroce, de: rasende Kopfschmerzen, ru: голова раскалывается, it: mal di testa lancinante, tr: çatlatan baş ağrısı, pl: rozsadzający ból głowy, hi: सिर फटने जैसा दर्द, ko: 머리가 깨질 듯한 두통, vi: đau đầu như búa bổ, id: sakit kepala seperti mau pecah, ar: صداع يفلق الرأس }
-    picture: patient(hand=both-head,face=agony)+broken@scalp
+    picture: scene splitting-headache
 
   - id: toss-and-turn
     term: toss and turn
