@@ -132,7 +132,7 @@ terms:
       - toPatient: Paracetamol is usually enough for [mild] pain.
       - inNotes: Reports [mild] to moderate wound pain; sleeping and walking normally.
     translations: { es: leve, pt: leve, fr: léger, de: leicht, ru: лёгкий, it: lieve, tr: hafif, pl: łagodny, hi: हल्का, ko: 경미한, vi: nhẹ, id: ringan, ar: خفيف }
-    picture: level patient(face=neutral,hand=pinch) value=1 text=2/10
+    picture: level patient(face=neutral,hand=abdomen) value=1 text=2/10
 
   - id: moderate
     term: moderate
@@ -221,7 +221,7 @@ terms:
       - toColleague: Every deep breath gives her a [stabbing] pain.
       - inNotes: Brief [stabbing] pains in right temple, which she compares to an ice pick.
     translations: { es: punzante, pt: em pontada, fr: en coup de poignard, de: stechend, ru: колющий, it: trafittivo, tr: bıçak saplanır gibi, pl: kłujący, hi: चाकू जैसा चुभने वाला, ko: 찌르는 듯한, vi: như dao đâm, id: seperti ditusuk, ar: طاعن }
-    picture: torso-back+stabbing@scapula
+    picture: inset patient(face=agony,hand=rest)+sharp@left-ribs dagger
 
   - id: cramp
     term: cramp
