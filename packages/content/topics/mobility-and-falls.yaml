@@ -415,4 +415,4 @@ terms:
       - toColleague: If she sways, steady her by the [gait belt]; never pull on her arm.
       - inNotes: Walked 15 metres with [gait belt] buckled over clothing and held by one nurse.
     translations: { es: cinturón de transferencia, pt: cinto de transferência, fr: ceinture de marche, de: Haltegürtel, ru: пояс для поддержки при ходьбе, it: cintura di deambulazione, tr: yürüme kemeri, pl: pas asekuracyjny, hi: चलाने में सहारे की बेल्ट, ko: 보행 벨트, vi: đai hỗ trợ tập đi, id: sabuk bantu jalan, ar: حزام المساعدة على المشي }
-    picture: inset inpatient(pose=walk,age=older,wear=gait-belt) gait-belt
+    picture: inset inpatient(pose=walk,age=older,wear=gait-belt,feet=sock) gait-belt
