@@ -234,7 +234,7 @@ terms:
       - inNotes: Eczema improving with emollients and a mild [topical] steroid applied at night.
       - toColleague: That lotion is for [topical] use only.
     translations: { es: tópico, pt: tópico, fr: topique, de: topisch, ru: для местного применения, it: topico, tr: topikal, pl: do stosowania miejscowego, hi: ऊपर से लगाने वाला, ko: 국소용의, vi: dùng tại chỗ, id: topikal, ar: موضعي }
-    picture: scene topical
+    picture: scene topical background=green
 
   - id: ointment
     term: ointment
