@@ -275,7 +275,7 @@ terms:
       - toColleague: Her breathing is so [shallow] that I can hardly see her chest move.
       - inNotes: Taking only small, [shallow] breaths because of pain from rib fractures.
     translations: { es: superficial, pt: superficial, fr: superficiel, de: flach, ru: поверхностный, it: superficiale, tr: yüzeyel, pl: płytki, hi: उथली, ko: 얕은, vi: nông, id: dangkal, ar: ضحل }
-    picture: breathing pinching-hand pattern=shallow
+    picture: breathing inpatient(face=drowsy,crop=head) pattern=shallow
 
   - id: haemoptysis
     term: haemoptysis
