@@ -94,7 +94,7 @@ terms:
       - fromPatient: Is there any [update] on my scan? I've heard nothing since this morning.
       - inNotes: "[Update] since last entry: pain now controlled and tolerating sips of water."
     translations: { es: novedades, pt: atualização, fr: dernières nouvelles, de: aktueller Stand, ru: свежие сведения, it: aggiornamento, tr: güncel bilgi, pl: aktualne informacje, hi: ताज़ा जानकारी, ko: 최근 경과, vi: thông tin cập nhật, id: kabar terbaru, ar: آخر المستجدات }
-    picture: scene update
+    picture: phone nurse relative(face=smile,age=older) inpatient(pose=sit-in-bed,face=smile,age=older) graph-rising
 
   - id: chase-up
     term: chase up
