@@ -193,7 +193,7 @@ terms:
       - toPatient: A cool cloth may help to [relieve] the itching.
       - toColleague: Steroids won't cure it, but they should [relieve] her symptoms.
     translations: { es: aliviar, pt: aliviar, fr: soulager, de: lindern, ru: облегчать, it: alleviare, tr: hafifletmek, pl: łagodzić, hi: राहत देना, ko: 완화하다, vi: làm giảm, id: meredakan, ar: يخفف }
-    picture: change patient(face=pain,hand=forehead,hair=short)+throbbing@temple patient(face=calm,wear=cold-compress,hair=short) pill
+    picture: change patient(face=pain,hand=head,hair=short) patient(face=calm,wear=cold-compress,hair=short) pill
 
   - id: resolve
     term: resolve
