@@ -198,7 +198,7 @@ terms:
       - inNotes: "[Nasogastric tube] taped at 58 cm at the nose; aspirate pH 4."
       - toColleague: His bowel's obstructed and he's vomiting, so pass a [nasogastric tube] to empty his stomach.
     translations: { es: sonda nasogástrica, pt: sonda nasogástrica, fr: sonde nasogastrique, de: nasogastrale Sonde, ru: назогастральный зонд, it: sondino nasogastrico, tr: nazogastrik sonda, pl: zgłębnik nosowo-żołądkowy, hi: नाक से पेट तक की नली, ko: 비위관, vi: ống thông mũi dạ dày, id: selang nasogastrik, ar: أنبوب أنفي معدي }
-    picture: nasogastric-tube stomach
+    picture: inpatient(wear=feeding-tube,hair=short,beard=none) stomach
 
   - id: soft-diet
     term: soft diet
