@@ -167,7 +167,7 @@ terms:
       - inNotes: Painless [jaundice] with pale stools and dark urine; bilirubin 180.
       - fromPatient: My first baby had [jaundice] and spent two days under the blue lights.
     translations: { es: ictericia, pt: icterícia, fr: ictère, de: Gelbsucht, ru: желтуха, it: ittero, tr: sarılık, pl: żółtaczka, hi: पीलिया, ko: 황달, vi: vàng da, id: ikterus, ar: يرقان }
-    picture: patient(complexion=yellow,face=worried) liver
+    picture: scene jaundice background=purple
 
   - id: gastrointestinal
     term: gastrointestinal
@@ -226,7 +226,7 @@ terms:
       - inNotes: Known oesophageal varices; bright red [haematemesis] twice today, for emergency endoscopy.
       - toColleague: A bleeding stomach ulcer caused her [haematemesis].
     translations: { es: hematemesis, pt: hematêmese, fr: hématémèse, de: Bluterbrechen, ru: кровавая рвота, it: ematemesi, tr: hematemez, pl: krwawe wymioty, hi: खून की उल्टी, ko: 토혈, vi: nôn ra máu, id: muntah darah, ar: قيء دموي }
-    picture: scene haematemesis
+    picture: scene haematemesis background=blue
 
   - id: retch
     term: retch
