@@ -298,7 +298,7 @@ terms:
       - fromPatient: Before I decide, what are the [pros and cons] of having an epidural?
       - inNotes: Discussed [pros and cons] of anticoagulation, including lower stroke risk and higher bleeding risk.
     translations: { es: pros y contras, pt: prós e contras, fr: le pour et le contre, de: Vor- und Nachteile, ru: плюсы и минусы, it: pro e contro, tr: artılar ve eksiler, pl: za i przeciw, hi: फ़ायदे और नुकसान, ko: 장단점, vi: ưu và nhược điểm, id: untung ruginya, ar: الإيجابيات والسلبيات }
-    picture: balance thumbs-up+tick thumbs-down+cross
+    picture: balance label(text=+,colour=green) label(text=−,colour=red)
 
   - id: in-your-own-words
     term: in your own words
