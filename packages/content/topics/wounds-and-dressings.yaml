@@ -55,7 +55,7 @@ terms:
       - fromPatient: I've had this sore on my lip for two months, and it just won't [heal].
       - inNotes: X-ray shows that the fracture has [healed] in a good position.
     translations: { es: cicatrizar, pt: cicatrizar, fr: cicatriser, de: heilen, ru: заживать, it: rimarginarsi, tr: iyileşmek, pl: goić się, hi: घाव भरना, ko: 아물다, vi: lành, id: sembuh, ar: يلتئم }
-    picture: change laceration skin-intact hourglass-not-done
+    picture: scene heal background=blue
 
   - id: bandage
     term: bandage
@@ -516,4 +516,4 @@ terms:
       - toColleague: He coughed and felt his stitches pop, and now there's complete abdominal [dehiscence].
       - toColleague: Removing the staples too early risks [dehiscence].
     translations: { es: dehiscencia, pt: deiscência, fr: déhiscence, de: Wunddehiszenz, ru: расхождение краёв раны, it: deiscenza, tr: yara ayrışması, pl: rozejście się rany, hi: सिले घाव का खुल जाना, ko: 상처 벌어짐, vi: bục vết mổ, id: dehisensi, ar: تفزّر الجرح }
-    picture: dehisced-wound
+    picture: scene dehiscence background=blue
