@@ -448,4 +448,4 @@ terms:
       - fromPatient: Will my milk [dry up] if I stop breastfeeding for a week?
       - toColleague: The hyoscine has helped to [dry up] his noisy secretions.
     translations: { es: secarse, pt: secar, fr: s'assécher, de: austrocknen, ru: подсыхать, it: seccarsi, tr: kurumak, pl: wysychać, hi: सूख जाना, ko: 마르다, vi: khô lại, id: mengering, ar: يجف }
-    picture: change weeping-skin(skin=medium)+leaking scab(skin=medium) sun
+    picture: change stitched-wound(skin=medium)+leaking stitched-wound(skin=medium)+tick fluid-drop+crossed-out
