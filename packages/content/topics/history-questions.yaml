@@ -18,7 +18,7 @@ terms:
       - toColleague: Feeling tired is her only [symptom].
       - inNotes: Reports no urinary [symptoms] such as burning or frequency.
     translations: { es: síntoma, pt: sintoma, fr: symptôme, de: Symptom, ru: симптом, it: sintomo, tr: belirti, pl: objaw, hi: लक्षण, ko: 증상, vi: triệu chứng, id: gejala, ar: عَرَض }
-    picture: scene symptom
+    picture: say patient(face=tired,hand=abdomen) stomach+pain
 
   - id: what-brings-you-in
     term: what brings you in
