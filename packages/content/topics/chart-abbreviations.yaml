@@ -47,7 +47,7 @@ terms:
       - inNotes: Mrs Lee [c/o] "a burning feeling" at the cannula site during the flush.
       - toColleague: You've written "[c/o] headache", so did he tell you that himself?
     translations: { es: refiere, pt: queixa-se de, fr: se plaint de, de: klagt über, ru: жалуется на, it: lamenta, tr: şikâyeti var, pl: skarży się na, hi: की शिकायत है, ko: 호소함, vi: than phiền về, id: mengeluh, ar: يشكو من }
-    picture: talk patient(face=wince,hand=point-self,age=older) nurse(hand=write,face=serious) knee+pain
+    picture: talk patient(face=wince,hand=chest,age=older) nurse(hand=write,face=serious) heart+pain
 
   - id: sob
     term: SOB
@@ -61,7 +61,7 @@ terms:
       - inNotes: Wheeze and [SOB] improved after the nebuliser.
       - toColleague: The triage note says sudden [SOB], with a respiratory rate of 32.
     translations: { es: falta de aire, pt: falta de ar, fr: essoufflement, de: Atemnot, ru: одышка, it: mancanza di respiro, tr: nefes darlığı, pl: duszność, hi: साँस फूलना, ko: 숨참, vi: khó thở, id: sesak napas, ar: ضيق التنفس }
-    picture: patient(pose=lean-forward,face=gasp,age=older)+breath lungs
+    picture: patient(face=gasp,hand=chest,age=older,beard=none)+breath lungs+warning
 
   - id: stat
     term: stat
