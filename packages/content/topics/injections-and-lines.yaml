@@ -263,7 +263,7 @@ terms:
       - inNotes: Triple-lumen [central line] placed in right internal jugular vein under ultrasound.
       - toColleague: The noradrenaline is running through his subclavian [central line].
     translations: { es: vía central, pt: acesso venoso central, fr: voie veineuse centrale, de: zentraler Venenkatheter, ru: центральный венозный катетер, it: catetere venoso centrale, tr: santral kateter, pl: wkłucie centralne, hi: सेंट्रल लाइन, ko: 중심정맥관, vi: đường truyền tĩnh mạch trung tâm, id: kateter vena sentral, ar: قثطرة وريدية مركزية }
-    picture: central-line
+    picture: scene central-line
 
   - id: patent
     term: patent
@@ -437,7 +437,7 @@ terms:
       - inNotes: Needs six weeks of IV antibiotics; [PICC line] placed via right basilic vein.
       - fromPatient: Will my [PICC line] stay in my arm throughout chemotherapy?
     translations: { es: catéter central de inserción periférica, pt: cateter central de inserção periférica, fr: cathéter central inséré par voie périphérique, de: PICC-Katheter, ru: периферически вводимый центральный катетер, it: catetere centrale a inserzione periferica, tr: periferik yerleşimli santral kateter, pl: cewnik centralny z dostępu obwodowego, hi: पिक लाइन, ko: 말초삽입 중심정맥관, vi: ống thông trung tâm đặt từ ngoại biên, id: kateter sentral lewat vena perifer, ar: قثطرة مركزية مُدخلة طرفيًا }
-    picture: picc-line
+    picture: scene picc-line
 
   - id: dextrose
     term: dextrose
