@@ -144,7 +144,7 @@ terms:
       - inNotes: CT [confirmed] the suspected appendicitis; surgical team informed.
       - toColleague: Don't start the feed until the X-ray [confirms] the tube is in the stomach.
     translations: { es: confirmar, pt: confirmar, fr: confirmer, de: bestätigen, ru: подтвердить, it: confermare, tr: doğrulamak, pl: potwierdzić, hi: पुष्टि करना, ko: 확진하다, vi: xác nhận, id: memastikan, ar: يؤكد }
-    picture: change bone+question bone+broken+tick x-ray-machine
+    picture: scene confirm
 
   - id: inflammation
     term: inflammation
@@ -171,7 +171,7 @@ terms:
       - inNotes: Cannula site [inflamed], with redness, warmth and tenderness; cannula removed.
       - fromPatient: When the gout starts, my toe gets so [inflamed] I can't wear a shoe.
     translations: { es: inflamado, pt: inflamado, fr: enflammé, de: entzündet, ru: воспалённый, it: infiammato, tr: iltihaplı, pl: zmieniony zapalnie, hi: शोथग्रस्त, ko: 염증이 생긴, vi: bị viêm, id: meradang, ar: ملتهب }
-    picture: finger+inflamed@joint
+    picture: foot+inflamed background=green
 
   - id: damage
     term: damage
@@ -184,7 +184,7 @@ terms:
       - fromPatient: Did the heart attack do much [damage] to the muscle?
       - toColleague: He can't feel his fingertip since the cut, so I suspect nerve [damage].
     translations: { es: daño, pt: dano, fr: lésion, de: Schädigung, ru: повреждение, it: danno, tr: hasar, pl: uszkodzenie, hi: क्षति, ko: 손상, vi: tổn thương, id: kerusakan, ar: تلف }
-    picture: cause hammer liver+broken
+    picture: change liver liver+scarred+bruised
 
   - id: underlying
     term: underlying
