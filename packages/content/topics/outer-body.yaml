@@ -43,7 +43,7 @@ terms:
       - fromPatient: I hurt my lower [back] lifting a heavy box.
       - toColleague: Let's log roll him so I can inspect his [back] and feel down the spine.
     translations: { es: espalda, pt: costas, fr: dos, de: Rücken, ru: спина, it: schiena, tr: sırt, pl: plecy, hi: पीठ, ko: 등, vi: lưng, id: punggung, ar: الظهر }
-    picture: torso-back
+    picture: scene back
 
   - id: arm
     term: arm
@@ -127,7 +127,7 @@ terms:
       - toPatient: This collar will keep your [neck] still.
       - inNotes: Swelling at front of [neck] moves on swallowing; probably thyroid.
     translations: { es: cuello, pt: pescoço, fr: cou, de: Hals, ru: шея, it: collo, tr: boyun, pl: szyja, hi: गर्दन, ko: 목, vi: cổ, id: leher, ar: الرقبة }
-    picture: neck
+    picture: scene neck
 
   - id: knee
     term: knee
@@ -272,7 +272,7 @@ terms:
       - fromPatient: I found a lump in my left [breast], just above the nipple.
       - inNotes: Baby latched well and fed from both [breasts].
     translations: { es: mama, pt: mama, fr: sein, de: Brust, ru: молочная железа, it: seno, tr: meme, pl: pierś, hi: स्तन, ko: 유방, vi: vú, id: payudara, ar: الثدي }
-    picture: breast.contour
+    picture: scene breast background=blue
 
   - id: heel
     term: heel
@@ -363,7 +363,7 @@ terms:
       - fromPatient: My new deodorant has irritated both [armpits].
       - toPatient: During the breast operation, we'll also sample a lymph node from your [armpit].
     translations: { es: axila, pt: axila, fr: aisselle, de: Achselhöhle, ru: подмышка, it: ascella, tr: koltuk altı, pl: pacha, hi: काँख, ko: 겨드랑이, vi: nách, id: ketiak, ar: الإبط }
-    picture: armpit.hollow
+    picture: scene armpit
 
   - id: shin
     term: shin
