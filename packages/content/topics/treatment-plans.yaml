@@ -294,7 +294,7 @@ terms:
       - inNotes: Abdomen soft when first assessed; [re-evaluated] two hours later and now rigid.
       - toPatient: We've decided against surgery for now, but we can [re-evaluate] that decision in six weeks.
     translations: { es: reevaluar, pt: reavaliar, fr: réévaluer, de: erneut beurteilen, ru: повторно оценить, it: rivalutare, tr: yeniden değerlendirmek, pl: ponownie ocenić, hi: पुनर्मूल्यांकन करना, ko: 재평가하다, vi: đánh giá lại, id: mengevaluasi ulang, ar: يعيد التقييم }
-    picture: cycle doctor(hand=write,face=think) inpatient+magnified
+    picture: cycle doctor(hand=write,face=think) care-plan+magnified
 
   - id: intervention
     term: intervention
@@ -345,7 +345,7 @@ terms:
       - inNotes: Antibiotic [prophylaxis] given before the incision to prevent wound infection.
       - toColleague: You may need post-exposure [prophylaxis] after that needlestick.
     translations: { es: profilaxis, pt: profilaxia, fr: prophylaxie, de: Prophylaxe, ru: профилактика, it: profilassi, tr: profilaksi, pl: profilaktyka, hi: रोगनिरोधी उपचार, ko: 예방 요법, vi: điều trị dự phòng, id: profilaksis, ar: علاج وقائي }
-    picture: drug syringe thrombus effect=blocks
+    picture: scene prophylaxis
 
   - id: prophylactic
     term: prophylactic
