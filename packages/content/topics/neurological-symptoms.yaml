@@ -211,7 +211,7 @@ terms:
       - toColleague: He has aortic stenosis and blacked out while running, so this is exertional [syncope].
       - toPatient: "[Syncope] is just our word for fainting."
     translations: { es: síncope, pt: síncope, fr: syncope, de: Synkope, ru: обморок, it: sincope, tr: senkop, pl: omdlenie, hi: मूर्छा, ko: 실신, vi: cơn ngất, id: sinkop, ar: إغماء }
-    picture: patient(pose=collapsed,complexion=pale)+dizzy blood-pressure-cuff+down
+    picture: scene syncope
 
   - id: deficit
     term: deficit
