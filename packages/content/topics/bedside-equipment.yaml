@@ -85,7 +85,7 @@ terms:
       - toColleague: Dark nail varnish can stop the [pulse oximeter] from reading her saturation correctly.
       - fromPatient: I clip a [pulse oximeter] on my finger every morning, and today it showed 89%.
     translations: { es: pulsioxímetro, pt: oxímetro de pulso, fr: oxymètre de pouls, de: Pulsoximeter, ru: пульсоксиметр, it: saturimetro, tr: nabız oksimetresi, pl: pulsoksymetr, hi: पल्स ऑक्सीमीटर, ko: 맥박 산소 측정기, vi: máy đo độ bão hòa oxy, id: oksimeter nadi, ar: مقياس التأكسج النبضي }
-    picture: pulse-oximeter
+    picture: scene pulse-oximeter background=green
 
   - id: oxygen-mask
     term: oxygen mask
@@ -126,7 +126,7 @@ terms:
       - toColleague: He's confused and might climb over the [bed rails], so leave them down.
       - inNotes: Frequent night seizures; [bed rails] raised and padded on both sides.
     translations: { es: barandillas de la cama, pt: grades do leito, fr: barrières de lit, de: Bettgitter, ru: боковые ограждения кровати, it: sponde del letto, tr: yatak korkulukları, pl: barierki łóżka, hi: बिस्तर की रेलिंग, ko: 침상 난간, vi: thanh chắn giường, id: pagar tempat tidur, ar: حواجز السرير }
-    picture: scene bed-rails background=amber
+    picture: scene bed-rails
 
   - id: trolley
     term: trolley
@@ -374,7 +374,7 @@ terms:
       - toColleague: I can't see his tonsils without a [tongue depressor]; is there a box of them?
       - toPatient: This [tongue depressor] is just like a lolly stick, Ella, only without the lolly.
     translations: { es: depresor lingual, pt: abaixador de língua, fr: abaisse-langue, de: Mundspatel, ru: шпатель, it: abbassalingua, tr: dil basacağı, pl: szpatułka laryngologiczna, hi: जीभ दबाने की पट्टी, ko: 설압자, vi: que đè lưỡi, id: spatel lidah, ar: خافض اللسان }
-    picture: tongue-depressor
+    picture: scene tongue-depressor background=blue
 
   - id: lubricant
     term: lubricant
