@@ -203,7 +203,7 @@ terms:
       - toColleague: Her [platelets] are only eight, which explains all the bruises and nosebleeds.
       - inNotes: Severe thrombocytopenia; one pool of [platelets] transfused before lumbar puncture.
     translations: { es: plaquetas, pt: plaquetas, fr: plaquettes, de: Thrombozyten, ru: тромбоциты, it: piastrine, tr: trombositler, pl: płytki krwi, hi: प्लेटलेट्स, ko: 혈소판, vi: tiểu cầu, id: trombosit, ar: الصفائح الدموية }
-    picture: platelets
+    picture: scene platelets background=pink
 
   - id: electrolytes
     term: electrolytes
@@ -359,7 +359,7 @@ terms:
       - toColleague: She's losing weight and has a goitre, so add [thyroid function tests].
       - toPatient: Everyone taking levothyroxine needs yearly [thyroid function tests].
     translations: { es: pruebas de función tiroidea, pt: exames de função tireoidiana, fr: bilan thyroïdien, de: Schilddrüsenwerte, ru: анализы на гормоны щитовидной железы, it: esami di funzionalità tiroidea, tr: tiroid fonksiyon testleri, pl: badania czynności tarczycy, hi: थायरॉइड फ़ंक्शन टेस्ट, ko: 갑상선 기능 검사, vi: xét nghiệm chức năng tuyến giáp, id: tes fungsi tiroid, ar: اختبارات وظائف الغدة الدرقية }
-    picture: lab thyroid level=normal
+    picture: scene thyroid-function-tests background=green
 
   - id: troponin
     term: troponin
@@ -625,7 +625,7 @@ terms:
       - toColleague: What were the triglycerides on his [lipid profile]?
       - toPatient: Your [lipid profile] tells us how much of each fat is in your blood.
     translations: { es: perfil lipídico, pt: perfil lipídico, fr: bilan lipidique, de: Lipidprofil, ru: липидограмма, it: profilo lipidico, tr: lipid profili, pl: lipidogram, hi: लिपिड प्रोफ़ाइल, ko: 지질 검사, vi: xét nghiệm mỡ máu, id: profil lipid, ar: تحليل دهون الدم }
-    picture: lab butter level=high
+    picture: scene lipid-profile background=purple
 
   - id: ferritin
     term: ferritin
@@ -731,7 +731,7 @@ terms:
       - inNotes: "[PSA] undetectable six months after radical prostatectomy."
       - toPatient: An enlarged prostate can also raise your [PSA].
     translations: { es: antígeno prostático específico, pt: antígeno prostático específico, fr: antigène prostatique spécifique, de: prostataspezifisches Antigen, ru: простатспецифический антиген, it: antigene prostatico specifico, tr: prostat spesifik antijen, pl: swoisty antygen sterczowy, hi: प्रोस्टेट-विशिष्ट एंटीजन, ko: 전립선 특이 항원, vi: kháng nguyên đặc hiệu tuyến tiền liệt, id: antigen spesifik prostat, ar: مستضد البروستاتا النوعي }
-    picture: lab prostate level=high
+    picture: scene psa background=blue
 
   - id: bnp
     term: BNP
@@ -784,7 +784,7 @@ terms:
       - inNotes: Epigastric pain radiating to the back; pancreatic enzymes raised, both amylase and [lipase].
       - toPatient: Your pancreas is irritated and is leaking a fat-digesting enzyme called [lipase].
     translations: { es: lipasa, pt: lipase, fr: lipase, de: Lipase, ru: липаза, it: lipasi, tr: lipaz, pl: lipaza, hi: लाइपेज़, ko: 리파아제, vi: lipase, id: lipase, ar: ليباز }
-    picture: lab pancreas level=very-high
+    picture: scene lipase background=blue
 
   - id: drug-screen
     term: drug screen
@@ -797,4 +797,4 @@ terms:
       - fromPatient: Will my codeine show up on the [drug screen] for my new job?
       - toColleague: Nobody knows what he took at the party, so send a [drug screen].
     translations: { es: prueba de detección de drogas, pt: exame toxicológico, fr: dépistage de drogues, de: Drogenscreening, ru: тест на наркотики, it: esame tossicologico, tr: madde tarama testi, pl: test na obecność narkotyków, hi: नशीले पदार्थों की जाँच, ko: 약물 선별 검사, vi: xét nghiệm ma túy, id: tes narkoba, ar: فحص الكشف عن المخدرات }
-    picture: lab cannabis-leaf+magnified sample=urine
+    picture: inset specimen-pot cannabis-leaf pills+question
