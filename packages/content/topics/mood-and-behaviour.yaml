@@ -248,7 +248,7 @@ terms:
       - toPatient: Steroids can cause [mood swings], so you may feel emotionally up and down.
       - toPatient: Do your [mood swings] include highs as well as lows?
     translations: { es: cambios de humor, pt: oscilações de humor, fr: sautes d'humeur, de: Stimmungsschwankungen, ru: перепады настроения, it: sbalzi d'umore, tr: duygudurum dalgalanmaları, pl: wahania nastroju, hi: मनोदशा में उतार-चढ़ाव, ko: 감정 기복, vi: tâm trạng thất thường, id: suasana hati naik turun, ar: تقلبات المزاج }
-    picture: cycle patient(face=happy) patient(face=angry) patient(face=cry)
+    picture: scene mood-swings
 
   - id: poor-concentration
     term: poor concentration
@@ -333,7 +333,7 @@ terms:
       - inNotes: Excessive [guilt]; blames himself for all of the family's problems.
       - toPatient: Many survivors feel [guilt] although they did nothing wrong.
     translations: { es: culpa, pt: culpa, fr: culpabilité, de: Schuldgefühl, ru: чувство вины, it: senso di colpa, tr: suçluluk, pl: poczucie winy, hi: अपराधबोध, ko: 죄책감, vi: cảm giác tội lỗi, id: rasa bersalah, ar: الشعور بالذنب }
-    picture: scene guilt
+    picture: think patient(face=sad,hand=point-self,sex=female) relative(face=cry,wear=sling,sex=male)
 
   - id: worthless
     term: worthless
@@ -432,7 +432,7 @@ terms:
       - toColleague: To check for [anhedonia], ask whether she still enjoys her hobbies.
       - toColleague: Her [anhedonia] is lifting; she's enjoying music again.
     translations: { es: anhedonia, pt: anedonia, fr: anhédonie, de: Anhedonie, ru: ангедония, it: anedonia, tr: anhedoni, pl: anhedonia, hi: आनंदहीनता, ko: 무쾌감증, vi: mất khả năng cảm nhận niềm vui, id: anhedonia, ar: انعدام التلذذ }
-    picture: think patient(face=blank,hand=cheek) guitar(tint=grey) soccer-ball(tint=grey) shortcake(tint=grey)
+    picture: think patient(face=tired,hand=cheek) guitar(tint=grey) soccer-ball(tint=grey) shortcake(tint=grey)
 
   - id: apathy
     term: apathy
