@@ -33,7 +33,7 @@ terms:
       - toPatient: Have you taken any [painkillers] for the headache?
       - toPatient: Paracetamol is the [painkiller] we usually try first for aches during pregnancy.
     translations: { es: calmante, pt: remédio para dor, fr: antidouleur, de: Schmerzmittel, ru: обезболивающее, it: antidolorifico, tr: ağrı kesici, pl: lek przeciwbólowy, hi: दर्द की दवा, ko: 진통제, vi: thuốc giảm đau, id: obat pereda nyeri, ar: مسكّن }
-    picture: change patient(face=pain,hand=head)+pain@temple patient(face=happy) blister-pack
+    picture: change patient(face=pain)+pain@right-shoulder patient(face=happy) blister-pack
 
   - id: analgesic
     term: analgesic
@@ -255,7 +255,7 @@ terms:
       - fromPatient: Can I have a [sedative] to calm me down?
       - inNotes: Too agitated to lie still for CT; mild [sedative] given and scan completed.
     translations: { es: sedante, pt: sedativo, fr: sédatif, de: Beruhigungsmittel, ru: седативное, it: sedativo, tr: sakinleştirici, pl: lek uspokajający, hi: शामक दवा, ko: 진정제, vi: thuốc an thần, id: obat penenang, ar: مهدئ }
-    picture: scene sedative
+    picture: inpatient(pose=propped-up,face=drowsy)+sleep syringe
 
   - id: antidepressant
     term: antidepressant
@@ -455,7 +455,7 @@ terms:
       - inNotes: Candida grown in blood cultures; line removed and IV [antifungal] started.
       - fromPatient: Antibiotics always give me thrush, so could I have an [antifungal] as well?
     translations: { es: antifúngico, pt: antifúngico, fr: antifongique, de: Antimykotikum, ru: противогрибковое, it: antimicotico, tr: mantar ilacı, pl: lek przeciwgrzybiczy, hi: फफूंदरोधी दवा, ko: 항진균제, vi: thuốc kháng nấm, id: antijamur, ar: مضاد فطريات }
-    picture: drug cream-tube fungus+crossed-out
+    picture: scene antifungal background=green
 
   - id: antiseptic
     term: antiseptic
@@ -533,7 +533,7 @@ terms:
       - toPatient: You need to bring that phlegm up, so a [cough suppressant] isn't a good idea.
       - toColleague: The dextromethorphan in her syrup is a [cough suppressant].
     translations: { es: antitusivo, pt: antitussígeno, fr: antitussif, de: Hustenstiller, ru: противокашлевое, it: sedativo della tosse, tr: öksürük kesici, pl: lek przeciwkaszlowy, hi: खाँसी दबाने की दवा, ko: 진해제, vi: thuốc giảm ho, id: obat penekan batuk, ar: مثبط للسعال }
-    picture: scene cough-suppressant
+    picture: drug syrup-bottle patient(face=cough,hand=chest,hair=short)+cough effect=lowers
 
   - id: antispasmodic
     term: antispasmodic
