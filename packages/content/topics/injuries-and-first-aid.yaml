@@ -133,7 +133,7 @@ terms:
       - toColleague: This lip [laceration] needs careful suturing.
       - toColleague: Her chin split open on the poolside, but the [laceration] is small enough to glue.
     translations: { es: laceración, pt: laceração, fr: lacération, de: Platzwunde, ru: рваная рана, it: ferita lacera, tr: laserasyon, pl: rana szarpana, hi: फटा घाव, ko: 열상, vi: vết rách, id: luka robek, ar: جرح تهتكي }
-    picture: laceration(skin=light) background=purple
+    picture: scene laceration background=purple
 
   - id: first-aid
     term: first aid
