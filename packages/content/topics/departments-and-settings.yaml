@@ -441,7 +441,7 @@ terms:
       - inNotes: Dense cataracts in both eyes; on the [ophthalmology] waiting list.
       - toPatient: Don't drive to your [ophthalmology] appointment, because the drops will blur your sight.
     translations: { es: oftalmología, pt: oftalmologia, fr: ophtalmologie, de: Augenheilkunde, ru: офтальмология, it: oculistica, tr: göz hastalıkları, pl: okulistyka, hi: नेत्र विज्ञान, ko: 안과, vi: nhãn khoa, id: oftalmologi, ar: طب العيون }
-    picture: doctor(hand=hold)+on(ophthalmoscope)@held eye
+    picture: scene ophthalmology
 
   - id: labour-ward
     term: labour ward
