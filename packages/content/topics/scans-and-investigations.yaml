@@ -431,7 +431,7 @@ terms:
       - inNotes: "[Holter monitor] returned after 48 hours of wear; overnight pauses of four seconds recorded."
       - fromPatient: Of course, I had no palpitations at all while I was wearing the [Holter monitor].
     translations: { es: monitor Holter, pt: Holter, fr: holter ECG, de: Langzeit-EKG, ru: холтеровский монитор, it: Holter cardiaco, tr: ritim Holteri, pl: holter EKG, hi: होल्टर मॉनिटर, ko: 홀터 심전도, vi: máy Holter điện tim, id: monitor Holter, ar: جهاز هولتر }
-    picture: holter-monitor
+    picture: scene holter-monitor
 
   - id: stress-test
     term: stress test
