@@ -253,7 +253,7 @@ terms:
       - toColleague: Is this [ventricular tachycardia] with or without a pulse?
       - inNotes: Telemetry showed an eight-beat run of non-sustained [ventricular tachycardia] while asleep.
     translations: { es: taquicardia ventricular, pt: taquicardia ventricular, fr: tachycardie ventriculaire, de: Kammertachykardie, ru: желудочковая тахикардия, it: tachicardia ventricolare, tr: ventriküler taşikardi, pl: częstoskurcz komorowy, hi: वेंट्रिकुलर टैकीकार्डिया, ko: 심실 빈맥, vi: nhịp nhanh thất, id: takikardia ventrikel, ar: تسرع القلب البطيني }
-    picture: ecg heart+throbbing@ventricle rabbit organ=none rhythm=vt
+    picture: ecg heart+fast label(text=190,colour=red) organ=none rhythm=vt
 
   - id: asystole
     term: asystole
@@ -375,7 +375,7 @@ terms:
       - inNotes: CPR delayed because family mistook [agonal breathing] for snoring.
       - toColleague: Don't be fooled by [agonal breathing] after an arrest; it isn't a sign of life.
     translations: { es: respiración agónica, pt: respiração agônica, fr: respiration agonique, de: Schnappatmung, ru: агональное дыхание, it: respiro agonico, tr: agonal solunum, pl: oddech agonalny, hi: उखड़ती साँसें, ko: 심정지 호흡, vi: thở ngáp cá, id: napas agonal, ar: تنفس احتضاري }
-    picture: breathing patient(crop=head,face=unconscious,complexion=grey)+inhale organ=none pattern=gasping
+    picture: scene agonal-breathing background=blue
 
   - id: jaw-thrust
     term: jaw thrust
