@@ -539,7 +539,7 @@ terms:
       - inNotes: Regular at 150; ECG shows [atrial flutter] with two-to-one block.
       - toPatient: In [atrial flutter], a signal races round one loop at the top of your heart.
     translations: { es: aleteo auricular, pt: flutter atrial, fr: flutter auriculaire, de: Vorhofflattern, ru: трепетание предсердий, it: flutter atriale, tr: atriyal flutter, pl: trzepotanie przedsionków, hi: एट्रियल फ़्लटर, ko: 심방조동, vi: cuồng nhĩ, id: kepak atrium, ar: رفرفة أذينية }
-    picture: ecg carpentry-saw rhythm=flutter
+    picture: ecg heart-conduction+repeat rhythm=flutter organ=none
 
   - id: cardioversion
     term: cardioversion
