@@ -284,7 +284,7 @@ terms:
       - inNotes: Weak after a week of diarrhoea; [hypokalaemia] of 2.6, with U waves on ECG.
       - toPatient: Your water tablet has washed out too much potassium, and that [hypokalaemia] explains your cramps.
     translations: { es: hipopotasemia, pt: hipocalemia, fr: hypokaliémie, de: Hypokaliämie, ru: гипокалиемия, it: ipokaliemia, tr: hipokalemi, pl: hipokaliemia, hi: खून में पोटैशियम की कमी, ko: 저칼륨혈증, vi: hạ kali máu, id: hipokalemia, ar: نقص بوتاسيوم الدم }
-    picture: lab label(text=K+,colour=purple)+down level=low
+    picture: scene hypokalaemia background=amber
 
   - id: hyponatraemia
     term: hyponatraemia
@@ -329,7 +329,7 @@ terms:
       - toColleague: Weight gain, constipation and feeling cold all suggest [hypothyroidism].
       - toPatient: Your high TSH shows [hypothyroidism], which explains why you feel so slow.
     translations: { es: hipotiroidismo, pt: hipotireoidismo, fr: hypothyroïdie, de: Hypothyreose, ru: гипотиреоз, it: ipotiroidismo, tr: hipotiroidi, pl: hipotyreoza, hi: हाइपोथायरॉइडिज़्म, ko: 갑상선 기능 저하증, vi: suy giáp, id: hipotiroidisme, ar: قصور الدرقية }
-    picture: patient(build=heavy,face=tired,wear=blanket,sex=female) thyroid+down snail
+    picture: patient(face=tired,wear=blanket,sex=female,hair=bun) thyroid+down
 
   - id: hyperthyroidism
     term: hyperthyroidism
@@ -344,7 +344,7 @@ terms:
       - inNotes: Tremor, weight loss and suppressed TSH, in keeping with [hyperthyroidism].
       - toPatient: The carbimazole will control your [hyperthyroidism], and the sweating and palpitations should ease.
     translations: { es: hipertiroidismo, pt: hipertireoidismo, fr: hyperthyroïdie, de: Hyperthyreose, ru: гипертиреоз, it: ipertiroidismo, tr: hipertiroidi, pl: hipertyreoza, hi: हाइपरथायरॉइडिज़्म, ko: 갑상선 기능 항진증, vi: cường giáp, id: hipertiroidisme, ar: فرط الدرقية }
-    picture: patient(build=thin,face=surprised,complexion=flushed,sex=female)+sweat thyroid+up rabbit
+    picture: patient(build=thin,face=worried,complexion=sweaty,sex=female,hand=chest) thyroid+up
 
   - id: test-strip
     term: test strip
