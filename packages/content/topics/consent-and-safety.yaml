@@ -345,7 +345,7 @@ terms:
       - toColleague: Going home alone is risky, but we must balance his safety against his [autonomy].
       - inNotes: Chooses his own clothes, meals and bedtime, to preserve as much [autonomy] as possible.
     translations: { es: autonomía, pt: autonomia, fr: autonomie, de: Selbstbestimmung, ru: автономия пациента, it: autodeterminazione, tr: özerklik, pl: autonomia, hi: स्वायत्तता, ko: 자율성, vi: quyền tự quyết, id: otonomi, ar: استقلالية القرار }
-    picture: scene autonomy
+    picture: choice patient(hand=point-self,face=smile) house hospital pick=1
 
   - id: breach
     term: breach
