@@ -293,7 +293,7 @@ terms:
       - inNotes: Toenails thick, yellow and crumbly; clippings sent for [fungal] culture.
       - toColleague: He's neutropenic and antibiotics aren't working, so consider something [fungal], like Aspergillus.
     translations: { es: fúngico, pt: fúngico, fr: fongique, de: pilzbedingt, ru: грибковый, it: micotico, tr: mantar kaynaklı, pl: grzybiczy, hi: फफूँदजनित, ko: 진균성의, vi: do nấm, id: akibat jamur, ar: فطري }
-    picture: fungus
+    picture: scene fungal background=blue
 
   - id: thrush
     term: thrush
@@ -319,7 +319,7 @@ terms:
       - inNotes: Burning vesicular rash in left T6 dermatome, stopping at the midline; diagnosis is [shingles].
       - fromPatient: The blisters from my [shingles] healed months ago, but that strip of skin still burns.
     translations: { es: herpes zóster, pt: herpes-zóster, fr: zona, de: Gürtelrose, ru: опоясывающий лишай, it: fuoco di Sant'Antonio, tr: zona, pl: półpasiec, hi: हर्पीज़ ज़ोस्टर, ko: 대상 포진, vi: zona thần kinh, id: cacar ular, ar: الحزام الناري }
-    picture: shingles-rash
+    picture: scene shingles background=blue
 
   - id: norovirus
     term: norovirus
