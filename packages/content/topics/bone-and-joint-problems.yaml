@@ -42,7 +42,7 @@ terms:
       - toPatient: As your bump grows, it pulls on your spine, so some [backache] is common.
       - inNotes: Dull lumbar [backache] after gardening, with no pain in the legs.
     translations: { es: dolor de espalda, pt: dor nas costas, fr: mal de dos, de: Rückenschmerzen, ru: боль в спине, it: mal di schiena, tr: bel ağrısı, pl: ból pleców, hi: पीठ दर्द, ko: 요통, vi: đau lưng, id: sakit punggung, ar: ألم الظهر }
-    picture: patient(pose=stoop,hand=back,face=wince).lower-back+throbbing lower-back+pain@lumbar
+    picture: patient(pose=stoop,hand=back,face=wince).lower-back+throbbing
 
   - id: musculoskeletal
     term: musculoskeletal
