@@ -295,7 +295,7 @@ terms:
       - inNotes: Uterus soft after delivery; became firm with massage and intramuscular [oxytocin].
       - toPatient: Breastfeeding releases a hormone called [oxytocin], which is why your womb cramps during feeds.
     translations: { es: oxitocina, pt: ocitocina, fr: ocytocine, de: Oxytocin, ru: окситоцин, it: ossitocina, tr: oksitosin, pl: oksytocyna, hi: ऑक्सीटोसिन, ko: 옥시토신, vi: oxytocin, id: oksitosin, ar: الأوكسيتوسين }
-    picture: drug ampoule pregnant-uterus+shrunk
+    picture: scene oxytocin background=blue
 
   - id: birth-plan
     term: birth plan
