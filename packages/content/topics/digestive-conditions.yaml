@@ -98,7 +98,7 @@ terms:
       - inNotes: CT shows dilated loops with a transition point, confirming [bowel obstruction].
       - toPatient: Scar tissue from old surgery can cause [bowel obstruction].
     translations: { es: obstrucción intestinal, pt: obstrução intestinal, fr: occlusion intestinale, de: Darmverschluss, ru: кишечная непроходимость, it: occlusione intestinale, tr: bağırsak tıkanıklığı, pl: niedrożność jelit, hi: आंत में रुकावट, ko: 장폐색, vi: tắc ruột, id: obstruksi usus, ar: انسداد الأمعاء }
-    picture: patient(face=sick,hand=both-abdomen,build=heavy) small-bowel+blocked
+    picture: scene bowel-obstruction background=green
 
   - id: haemorrhoids
     term: haemorrhoids
