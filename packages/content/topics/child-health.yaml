@@ -350,7 +350,7 @@ terms:
       - toPatient: Use a waterproof mattress cover until the [bedwetting] stops.
       - inNotes: Aged eight, dry by day; [bedwetting] down to once a week with an enuresis alarm.
     translations: { es: enuresis nocturna, pt: xixi na cama, fr: pipi au lit, de: Bettnässen, ru: ночное недержание мочи, it: pipì a letto, tr: yatak ıslatma, pl: moczenie nocne, hi: बिस्तर गीला करना, ko: 야뇨증, vi: đái dầm, id: mengompol, ar: التبول في الفراش }
-    picture: scene bedwetting background=blue
+    picture: scene bedwetting
 
   - id: puberty
     term: puberty
