@@ -85,7 +85,7 @@ terms:
       - fromPatient: My [cognitive behavioural therapy] homework is a diary linking my thoughts, feelings and actions.
       - inNotes: Panic attacks resolved after twelve structured sessions of [cognitive behavioural therapy] with graded exposure.
     translations: { es: terapia cognitivo-conductual, pt: terapia cognitivo-comportamental, fr: thérapie cognitivo-comportementale, de: kognitive Verhaltenstherapie, ru: когнитивно-поведенческая терапия, it: terapia cognitivo-comportamentale, tr: bilişsel davranışçı terapi, pl: terapia poznawczo-behawioralna, hi: संज्ञानात्मक व्यवहार चिकित्सा, ko: 인지 행동 치료, vi: liệu pháp nhận thức hành vi, id: terapi perilaku kognitif, ar: العلاج المعرفي السلوكي }
-    picture: cycle thought-balloon(tint=purple) red-heart patient(pose=walk,face=happy)
+    picture: scene cognitive-behavioural-therapy
 
   - id: addiction
     term: addiction
@@ -362,7 +362,7 @@ terms:
       - fromPatient: I hid my [bulimia] for years, bingeing at night and then making myself sick.
       - inNotes: Eroded enamel and low potassium from repeated self-induced vomiting; referred for treatment of [bulimia].
     translations: { es: bulimia, pt: bulimia, fr: boulimie, de: Bulimie, ru: булимия, it: bulimia, tr: bulimiya, pl: bulimia, hi: बुलीमिया, ko: 신경성 폭식증, vi: chứng ăn ói, id: bulimia, ar: الشره المرضي }
-    picture: cycle doughnut(count=4) patient(face=sad,hand=mouth) toilet
+    picture: scene bulimia
 
   - id: adhd
     term: ADHD
