@@ -197,7 +197,7 @@ terms:
       - inNotes: Writhing with left [renal colic]; CT shows a stone in the lower ureter.
       - toPatient: That agony is called [renal colic], and it comes from the tube squeezing against the stone.
     translations: { es: cólico nefrítico, pt: cólica renal, fr: colique néphrétique, de: Nierenkolik, ru: почечная колика, it: colica renale, tr: renal kolik, pl: kolka nerkowa, hi: गुर्दे का शूल, ko: 신산통, vi: cơn đau quặn thận, id: kolik ginjal, ar: مغص كلوي }
-    picture: patient(pose=doubled-over,face=agony,hand=back).flank+pain kidney-stone
+    picture: scene renal-colic background=purple
 
   - id: fibroids
     term: fibroids
