@@ -50,7 +50,7 @@ export default defineConfig({
           timeout: STARTUP_TIMEOUT_MS,
         },
         {
-          command: `expo export dev --platform web && expo serve dev --port ${PREVIEW_PORT}`,
+          command: `expo export dev --platform web && expo serve dev/dist --port ${PREVIEW_PORT}`,
           url: `http://localhost:${PREVIEW_PORT}`,
           timeout: STARTUP_TIMEOUT_MS,
           env: { EXPO_PUBLIC_API_PORT: API_PORT, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },

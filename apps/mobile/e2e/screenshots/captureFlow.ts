@@ -34,8 +34,10 @@ export function captureFlow(
   for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
     for (const [appearanceName, { language, colorScheme }] of Object.entries(APPEARANCES)) {
       const variantName = `${viewportName}-${appearanceName}`;
+      // The small viewport also covers reduced motion.
+      const reducedMotion = viewportName === 'small' ? 'reduce' : 'no-preference';
       test.describe(variantName, () => {
-        test.use({ viewport, colorScheme, locale: language });
+        test.use({ viewport, colorScheme, locale: language, contextOptions: { reducedMotion } });
         test(title, async ({ page }) => {
           async function captureScreen(name: string): Promise<void> {
             await page.waitForTimeout(ANIMATION_DURATION_MS);
