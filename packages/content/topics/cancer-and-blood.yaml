@@ -76,7 +76,7 @@ terms:
       - fromPatient: They tattooed three dots on me to line up the [radiotherapy] machine each day.
       - inNotes: Completed twenty fractions of external beam [radiotherapy] to the prostate.
     translations: { es: radioterapia, pt: radioterapia, fr: radiothérapie, de: Strahlentherapie, ru: лучевая терапия, it: radioterapia, tr: radyoterapi, pl: radioterapia, hi: विकिरण चिकित्सा, ko: 방사선 치료, vi: xạ trị, id: radioterapi, ar: علاج إشعاعي }
-    picture: radiotherapy-machine
+    picture: scene radiotherapy background=blue
 
   - id: benign
     term: benign
