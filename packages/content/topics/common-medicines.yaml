@@ -402,7 +402,7 @@ terms:
       - toPatient: Zestril is just another name for [lisinopril].
       - toPatient: ACE inhibitors such as [lisinopril] help protect your kidneys from the diabetes.
     translations: { es: lisinopril, pt: lisinopril, fr: lisinopril, de: Lisinopril, ru: лизиноприл, it: lisinopril, tr: lizinopril, pl: lizynopryl, hi: लिसिनोप्रिल, ko: 리시노프릴, vi: lisinopril, id: lisinopril, ar: ليزينوبريل }
-    picture: scene lisinopril background=blue
+    picture: drug pill-bottle blood-pressure-monitor effect=lowers
 
   - id: losartan
     term: losartan
@@ -765,7 +765,7 @@ terms:
       - toColleague: He woke ten minutes after we stopped the [propofol].
       - inNotes: Anaesthesia induced with [propofol]; airway secured at the first attempt.
     translations: { es: propofol, pt: propofol, fr: propofol, de: Propofol, ru: пропофол, it: propofol, tr: propofol, pl: propofol, hi: प्रोपोफ़ोल, ko: 프로포폴, vi: propofol, id: propofol, ar: بروبوفول }
-    picture: scene propofol
+    picture: scene propofol background=pink
 
   - id: noradrenaline
     term: noradrenaline
