@@ -468,7 +468,7 @@ terms:
       - toPatient: The [meniscus] is a rubbery, crescent-shaped shock absorber between your thigh bone and shin.
       - inNotes: McMurray's test positive; MRI confirms a bucket-handle tear of the medial [meniscus].
     translations: { es: menisco, pt: menisco, fr: ménisque, de: Meniskus, ru: мениск, it: menisco, tr: menisküs, pl: łąkotka, hi: मेनिस्कस, ko: 반월상 연골, vi: sụn chêm, id: meniskus, ar: الغضروف الهلالي }
-    picture: meniscus
+    picture: locator meniscus at=knee
 
   - id: anterior-cruciate-ligament
     term: anterior cruciate ligament
