@@ -214,7 +214,7 @@ terms:
       - inNotes: COPD, awake but acidotic with rising PaCO2; [non-invasive ventilation] started via full face mask.
       - toColleague: His mask keeps leaking during [non-invasive ventilation].
     translations: { es: ventilación no invasiva, pt: ventilação não invasiva, fr: ventilation non invasive, de: nichtinvasive Beatmung, ru: неинвазивная вентиляция лёгких, it: ventilazione non invasiva, tr: noninvaziv ventilasyon, pl: wentylacja nieinwazyjna, hi: नॉन-इनवेसिव वेंटिलेशन, ko: 비침습적 환기, vi: thở máy không xâm nhập, id: ventilasi noninvasif, ar: تهوية غير باضعة }
-    picture: cpap ventilator
+    picture: scene non-invasive-ventilation background=purple
 
   - id: high-flow-oxygen
     term: high-flow oxygen
@@ -243,7 +243,7 @@ terms:
       - inNotes: Inner tube of [tracheostomy] cleaned and neck tapes changed; stoma healthy.
       - fromPatient: Will my [tracheostomy] leave a scar on my neck?
     translations: { es: traqueostomía, pt: traqueostomia, fr: trachéotomie, de: Tracheostoma, ru: трахеостома, it: tracheostomia, tr: trakeostomi, pl: tracheostomia, hi: ट्रेकियोस्टॉमी, ko: 기관절개술, vi: mở khí quản, id: trakeostomi, ar: فغر الرغامى }
-    picture: tracheostomy-tube
+    picture: scene tracheostomy background=purple
 
   - id: sedation-hold
     term: sedation hold
