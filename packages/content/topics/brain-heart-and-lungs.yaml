@@ -243,7 +243,7 @@ terms:
       - fromPatient: At night I can hear my mechanical mitral [valve] clicking.
       - inNotes: Vegetation seen on one leaflet of the tricuspid [valve], which is leaking badly.
     translations: { es: válvula, pt: válvula, fr: valve, de: Klappe, ru: клапан, it: valvola, tr: kapakçık, pl: zastawka, hi: वाल्व, ko: 판막, vi: van, id: katup, ar: صمام }
-    picture: heart-valve
+    picture: scene valve background=green
 
   - id: ventricle
     term: ventricle
@@ -347,7 +347,7 @@ terms:
       - toColleague: Surfactant stops a baby's tiny [alveoli] from collapsing.
       - toColleague: Gas exchange is poor because so many of his [alveoli] are full of fluid.
     translations: { es: alvéolos, pt: alvéolos, fr: alvéoles, de: Lungenbläschen, ru: альвеолы, it: alveoli, tr: alveoller, pl: pęcherzyki płucne, hi: वायुकोष, ko: 폐포, vi: phế nang, id: alveolus, ar: الأسناخ الرئوية }
-    picture: alveoli
+    picture: scene alveoli background=blue
 
   - id: pleura
     term: pleura
@@ -386,7 +386,7 @@ terms:
       - toColleague: I watched the tube pass between the [vocal cords].
       - toPatient: Say "ee" for me, so I can see your [vocal cords] vibrate.
     translations: { es: cuerdas vocales, pt: pregas vocais, fr: cordes vocales, de: Stimmbänder, ru: голосовые связки, it: corde vocali, tr: ses telleri, pl: struny głosowe, hi: स्वर रज्जु, ko: 성대, vi: dây thanh âm, id: pita suara, ar: الحبال الصوتية }
-    picture: vocal-cords
+    picture: scene vocal-cords background=purple
 
   - id: capillary
     term: capillary
