@@ -16,7 +16,7 @@ terms:
       - toColleague: He opens his [eyes] when I call his name, but he doesn't look at me.
       - inNotes: Blind in right [eye] since a childhood injury; sees well with the left.
     translations: { es: ojo, pt: olho, fr: œil, de: Auge, ru: глаз, it: occhio, tr: göz, pl: oko, hi: आँख, ko: 눈, vi: mắt, id: mata, ar: العين }
-    picture: eye
+    picture: scene eye background=green
 
   - id: mouth
     term: mouth
@@ -65,7 +65,7 @@ terms:
       - fromPatient: My [nose] has been crooked since I broke it, and I can hardly smell anything.
       - inNotes: Skin red over the bridge of the [nose], where the CPAP mask presses.
     translations: { es: nariz, pt: nariz, fr: nez, de: Nase, ru: нос, it: naso, tr: burun, pl: nos, hi: नाक, ko: 코, vi: mũi, id: hidung, ar: الأنف }
-    picture: nose(skin=medium) background=blue
+    picture: scene nose background=blue
 
   - id: pupil
     term: pupil
@@ -114,7 +114,7 @@ terms:
       - toPatient: Seal your [lips] tightly around the mouthpiece, so that no air escapes.
       - inNotes: Mouth care given and balm applied to dry, cracked [lips].
     translations: { es: labio, pt: lábio, fr: lèvre, de: Lippe, ru: губа, it: labbro, tr: dudak, pl: warga, hi: होंठ, ko: 입술, vi: môi, id: bibir, ar: شفة }
-    picture: lips
+    picture: scene lip background=purple
 
   - id: gums
     term: gums
