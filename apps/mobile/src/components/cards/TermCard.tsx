@@ -1,14 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { listExamples } from '../../domain/termText';
-import { createStyles } from '../../hooks/createStyles';
 import type { Term } from '../../types/catalog';
-import { DirectionView } from '../common/DirectionView';
 import { ExampleSentence } from './ExampleSentence';
-import { AudioOfflineNote, PronunciationButtons } from './PronunciationButtons';
-import { TermHeading } from './TermHeading';
+import { AudioOfflineNote } from './PronunciationButtons';
+import { TermCardHeader } from './TermCardHeader';
 import { TermMeaning } from './TermMeaning';
 import { TermNotes } from './TermNotes';
 import { TermPicture } from './TermPicture';
@@ -26,7 +24,6 @@ interface TermCardProps {
 
 /** The content of a term's card. The caller provides the surface. */
 export function TermCard({ term, layout = 'full', badge }: TermCardProps): ReactElement {
-  const styles = useStyles();
   const { height } = useWindowDimensions();
   const isCompact = layout === 'compact';
   return (
@@ -37,13 +34,7 @@ export function TermCard({ term, layout = 'full', badge }: TermCardProps): React
           <View style={styles.badge}>{badge}</View>
         </View>
       )}
-      <DirectionView direction="ltr" style={[styles.header, isCompact && styles.compactHeader]}>
-        {isCompact && <TermPicture term={term} thumbnailWidth={68} />}
-        <View style={styles.heading}>
-          <TermHeading term={term} size={isCompact ? 'small' : 'medium'} />
-        </View>
-        <PronunciationButtons term={term} hasSlowButton={!isCompact} />
-      </DirectionView>
+      <TermCardHeader term={term} isCompact={isCompact} />
       <AudioOfflineNote term={term} />
       <TermMeaning term={term} />
       <TermNotes term={term} />
@@ -56,15 +47,8 @@ export function TermCard({ term, layout = 'full', badge }: TermCardProps): React
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   content: { gap: 10 },
   picture: { width: '100%', alignSelf: 'center', marginBottom: SPACING.xs },
   badge: { position: 'absolute', top: SPACING.sm, start: SPACING.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  compactHeader: {
-    paddingBottom: SPACING.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
-  heading: { flex: 1 },
-}));
+});

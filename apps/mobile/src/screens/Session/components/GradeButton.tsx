@@ -1,11 +1,13 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { AppText } from '../../../components/common/AppText';
 import { FittedText } from '../../../components/common/FittedText';
 import { Touchable } from '../../../components/common/Touchable';
 import { RADII, SPACING, type Tone } from '../../../constants/theme';
+import { TEXT_VARIANTS } from '../../../constants/typography';
 import { useTheme } from '../../../context/AppearanceContext';
 import { useEnvironmentStore } from '../../../context/storeHooks';
 import { gradeCard } from '../../../domain/scheduler';
@@ -20,6 +22,11 @@ const GRADE_TONES: Record<Grade, Tone> = {
 const DAYS_PER_MONTH = 30.4;
 const DAYS_PER_YEAR = 365;
 const MAXIMUM_DAYS_SHOWN = 99;
+
+/** The label's size as a share of the window width, at which the longest translation fits. */
+const LABEL_SIZE_RATIO = 0.04;
+/** From this text scale on, the four buttons take two rows. */
+const TWO_ROW_FONT_SCALE = 1.15;
 
 function formatInterval({ state, intervalDays }: CardProgress, t: TFunction): string {
   if (state !== 'review') return t('intervals.soon');
@@ -40,6 +47,8 @@ export function GradeButton({ card, grade, onPress }: GradeButtonProps): ReactEl
   const { t } = useTranslation();
   const { colors } = useTheme();
   const now = useEnvironmentStore((state) => state.now);
+  const { width, fontScale } = useWindowDimensions();
+  const labelSize = Math.min(TEXT_VARIANTS.label.fontSize, width * LABEL_SIZE_RATIO);
   const tone = GRADE_TONES[grade];
   const label = t(`grades.${grade}`);
   const interval = formatInterval(gradeCard(card, grade, now), t);
@@ -48,12 +57,23 @@ export function GradeButton({ card, grade, onPress }: GradeButtonProps): ReactEl
     <Touchable
       aria-label={`${label}, ${interval}`}
       onPress={onPress}
-      style={[styles.button, { backgroundColor: colors[`${tone}Tint`] }]}
+      style={[
+        styles.button,
+        fontScale >= TWO_ROW_FONT_SCALE && styles.halfWidth,
+        { backgroundColor: colors[`${tone}Tint`] },
+      ]}
       testID={`grade-${grade}`}
     >
-      <FittedText variant="label" weight="700" color={tone} align="center">
+      <AppText
+        weight="700"
+        fontSize={labelSize}
+        color={tone}
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {label}
-      </FittedText>
+      </AppText>
       <FittedText variant="caption" weight="400" color={tone} align="center">
         {interval}
       </FittedText>
@@ -63,10 +83,12 @@ export function GradeButton({ card, grade, onPress }: GradeButtonProps): ReactEl
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     justifyContent: 'center',
     paddingVertical: SPACING.sm,
     paddingHorizontal: 2,
     borderRadius: RADII.card,
   },
+  halfWidth: { flexBasis: '40%' },
 });

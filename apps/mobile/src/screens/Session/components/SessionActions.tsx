@@ -67,7 +67,13 @@ export function SessionActions({
 
 const styles = StyleSheet.create({
   // Every set of buttons has the same height, so that the card does not resize as it flips.
-  row: { minHeight: 62, flexDirection: 'row', gap: SPACING.sm },
+  row: {
+    minHeight: 62,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    gap: SPACING.sm,
+  },
   buttonRow: { paddingVertical: 5 },
   button: { flex: 1 },
 });
