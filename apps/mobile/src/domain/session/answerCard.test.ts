@@ -189,4 +189,14 @@ describe('the summary', () => {
       reviewedCount: 3,
     });
   });
+
+  test('offers a premium learner the new terms of one more session, not the whole catalog', () => {
+    const driver = createSessionDriver({ catalog: largeCatalog, isPremium: true });
+
+    driver.finishSession();
+
+    expect(summarizeSession(driver.session, driver.context).nextPlan.availableNewTermCount).toBe(
+      15,
+    );
+  });
 });

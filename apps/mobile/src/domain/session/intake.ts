@@ -13,7 +13,7 @@ function listUncountedItems(session: Session, { learner }: StudyContext): Sessio
 }
 
 /** Counts the new terms that the session may still admit, regardless of time. */
-function countAdmissibleNewTerms(session: Session, context: StudyContext): number {
+export function countAdmissibleNewTerms(session: Session, context: StudyContext): number {
   const { learner, now } = context;
   const allowance = learner.entitlement.premium
     ? PREMIUM_NEW_TERMS_PER_GOAL_MINUTE * learner.settings.dailyGoalMin - session.newTermCount

@@ -3,7 +3,7 @@ import { countDueReviews } from '../cardQueries';
 import { getNewTermAllowance } from '../dailyLimit';
 import { addDays, toLocalDate } from '../localDate';
 import { createSession } from './createSession';
-import { estimateRemainingSeconds } from './intake';
+import { countAdmissibleNewTerms, estimateRemainingSeconds } from './intake';
 
 /** What a session would hold if it started now. */
 export interface StudyPlan {
@@ -12,7 +12,7 @@ export interface StudyPlan {
   dueReviewCount: number;
   /** Includes the reviews that are due today. */
   tomorrowReviewCount: number;
-  /** New terms that exist and that today's limit permits. */
+  /** New terms that exist and that the limit of the day, or of a premium session, permits. */
   availableNewTermCount: number;
   /** True when new terms exist but the daily limit permits none. */
   isLimitReached: boolean;
@@ -33,7 +33,7 @@ export function getStudyPlan(context: StudyContext, topicId?: string): StudyPlan
     estimatedMinutes: toWholeMinutes(estimateRemainingSeconds(session, context)),
     dueReviewCount: countDueReviews(catalog, learner.cards, today),
     tomorrowReviewCount: countDueReviews(catalog, learner.cards, addDays(today, 1)),
-    availableNewTermCount: Math.min(newTermCount, allowance),
+    availableNewTermCount: session.newTermCount + countAdmissibleNewTerms(session, context),
     isLimitReached: newTermCount > 0 && allowance === 0,
   };
 }
