@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -7,6 +8,7 @@ import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
 import { RADII, SHADOWS, SIZES, SPACING } from '../constants/theme';
+import { useTheme } from '../context/AppearanceContext';
 import { createStyles } from '../hooks/createStyles';
 import type { TabParamList } from '../types/navigation';
 
@@ -24,16 +26,17 @@ const NARROW_WINDOW_WIDTH = 360;
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { colors } = useTheme();
+  const bottom = Math.max(insets.bottom, SPACING.md);
   const margin = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? SPACING.sm : SPACING.gutter;
 
   return (
-    <View
-      role="tablist"
-      style={[
-        styles.bar,
-        { left: margin, right: margin, bottom: Math.max(insets.bottom, SPACING.md) },
-      ]}
-    >
+    <View role="tablist" style={[styles.bar, { left: margin, right: margin, bottom }]}>
+      <LinearGradient
+        colors={[`${colors.page}00`, colors.page]}
+        locations={[0, 0.6]}
+        style={[styles.contentFade, { left: -margin, right: -margin, bottom: -bottom }]}
+      />
       <View style={styles.capsule} />
       {state.routes.map((route, routeIndex) => {
         const { id, icon } = TABS[route.name as keyof TabParamList];
@@ -93,6 +96,7 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACING.xs,
     pointerEvents: 'box-none',
   },
+  contentFade: { position: 'absolute', top: 0, pointerEvents: 'none' },
   capsule: {
     position: 'absolute',
     left: 0,
