@@ -52,7 +52,8 @@ hips:
   right: { elbow: [-78, -56], palm: [-40, -26], shape: fist }
   left: mirror
 point: { left: { elbow: [64, -48], palm: [108, -84], shape: point, angle: 68, flip: true } }
-point-up: { left: { elbow: [68, -52], palm: [84, -110], shape: point, angle: 3, flip: true } }
+point-up:
+  left: { elbow: [62, -50], palm: [80, -105], shape: index-up, angle: 22, flip: true, scale: 1.15 }
 point-self: { right: { elbow: [-64, -42], palm: [-22, -62], on: torso, shape: point, angle: 68 } }
 wave: { tilt: -4, left: { elbow: [78, -66], palm: [90, -126], shape: open, angle: 16, flip: true } }
 raise: { left: { elbow: [74, -132], palm: [84, -190], shape: open, flip: true } }
@@ -87,10 +88,8 @@ hold-both:
   left: mirror
   held: [0, -58]
 pinch:
-  {
-    left: { elbow: [66, -48], palm: [84, -102], shape: pinch, angle: 12, flip: true },
-    held: [64, -120],
-  }
+  left: { elbow: [58, -42], palm: [108, -72], shape: pinch, angle: 52, scale: 1.1 }
+  held: [134, -94]
 drink: { tilt: -5, left: { elbow: [64, -60], palm: [44, 52], on: head, shape: glass, angle: -52 } }
 eat: { left: { elbow: [66, -56], palm: [52, 52], on: head, shape: spoon, angle: -14, flip: true } }
 write:

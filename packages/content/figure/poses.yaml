@@ -7,7 +7,7 @@ stand: &stand
   leftLeg: mirror
 stand-side: &stand-side
   right: { elbow: [-20, -37], palm: [-8, 22] }
-  left: { elbow: [22, -38], palm: [38, 18], flip: true }
+  left: { elbow: [4, -38], palm: [8, 16], flip: true }
   rightLeg: { knee: [-8, 68], ankle: [-14, 132] }
   leftLeg: { knee: [17, 68], ankle: [16, 132] }
 stoop:
@@ -161,6 +161,14 @@ stretch:
   left: { elbow: [92, -40], palm: [46, -10], shape: fist }
   rightLeg: { knee: [-34, 66], ankle: [-46, 128] }
   leftLeg: mirror
+buckle:
+  face: scared
+  lean: 10
+  tilt: 6
+  right: { elbow: [-44, -70], palm: [-96, -94], shape: open, flip: true }
+  left: { elbow: [72, -74], palm: [124, -100], shape: open, flip: true }
+  rightLeg: { knee: [56, 38], ankle: [12, 88], foot: 24 }
+  leftLeg: { knee: [8, 58], ankle: [-48, 88], foot: 26 }
 stumble:
   face: surprised
   lean: 38

@@ -30,10 +30,18 @@ export interface FindingLocation {
   termId?: string;
 }
 
-export interface Finding extends FindingLocation {
+/** The location of a file that belongs to no topic. */
+interface FileLocation {
+  /** Relative to the content directory. */
+  filePath: string;
+  topicId?: never;
+  termId?: never;
+}
+
+export type Finding = (FindingLocation | FileLocation) & {
   checkName: ErrorName | WarningName;
   message: string;
-}
+};
 
 export function createFinding(
   card: { topicId: string; id: string },
@@ -47,9 +55,14 @@ export function isWarningName(checkName: string): checkName is WarningName {
   return WARNING_NAMES.some((warningName) => warningName === checkName);
 }
 
-export function formatFinding({ topicId, termId, checkName, message }: Finding): string {
+export function getFindingPath(finding: Finding): string {
+  return 'filePath' in finding ? finding.filePath : `topics/${finding.topicId}.yaml`;
+}
+
+export function formatFinding(finding: Finding): string {
+  const { termId, checkName, message } = finding;
   const severity = isWarningName(checkName) ? 'warning' : 'error';
-  const location = `topics/${topicId}.yaml${termId ? `: ${termId}` : ''}`;
+  const location = `${getFindingPath(finding)}${termId ? `: ${termId}` : ''}`;
   return `${location}: ${severity} ${checkName}: ${message.replace(/\s*\n\s*/g, ' ')}`;
 }
 

@@ -30,7 +30,7 @@ terms:
       - fromPatient: I [hurt] my wrist when I slipped on the ice.
       - toColleague: He's only five, and he keeps asking if the injection will [hurt].
     translations: { es: doler, pt: doer, fr: faire mal, de: wehtun, ru: болеть, it: fare male, tr: acımak, pl: boleć, hi: दर्द होना, ko: 아프다, vi: đau, id: terasa sakit, ar: يؤلم }
-    picture: patient(age=child,pose=on-floor,face=cry)+pain@knee
+    picture: scene hurt background=green
 
   - id: painful
     term: painful

@@ -1,11 +1,12 @@
 import type { ContentPaths } from '../contentPaths';
-import { type Finding, formatFinding } from '../findings';
+import { type Finding, formatFinding, getFindingPath } from '../findings';
 import type { PictureRenderer } from '../media/pictureRenderer';
 import { planAudio, planPictures } from '../media/planMedia';
 import { loadTopics, selectTopicIds } from '../topics/loadTopics';
 import { loadWordParts } from '../topics/loadWordParts';
 import { applyAcceptedWarnings } from './applyAcceptedWarnings';
 import { checkClinicalAdvice } from './checkClinicalAdvice';
+import { checkCustomFiles } from './checkCustomFiles';
 import { checkDefinition } from './checkDefinition';
 import { checkExamples } from './checkExamples';
 import { checkDuplicatePictures, checkOrphanedMedia, checkRenderedFiles } from './checkMedia';
@@ -58,14 +59,20 @@ export function checkContent(
       }
     }
     if (isWholeCatalog && !skipMedia) results.push(checkOrphanedMedia(paths));
+    // A topic that failed to load has no term ids to match its custom files against.
+    if (isWholeCatalog && topics.length === selectedIds.size) {
+      results.push(checkCustomFiles(paths.customDirectory, topics));
+    }
   }
 
   const findings = applyAcceptedWarnings(results.flat(), cards).filter(
-    (finding) => isWholeCatalog || selectedIds.has(finding.topicId),
+    ({ topicId }) => isWholeCatalog || (topicId !== undefined && selectedIds.has(topicId)),
   );
   const findingsByLine = new Map(findings.map((finding) => [formatFinding(finding), finding]));
   return {
     cardCount: selectedCards.length,
-    findings: [...findingsByLine.values()].sort((a, b) => a.topicId.localeCompare(b.topicId)),
+    findings: [...findingsByLine.values()].sort((a, b) =>
+      getFindingPath(a).localeCompare(getFindingPath(b)),
+    ),
   };
 }

@@ -17,7 +17,7 @@ interface CustomSource {
 export type AudioSource = CustomSource | { fileName: string; words: Syllable[][] };
 export type PictureSource = CustomSource | { fileName: string; composeSvg: () => string };
 
-const CUSTOM_EXTENSIONS: Record<MediaKind, string[]> = {
+export const CUSTOM_EXTENSIONS: Record<MediaKind, string[]> = {
   audio: ['.wav', '.mp3', '.m4a', '.flac', '.ogg'],
   pictures: ['.png', '.jpg', '.jpeg', '.webp', '.svg'],
 };
