@@ -8,6 +8,9 @@ export function applyPhoneFrame(): void {
   styleElement.textContent = `
     * { scrollbar-width: none; }
     input { outline: none; }
+    /* iOS and Android align text by the layout direction; CSS uses the text's own direction. */
+    [data-testid^='term-row-'] { text-align: start; }
+    [data-testid^='term-row-'] div[dir] { text-align: -webkit-match-parent; }
     @media (min-width: ${WIDE_WINDOW_WIDTH + 1}px) {
       html { display: flex; background: #cbd5e1; }
       body {

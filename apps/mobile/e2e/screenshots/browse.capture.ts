@@ -1,19 +1,30 @@
+import { expect, type Page } from '@playwright/test';
+
 import { readBuiltCatalog } from '../../benchmarks/catalogs';
 import { getMeaning } from '../../src/domain/termText';
 import type { Term } from '../../src/types/catalog';
 import { chooseDevOption } from '../appDriver';
 import { captureFlow } from './captureFlow';
 
+async function waitForPictures(page: Page): Promise<void> {
+  const placeholders = page.getByTestId('term-picture-placeholder').filter({ visible: true });
+  await expect(placeholders).toHaveCount(0);
+}
+
 captureFlow('browse topics', { learner: 'premium' }, async ({ page, captureScreen }) => {
   const topicsScreen = page.getByTestId('topics-screen');
   await page.getByTestId('tab-topics').click();
+  await waitForPictures(page);
   await captureScreen('topics');
   await page.getByTestId('topic-filter-recommended').click();
+  await waitForPictures(page);
   await captureScreen('topics-for-you');
   await page.getByTestId('topic-filter-all').click();
   await topicsScreen.getByTestId('topic-row-vital-signs').click();
+  await waitForPictures(page);
   await captureScreen('topic-finished');
   await page.getByTestId('next-topic').click();
+  await waitForPictures(page);
   await captureScreen('topic-detail');
   await chooseDevOption(page, 'Catalog server', 'offline');
   await captureScreen('topic-offline');
@@ -43,7 +54,8 @@ captureFlow(
       'near-spellings': 'tachicardia',
       translation: term?.translations[language]?.slice(0, 5) ?? 'blood',
       'lay-term': 'heart',
-      results: 'cardia',
+      // The list is virtualized, so the row clicked below must rank first in every language.
+      results: 'tachy',
     })) {
       await input.fill(query);
       await input.press('Enter');

@@ -8,8 +8,6 @@ export interface Formatters {
   /** `ratio` is from 0 to 1. */
   formatPercent: (ratio: number) => string;
   formatDate: (date: LocalDate, options: Intl.DateTimeFormatOptions) => string;
-  /** `time` is formatted HH:mm. */
-  formatTime: (time: string) => string;
 }
 
 export function createFormatters(language: LanguageCode): Formatters {
@@ -18,9 +16,5 @@ export function createFormatters(language: LanguageCode): Formatters {
     formatNumber: (value, options) => value.toLocaleString(locale, options),
     formatPercent: (ratio) => ratio.toLocaleString(locale, { style: 'percent' }),
     formatDate: (date, options) => dayjs(date).toDate().toLocaleDateString(locale, options),
-    formatTime: (time) =>
-      dayjs(`2000-01-01T${time}`)
-        .toDate()
-        .toLocaleTimeString(locale, { hour: 'numeric', minute: '2-digit' }),
   };
 }

@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   centeredDetails: { justifyContent: 'center' },
   // Without letter spacing, Inter's stress marks collide with their neighbours.
-  ipa: { flexShrink: 1, letterSpacing: 0.7 },
+  ipa: { maxWidth: '100%', letterSpacing: 0.7 },
 });

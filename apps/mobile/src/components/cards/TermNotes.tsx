@@ -84,8 +84,9 @@ const useStyles = createStyles((colors) => ({
   chip: {
     maxWidth: '100%',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.xs,
+    columnGap: SPACING.xs,
     paddingHorizontal: 10,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.chip,

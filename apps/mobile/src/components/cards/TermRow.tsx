@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -11,18 +11,16 @@ import type { Term } from '../../types/catalog';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { MatchedText } from './MatchedText';
-import { TermStatusBadge } from './TermStatusBadge';
 import { ThumbnailRow } from './ThumbnailRow';
 
-/** In a narrower window, or beside a word this long, the status goes below the text. */
-const INLINE_STATUS_WINDOW_WIDTH = 360;
+/** In a narrower window, or beside a word this long, the badge goes below the text. */
+const INLINE_BADGE_WINDOW_WIDTH = 360;
 const LONG_WORD_PATTERN = /[^\s-]{19}/;
 
 interface TermRowProps {
   term: Term;
   /** Replaces the chevron. */
-  trailing?: ReactNode;
-  hasStatus?: boolean;
+  badge?: ReactElement;
   /** The search match to highlight. */
   match?: SearchMatch;
   /** Called before Term detail opens. */
@@ -47,18 +45,13 @@ function MatchedAlternative({ match }: { match: SearchMatch }): ReactElement | n
 }
 
 /** A list row that opens Term detail. */
-export function TermRow({
-  term,
-  trailing = <Icon name="chevron-forward" size={18} />,
-  hasStatus = false,
-  match,
-  onOpen,
-}: TermRowProps): ReactElement {
+export function TermRow({ term, badge, match, onOpen }: TermRowProps): ReactElement {
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   const meaning = getMeaning(term, useSetting('translationLanguage'));
-  const isStatusInline =
-    width / fontScale >= INLINE_STATUS_WINDOW_WIDTH && !LONG_WORD_PATTERN.test(term.term);
+  const isBadgeInline =
+    width / fontScale >= INLINE_BADGE_WINDOW_WIDTH &&
+    !LONG_WORD_PATTERN.test(`${term.term} ${meaning.text}`);
 
   function openTerm(): void {
     onOpen?.();
@@ -69,7 +62,7 @@ export function TermRow({
     <ThumbnailRow
       pictureTerm={term}
       onPress={openTerm}
-      trailing={hasStatus ? isStatusInline && <TermStatusBadge termId={term.id} /> : trailing}
+      trailing={badge ? isBadgeInline && badge : <Icon name="chevron-forward" size={18} />}
       testID={`term-row-${term.id}`}
     >
       <AppText variant="label" language="en" style={styles.text}>
@@ -85,7 +78,7 @@ export function TermRow({
         {match?.field.kind === 'translation' ? <MatchedText match={match} /> : meaning.text}
       </AppText>
       {match && <MatchedAlternative match={match} />}
-      {hasStatus && !isStatusInline && <TermStatusBadge termId={term.id} style={styles.status} />}
+      {badge && !isBadgeInline && <View style={styles.badge}>{badge}</View>}
     </ThumbnailRow>
   );
 }
@@ -99,5 +92,5 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: 6,
   },
-  status: { marginTop: SPACING.xs },
+  badge: { marginTop: SPACING.xs },
 });

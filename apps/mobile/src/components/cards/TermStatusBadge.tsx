@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Tone } from '../../constants/theme';
 import { useLearnerStore } from '../../context/storeHooks';
@@ -16,13 +15,10 @@ export const TERM_STATUS_TONES: Record<TermStatus, Tone> = {
 
 interface TermStatusBadgeProps {
   termId: string;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function TermStatusBadge({ termId, style }: TermStatusBadgeProps): ReactElement {
+export function TermStatusBadge({ termId }: TermStatusBadgeProps): ReactElement {
   const { t } = useTranslation();
   const status = useLearnerStore((state) => getTermStatus(state.learner.cards.get(termId)));
-  return (
-    <Badge label={t(`termStatuses.${status}`)} tone={TERM_STATUS_TONES[status]} style={style} />
-  );
+  return <Badge label={t(`termStatuses.${status}`)} tone={TERM_STATUS_TONES[status]} />;
 }

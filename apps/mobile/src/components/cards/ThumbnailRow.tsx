@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { Term } from '../../types/catalog';
 import { Touchable } from '../common/Touchable';
 import { TermPicture } from './TermPicture';
@@ -23,9 +24,10 @@ export function ThumbnailRow({
   testID,
   children,
 }: ThumbnailRowProps): ReactElement {
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.row} testID={testID}>
-      {pictureTerm && <TermPicture term={pictureTerm} thumbnailWidth={64} />}
+      {pictureTerm && !isNarrowWindow && <TermPicture term={pictureTerm} thumbnailWidth={64} />}
       <View style={styles.content}>{children}</View>
       {trailing}
     </Touchable>

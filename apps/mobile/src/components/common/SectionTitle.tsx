@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { AppText } from './AppText';
 import { TextLink, type TextLinkProps } from './TextLink';
 
@@ -11,8 +12,9 @@ interface SectionTitleProps {
 }
 
 export function SectionTitle({ title, link }: SectionTitleProps): ReactElement {
+  const isNarrowWindow = useIsNarrowWindow();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isNarrowWindow && styles.wrappingRow]}>
       <AppText role="heading" variant="subheading" style={styles.title}>
         {title}
       </AppText>
@@ -27,7 +29,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
   },
+  wrappingRow: { flexWrap: 'wrap' },
   title: { flexShrink: 1 },
 });

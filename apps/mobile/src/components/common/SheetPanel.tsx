@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '../../constants/theme';
 import { createStyles } from '../../hooks/createStyles';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useMountProgress } from '../../hooks/useMountProgress';
 import { FittedText } from './FittedText';
 import { IconButton } from './IconButton';
@@ -23,6 +24,7 @@ export interface SheetPanelProps extends PropsWithChildren {
 export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrowWindow = useIsNarrowWindow();
   const insets = useSafeAreaInsets();
   const mountProgress = useMountProgress();
   const slideStyle = useAnimatedStyle(() => ({
@@ -42,7 +44,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
       >
         <View style={styles.header}>
           <View style={styles.title}>
-            <FittedText role="heading" variant="heading">
+            <FittedText role="heading" variant={isNarrowWindow ? 'subheading' : 'heading'}>
               {title}
             </FittedText>
           </View>

@@ -4,7 +4,10 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import type { Tone } from '../../constants/theme';
 import { useTheme } from '../../context/AppearanceContext';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { Icon, type IconName } from './Icon';
+
+const SHORT_WINDOW_SCALE = 0.6;
 
 export interface StateIllustrationProps {
   icon: IconName;
@@ -17,6 +20,7 @@ export function StateIllustration({
   tone = 'primary',
 }: StateIllustrationProps): ReactElement {
   const { colors } = useTheme();
+  const scale = useIsShortWindow() ? SHORT_WINDOW_SCALE : 1;
   const cardProps = {
     width: 62,
     height: 76,
@@ -34,7 +38,7 @@ export function StateIllustration({
   } as const;
   return (
     <View aria-hidden style={styles.container}>
-      <Svg width={220} height={150} viewBox="0 0 220 150">
+      <Svg width={220 * scale} height={150 * scale} viewBox="0 0 220 150">
         <Circle cx={110} cy={75} r={72} fill={colors[`${tone}Tint`]} />
         <Rect {...cardProps} x={30} transform="rotate(-12 61 80)" />
         <Rect {...cardProps} x={128} transform="rotate(12 159 80)" />
@@ -48,8 +52,8 @@ export function StateIllustration({
         <Circle cx={34} cy={26} r={4} fill={colors.complete} />
         <Circle cx={178} cy={138} r={3} fill={colors[tone]} />
       </Svg>
-      <View style={styles.icon}>
-        <Icon name={icon} size={42} color="onPrimary" />
+      <View style={[styles.icon, { top: 28 * scale, height: 76 * scale }]}>
+        <Icon name={icon} size={42 * scale} color="onPrimary" />
       </View>
     </View>
   );
@@ -59,10 +63,8 @@ const styles = StyleSheet.create({
   container: { alignSelf: 'center' },
   icon: {
     position: 'absolute',
-    top: 28,
     left: 0,
     right: 0,
-    height: 76,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/AppearanceContext';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppText } from './AppText';
 import { FittedText } from './FittedText';
 import { StateIllustration, type StateIllustrationProps } from './StateIllustration';
@@ -23,8 +24,9 @@ export function StateView({
   children,
 }: StateViewProps): ReactElement {
   const { colors } = useTheme();
+  const isShortWindow = useIsShortWindow();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isShortWindow && styles.compactContainer]}>
       <StateIllustration icon={icon} tone={tone} />
       <View aria-live="polite" style={styles.text}>
         <FittedText role="heading" variant="heading" align="center">
@@ -47,5 +49,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xl,
     paddingVertical: SPACING.lg,
   },
+  compactContainer: { gap: SPACING.md, paddingVertical: SPACING.xs },
   text: { gap: SPACING.sm, paddingHorizontal: SPACING.sm },
 });

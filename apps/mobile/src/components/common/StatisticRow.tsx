@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/AppearanceContext';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { FittedText } from './FittedText';
 
 export interface Statistic {
@@ -19,13 +20,14 @@ interface StatisticRowProps {
 export function StatisticRow({ statistics, isOnHero = false }: StatisticRowProps): ReactElement {
   const { colors } = useTheme();
   const borderColor = isOnHero ? colors.onHeroFaint : colors.border;
+  const isStacked = useIsNarrowWindow();
   return (
-    <View style={styles.row}>
+    <View style={isStacked ? styles.column : styles.row}>
       {statistics.map(({ value, label, color }, index) => (
         <View
           key={label}
           accessible
-          style={[styles.cell, index > 0 && { borderStartWidth: 1, borderColor }]}
+          style={!isStacked && [styles.cell, index > 0 && { borderStartWidth: 1, borderColor }]}
         >
           <FittedText variant="heading" align="center" color={isOnHero ? 'onHero' : color}>
             {value}
@@ -41,5 +43,6 @@ export function StatisticRow({ statistics, isOnHero = false }: StatisticRowProps
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
+  column: { gap: SPACING.md },
   cell: { flex: 1, paddingHorizontal: SPACING.xs },
 });

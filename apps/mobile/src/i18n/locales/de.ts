@@ -52,7 +52,7 @@ export const de: Messages<'one' | 'other'> = {
   onboarding: {
     step: 'Schritt {{current, number}} von {{total, number}}',
     languageTitle: 'Welche Sprache sprichst du?',
-    languageSubtitle: 'Zu jedem Begriff gibt es eine Übersetzung.',
+    languageSubtitle: 'Jeder Begriff hat eine Übersetzung.',
     roleTitle: 'Was machst du beruflich?',
     roleSubtitle: 'So können wir dir passende Themen vorschlagen.',
     examsTitle: 'Lernst du für eine Prüfung?',
@@ -329,7 +329,7 @@ export const de: Messages<'one' | 'other'> = {
     play: 'Spielen',
     playAgain: 'Nochmal spielen',
     bestScore: 'Rekord: {{score, number}}',
-    notPlayed: 'Noch nicht gespielt',
+    notPlayed: 'Nicht gespielt',
   },
   game: {
     progress: 'Spielfortschritt',
@@ -420,7 +420,7 @@ export const de: Messages<'one' | 'other'> = {
     settingsFailed:
       'Die Einstellungen ließen sich nicht öffnen. Suche Wardspeak in den Einstellungen deines Handys.',
     uiLanguage: 'App-Sprache',
-    translationLanguage: 'Sprache der Übersetzung',
+    translationLanguage: 'Übersetzung',
     translationHint: 'Wähle Englisch, um nur mit Definitionen zu lernen.',
     theme: 'Design',
     autoplay: 'Automatisch abspielen',
@@ -535,7 +535,7 @@ export const de: Messages<'one' | 'other'> = {
     confirmTitle: 'Backup wiederherstellen?',
     savedOn: 'Gesichert am {{date}}',
     replaceWarning:
-      'Es ersetzt den gesamten Fortschritt und alle App-Einstellungen auf diesem Handy. Das lässt sich nicht rückgängig machen.',
+      'Das Backup ersetzt den gesamten Fortschritt und alle App-Einstellungen auf diesem Handy. Das lässt sich nicht rückgängig machen.',
     newerProgress: 'Der Stand auf diesem Handy ist neuer',
     confirm: 'Durch Backup ersetzen',
     restored: 'Dein Backup wurde wiederhergestellt.',
@@ -600,7 +600,7 @@ export const de: Messages<'one' | 'other'> = {
   },
   paywall: {
     plans: 'Tarife',
-    saving: '{{percent}} sparen',
+    saving: '−{{percent}}',
     currentPlan: 'Dein Tarif',
     loading: 'Preise werden geladen …',
     purchasing: 'Warten auf den Store …',

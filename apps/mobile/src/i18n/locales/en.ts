@@ -542,7 +542,8 @@ export const en = {
     restore: 'Restore from a file',
     confirmTitle: 'Restore this backup?',
     savedOn: 'Saved on {{date}}',
-    replaceWarning: 'It replaces all progress and settings on this phone. This cannot be undone.',
+    replaceWarning:
+      'The backup replaces all progress and settings on this phone. This cannot be undone.',
     newerProgress: 'This phone has newer progress',
     confirm: 'Replace and restore',
     restored: 'Your backup was restored.',

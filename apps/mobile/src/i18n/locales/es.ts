@@ -528,7 +528,7 @@ export const es: Messages<'one' | 'other'> = {
     confirmTitle: '¿Restaurar esta copia?',
     savedOn: 'Guardada el {{date}}',
     replaceWarning:
-      'Sustituirá todo el progreso y los ajustes de este teléfono. No se puede deshacer.',
+      'La copia sustituirá todo el progreso y los ajustes de este teléfono. No se puede deshacer.',
     newerProgress: 'El progreso de este teléfono es más reciente',
     confirm: 'Sustituir y restaurar',
     restored: 'Tu copia se ha restaurado.',
@@ -581,7 +581,7 @@ export const es: Messages<'one' | 'other'> = {
   planNames: { monthly: 'Plan mensual', yearly: 'Plan anual', lifetime: 'Acceso de por vida' },
   planBilling: {
     monthly: 'Se cobra cada mes',
-    yearly: 'Se cobra una vez al año',
+    yearly: 'Se cobra cada año',
     lifetime: 'Pago único',
   },
   planTerms: {

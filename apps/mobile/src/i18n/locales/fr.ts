@@ -532,7 +532,7 @@ export const fr: Messages<'one' | 'other'> = {
     confirmTitle: 'Restaurer cette sauvegarde ?',
     savedOn: 'Enregistrée le {{date}}',
     replaceWarning:
-      'Elle remplacera toute la progression et tous les réglages de l’appli sur ce téléphone. Cette action est irréversible.',
+      'La sauvegarde remplacera toute la progression et tous les réglages de l’appli sur ce téléphone. Cette action est irréversible.',
     newerProgress: 'La progression sur ce téléphone est plus récente',
     confirm: 'Remplacer et restaurer',
     restored: 'Votre sauvegarde a été restaurée.',

@@ -522,7 +522,7 @@ export const it: Messages<'one' | 'other'> = {
     confirmTitle: 'Ripristinare questo backup?',
     savedOn: 'Salvato in data {{date}}',
     replaceWarning:
-      'Sostituirà tutti i progressi e le impostazioni dell’app su questo telefono. L’operazione è irreversibile.',
+      'Il backup sostituirà tutti i progressi e le impostazioni dell’app su questo telefono. L’operazione è irreversibile.',
     newerProgress: 'I progressi sul telefono sono più recenti',
     confirm: 'Sostituisci e ripristina',
     restored: 'Il backup è stato ripristinato.',

@@ -579,7 +579,7 @@ export const pl: Messages<'one' | 'few' | 'many' | 'other'> = {
     confirmTitle: 'Przywrócić tę kopię?',
     savedOn: 'Zapisano {{date}}',
     replaceWarning:
-      'Zastąpi ona wszystkie postępy i ustawienia aplikacji w tym telefonie. Tego nie można cofnąć.',
+      'Kopia zastąpi wszystkie postępy i ustawienia aplikacji w tym telefonie. Tego nie można cofnąć.',
     newerProgress: 'W telefonie są nowsze postępy',
     confirm: 'Zastąp i przywróć',
     restored: 'Kopia została przywrócona.',

@@ -519,7 +519,7 @@ export const pt: Messages<'one' | 'other'> = {
     confirmTitle: 'Restaurar este backup?',
     savedOn: 'Salvo em {{date}}',
     replaceWarning:
-      'Ele substitui todo o progresso e as configurações deste celular. Não é possível desfazer.',
+      'O backup substitui todo o progresso e as configurações deste celular. Não é possível desfazer.',
     newerProgress: 'O progresso deste celular é mais recente',
     confirm: 'Substituir e restaurar',
     restored: 'Seu backup foi restaurado.',

@@ -515,7 +515,7 @@ export const tr: Messages<'one' | 'other'> = {
     confirmTitle: 'Bu yedek geri yüklensin mi?',
     savedOn: 'Kayıt tarihi: {{date}}',
     replaceWarning:
-      'Bu telefondaki tüm ilerlemenin ve uygulama ayarlarının yerini alır. Bu işlem geri alınamaz.',
+      'Yedek, bu telefondaki tüm ilerlemenin ve uygulama ayarlarının yerini alır. Bu işlem geri alınamaz.',
     newerProgress: 'Bu telefondaki ilerleme daha yeni',
     confirm: 'Değiştir ve geri yükle',
     restored: 'Yedeğin geri yüklendi.',

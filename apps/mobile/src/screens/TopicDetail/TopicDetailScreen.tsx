@@ -5,6 +5,7 @@ import { FlatList } from 'react-native';
 import { NewTermAllowance } from '../../components/cards/NewTermAllowance';
 import { RemovedContentScreen } from '../../components/cards/RemovedContentScreen';
 import { TermRow } from '../../components/cards/TermRow';
+import { TermStatusBadge } from '../../components/cards/TermStatusBadge';
 import { Button } from '../../components/common/Button';
 import { ListCardRow } from '../../components/common/ListCardRow';
 import { NavigationBar } from '../../components/common/NavigationBar';
@@ -104,7 +105,7 @@ export function TopicDetailScreen({
         ListHeaderComponent={<TopicHeader progress={progress} />}
         renderItem={({ item, index }) => (
           <ListCardRow rowIndex={index} rowCount={terms.length}>
-            <TermRow term={item} hasStatus />
+            <TermRow term={item} badge={<TermStatusBadge termId={item.id} />} />
           </ListCardRow>
         )}
       />

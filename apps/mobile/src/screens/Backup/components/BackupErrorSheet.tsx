@@ -36,9 +36,7 @@ export function BackupErrorSheet({
     <Sheet
       title={t('backup.restore')}
       onClose={onClose}
-      footer={
-        <Button label={t('common.dismiss')} onPress={onClose} testID="backup-error-dismiss" />
-      }
+      footer={<Button label={t('common.close')} onPress={onClose} testID="backup-error-dismiss" />}
     >
       <StateView
         icon={ERROR_ICONS[error]}

@@ -9,6 +9,7 @@ import { getProgressTotals } from '../../../domain/progress/progressTotals';
 import type { ProgressData } from '../../../domain/progressReset';
 import { createStyles } from '../../../hooks/createStyles';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useCatalog } from '../../../hooks/useStudyContext';
 
 const ROWS = [
@@ -27,6 +28,7 @@ export function TotalsTable({ columns }: TotalsTableProps): ReactElement {
   const styles = useStyles();
   const { formatNumber } = useFormatters();
   const catalog = useCatalog();
+  const isStacked = useIsNarrowWindow();
   const totalsColumns = columns.map((column) => ({
     ...column,
     totals: getProgressTotals(catalog, column.progress),
@@ -35,7 +37,7 @@ export function TotalsTable({ columns }: TotalsTableProps): ReactElement {
   return (
     <View>
       <View aria-hidden style={styles.row}>
-        <View style={styles.labelCell} />
+        {!isStacked && <View style={styles.labelColumn} />}
         {columns.map(({ title, color }) => (
           <View key={title} style={styles.cell}>
             <FittedText variant="caption" align="center" color={color}>
@@ -54,9 +56,9 @@ export function TotalsTable({ columns }: TotalsTableProps): ReactElement {
             accessible
             role="group"
             aria-label={[t(labelKey), ...cellLabels].join('. ')}
-            style={[styles.row, styles.dataRow]}
+            style={[styles.row, styles.dataRow, isStacked && styles.stackedRow]}
           >
-            <View style={styles.labelCell}>
+            <View style={[styles.label, isStacked ? styles.stackedLabel : styles.labelColumn]}>
               <Icon name={icon} size={18} color={iconColor} />
               <View style={styles.cell}>
                 <FittedText variant="small">{t(labelKey)}</FittedText>
@@ -79,6 +81,9 @@ export function TotalsTable({ columns }: TotalsTableProps): ReactElement {
 const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.sm },
   dataRow: { borderTopWidth: 1, borderTopColor: colors.neutralTint },
-  labelCell: { flex: 1.8, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  stackedRow: { flexWrap: 'wrap' },
+  label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  labelColumn: { flex: 1.8 },
+  stackedLabel: { width: '100%' },
   cell: { flex: 1 },
 }));

@@ -6,14 +6,12 @@ import { Button } from '../../../components/common/Button';
 import { Sheet } from '../../../components/common/Sheet';
 import { TimePicker } from '../../../components/settings/TimePicker';
 import { useLearnerStore, useSetting } from '../../../context/storeHooks';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { useReminderSwitch } from '../hooks/useReminderSwitch';
 import { SettingsGroup } from './SettingsGroup';
 import { ButtonRow, SheetRow, SwitchRow } from './SettingsRows';
 
 export function ReminderSection(): ReactElement {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
   const reminderTime = useSetting('reminderTime');
   const updateSettings = useLearnerStore((state) => state.updateSettings);
   const { isOn, isPermissionDenied, setRemindersOn, openSystemSettings } = useReminderSwitch();
@@ -62,7 +60,7 @@ export function ReminderSection(): ReactElement {
         icon="alarm"
         tone="warning"
         label={t('profile.reminderTime')}
-        value={formatTime(reminderTime)}
+        value={reminderTime}
         renderSheet={renderTimeSheet}
         testID="setting-reminderTime"
       />

@@ -18,6 +18,7 @@ import {
   RESET_CONFIRMATION_WORD,
 } from '../../../domain/progressReset';
 import { createStyles } from '../../../hooks/createStyles';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 
 interface ResetSheetProps {
   onClose: () => void;
@@ -27,6 +28,8 @@ interface ResetSheetProps {
 export function ResetSheet({ onClose, onOpenBackup }: ResetSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  // The footer stays above the keyboard, but at large text sizes it would hide the warning.
+  const isFormInFooter = !useIsNarrowWindow();
   const { colors, isDark } = useTheme();
   const saveChange = useLearnerStore((state) => state.saveChange);
   const showNotice = useNoticeStore((state) => state.showNotice);
@@ -43,8 +46,7 @@ export function ResetSheet({ onClose, onOpenBackup }: ResetSheetProps): ReactEle
     onClose();
   });
 
-  // The field is in the fixed footer, so that it stays visible above the keyboard.
-  const footer = (
+  const form = (
     <>
       <View style={styles.field}>
         <AppText variant="small" weight="600">
@@ -86,7 +88,7 @@ export function ResetSheet({ onClose, onOpenBackup }: ResetSheetProps): ReactEle
   );
 
   return (
-    <Sheet title={t('reset.title')} onClose={onClose} footer={footer}>
+    <Sheet title={t('reset.title')} onClose={onClose} footer={isFormInFooter && form}>
       <Banner
         icon="warning"
         tone="danger"
@@ -94,6 +96,7 @@ export function ResetSheet({ onClose, onOpenBackup }: ResetSheetProps): ReactEle
         message={t('reset.warning')}
       />
       <TextLink label={t('reset.backUpFirst')} onPress={onOpenBackup} />
+      {!isFormInFooter && form}
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ListCard } from '../../../components/common/Card';
 import { SectionTitle } from '../../../components/common/SectionTitle';
 import { createStyles } from '../../../hooks/createStyles';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 
 /** Aligns a separator with the labels of the rows. */
 const SEPARATOR_INSET = 62;
@@ -14,6 +15,7 @@ interface SettingsGroupProps extends PropsWithChildren {
 
 export function SettingsGroup({ title, children }: SettingsGroupProps): ReactElement {
   const styles = useStyles();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <View>
       <SectionTitle title={title} />
@@ -25,7 +27,7 @@ export function SettingsGroup({ title, children }: SettingsGroupProps): ReactEle
               <>
                 {rowIndex > 0 && (
                   <View style={styles.separator}>
-                    <View style={styles.separatorInset} />
+                    {!isNarrowWindow && <View style={styles.separatorInset} />}
                     <View style={styles.separatorLine} />
                   </View>
                 )}

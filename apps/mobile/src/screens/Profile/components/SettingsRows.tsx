@@ -9,6 +9,7 @@ import { Touchable } from '../../../components/common/Touchable';
 import type { LanguageCode } from '../../../constants/languages';
 import { type ColorName, SPACING } from '../../../constants/theme';
 import { useServices } from '../../../context/AppContext';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { SwitchIndicator } from './SwitchIndicator';
 
 export interface RowProps extends IconTileProps {
@@ -29,9 +30,10 @@ function RowContent({
   valueLanguage,
   description,
 }: RowProps): ReactElement {
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <>
-      <IconTile icon={icon} tone={tone} />
+      {!isNarrowWindow && <IconTile icon={icon} tone={tone} />}
       <View style={styles.content}>
         <View style={styles.labelLine}>
           <AppText variant="label" fontSize={15} color={labelColor} style={styles.text}>

@@ -25,7 +25,7 @@ export function MissedTermsCard(): ReactElement {
           <TermRow
             key={term.id}
             term={term}
-            trailing={
+            badge={
               <View role="img" aria-label={t('progress.missedTimes', { count: lapses })}>
                 <Badge tone="danger" label={`${lapses}×`} />
               </View>

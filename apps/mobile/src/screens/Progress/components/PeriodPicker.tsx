@@ -7,6 +7,7 @@ import { Touchable } from '../../../components/common/Touchable';
 import { RADII, SIZES, SPACING } from '../../../constants/theme';
 import { HISTORY_PERIODS, type HistoryPeriod } from '../../../domain/progress/learnedHistory';
 import { createStyles } from '../../../hooks/createStyles';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 
 interface PeriodPickerProps {
   value: HistoryPeriod;
@@ -16,8 +17,9 @@ interface PeriodPickerProps {
 export function PeriodPicker({ value, onChange }: PeriodPickerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isRow = !useIsNarrowWindow();
   return (
-    <View role="radiogroup" style={styles.track}>
+    <View role="radiogroup" style={[styles.track, isRow && styles.row]}>
       {HISTORY_PERIODS.map((period) => {
         const isSelected = period === value;
         const label = t(`chartPeriods.${period}`);
@@ -28,7 +30,11 @@ export function PeriodPicker({ value, onChange }: PeriodPickerProps): ReactEleme
             aria-label={label}
             aria-checked={isSelected}
             onPress={() => onChange(period)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              isRow && styles.rowSegment,
+              isSelected && styles.selectedSegment,
+            ]}
             testID={`chart-period-${period}`}
           >
             <FittedText
@@ -47,13 +53,14 @@ export function PeriodPicker({ value, onChange }: PeriodPickerProps): ReactEleme
 }
 
 const useStyles = createStyles((colors) => ({
-  track: { flexDirection: 'row', borderRadius: RADII.tabBar, backgroundColor: colors.neutralTint },
+  track: { borderRadius: RADII.tabBar, backgroundColor: colors.neutralTint },
+  row: { flexDirection: 'row' },
   segment: {
-    flex: 1,
     minHeight: SIZES.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.tabBar,
   },
+  rowSegment: { flex: 1 },
   selectedSegment: { backgroundColor: colors.primary },
 }));

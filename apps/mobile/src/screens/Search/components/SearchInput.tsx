@@ -14,6 +14,7 @@ import {
 import { useLayoutDirection, useTheme, useUiLanguage } from '../../../context/AppearanceContext';
 import { getQueryLanguage } from '../../../domain/search/queryLanguage';
 import { createStyles } from '../../../hooks/createStyles';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 
 const MAXIMUM_QUERY_LENGTH = 100;
 const BORDER_WIDTH = 2;
@@ -27,6 +28,7 @@ interface SearchInputProps {
 export function SearchInput({ query, onChange, onSubmit }: SearchInputProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrowWindow = useIsNarrowWindow();
   const { colors, isDark } = useTheme();
   const uiLanguage = useUiLanguage();
   const textAlign = useLayoutDirection() === 'rtl' ? 'right' : 'left';
@@ -48,7 +50,7 @@ export function SearchInput({ query, onChange, onSubmit }: SearchInputProps): Re
         role="searchbox"
         aria-label={t('search.inputLabel')}
         value={query}
-        placeholder={t('search.placeholder')}
+        placeholder={isNarrowWindow ? t('tabs.search') : t('search.placeholder')}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
         keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 
 import { TermRow } from '../../../components/cards/TermRow';
+import { TermStatusBadge } from '../../../components/cards/TermStatusBadge';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { ListCardRow } from '../../../components/common/ListCardRow';
@@ -92,7 +93,12 @@ export function SearchResults({
       ListFooterComponent={<RecentSearches onSelect={onSelectQuery} />}
       renderItem={({ item, index }) => (
         <ListCardRow rowIndex={index} rowCount={matches.length}>
-          <TermRow term={item.field.term} match={item} hasStatus onOpen={onOpenResult} />
+          <TermRow
+            term={item.field.term}
+            match={item}
+            badge={<TermStatusBadge termId={item.field.term.id} />}
+            onOpen={onOpenResult}
+          />
         </ListCardRow>
       )}
       testID="search-results"

@@ -9,6 +9,7 @@ import { ProgressBar } from '../../../components/common/ProgressBar';
 import { SIZES, SPACING } from '../../../constants/theme';
 import { createStyles } from '../../../hooks/createStyles';
 import { useFormatBytes } from '../../../hooks/useFormatBytes';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useTopicDownload } from '../hooks/useTopicDownload';
 
 interface TopicDownloadRowProps {
@@ -20,6 +21,7 @@ export function TopicDownloadRow({ topicId }: TopicDownloadRowProps): ReactEleme
   const styles = useStyles();
   const formatBytes = useFormatBytes();
   const { status, progress, size, startDownload } = useTopicDownload(topicId);
+  const isStacked = useIsNarrowWindow() && status === 'downloading';
   const title = t(`topicDownload.${status}Title`);
 
   function getMessage(): string {
@@ -32,8 +34,8 @@ export function TopicDownloadRow({ topicId }: TopicDownloadRowProps): ReactEleme
   }
 
   return (
-    <View style={styles.row} testID={`topic-download-${status}`}>
-      <View style={styles.text}>
+    <View style={[styles.container, !isStacked && styles.row]} testID={`topic-download-${status}`}>
+      <View style={!isStacked && styles.text}>
         <AppText
           aria-live="polite"
           variant="label"
@@ -57,7 +59,7 @@ export function TopicDownloadRow({ topicId }: TopicDownloadRowProps): ReactEleme
         />
       )}
       {status === 'downloading' && (
-        <ProgressBar progress={progress} label={title} style={styles.bar} />
+        <ProgressBar progress={progress} label={title} style={!isStacked && styles.bar} />
       )}
       {status === 'complete' && (
         <View style={styles.icon}>
@@ -74,14 +76,13 @@ export function TopicDownloadRow({ topicId }: TopicDownloadRowProps): ReactEleme
 }
 
 const useStyles = createStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
+  container: {
     gap: SPACING.md,
     paddingTop: SPACING.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  row: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1, minHeight: SIZES.touchTarget, justifyContent: 'center' },
   bar: { width: '35%' },
   icon: { width: SIZES.touchTarget, alignItems: 'center' },

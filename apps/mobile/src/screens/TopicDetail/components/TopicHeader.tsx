@@ -16,6 +16,7 @@ import { getTopicTitle } from '../../../domain/termText';
 import { isTopicFinished, type TopicProgress } from '../../../domain/topicProgress';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useGroupName } from '../../../hooks/useGroupName';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useCatalog } from '../../../hooks/useStudyContext';
 import { TopicDownloadRow } from './TopicDownloadRow';
@@ -30,6 +31,7 @@ export function TopicHeader({ progress }: TopicHeaderProps): ReactElement {
   const { formatPercent } = useFormatters();
   const getGroupName = useGroupName();
   const isShortWindow = useIsShortWindow();
+  const isNarrowWindow = useIsNarrowWindow();
   const title = getTopicTitle(topic, useUiLanguage());
   const coverTerm = findCoverTerm(useCatalog(), topic);
   const learnedRatio = learnedCount / termCount;
@@ -39,7 +41,7 @@ export function TopicHeader({ progress }: TopicHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <View style={styles.titleRow}>
-        {coverTerm && (
+        {coverTerm && !isNarrowWindow && (
           <TermPicture
             term={coverTerm}
             thumbnailWidth={isShortWindow ? 88 : 132}
