@@ -10,7 +10,7 @@ test('filters the topics, downloads one and studies it offline', async ({ page }
   await expect(topicsScreen.getByTestId('topic-row-vital-signs')).toHaveCount(0);
   await topicsScreen.getByTestId('topic-row-describing-pain').click();
 
-  await expect(page.getByText(/Pictures and audio, [\d.]+ [kM]B/)).toBeVisible();
+  await expect(page.getByText(/Pictures and audio, [\d.]+\s[kM]B/)).toBeVisible();
   await page.getByRole('button', { name: 'Download for offline use' }).click();
   await page.getByText('Available offline').waitFor();
 
