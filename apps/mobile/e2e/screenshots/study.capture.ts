@@ -5,6 +5,8 @@ captureFlow('onboarding', { catalog: 'offline' }, async ({ page, captureScreen }
   for (const step of ['language', 'role', 'exams', 'reminder']) {
     if (step === 'role') await page.getByTestId('role-option-nurse').click();
     if (step === 'exams') await page.getByRole('checkbox', { name: 'OET' }).click();
+    // Playwright scrolls while it retries a click during the double-tap guard.
+    await page.getByRole('heading').scrollIntoViewIfNeeded();
     await captureScreen(`onboarding-${step}`);
     await page.getByTestId('onboarding-continue').click();
   }

@@ -19,20 +19,22 @@ export function Banner({ icon, tone, title, message, children }: BannerProps): R
   return (
     <View style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Icon name={icon} color={tone} />
-      <View
-        accessible
-        role={tone === 'danger' ? 'alert' : undefined}
-        aria-live="polite"
-        style={styles.text}
-      >
-        {title !== undefined && (
-          <AppText variant="small" weight="700" color={tone}>
-            {title}
-          </AppText>
-        )}
-        <AppText variant="small">{message}</AppText>
+      <View style={styles.body}>
+        <View
+          accessible
+          role={tone === 'danger' ? 'alert' : undefined}
+          aria-live="polite"
+          style={styles.text}
+        >
+          {title !== undefined && (
+            <AppText variant="small" weight="700" color={tone}>
+              {title}
+            </AppText>
+          )}
+          <AppText variant="small">{message}</AppText>
+        </View>
+        {children && <View style={styles.action}>{children}</View>}
       </View>
-      {children}
     </View>
   );
 }
@@ -45,5 +47,16 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     paddingHorizontal: SPACING.lg,
   },
-  text: { flex: 1, paddingVertical: SPACING.md },
+  // A long action wraps below the text.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+    paddingVertical: SPACING.md,
+  },
+  text: { flexGrow: 1, flexBasis: '65%' },
+  action: { maxWidth: '100%', marginVertical: -SPACING.sm },
 });

@@ -43,6 +43,7 @@ export function Button({
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
+      isDimmed={isDisabled && !isLoading}
       onPress={() => onPress()}
       style={[
         styles.button,

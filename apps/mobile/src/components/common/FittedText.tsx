@@ -7,6 +7,10 @@ import { AppText, type AppTextProps, MAXIMUM_FONT_SCALE } from './AppText';
 /** An upper estimate of a bold glyph's average width, as a share of the font size. */
 const GLYPH_WIDTH_RATIO = 0.61;
 
+export function getLongestWordLength(text: string): number {
+  return Math.max(...text.split(/[\s-]/).map((word) => word.length));
+}
+
 interface FittedTextProps extends Omit<AppTextProps, 'children' | 'fontSize'> {
   children: string;
 }
@@ -19,7 +23,7 @@ export function FittedText({
 }: FittedTextProps): ReactElement {
   const [availableWidth, setAvailableWidth] = useState(0);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAXIMUM_FONT_SCALE);
-  const longestWordLength = Math.max(...children.split(/[\s-]/).map((word) => word.length));
+  const longestWordLength = getLongestWordLength(children);
   const fittingSize = availableWidth / (longestWordLength * GLYPH_WIDTH_RATIO * fontScale);
   const { fontSize } = TEXT_VARIANTS[variant];
 

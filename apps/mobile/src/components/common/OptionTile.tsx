@@ -5,6 +5,7 @@ import type { LanguageCode } from '../../constants/languages';
 import { RADII, SIZES, SPACING } from '../../constants/theme';
 import { useServices } from '../../context/AppContext';
 import { createStyles } from '../../hooks/createStyles';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -32,6 +33,7 @@ export function OptionTile({
 }: OptionTileProps): ReactElement {
   const styles = useStyles();
   const { haptics } = useServices();
+  const isNarrowWindow = useIsNarrowWindow();
 
   function handlePress(): void {
     haptics.playFeedback('selection');
@@ -49,7 +51,7 @@ export function OptionTile({
       style={[styles.tile, isSelected && styles.selectedTile, style]}
       testID={testID}
     >
-      {icon && (
+      {icon && !isNarrowWindow && (
         <View style={[styles.iconCircle, isSelected && styles.selectedIconCircle]}>
           <Icon name={icon} size={20} color={isSelected ? 'onPrimary' : 'primary'} />
         </View>

@@ -9,13 +9,19 @@ interface PageTitleProps {
   title: string;
   subtitle?: string;
   align?: 'layout' | 'center';
+  variant?: 'title' | 'heading';
 }
 
-export function PageTitle({ title, subtitle, align }: PageTitleProps): ReactElement {
+export function PageTitle({
+  title,
+  subtitle,
+  align,
+  variant = 'title',
+}: PageTitleProps): ReactElement {
   const focusRef = useScreenReaderFocus<Text>();
   return (
     <View style={styles.container}>
-      <FittedText ref={focusRef} role="heading" variant="title" align={align}>
+      <FittedText ref={focusRef} role="heading" variant={variant} align={align}>
         {title}
       </FittedText>
       {subtitle !== undefined && (

@@ -9,17 +9,19 @@ import {
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Defaults to `disabled`. False keeps the text of a disabled control at full contrast. */
+  isDimmed?: boolean;
 }
 
 /** A Pressable with the button role and the app's pressed and disabled appearance. */
-export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable({ style, isDimmed, ...pressableProps }: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        (isDimmed ?? pressableProps.disabled) && styles.disabled,
       ]}
       {...pressableProps}
     />

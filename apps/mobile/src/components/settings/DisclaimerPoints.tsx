@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -16,12 +18,14 @@ const POINTS = [
 
 export function DisclaimerPoints(): ReactElement {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
-    <Card style={styles.card}>
+    <Card style={{ gap: isShortWindow ? SPACING.md : SPACING.lg }}>
       {POINTS.map(({ name, icon }) => (
         <View key={name} style={styles.point}>
-          <Icon name={icon} color="primary" />
-          <AppText fontSize={15} style={styles.text}>
+          {!isNarrowWindow && <Icon name={icon} color="primary" />}
+          <AppText fontSize={isShortWindow ? 14 : 15} style={styles.text}>
             {t(`disclaimer.${name}`)}
           </AppText>
         </View>
@@ -31,7 +35,6 @@ export function DisclaimerPoints(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.lg },
   point: { flexDirection: 'row', gap: SPACING.md },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { RADII, SPACING } from '../../constants/theme';
 import { createStyles } from '../../hooks/createStyles';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppText } from '../common/AppText';
 import { DirectionView } from '../common/DirectionView';
 import { IconButton } from '../common/IconButton';
@@ -15,6 +16,8 @@ const PRESETS = [
   { name: 'evening', time: '19:00' },
   { name: 'night', time: '22:00' },
 ] as const;
+
+const PRESET_MINIMUM_WIDTH = 130;
 
 const UNITS = { hour: { step: 1, modulus: 24 }, minute: { step: 5, modulus: 60 } };
 
@@ -73,6 +76,8 @@ interface TimePickerProps {
 export function TimePicker({ value, onChange }: TimePickerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
+  const { fontScale } = useWindowDimensions();
   const hour = value.slice(0, 2);
   const minute = value.slice(3);
   return (
@@ -97,10 +102,10 @@ export function TimePicker({ value, onChange }: TimePickerProps): ReactElement {
           <OptionTile
             key={name}
             label={t(`timePicker.${name}`)}
-            description={time}
+            description={isShortWindow ? undefined : time}
             isSelected={time === value}
             onPress={() => onChange(time)}
-            style={styles.preset}
+            style={[styles.preset, { flexBasis: PRESET_MINIMUM_WIDTH * fontScale }]}
           />
         ))}
       </View>
@@ -120,5 +125,5 @@ const useStyles = createStyles((colors) => ({
   },
   digitText: { fontVariant: ['tabular-nums'] },
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  preset: { flexGrow: 1, flexBasis: '40%' },
+  preset: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
 }));

@@ -5,6 +5,7 @@ import { Button } from '../../components/common/Button';
 import { PageTitle } from '../../components/common/PageTitle';
 import { type FanPictures, PictureFan } from '../../components/common/PictureFan';
 import { Screen } from '../../components/common/Screen';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useTapGuard } from '../../hooks/useTapGuard';
 import { StepFields } from './components/StepFields';
@@ -24,9 +25,17 @@ export function OnboardingScreen(): ReactElement {
   const { step, stepIndex, ...onboarding } = useOnboarding();
   const { isActive, runGuarded } = useTapGuard();
   const isShortWindow = useIsShortWindow();
+  const isNarrowWindow = useIsNarrowWindow();
   const continueStep =
     step === 'reminder' ? () => onboarding.chooseReminders(true) : onboarding.goToNextStep;
 
+  const skipButton = step === 'reminder' && (
+    <Button
+      variant="text"
+      label={t('onboarding.noReminders')}
+      onPress={() => runGuarded(() => onboarding.chooseReminders(false))}
+    />
+  );
   const footer =
     step === 'disclaimer' ? (
       <Button
@@ -37,13 +46,7 @@ export function OnboardingScreen(): ReactElement {
       />
     ) : (
       <>
-        {step === 'reminder' && (
-          <Button
-            variant="text"
-            label={t('onboarding.noReminders')}
-            onPress={() => runGuarded(() => onboarding.chooseReminders(false))}
-          />
-        )}
+        {!isNarrowWindow && skipButton}
         <Button
           label={t('common.continue')}
           isDisabled={!onboarding.canContinue}
@@ -61,8 +64,13 @@ export function OnboardingScreen(): ReactElement {
       footer={footer}
     >
       {!isShortWindow && <PictureFan pictures={STEP_PICTURES[step]} />}
-      <PageTitle title={t(`onboarding.${step}Title`)} subtitle={t(`onboarding.${step}Subtitle`)} />
+      <PageTitle
+        variant={isShortWindow ? 'heading' : 'title'}
+        title={t(`onboarding.${step}Title`)}
+        subtitle={t(`onboarding.${step}Subtitle`)}
+      />
       <StepFields step={step} control={onboarding.control} />
+      {isNarrowWindow && skipButton}
     </Screen>
   );
 }

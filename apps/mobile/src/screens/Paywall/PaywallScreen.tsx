@@ -9,6 +9,7 @@ import { StateView } from '../../components/common/StateView';
 import { TextLink } from '../../components/common/TextLink';
 import { PRODUCT_TYPES } from '../../constants/study';
 import { SPACING } from '../../constants/theme';
+import { MAXIMUM_FIXED_AREA_FONT_SCALE } from '../../constants/typography';
 import { useLearnerStore } from '../../context/storeHooks';
 import { getYearlySavingRatio } from '../../domain/billing/products';
 import type { ProductType } from '../../types/billing';
@@ -19,13 +20,10 @@ import { PurchaseTerms } from './components/PurchaseTerms';
 import { useCheckout } from './hooks/useCheckout';
 import { useProducts } from './hooks/useProducts';
 
-/** Above this font scale, the purchase terms move from the fixed footer into the scroll view. */
-const MAXIMUM_FOOTER_FONT_SCALE = 1.3;
-
 export function PaywallScreen(): ReactElement {
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
-  const areTermsInFooter = useWindowDimensions().fontScale <= MAXIMUM_FOOTER_FONT_SCALE;
+  const areTermsInFooter = useWindowDimensions().fontScale <= MAXIMUM_FIXED_AREA_FONT_SCALE;
   const { products, reloadProducts } = useProducts();
   const { activeOperation, bannerStatus, startPurchase, startRestore } = useCheckout();
   const entitlement = useLearnerStore((state) => state.learner.entitlement);
@@ -39,7 +37,8 @@ export function PaywallScreen(): ReactElement {
   const isUnavailable = products !== undefined && !selectedProduct;
 
   function renderMainButton(): ReactElement {
-    if (isUnavailable) return <Button label={t('common.retry')} onPress={reloadProducts} />;
+    if (isUnavailable)
+      return <Button icon="refresh" label={t('common.retry')} onPress={reloadProducts} />;
     const isLoading = !products || activeOperation === 'purchase';
     const loadingLabel = products ? t('paywall.purchasing') : t('paywall.loading');
     return (

@@ -14,10 +14,14 @@ export function StorageErrorScreen({ cause }: StorageErrorScreenProps): ReactEle
   const { t } = useTranslation();
   const loadLearner = useLearnerStore((state) => state.loadLearner);
   return (
-    <Screen footer={<Button label={t('common.retry')} onPress={() => void loadLearner()} />}>
+    <Screen
+      footer={
+        <Button icon="refresh" label={t('common.retry')} onPress={() => void loadLearner()} />
+      }
+    >
       <StateView
         icon="server"
-        tone="warning"
+        tone="danger"
         title={t('errors.storageTitle')}
         message={t(`errors.${cause}`)}
       />

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
-import { Icon, type IconName } from '../../../components/common/Icon';
+import type { IconName } from '../../../components/common/Icon';
+import { IconTile } from '../../../components/common/IconTile';
 import type { LanguageCode } from '../../../constants/languages';
-import { RADII, SPACING } from '../../../constants/theme';
-import { createStyles } from '../../../hooks/createStyles';
+import { SPACING } from '../../../constants/theme';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 
 interface DocumentSection {
   icon: IconName;
@@ -22,15 +23,13 @@ interface DocumentSectionsProps {
 }
 
 export function DocumentSections({ sections, titleLanguage }: DocumentSectionsProps): ReactElement {
-  const styles = useStyles();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <View style={styles.sections}>
       {sections.map(({ icon, title, body, attribution }) => (
         <Card key={title} style={styles.section}>
           <View style={styles.header}>
-            <View style={styles.iconTile}>
-              <Icon name={icon} size={18} color="primary" />
-            </View>
+            {!isNarrowWindow && <IconTile icon={icon} />}
             <AppText role="heading" variant="label" language={titleLanguage} style={styles.title}>
               {title}
             </AppText>
@@ -39,7 +38,13 @@ export function DocumentSections({ sections, titleLanguage }: DocumentSectionsPr
             {body}
           </AppText>
           {attribution !== undefined && (
-            <AppText variant="caption" weight="400" color="textSecondary" language="en">
+            <AppText
+              variant="caption"
+              weight="400"
+              color="textSecondary"
+              language="en"
+              align="language"
+            >
               {attribution}
             </AppText>
           )}
@@ -49,17 +54,9 @@ export function DocumentSections({ sections, titleLanguage }: DocumentSectionsPr
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   sections: { gap: SPACING.md },
-  section: { alignItems: 'flex-start', gap: SPACING.sm },
-  header: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  iconTile: {
-    width: 32,
-    height: 32,
-    borderRadius: RADII.chip,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.primaryTint,
-  },
+  section: { gap: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flexShrink: 1 },
-}));
+});

@@ -13,6 +13,7 @@ import {
   toggleTile,
 } from '../../../domain/games/buildSentence';
 import type { GameAnswer } from '../../../domain/games/scoring';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { EntranceView } from '../components/EntranceView';
 import { FeedbackMotion } from '../components/FeedbackMotion';
 import { FeedbackPanel } from '../components/FeedbackPanel';
@@ -30,6 +31,7 @@ export function BuildSentenceGame({
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { signalCorrect, signalIncorrect } = useAnswerFeedback();
+  const isNarrowWindow = useIsNarrowWindow();
   const [questionIndex, setQuestionIndex] = useState(0);
   const [answers, setAnswers] = useState<GameAnswer[]>([]);
   const [state, setState] = useState(INITIAL_SENTENCE_STATE);
@@ -58,15 +60,16 @@ export function BuildSentenceGame({
     setState(INITIAL_SENTENCE_STATE);
   };
 
+  const retryBanner = isBankEmpty && state.incorrectTileIndexes.length > 0 && (
+    <Banner icon="swap-horizontal" tone="warning" message={t('buildSentence.tryAgain')} />
+  );
   const footer = state.outcome ? (
     <FeedbackPanel answers={answers} onContinue={() => runGuarded(showNextQuestion)}>
       <ExampleText example={{ ...question.example, speaker: undefined }} />
     </FeedbackPanel>
   ) : (
     <>
-      {isBankEmpty && state.incorrectTileIndexes.length > 0 && (
-        <Banner icon="swap-horizontal" tone="warning" message={t('buildSentence.tryAgain')} />
-      )}
+      {!isNarrowWindow && retryBanner}
       <Button
         label={t('game.check')}
         isDisabled={!isBankEmpty}
@@ -97,6 +100,7 @@ export function BuildSentenceGame({
           />
         </FeedbackMotion>
       </EntranceView>
+      {isNarrowWindow && retryBanner}
     </GameFrame>
   );
 }

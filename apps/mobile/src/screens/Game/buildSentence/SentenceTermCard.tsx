@@ -9,6 +9,7 @@ import { SPACING } from '../../../constants/theme';
 import { useSetting } from '../../../context/storeHooks';
 import type { SentenceQuestion } from '../../../domain/games/buildSentence';
 import { findTranslation } from '../../../domain/termText';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 
 interface SentenceTermCardProps {
@@ -20,11 +21,12 @@ export function SentenceTermCard({
 }: SentenceTermCardProps): ReactElement {
   const { t } = useTranslation();
   const isShortWindow = useIsShortWindow();
+  const isNarrowWindow = useIsNarrowWindow();
   const language = useSetting('translationLanguage');
   const translation = findTranslation(term, language);
   return (
     <Card style={[styles.card, isShortWindow && styles.compactCard]}>
-      <TermPicture term={term} thumbnailWidth={isShortWindow ? 64 : 112} />
+      {!isNarrowWindow && <TermPicture term={term} thumbnailWidth={isShortWindow ? 64 : 112} />}
       <View style={styles.texts}>
         {example.speaker && (
           <AppText variant="caption" color="textSecondary">

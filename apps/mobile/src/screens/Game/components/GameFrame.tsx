@@ -7,14 +7,12 @@ import { NavigationBar } from '../../../components/common/NavigationBar';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { Screen } from '../../../components/common/Screen';
 import { SPACING } from '../../../constants/theme';
+import { MAXIMUM_FIXED_AREA_FONT_SCALE } from '../../../constants/typography';
 import type { Puzzle } from '../../../domain/games/createGame';
 import type { GameAnswer } from '../../../domain/games/scoring';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { LeaveConfirmation } from './LeaveConfirmation';
 import { ScoreCounter } from './ScoreCounter';
-
-/** The header does not scroll, so at large text sizes it must leave room for the board. */
-const HEADER_FONT_SCALE_LIMIT = 1.3;
 
 interface GameFrameProps extends PropsWithChildren {
   puzzle: Puzzle;
@@ -56,7 +54,7 @@ export function GameFrame({
           weight="600"
           color="textSecondary"
           language="en"
-          maxFontSizeMultiplier={HEADER_FONT_SCALE_LIMIT}
+          maxFontSizeMultiplier={MAXIMUM_FIXED_AREA_FONT_SCALE}
           testID="game-progress"
         >
           {`${answers.length}/${total}`}
@@ -67,7 +65,7 @@ export function GameFrame({
         <AppText
           role="heading"
           variant={isShortWindow ? 'subheading' : 'heading'}
-          maxFontSizeMultiplier={HEADER_FONT_SCALE_LIMIT}
+          maxFontSizeMultiplier={MAXIMUM_FIXED_AREA_FONT_SCALE}
           style={styles.fill}
         >
           {t(`gameInstructions.${puzzle.gameType}`)}

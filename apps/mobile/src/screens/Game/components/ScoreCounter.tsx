@@ -6,6 +6,7 @@ import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { RADII, SPACING } from '../../../constants/theme';
+import { MAXIMUM_FIXED_AREA_FONT_SCALE } from '../../../constants/typography';
 import { type GameAnswer, summarizeAnswers } from '../../../domain/games/scoring';
 import { createStyles } from '../../../hooks/createStyles';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -13,21 +14,34 @@ import { useMountProgress } from '../../../hooks/useMountProgress';
 import { FeedbackMotion } from './FeedbackMotion';
 
 const INCREMENT_DURATION_MS = 1800;
+/** Exceeds the counter's height at `MAXIMUM_FIXED_AREA_FONT_SCALE`. */
+const INCREMENT_EXIT_OFFSET = 40;
 
 interface ScoreIncrementProps {
   points: number;
 }
 
-/** Covers the counter with the points just scored, then fades out. */
+/** Covers the counter with the points just scored, then slides out. */
 function ScoreIncrement({ points }: ScoreIncrementProps): ReactElement {
   const styles = useStyles();
   const progress = useMountProgress(INCREMENT_DURATION_MS);
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(progress.get(), [0, 0.8, 0.88, 1], [1, 1, 0, 0]),
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [
+      {
+        translateY:
+          -INCREMENT_EXIT_OFFSET * interpolate(progress.get(), [0, 0.8, 0.92, 1], [0, 0, 1, 1]),
+      },
+    ],
   }));
   return (
-    <Animated.View aria-hidden style={[styles.increment, fadeStyle]}>
-      <AppText variant="small" weight="700" color="onPrimary" language="en">{`+${points}`}</AppText>
+    <Animated.View aria-hidden style={[styles.increment, slideStyle]}>
+      <AppText
+        variant="small"
+        weight="700"
+        color="onPrimary"
+        language="en"
+        maxFontSizeMultiplier={MAXIMUM_FIXED_AREA_FONT_SCALE}
+      >{`+${points}`}</AppText>
     </Animated.View>
   );
 }
@@ -42,10 +56,16 @@ export function ScoreCounter({ answers }: ScoreCounterProps): ReactElement {
   const { formatNumber } = useFormatters();
   const { score, lastPoints, comboLength } = summarizeAnswers(answers);
   return (
-    <FeedbackMotion pulseTrigger={score}>
+    <FeedbackMotion pulseTrigger={score} style={styles.container}>
       <View accessible role="img" aria-label={t('game.score', { score })} style={styles.counter}>
         <Icon name={comboLength > 1 ? 'flash' : 'star'} size={14} color="flame" />
-        <AppText variant="small" weight="700" color="warning" language="en">
+        <AppText
+          variant="small"
+          weight="700"
+          color="warning"
+          language="en"
+          maxFontSizeMultiplier={MAXIMUM_FIXED_AREA_FONT_SCALE}
+        >
           {formatNumber(score)}
         </AppText>
       </View>
@@ -55,6 +75,7 @@ export function ScoreCounter({ answers }: ScoreCounterProps): ReactElement {
 }
 
 const useStyles = createStyles((colors) => ({
+  container: { borderRadius: RADII.pill, overflow: 'hidden' },
   counter: {
     minWidth: 64,
     flexDirection: 'row',
@@ -63,7 +84,6 @@ const useStyles = createStyles((colors) => ({
     gap: SPACING.xs,
     paddingHorizontal: 10,
     paddingVertical: SPACING.xs,
-    borderRadius: RADII.pill,
     backgroundColor: colors.warningTint,
   },
   increment: {
@@ -74,7 +94,6 @@ const useStyles = createStyles((colors) => ({
     left: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADII.pill,
     backgroundColor: colors.success,
   },
 }));

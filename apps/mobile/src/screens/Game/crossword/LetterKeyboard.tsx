@@ -6,11 +6,11 @@ import { AppText } from '../../../components/common/AppText';
 import { DirectionView } from '../../../components/common/DirectionView';
 import { Icon } from '../../../components/common/Icon';
 import { RADII, SPACING } from '../../../constants/theme';
+import { MAXIMUM_FIXED_AREA_FONT_SCALE } from '../../../constants/typography';
 import { createStyles } from '../../../hooks/createStyles';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 
 const KEY_ROWS = ['QWERTYUIOP', 'ASDFGHJKL', 'ZXCVBNM'];
-const KEY_FONT_SCALE_LIMIT = 1.3;
 
 interface KeyProps extends Pick<PressableProps, 'accessibilityLanguage' | 'testID'> {
   label: string;
@@ -62,7 +62,7 @@ export function LetterKeyboard({ onTypeLetter, onDelete }: LetterKeyboardProps):
                 variant="subheading"
                 weight="600"
                 language="en"
-                maxFontSizeMultiplier={KEY_FONT_SCALE_LIMIT}
+                maxFontSizeMultiplier={MAXIMUM_FIXED_AREA_FONT_SCALE}
               >
                 {letter}
               </AppText>

@@ -10,6 +10,7 @@ import { useSetting } from '../../../context/storeHooks';
 import { type BlankPuzzle, gradeChoice } from '../../../domain/games/fillInBlank';
 import type { GameAnswer } from '../../../domain/games/scoring';
 import { findTranslation } from '../../../domain/termText';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import type { Term } from '../../../types/catalog';
 import { AnswerTile } from '../components/AnswerTile';
@@ -28,6 +29,8 @@ export function FillInBlankGame({
   const { signalCorrect, signalIncorrect } = useAnswerFeedback();
   const language = useSetting('translationLanguage');
   const isShortWindow = useIsShortWindow();
+  const isNarrowWindow = useIsNarrowWindow();
+  const isPictureInline = isShortWindow && !isNarrowWindow;
   const [questionIndex, setQuestionIndex] = useState(0);
   const [answers, setAnswers] = useState<GameAnswer[]>([]);
   const [selectedChoice, setSelectedChoice] = useState<Term>();
@@ -80,14 +83,14 @@ export function FillInBlankGame({
   return (
     <GameFrame puzzle={puzzle} answers={answers} footer={footer} isInert={isActive}>
       <EntranceView key={questionIndex} style={styles.question}>
-        <Card style={isShortWindow ? styles.compactCard : styles.card}>
+        <Card style={isPictureInline ? styles.compactCard : styles.card}>
           {/* The picture identifies the answer when a distractor also fits the grammar. */}
           <TermPicture
             term={term}
             thumbnailWidth={isShortWindow ? 76 : 220}
             style={styles.picture}
           />
-          <View style={isShortWindow && styles.compactSentence} testID="blank-sentence">
+          <View style={isPictureInline && styles.compactSentence} testID="blank-sentence">
             <ExampleText
               example={isAnswered ? example : prompt}
               isTermHidden={!isAnswered}
@@ -104,7 +107,11 @@ export function FillInBlankGame({
               status={getChoiceStatus(choice)}
               isDisabled={isAnswered}
               onPress={() => runGuarded(() => selectChoice(choice))}
-              style={[styles.choice, !isShortWindow && styles.tallChoice]}
+              style={[
+                styles.choice,
+                !isShortWindow && styles.tallChoice,
+                isNarrowWindow && styles.wideChoice,
+              ]}
               testID="blank-choice"
             />
           ))}
@@ -128,6 +135,7 @@ const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   choice: { flexBasis: '40%', flexGrow: 1, minHeight: 56 },
   tallChoice: { minHeight: 72 },
+  wideChoice: { flexBasis: '100%' },
   meaning: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   meaningText: { maxWidth: '100%' },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
+import { getLongestWordLength } from '../../../components/common/FittedText';
 import { SPACING } from '../../../constants/theme';
 import {
   type MatchPuzzle,
@@ -20,6 +21,14 @@ import type { TileStatus } from '../components/TileSurface';
 import type { GameProps } from '../gameProps';
 import { useAnswerFeedback } from '../hooks/useAnswerFeedback';
 import { useFeedbackDelay } from '../hooks/useFeedbackDelay';
+
+const MINIMUM_COLUMN_FLEX = 12;
+const DEFINITION_COLUMN_FLEX = 20;
+
+/** A column widens with the longest word of `texts`, so that FittedText shrinks that word less. */
+function getColumnFlex(texts: string[]): number {
+  return Math.max(MINIMUM_COLUMN_FLEX, ...texts.map(getLongestWordLength));
+}
 
 function getTileStatus(state: MatchState, { column, termId }: MatchTile): TileStatus {
   const isSameTile = (tile?: MatchTile): boolean =>
@@ -40,6 +49,12 @@ export function MatchPairsGame({
   const { roundIndex, answers } = state;
   const { terms = [], meanings = [] } = puzzle.rounds[roundIndex] ?? {};
   const hasDefinitions = meanings.some(({ meaning }) => meaning.language === 'en');
+  const flexByColumn = {
+    term: getColumnFlex(terms.map(({ term }) => term)),
+    meaning: hasDefinitions
+      ? DEFINITION_COLUMN_FLEX
+      : getColumnFlex(meanings.map(({ meaning }) => meaning.text)),
+  };
 
   useFeedbackDelay(state.mismatchedTiles.length > 0, () =>
     setState({ ...state, mismatchedTiles: [] }),
@@ -60,15 +75,14 @@ export function MatchPairsGame({
   function renderTile(column: MatchTile['column'], term: Term, content: Meaning): ReactElement {
     const tile = { column, termId: term.id };
     const status = getTileStatus(state, tile);
-    const isDefinitionColumn = column === 'meaning' && hasDefinitions;
     return (
       <AnswerTile
         {...content}
         status={status}
         isDisabled={status === 'correct'}
-        isSmallText={isDefinitionColumn}
+        isSmallText={column === 'meaning' && hasDefinitions}
         onPress={() => selectTile(tile, term)}
-        style={isDefinitionColumn ? styles.wideTile : styles.tile}
+        style={{ flex: flexByColumn[column] }}
         testID={`match-${column}`}
       />
     );
@@ -99,6 +113,4 @@ const styles = StyleSheet.create({
   board: { flexGrow: 1 },
   row: { flexGrow: 1, flexDirection: 'row', gap: SPACING.md, marginTop: 10 },
   spacer: { flexGrow: 2 },
-  tile: { flex: 1 },
-  wideTile: { flex: 1.7 },
 });

@@ -19,6 +19,7 @@ import {
   summarizeAnswers,
 } from '../../../domain/games/scoring';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useCatalog } from '../../../hooks/useStudyContext';
 import type { TapGuard } from '../../../hooks/useTapGuard';
 import type { GameCompletion } from '../hooks/useGame';
@@ -43,6 +44,7 @@ export function GameResultView({
 }: GameResultViewProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, formatPercent } = useFormatters();
+  const isShortWindow = useIsShortWindow();
   const { answers, previousBestScore = 0 } = completion;
   const { score, correctCount, longestComboLength } = summarizeAnswers(answers);
   const missedTerms = listTermsByIds(useCatalog(), listMissedTermIds(answers));
@@ -65,7 +67,7 @@ export function GameResultView({
     <View style={styles.buttons}>
       <Button
         variant="secondary"
-        label={t('game.backToGames')}
+        label={isShortWindow ? t('common.done') : t('game.backToGames')}
         onPress={() => runGuarded(onExit)}
         style={styles.button}
         testID="result-back"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
@@ -11,6 +11,8 @@ import { GameArtwork } from '../../../components/games/GameArtwork';
 import { SPACING } from '../../../constants/theme';
 import type { GameAccess } from '../../../domain/games/gameAccess';
 import type { GameType } from '../../../types/learner';
+
+const CARD_MINIMUM_WIDTH = 120;
 
 interface StatusLineProps {
   icon: IconName;
@@ -37,17 +39,22 @@ interface GameCardProps {
 
 export function GameCard({ gameType, access, bestScore, onPress }: GameCardProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const isDisabled = access === 'tooFewTerms';
   return (
     <Touchable
-      disabled={access === 'tooFewTerms'}
+      disabled={isDisabled}
+      isDimmed={false}
       onPress={onPress}
-      style={styles.touchable}
+      style={[styles.touchable, { flexBasis: CARD_MINIMUM_WIDTH * fontScale }]}
       testID={`open-game-${gameType}`}
     >
       <Card style={styles.card}>
-        <GameArtwork gameType={gameType} style={styles.artwork} />
+        <View style={isDisabled && styles.dimmed}>
+          <GameArtwork gameType={gameType} style={styles.artwork} />
+        </View>
         <View style={styles.details}>
-          <FittedText variant="small" weight="700">
+          <FittedText variant="small" weight="700" color={isDisabled ? 'textSecondary' : 'text'}>
             {t(`gameNames.${gameType}`)}
           </FittedText>
           {access === 'premiumRequired' && (
@@ -66,9 +73,10 @@ export function GameCard({ gameType, access, bestScore, onPress }: GameCardProps
 }
 
 const styles = StyleSheet.create({
-  touchable: { flexBasis: '40%', flexGrow: 1 },
+  touchable: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
   card: { flexGrow: 1, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.sm },
   artwork: { height: 100 },
+  dimmed: { opacity: 0.55 },
   details: { gap: 2, paddingHorizontal: 6, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   statusLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   statusText: { flexShrink: 1 },

@@ -10,6 +10,7 @@ import { HeroCard } from '../../../components/common/HeroCard';
 import { GameArtwork } from '../../../components/games/GameArtwork';
 import { SPACING } from '../../../constants/theme';
 import type { GamesOverview } from '../../../domain/games/gameAccess';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 
 interface GameOfDayHeroProps {
   overview: GamesOverview;
@@ -23,6 +24,7 @@ export function GameOfDayHero({
   onPlay,
 }: GameOfDayHeroProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <HeroCard>
       <View style={styles.row}>
@@ -45,7 +47,7 @@ export function GameOfDayHero({
             </AppText>
           )}
         </View>
-        <GameArtwork gameType={gameOfDay} isOnHero style={styles.artwork} />
+        {!isNarrowWindow && <GameArtwork gameType={gameOfDay} isOnHero style={styles.artwork} />}
       </View>
       <Button
         variant="onHero"

@@ -42,6 +42,7 @@ export function PlanOption({
     ? t('paywall.saving', { percent: formatPercent(savingRatio) })
     : undefined;
   const badgeLabel = isCurrentPlan ? t('paywall.currentPlan') : savingLabel;
+  const unselectedIcon = isCurrentPlan ? 'ribbon-outline' : 'ellipse-outline';
 
   function handlePress(): void {
     haptics.playFeedback('selection');
@@ -56,12 +57,18 @@ export function PlanOption({
         .join(', ')}
       aria-checked={isSelected}
       disabled={isDisabled || isCurrentPlan}
+      isDimmed={isDisabled}
       onPress={handlePress}
-      style={[styles.option, isShortWindow && styles.compact, isSelected && styles.selected]}
+      style={[
+        styles.option,
+        isShortWindow && styles.compact,
+        isSelected && styles.selected,
+        isCurrentPlan && styles.current,
+      ]}
       testID={`plan-${product.type}`}
     >
       <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        name={isSelected ? 'checkmark-circle' : unselectedIcon}
         size={24}
         color={isSelected ? 'primary' : 'outline'}
       />
@@ -72,7 +79,7 @@ export function PlanOption({
             {badgeLabel !== undefined && (
               <Badge
                 label={badgeLabel}
-                tone={isCurrentPlan ? 'neutral' : 'warning'}
+                tone={isCurrentPlan ? 'success' : 'warning'}
                 style={styles.badge}
               />
             )}
@@ -116,6 +123,7 @@ const useStyles = createStyles((colors) => ({
   },
   compact: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  current: { backgroundColor: colors.page },
   // A long price wraps below the plan's name.
   details: {
     flex: 1,

@@ -25,7 +25,12 @@ export function PremiumBenefits(): ReactElement {
   return (
     <View style={[styles.container, { gap: isShortWindow ? SPACING.sm : SPACING.lg }]}>
       {showsPictures && <PictureFan pictures={['bronchoscopy', 'triage', 'nephrectomy']} />}
-      <FittedText role="heading" variant={isShortWindow ? 'heading' : 'title'} align="center">
+      <FittedText
+        role="heading"
+        variant={isShortWindow ? 'heading' : 'title'}
+        language="en"
+        align="center"
+      >
         {t('premium.title')}
       </FittedText>
       <View style={styles.benefits}>
