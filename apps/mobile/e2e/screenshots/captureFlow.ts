@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { UrlOptions } from '../../dev/browser/urlOptions';
 import type { LanguageCode } from '../../src/constants/languages';
@@ -41,6 +41,10 @@ export function captureFlow(
         test(title, async ({ page }) => {
           async function captureScreen(name: string): Promise<void> {
             await page.waitForTimeout(ANIMATION_DURATION_MS);
+            await expect(
+              page.getByRole('button', { name: /^$/ }),
+              'unlabelled buttons',
+            ).toHaveCount(0);
             await page.screenshot({
               path: path.join(OUTPUT_DIRECTORY, name, `${variantName}.png`),
               style: '[data-testid="dev-panel-handle"] { display: none; }',

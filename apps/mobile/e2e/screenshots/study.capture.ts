@@ -111,3 +111,12 @@ captureFlow('failures', { learner: 'first-day' }, async ({ page, captureScreen }
   await page.getByRole('heading').waitFor();
   await captureScreen('error-storage');
 });
+
+captureFlow('limit with reviews', { learner: '10-learned' }, async ({ page, captureScreen }) => {
+  await page.getByTestId('topic-row-vital-signs').click();
+  await page.getByTestId('study-topic').click();
+  for (let index = 0; index < 5; index += 1) await page.getByTestId('know-term').click();
+  await page.getByTestId('navigation-close').click();
+  await page.getByTestId('study-topic').click();
+  await captureScreen('limit-reached-with-reviews');
+});
