@@ -10,6 +10,11 @@ export const test = baseTest.extend({
     page.on('pageerror', (error) => pageErrors.push(error));
     // With PREVIEW_URL, this keeps Fast Refresh from reloading the page during a test.
     await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+    // A game is seeded by its UUID, so sequential UUIDs make each run play the same games.
+    await page.addInitScript(() => {
+      let uuidCount = 0;
+      crypto.randomUUID = () => `00000000-0000-4000-8000-${String(++uuidCount).padStart(12, '0')}`;
+    });
     await runTest(page);
     expect(pageErrors).toEqual([]);
   },
