@@ -18,8 +18,8 @@ def get_modification_times(media_store):
     return {path: path.stat().st_mtime_ns for path in paths}
 
 
-def publish_concurrently(sources):
-    barrier = threading.Barrier(len(sources))
+def publish_concurrently(catalog_sources):
+    barrier = threading.Barrier(len(catalog_sources))
 
     def wait_before_transaction(terms):
         yield from terms
@@ -29,12 +29,12 @@ def publish_concurrently(sources):
         source.save_document()
         return source.publish_file(wait_before_transaction)
 
-    with ThreadPoolExecutor(len(sources)) as executor:
-        return list(executor.map(publish_source, sources))
+    with ThreadPoolExecutor(len(catalog_sources)) as executor:
+        return list(executor.map(publish_source, catalog_sources))
 
 
 @pytest.fixture
-def sources(source, tmp_path):
+def catalog_sources(source, tmp_path):
     return [
         CatalogSource(tmp_path / f"source-{index}", source.engine, source.media_store)
         for index in range(4)
@@ -157,15 +157,15 @@ def test_failed_publish_leaves_the_live_release(client, source, failing_function
     assert source.publish_file() == PublishResult(version=2, is_changed=True)
 
 
-def test_concurrent_publishes_get_consecutive_versions(client, sources):
-    for index, source in enumerate(sources):
+def test_concurrent_publishes_get_consecutive_versions(client, catalog_sources):
+    for index, source in enumerate(catalog_sources):
         source.full_term["layTerm"] = f"lay term {index}"
 
-    versions = [result.version for result in publish_concurrently(sources)]
+    versions = [result.version for result in publish_concurrently(catalog_sources)]
 
     assert sorted(versions) == [1, 2, 3, 4]
     assert client.get("/catalog").json()["terms"][0]["layTerm"] == f"lay term {versions.index(4)}"
 
 
-def test_concurrent_publishes_of_equal_content_create_one_release(sources):
-    assert publish_concurrently(sources).count(UNCHANGED) == len(sources) - 1
+def test_concurrent_publishes_of_equal_content_create_one_release(catalog_sources):
+    assert publish_concurrently(catalog_sources).count(UNCHANGED) == len(catalog_sources) - 1
