@@ -11,7 +11,7 @@ export const de: Messages<'one' | 'other'> = {
     retry: 'Erneut versuchen',
     undo: 'Rückgängig',
     startSession: 'Einheit starten',
-    worthAnotherLook: 'Noch mal ansehen',
+    worthAnotherLook: 'Nochmal ansehen',
     minutesShort: '{{minutes, number}} Min.',
     partOfTotal: '{{part, number}} von {{total, number}}',
     streak_one: '{{count, number}} Tag in Folge',
@@ -38,7 +38,7 @@ export const de: Messages<'one' | 'other'> = {
       'Die Wortliste konnte nicht offline gespeichert werden. Gib Speicherplatz frei.',
     mediaNotSaved: 'Bilder und Audio konnten nicht gespeichert werden. Gib Speicherplatz frei.',
     remindersFailed:
-      'Die Erinnerungen konnten nicht eingerichtet werden. Prüfe deine Einstellungen für Benachrichtigungen.',
+      'Die Erinnerungen konnten nicht eingerichtet werden. Prüfe, ob Mitteilungen erlaubt sind.',
     playbackFailed: 'Das Audio konnte nicht abgespielt werden.',
     speechFailed:
       'Dein Handy konnte das nicht vorlesen. Prüfe, ob eine englische Stimme installiert ist.',
@@ -65,9 +65,9 @@ export const de: Messages<'one' | 'other'> = {
     accept: 'Verstanden',
   },
   disclaimer: {
-    languageOnly: 'Wardspeak dient nur dem Sprachenlernen.',
+    languageOnly: 'Wardspeak dient nur zum Lernen der Sprache.',
     notMedical:
-      'Die App ist keine medizinische Quelle. Nutze sie nie für Entscheidungen in der Patientenversorgung.',
+      'Die App ist keine medizinische Quelle. Nutze sie nie für Entscheidungen über Patientinnen oder Patienten.',
     notAffiliated:
       'Sie steht in keiner Verbindung zum NHS oder zu den Anbietern von OET, NCLEX, USMLE, PLAB oder IELTS.',
     modelWritten:
@@ -75,19 +75,19 @@ export const de: Messages<'one' | 'other'> = {
   },
   roles: {
     doctor: 'Ärztin oder Arzt',
-    nurse: 'Pflegefachkraft',
+    nurse: 'Pflegekraft',
     student: 'Studium oder Ausbildung',
     other: 'Anderer Beruf',
   },
   roleDescriptions: {
-    doctor: 'In Klinik oder Hausarztpraxis',
+    doctor: 'In Klinik oder Praxis',
     nurse: 'Auch Hebammen',
     student: 'Medizin, Pflege, Hebammenkunde oder Pharmazie',
     other: 'Apotheke, Zahnmedizin, Rettungsdienst oder Betreuung',
   },
   examDescriptions: {
-    OET: 'Englisch für Gesundheitsberufe',
-    NCLEX: 'Pflegezulassung, USA und Kanada',
+    OET: 'Englisch für Medizin und Pflege',
+    NCLEX: 'Zulassung in der Pflege, USA und Kanada',
     USMLE: 'Ärztliche Zulassung, USA',
     PLAB: 'Ärztliche Registrierung, UK',
     IELTS: 'Allgemeines und akademisches Englisch',
@@ -118,7 +118,8 @@ export const de: Messages<'one' | 'other'> = {
     newTermsToday_one: 'heute neu',
     newTermsToday_other: 'heute neu',
     newTermsLeft: 'neue Begriffe übrig',
-    everythingLearned: 'Du hast alle Begriffe gelernt. Wiederholungen halten sie frisch.',
+    everythingLearned:
+      'Du hast alle Begriffe gelernt. Durch Wiederholen bleiben sie im Gedächtnis.',
     firstDayMessage:
       'Lerne heute ein paar Begriffe kennen. Jeder kommt wieder, kurz bevor du ihn vergessen würdest.',
     brokenStreakTitle: 'Starte heute eine neue Serie',
@@ -224,7 +225,7 @@ export const de: Messages<'one' | 'other'> = {
   },
   sizes: { kilobytes: '{{size, number}} kB', megabytes: '{{size, number}} MB' },
   topicGroups: {
-    core: 'Klinischer Grundwortschatz',
+    core: 'Klinische Grundlagen',
     history: 'Symptome und Anamnese',
     treatment: 'Diagnostik und Therapie',
     anatomy: 'Anatomie und Pharmakologie',
@@ -254,7 +255,8 @@ export const de: Messages<'one' | 'other'> = {
     study: 'Dieses Thema lernen',
     terms: 'Begriffe',
     finishedTitle: 'Thema geschafft',
-    finishedMessage: 'Du hast hier alle Begriffe gelernt. Wiederholungen halten sie frisch.',
+    finishedMessage:
+      'Du hast hier alle Begriffe gelernt. Durch Wiederholen bleiben sie im Gedächtnis.',
     nextTopic: 'Nächstes Thema',
     removedTitle: 'Dieses Thema ist nicht mehr verfügbar',
     removedMessage: 'Die Wortliste wurde aktualisiert. Dein Fortschritt bleibt erhalten.',
@@ -304,7 +306,7 @@ export const de: Messages<'one' | 'other'> = {
   gameNames: {
     match: 'Paare finden',
     blank: 'Lückentext',
-    crossword: 'Kreuzworträtsel',
+    crossword: 'Kreuzwort',
     wordsearch: 'Wortsuche',
     build: 'Satzpuzzle',
   },
@@ -312,7 +314,7 @@ export const de: Messages<'one' | 'other'> = {
     match: 'Tippe auf die Paare',
     blank: 'Welcher Begriff fehlt?',
     crossword: 'Löse das Rätsel',
-    wordsearch: 'Streiche über die Begriffe',
+    wordsearch: 'Wische über die Begriffe',
     build: 'Ordne die Wörter',
   },
   games: {
@@ -355,8 +357,8 @@ export const de: Messages<'one' | 'other'> = {
     down: '{{number, number}} senkrecht',
     previousClue: 'Vorherige Frage',
     nextClue: 'Nächste Frage',
-    revealLetter: 'Buchstabe zeigen',
-    deleteLetter: 'Buchstabe löschen',
+    revealLetter: 'Buchstaben zeigen',
+    deleteLetter: 'Buchstaben löschen',
     noMistakes: 'Bisher keine Fehler',
     mistakes_one: '{{count, number}} falscher Buchstabe',
     mistakes_other: '{{count, number}} falsche Buchstaben',
@@ -407,7 +409,7 @@ export const de: Messages<'one' | 'other'> = {
     goalMinutes_other: '{{count, number}} Minuten',
     cardStyle: 'Kartentyp',
     cardStyleHint:
-      'Nur die Vorderseite der Karten ändert sich. Dein Wiederholungsplan bleibt gleich.',
+      'Nur die Vorderseite der Karten ändert sich. Deine Wiederholungen bleiben wie geplant.',
     role: 'Beruf',
     exams: 'Prüfungen',
     examsHint:
@@ -415,7 +417,7 @@ export const de: Messages<'one' | 'other'> = {
     noExams: 'Keine',
     reminder: 'Tägliche Erinnerung',
     reminderTime: 'Uhrzeit',
-    notificationsBlocked: 'Benachrichtigungen sind blockiert',
+    notificationsBlocked: 'Mitteilungen sind blockiert',
     enableInSettings: 'In den Einstellungen erlauben',
     settingsFailed:
       'Die Einstellungen ließen sich nicht öffnen. Suche Wardspeak in den Einstellungen deines Handys.',
@@ -475,7 +477,7 @@ export const de: Messages<'one' | 'other'> = {
     firstDayTitle: 'Dein Fortschritt beginnt heute',
     firstDayMessage: 'Lerne deine ersten Begriffe, dann findest du das alles hier.',
     noStreak: 'Gerade keine Serie',
-    studiedToday: 'Heute zählt schon. Gut gemacht!',
+    studiedToday: 'Der heutige Tag zählt schon. Gut gemacht!',
     keepStreak: 'Lerne heute, damit sie weiterläuft.',
     startStreak: 'Mit einer Karte startest du heute eine neue.',
     currentStreak: 'Aktuelle Serie',
@@ -499,7 +501,7 @@ export const de: Messages<'one' | 'other'> = {
     forecastDay_one: '{{day}}: {{count, number}} Wiederholung',
     forecastDay_other: '{{day}}: {{count, number}} Wiederholungen',
     today: 'Heute',
-    examsTitle: 'Prüfungswortschatz',
+    examsTitle: 'Wortschatz für Prüfungen',
     examsSummary: 'Aus den Themen der jeweiligen Prüfung',
     examsEmpty: 'Wähle eine Prüfung und sieh, wie viele ihrer Begriffe du kennst.',
     chooseExams: 'Prüfungen wählen',
@@ -513,32 +515,32 @@ export const de: Messages<'one' | 'other'> = {
     calendar: 'Deine Serie und jeder Lerntag',
     learned: 'Wie dein Wortschatz wächst',
     forecast: 'Wiederholungen der nächsten 7 Tage',
-    exams: 'Wie viele Prüfungsbegriffe du kennst',
+    exams: 'Wie viele Begriffe du für die Prüfung kennst',
     missed: 'Begriffe, die mehr Übung brauchen',
   },
   chartPeriods: { week: 'Woche', month: 'Monat', all: 'Gesamt' },
   backup: {
     title: 'Backup',
-    rowHint: 'Als Datei sichern oder wiederherstellen',
+    rowHint: 'Als Datei exportieren oder importieren',
     headline: 'Sichere deinen Fortschritt',
     message:
       'Dein Fortschritt liegt nur auf diesem Handy. Sichere ihn als Datei, um ihn auf ein neues zu übertragen.',
     onThisPhone: 'Auf diesem Handy',
     inBackup: 'Im Backup',
-    gamesPlayed: 'Gespielte Spiele',
+    gamesPlayed: 'Beendete Spiele',
     contentsNote:
       'Ein Backup enthält deine Einstellungen, aber nicht Premium. Nutze dafür „Käufe wiederherstellen“.',
     export: 'Backup exportieren',
     exportFailed:
       'Das Backup konnte nicht exportiert werden. Gib Speicherplatz frei und versuch es noch einmal.',
-    restore: 'Aus Datei wiederherstellen',
-    confirmTitle: 'Backup wiederherstellen?',
+    restore: 'Backup importieren',
+    confirmTitle: 'Dieses Backup importieren?',
     savedOn: 'Gesichert am {{date}}',
     replaceWarning:
       'Das Backup ersetzt den gesamten Fortschritt und alle App-Einstellungen auf diesem Handy. Das lässt sich nicht rückgängig machen.',
     newerProgress: 'Der Stand auf diesem Handy ist neuer',
     confirm: 'Durch Backup ersetzen',
-    restored: 'Dein Backup wurde wiederhergestellt.',
+    restored: 'Dein Backup wurde importiert.',
     unchanged: 'Auf diesem Handy wurde nichts geändert.',
     damagedPart: 'Beschädigter Teil',
   },
@@ -573,7 +575,7 @@ export const de: Messages<'one' | 'other'> = {
     noLimit: 'Neue Begriffe ohne Tageslimit',
     allGames: 'Alle fünf Spiele, jeden Tag',
     restore: 'Käufe wiederherstellen',
-    restoring: 'Wird wiederhergestellt …',
+    restoring: 'Käufe werden geladen …',
     freePlan: 'Gratisversion',
     upgradeTitle: 'Lernen ohne Limit',
     upgradeMessage: 'Premium hebt das Tageslimit auf und schaltet alle fünf Spiele frei.',
@@ -584,7 +586,7 @@ export const de: Messages<'one' | 'other'> = {
     manageSubscriptions: 'Abos verwalten',
     storePageFailed: 'Der Store ließ sich nicht öffnen. Suche in deinem Store-Konto nach „Abos“.',
   },
-  plans: { monthly: 'Monatlich', yearly: 'Jährlich', lifetime: 'Für immer' },
+  plans: { monthly: 'Monatlich', yearly: 'Jährlich', lifetime: 'Dauerhaft' },
   planNames: { monthly: 'Monatsabo', yearly: 'Jahresabo', lifetime: 'Dauerhafter Zugang' },
   planBilling: {
     monthly: 'Monatliche Zahlung',
@@ -623,9 +625,9 @@ export const de: Messages<'one' | 'other'> = {
       'Dein Kauf ist sicher, ließ sich aber auf diesem Handy nicht speichern. Gib Speicherplatz frei und stelle dann deine Käufe wieder her.',
   },
   documents: {
-    terms: 'Nutzungsbedingungen',
-    privacy: 'Datenschutzerklärung',
-    disclaimer: 'Haftungsausschluss',
+    terms: 'Bedingungen',
+    privacy: 'Datenschutz',
+    disclaimer: 'Wichtige Hinweise',
     credits: 'Danksagungen',
   },
   documentSummaries: {
@@ -647,7 +649,7 @@ export const de: Messages<'one' | 'other'> = {
     lifetimeTitle: 'Dauerhafter Zugang',
     lifetimeBody:
       'Den dauerhaften Zugang zahlst du einmal, und er läuft nie ab. Ein bestehendes Abo wird durch den Kauf nicht gekündigt.',
-    refundsTitle: 'Wiederherstellung und Erstattung',
+    refundsTitle: 'Käufe und Erstattungen',
     refundsBody:
       'Du kannst einen Kauf auf jedem Handy mit demselben Store-Konto wiederherstellen. Erstattungen wickelt der Store ab. Wenn Premium endet, behältst du deinen gesamten Fortschritt.',
   },
@@ -669,7 +671,7 @@ export const de: Messages<'one' | 'other'> = {
       'Setzt du im Profil deinen Fortschritt zurück, wird dein Lernverlauf gelöscht. Löschst du die App, werden alle ihre Daten vom Handy entfernt.',
   },
   credits: {
-    fluentEmoji: 'Alltagsgegenstände in den Bildern',
+    fluentEmoji: 'Dinge des Alltags in den Bildern',
     voice: 'Stimme für die Aussprache',
     inter: 'Lateinische und kyrillische Schrift',
     noto: 'Arabische Schrift und Devanagari',

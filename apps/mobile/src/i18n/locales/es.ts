@@ -26,7 +26,7 @@ export const es: Messages<'one' | 'other'> = {
     crashTitle: 'Algo salió mal',
     crashMessage: 'Tu progreso está guardado. Vuelve al inicio e inténtalo de nuevo.',
     backToHome: 'Volver al inicio',
-    storageTitle: 'No se pudo abrir tu progreso',
+    storageTitle: 'No se pudo cargar tu progreso',
     unreadable: 'No se ha borrado nada. Libera espacio en el teléfono e inténtalo de nuevo.',
     newerFormat:
       'Se guardó con una versión más reciente de Wardspeak. Actualiza la app para continuar.',
@@ -84,10 +84,10 @@ export const es: Messages<'one' | 'other'> = {
     other: 'Farmacia, odontología, emergencias o cuidados',
   },
   examDescriptions: {
-    OET: 'Inglés para la salud',
+    OET: 'Inglés para profesionales de la salud',
     NCLEX: 'Licencia de enfermería, EE. UU. y Canadá',
-    USMLE: 'Licencia médica, EE. UU.',
-    PLAB: 'Registro médico, Reino Unido',
+    USMLE: 'Licencia para ejercer medicina, EE. UU.',
+    PLAB: 'Colegiación médica, Reino Unido',
     IELTS: 'Inglés general y académico',
   },
   timePicker: {
@@ -115,7 +115,7 @@ export const es: Messages<'one' | 'other'> = {
     reviewsDue_other: 'repasos pendientes',
     newTermsToday_one: 'término nuevo hoy',
     newTermsToday_other: 'términos nuevos hoy',
-    newTermsLeft: 'nuevos por ver',
+    newTermsLeft: 'nuevos disponibles',
     everythingLearned: 'Has aprendido todos los términos. Los repasos te ayudarán a no olvidarlos.',
     firstDayMessage:
       'Descubre hoy algunos términos. Cada uno volverá justo antes de que lo olvides.',
@@ -227,7 +227,7 @@ export const es: Messages<'one' | 'other'> = {
     treatment: 'Diagnóstico y tratamiento',
     anatomy: 'Anatomía y farmacología',
     ward: 'Planta, quirófano, urgencias y UCI',
-    team: 'Inglés en equipo',
+    team: 'Inglés con el equipo',
   },
   topicFilters: {
     all: 'Todos',
@@ -252,7 +252,8 @@ export const es: Messages<'one' | 'other'> = {
     study: 'Estudiar este tema',
     terms: 'Términos',
     finishedTitle: 'Tema completado',
-    finishedMessage: 'Has aprendido todos sus términos. Los repasos te ayudarán a no olvidarlos.',
+    finishedMessage:
+      'Has aprendido todos los términos del tema. Los repasos te ayudarán a no olvidarlos.',
     nextTopic: 'Siguiente tema',
     removedTitle: 'Este tema ya no está disponible',
     removedMessage: 'El vocabulario se ha actualizado. Tu progreso se conserva.',
@@ -429,7 +430,7 @@ export const es: Messages<'one' | 'other'> = {
     contentSummary_other: '{{count, number}} términos, versión del {{date}}',
   },
   dailyGoals: {
-    minutes10: 'Cabe en un descanso',
+    minutes10: 'Ideal para un descanso',
     minutes20: 'Avance constante',
     minutes30: 'Si se acerca un examen',
   },
@@ -457,7 +458,7 @@ export const es: Messages<'one' | 'other'> = {
     warningTitle: 'Esto no se puede deshacer',
     warning:
       'Se eliminarán tus términos aprendidos, tu historial, tu racha y tus puntuaciones. Tus ajustes y compras se conservan.',
-    backUpFirst: 'Hacer antes una copia',
+    backUpFirst: 'Hacer una copia primero',
     inputLabel: 'Escribe {{word}} para confirmar',
     mismatch: 'No coincide. Escribe {{word}} con letras latinas.',
     confirm: 'Eliminar mi progreso',
@@ -469,7 +470,7 @@ export const es: Messages<'one' | 'other'> = {
     firstDayTitle: 'Tu progreso empieza hoy',
     firstDayMessage: 'Estudia tus primeros términos y aquí verás todo esto.',
     noStreak: 'Sin racha por ahora',
-    studiedToday: 'Hoy ya cuenta. ¡Bien hecho!',
+    studiedToday: 'El día de hoy ya cuenta. ¡Bien hecho!',
     keepStreak: 'Estudia hoy para mantenerla.',
     startStreak: 'Empieza otra hoy con una sola tarjeta.',
     currentStreak: 'Racha actual',
@@ -508,12 +509,12 @@ export const es: Messages<'one' | 'other'> = {
     learned: 'Cómo crece tu vocabulario',
     forecast: 'Los repasos de los próximos 7 días',
     exams: 'Cuántos términos de examen sabes',
-    missed: 'Los términos que necesitan más práctica',
+    missed: 'Los términos que debes practicar más',
   },
   chartPeriods: { week: 'Semana', month: 'Mes', all: 'Todo' },
   backup: {
     title: 'Copia de seguridad',
-    rowHint: 'Guarda o restaura con un archivo',
+    rowHint: 'Guárdala en un archivo o restáurala',
     headline: 'Conserva tu progreso',
     message: 'Tu progreso solo está en este teléfono. Guárdalo en un archivo para pasarlo a otro.',
     onThisPhone: 'En este teléfono',
@@ -528,7 +529,7 @@ export const es: Messages<'one' | 'other'> = {
     confirmTitle: '¿Restaurar esta copia?',
     savedOn: 'Guardada el {{date}}',
     replaceWarning:
-      'La copia sustituirá todo el progreso y los ajustes de este teléfono. No se puede deshacer.',
+      'La copia sustituirá todo el progreso y los ajustes de la app en este teléfono. No se puede deshacer.',
     newerProgress: 'El progreso de este teléfono es más reciente',
     confirm: 'Sustituir y restaurar',
     restored: 'Tu copia se ha restaurado.',

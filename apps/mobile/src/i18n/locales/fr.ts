@@ -16,8 +16,8 @@ export const fr: Messages<'one' | 'other'> = {
     partOfTotal: '{{part, number}} sur {{total, number}}',
     streak_one: 'Série de {{count, number}} jour',
     streak_other: 'Série de {{count, number}} jours',
-    termsLearned_one: 'Appris : {{learned, number}} sur {{count, number}} terme',
-    termsLearned_other: 'Appris : {{learned, number}} sur {{count, number}} termes',
+    termsLearned_one: 'Termes appris : {{learned, number}} sur {{count, number}}',
+    termsLearned_other: 'Termes appris : {{learned, number}} sur {{count, number}}',
     reviewsTomorrow_one: '{{count, number}} révision demain',
     reviewsTomorrow_other: '{{count, number}} révisions demain',
   },
@@ -46,7 +46,7 @@ export const fr: Messages<'one' | 'other'> = {
   catalog: {
     loadingTitle: 'Téléchargement du lexique',
     loadingMessage: 'Une seule fois suffit. Ensuite, Wardspeak s’ouvre aussi hors ligne.',
-    offlineTitle: 'Connectez-vous une fois pour télécharger le lexique',
+    offlineTitle: 'Connectez-vous une fois à Internet pour télécharger le lexique',
     offlineMessage:
       'Vérifiez votre connexion. Le Wi-Fi de l’hôpital peut demander une identification.',
   },
@@ -77,14 +77,14 @@ export const fr: Messages<'one' | 'other'> = {
   roles: { doctor: 'Médecin', nurse: 'Soins infirmiers', student: 'En formation', other: 'Autre' },
   roleDescriptions: {
     doctor: 'À l’hôpital ou en médecine générale',
-    nurse: 'Sages-femmes comprises',
+    nurse: 'Y compris les sages-femmes',
     student: 'Médecine, soins infirmiers, maïeutique ou pharmacie',
-    other: 'Pharmacie, dentaire, ambulance ou aide à la personne',
+    other: 'Pharmacie, soins dentaires, secours ou aide à la personne',
   },
   examDescriptions: {
     OET: 'Anglais des métiers de la santé',
-    NCLEX: 'Exercice infirmier, États-Unis et Canada',
-    USMLE: 'Exercice de la médecine, États-Unis',
+    NCLEX: 'Droit d’exercice infirmier, États-Unis et Canada',
+    USMLE: 'Droit d’exercer la médecine, États-Unis',
     PLAB: 'Inscription comme médecin, Royaume-Uni',
     IELTS: 'Anglais général et universitaire',
   },
@@ -197,7 +197,7 @@ export const fr: Messages<'one' | 'other'> = {
     waitingReason:
       'Chaque séance s’adapte à votre objectif de {{goal, number}} minutes, et les révisions passent en premier.',
     keepGoing: 'Continuer',
-    mixedTitle: 'Et si vous utilisiez vos mots ?',
+    mixedTitle: 'Envie de passer à la pratique ?',
     mixedMessage:
       'Les cartes mixtes vous font dire, écouter ou placer dans une phrase un terme bien connu.',
     mixedAccept: 'Essayer les cartes mixtes',
@@ -210,7 +210,7 @@ export const fr: Messages<'one' | 'other'> = {
     reviewsAvailable: 'Les révisions sont toujours gratuites, et des cartes vous attendent.',
     nothingToReview: 'Rien à réviser pour le moment.',
     getPremium: 'Passer à Premium',
-    reviewsOnly: 'Juste réviser',
+    reviewsOnly: 'Réviser seulement',
     waitUntilTomorrow: 'À demain',
   },
   reminders: {
@@ -252,7 +252,8 @@ export const fr: Messages<'one' | 'other'> = {
     study: 'Étudier ce thème',
     terms: 'Termes',
     finishedTitle: 'Thème terminé',
-    finishedMessage: 'Vous avez appris tous ses termes. Les révisions vous aideront à les retenir.',
+    finishedMessage:
+      'Vous avez appris tous les termes du thème. Les révisions vous aideront à les retenir.',
     nextTopic: 'Thème suivant',
     removedTitle: 'Ce thème n’est plus disponible',
     removedMessage: 'Le lexique a été mis à jour. Votre progression est conservée.',
@@ -268,7 +269,7 @@ export const fr: Messages<'one' | 'other'> = {
     failedTitle: 'Téléchargement interrompu',
     failedMessage: 'Vérifiez votre connexion et réessayez.',
     offlineTitle: 'Vous êtes hors ligne',
-    offlineMessage: 'Connectez-vous pour télécharger les images et l’audio.',
+    offlineMessage: 'Connectez-vous à Internet pour télécharger les images et l’audio.',
   },
   search: {
     inputLabel: 'Rechercher un terme',
@@ -311,7 +312,7 @@ export const fr: Messages<'one' | 'other'> = {
     blank: 'Trouvez le terme manquant',
     crossword: 'Remplissez la grille',
     wordsearch: 'Glissez sur chaque terme',
-    build: 'Ordonnez les mots',
+    build: 'Mettez les mots en ordre',
   },
   games: {
     subtitle_one: 'Jouez avec {{count, number}} terme que vous avez appris',
@@ -356,8 +357,8 @@ export const fr: Messages<'one' | 'other'> = {
     revealLetter: 'Voir une lettre',
     deleteLetter: 'Effacer la lettre',
     noMistakes: 'Aucune erreur jusqu’ici',
-    mistakes_one: '{{count, number}} lettre fausse',
-    mistakes_other: '{{count, number}} lettres fausses',
+    mistakes_one: '{{count, number}} lettre incorrecte',
+    mistakes_other: '{{count, number}} lettres incorrectes',
   },
   gameGrid: {
     cell: '{{letter}}, ligne {{row, number}}, colonne {{column, number}}',
@@ -444,16 +445,16 @@ export const fr: Messages<'one' | 'other'> = {
   themes: { system: 'Système', light: 'Claire', dark: 'Sombre' },
   accents: { uk: 'Royaume-Uni', us: 'États-Unis', canada: 'Canada', australia: 'Australie' },
   mediaCache: {
-    title: 'Téléchargements',
+    title: 'Médias téléchargés',
     sizeLabel: 'Images et audio sur ce téléphone',
     sizeUnknown: 'Taille inconnue',
     message:
-      'Les effacer libère de l’espace sans toucher à votre progression. Ils se retéléchargent quand vous étudiez en ligne.',
+      'Les effacer libère de l’espace sans toucher à votre progression. Ils seront de nouveau téléchargés quand vous étudierez en ligne.',
     offlineWarning:
       'Vous êtes hors ligne. Les cartes n’auront ni images ni audio jusqu’à votre prochaine connexion.',
-    clear: 'Effacer les téléchargements',
+    clear: 'Effacer les médias',
     cleared: 'Les images et l’audio téléchargés ont été effacés.',
-    clearFailed: 'Impossible d’effacer les téléchargements. Réessayez.',
+    clearFailed: 'Impossible d’effacer les médias. Réessayez.',
   },
   reset: {
     title: 'Réinitialiser la progression',
@@ -470,7 +471,7 @@ export const fr: Messages<'one' | 'other'> = {
     title: 'Progression',
     open: 'Voir votre progression',
     firstDayTitle: 'Tout commence aujourd’hui',
-    firstDayMessage: 'Étudiez vos premiers termes, et vous retrouverez tout ceci ici.',
+    firstDayMessage: 'Étudiez vos premiers termes pour voir apparaître vos statistiques.',
     noStreak: 'Aucune série en cours',
     studiedToday: 'Journée validée. Bravo !',
     keepStreak: 'Étudiez aujourd’hui pour la prolonger.',
@@ -600,13 +601,13 @@ export const fr: Messages<'one' | 'other'> = {
   paywall: {
     plans: 'Formules',
     saving: '−{{percent}}',
-    currentPlan: 'Actuelle',
+    currentPlan: 'En cours',
     loading: 'Chargement des prix…',
     purchasing: 'En attente de la boutique…',
     unavailableTitle: 'Prix indisponibles',
     unavailableMessage: 'Vérifiez votre accès à Internet et votre connexion à la boutique.',
     terms: 'Conditions',
-    privacy: 'Confidentialité',
+    privacy: 'Vie privée',
   },
   billingStatuses: {
     purchased: 'Premium est activé. Tous les termes et tous les jeux sont à vous.',
@@ -629,7 +630,7 @@ export const fr: Messages<'one' | 'other'> = {
   },
   documentSummaries: {
     terms: 'Ce que vous acceptez en utilisant Wardspeak.',
-    privacy: 'Ni compte, ni publicité, ni pistage.',
+    privacy: 'Ni compte, ni publicité, ni suivi.',
     disclaimer: 'Ce que Wardspeak est, et n’est pas.',
     credits: 'Wardspeak s’appuie sur ces œuvres libres.',
   },

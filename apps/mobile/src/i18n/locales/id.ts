@@ -23,7 +23,7 @@ export const id: Messages<'other'> = {
     crashTitle: 'Terjadi kesalahan',
     crashMessage: 'Progres Anda tersimpan. Kembali ke Beranda, lalu coba lagi.',
     backToHome: 'Ke Beranda',
-    storageTitle: 'Progres Anda tidak dapat dibuka',
+    storageTitle: 'Progres Anda tidak dapat dimuat',
     unreadable: 'Tidak ada yang terhapus. Kosongkan sebagian ruang di ponsel, lalu coba lagi.',
     newerFormat:
       'Progres disimpan oleh Wardspeak versi lebih baru. Perbarui aplikasi untuk melanjutkan.',
@@ -72,7 +72,7 @@ export const id: Messages<'other'> = {
     doctor: 'Di rumah sakit atau praktik umum',
     nurse: 'Termasuk bidan',
     student: 'Kedokteran, keperawatan, kebidanan, atau farmasi',
-    other: 'Apoteker, dokter gigi, paramedis, atau pramurawat',
+    other: 'Apoteker, dokter gigi, paramedis, atau pendamping pasien',
   },
   examDescriptions: {
     OET: 'Bahasa Inggris bidang kesehatan',
@@ -142,14 +142,19 @@ export const id: Messages<'other'> = {
     toColleague: 'Kepada sejawat',
     inNotes: 'Di rekam medis',
   },
-  termStatuses: { new: 'Baru', pending: 'Berikutnya', learning: 'Dilatih', learned: 'Dikuasai' },
+  termStatuses: {
+    new: 'Baru',
+    pending: 'Berikutnya',
+    learning: 'Dalam proses',
+    learned: 'Dipelajari',
+  },
   session: {
     progress: 'Progres sesi',
     minutesLeft_other: 'Sekitar {{count, number}} menit lagi',
     know: 'Sudah tahu',
     showAnswer: 'Lihat jawaban',
     saveFailed: 'Jawaban gagal disimpan. Penyimpanan ponsel mungkin penuh.',
-    cannotListen: 'Sedang tak bisa menyimak',
+    cannotListen: 'Sedang tak bisa mendengarkan',
     startsWith: 'Diawali huruf {{letter}}',
   },
   cardFronts: { recall: 'Apa bahasa Inggrisnya?', listen: 'Dengarkan', context: 'Dalam konteks' },
@@ -262,7 +267,7 @@ export const id: Messages<'other'> = {
     clearRecent: 'Hapus',
     emptyTitle: 'Dengar kata baru?',
     emptyMessage:
-      'Cari dengan ejaan Inggris atau Amerika, singkatan, terjemahan, atau ucapan pasien.',
+      'Cari dengan ejaan Britania atau Amerika, singkatan, terjemahan, atau ucapan pasien.',
     searchFor: 'Cari {{query}}',
     noResultsTitle: 'Istilah tidak ditemukan',
     noResultsMessage: 'Periksa ejaan atau coba kata yang lebih pendek.',
@@ -273,9 +278,9 @@ export const id: Messages<'other'> = {
     topic: 'Topik',
     pending: 'Akan muncul di sesi berikutnya.',
     nextSession: 'Akan muncul lagi di sesi berikutnya.',
-    dueToday: 'Diulang lagi: hari ini',
-    dueTomorrow: 'Diulang lagi: besok',
-    dueLater: 'Diulang lagi: {{date}}',
+    dueToday: 'Pengulangan berikutnya: hari ini',
+    dueTomorrow: 'Pengulangan berikutnya: besok',
+    dueLater: 'Pengulangan berikutnya: {{date}}',
     removedTitle: 'Istilah ini sudah tidak tersedia',
   },
   gameNames: {
@@ -288,7 +293,7 @@ export const id: Messages<'other'> = {
   gameInstructions: {
     match: 'Ketuk pasangan yang cocok',
     blank: 'Pilih istilah yang hilang',
-    crossword: 'Pecahkan petunjuknya',
+    crossword: 'Isi sesuai petunjuk',
     wordsearch: 'Usap setiap istilah',
     build: 'Urutkan kata-katanya',
   },
@@ -417,7 +422,7 @@ export const id: Messages<'other'> = {
     sizeLabel: 'Gambar dan audio di ponsel ini',
     sizeUnknown: 'Ukuran tidak diketahui',
     message:
-      'Menghapusnya melegakan penyimpanan tanpa menghilangkan progres. Semuanya diunduh lagi saat Anda belajar online.',
+      'Menghapusnya akan mengosongkan ruang tanpa menghilangkan progres. Semuanya diunduh lagi saat Anda belajar online.',
     offlineWarning:
       'Anda sedang offline. Kartu akan tampil tanpa gambar dan audio sampai Anda tersambung lagi.',
     clear: 'Hapus unduhan',
@@ -445,7 +450,7 @@ export const id: Messages<'other'> = {
     keepStreak: 'Belajar hari ini agar tidak terputus.',
     startStreak: 'Mulai lagi hari ini dengan satu kartu.',
     currentStreak: 'Runtunan saat ini',
-    longestStreak: 'Runtunan terlama',
+    longestStreak: 'Runtunan terpanjang',
     termsLearned: 'Istilah dipelajari',
     studyDays: 'Hari belajar',
     studyTime: 'Waktu belajar',
@@ -477,7 +482,7 @@ export const id: Messages<'other'> = {
     exams: 'Jumlah istilah ujian yang Anda tahu',
     missed: 'Istilah yang perlu dilatih lagi',
   },
-  chartPeriods: { week: 'Minggu', month: 'Bulan', all: 'Semua' },
+  chartPeriods: { week: 'Pekan', month: 'Bulan', all: 'Semua' },
   backup: {
     title: 'Cadangan',
     rowHint: 'Simpan ke file atau pulihkan',

@@ -16,8 +16,8 @@ export const it: Messages<'one' | 'other'> = {
     partOfTotal: '{{part, number}} su {{total, number}}',
     streak_one: 'Serie di {{count, number}} giorno',
     streak_other: 'Serie di {{count, number}} giorni',
-    termsLearned_one: 'Imparati: {{learned, number}} su {{count, number}} termine',
-    termsLearned_other: 'Imparati: {{learned, number}} su {{count, number}} termini',
+    termsLearned_one: 'Termini imparati: {{learned, number}} su {{count, number}}',
+    termsLearned_other: 'Termini imparati: {{learned, number}} su {{count, number}}',
     reviewsTomorrow_one: '{{count, number}} ripasso domani',
     reviewsTomorrow_other: '{{count, number}} ripassi domani',
   },
@@ -81,7 +81,7 @@ export const it: Messages<'one' | 'other'> = {
   },
   examDescriptions: {
     OET: 'Inglese per la sanità',
-    NCLEX: 'Abilitazione infermieristica, USA e Canada',
+    NCLEX: 'Abilitazione per infermieri, USA e Canada',
     USMLE: 'Abilitazione medica, USA',
     PLAB: 'Iscrizione all’albo dei medici, Regno Unito',
     IELTS: 'Inglese generale e accademico',
@@ -125,7 +125,7 @@ export const it: Messages<'one' | 'other'> = {
   },
   card: {
     playAudio: 'Ascolta la pronuncia',
-    playSlowly: 'Ascolta al rallentatore',
+    playSlowly: 'Ascolta lentamente',
     readAloud: 'Leggi la frase ad alta voce',
     stopReading: 'Interrompi la lettura',
     audioOffline: 'Audio non disponibile offline',
@@ -157,7 +157,7 @@ export const it: Messages<'one' | 'other'> = {
     showAnswer: 'Mostra risposta',
     saveFailed: 'Impossibile salvare la risposta. Lo spazio sul telefono potrebbe essere esaurito.',
     cannotListen: 'Ora non posso ascoltare',
-    startsWith: 'Inizia per {{letter}}',
+    startsWith: 'Inizia con {{letter}}',
   },
   cardFronts: { recall: 'Dillo in inglese', listen: 'Ascolta', context: 'Nel contesto' },
   cardPrompts: {
@@ -169,7 +169,7 @@ export const it: Messages<'one' | 'other'> = {
   grades: { again: 'Ripeti', hard: 'A fatica', good: 'Bene', easy: 'Facile' },
   intervals: {
     soon: 'A breve',
-    days_one: '{{count, number}} g',
+    days_one: '{{count, number}} giorno',
     days_other: '{{count, number}} gg',
     months_one: '{{count, number}} mese',
     months_other: '{{count, number}} mesi',
@@ -246,7 +246,7 @@ export const it: Messages<'one' | 'other'> = {
     study: 'Studia questo tema',
     terms: 'Termini',
     finishedTitle: 'Tema completato',
-    finishedMessage: 'Hai imparato tutti i suoi termini. I ripassi ti aiuteranno a ricordarli.',
+    finishedMessage: 'Hai imparato tutti i termini del tema. I ripassi ti aiuteranno a ricordarli.',
     nextTopic: 'Prossimo tema',
     removedTitle: 'Questo tema non è più disponibile',
     removedMessage: 'Il vocabolario è stato aggiornato. I tuoi progressi sono intatti.',
@@ -304,7 +304,7 @@ export const it: Messages<'one' | 'other'> = {
     match: 'Abbina le coppie',
     blank: 'Scegli il termine mancante',
     crossword: 'Risolvi le definizioni',
-    wordsearch: 'Scorri su ogni termine',
+    wordsearch: 'Passa il dito sui termini',
     build: 'Metti in ordine le parole',
   },
   games: {
@@ -369,7 +369,7 @@ export const it: Messages<'one' | 'other'> = {
     removeHint: 'Toglie la parola dalla frase',
   },
   gameResult: {
-    title1: 'Bell’allenamento',
+    title1: 'Buon allenamento',
     title2: 'Bella partita',
     title3: 'Eccellente!',
     stars_one: '{{count, number}} stella su 3',
@@ -463,9 +463,9 @@ export const it: Messages<'one' | 'other'> = {
     firstDayTitle: 'I tuoi progressi iniziano oggi',
     firstDayMessage: 'Studia i primi termini e qui vedrai tutto questo.',
     noStreak: 'Nessuna serie in corso',
-    studiedToday: 'Oggi conta già. Ottimo lavoro!',
+    studiedToday: 'Oggi hai già studiato. Ottimo lavoro!',
     keepStreak: 'Studia oggi per non interromperla.',
-    startStreak: 'Basta una scheda oggi per iniziarne una.',
+    startStreak: 'Basta una scheda oggi per iniziarne una nuova.',
     currentStreak: 'Serie attuale',
     longestStreak: 'Serie più lunga',
     termsLearned: 'Termini imparati',
@@ -615,7 +615,7 @@ export const it: Messages<'one' | 'other'> = {
     terms: 'Condizioni d’uso',
     privacy: 'Informativa sulla privacy',
     disclaimer: 'Avvertenze',
-    credits: 'Riconoscimenti',
+    credits: 'Crediti',
   },
   documentSummaries: {
     terms: 'Che cosa accetti usando Wardspeak.',
@@ -641,7 +641,7 @@ export const it: Messages<'one' | 'other'> = {
       'Puoi ripristinare un acquisto su qualsiasi telefono con lo stesso account dello store. I rimborsi sono gestiti dallo store. Quando Premium termina, conservi tutti i tuoi progressi.',
   },
   privacyPolicy: {
-    deviceTitle: 'I tuoi progressi restano a te',
+    deviceTitle: 'I tuoi progressi restano con te',
     deviceBody:
       'Progressi, impostazioni e ricerche sono salvati sul telefono e non ci vengono mai inviati. Ne escono solo con il backup del telefono stesso o in un file che scegli di condividere.',
     downloadsTitle: 'Download',
@@ -660,8 +660,8 @@ export const it: Messages<'one' | 'other'> = {
   credits: {
     fluentEmoji: 'Oggetti quotidiani nelle immagini',
     voice: 'La voce delle pronunce',
-    inter: 'Carattere latino e cirillico',
-    noto: 'Caratteri arabo e devanagari',
+    inter: 'Font per latino e cirillico',
+    noto: 'Font per arabo e devanagari',
     ionicons: 'Icone',
   },
 };

@@ -9,7 +9,7 @@ export const ko: Messages<'other'> = {
     dismiss: '닫기',
     done: '완료',
     retry: '다시 시도',
-    undo: '되돌리기',
+    undo: '실행 취소',
     startSession: '학습 시작',
     worthAnotherLook: '다시 볼 용어',
     minutesShort: '{{minutes, number}}분',
@@ -26,7 +26,7 @@ export const ko: Messages<'other'> = {
     storageTitle: '학습 기록을 불러오지 못했어요',
     unreadable: '삭제된 내용은 없어요. 저장 공간을 확보한 뒤 다시 시도해 주세요.',
     newerFormat:
-      '더 높은 버전의 Wardspeak에서 저장한 기록이에요. 계속하려면 앱을 업데이트해 주세요.',
+      '더 새로운 버전의 Wardspeak에서 저장한 기록이에요. 계속하려면 앱을 업데이트해 주세요.',
     damagedRecords: '일부 데이터가 손상되어 따로 보관했어요. 나머지 학습 기록은 안전해요.',
     saveFailed: '저장하지 못했어요. 저장 공간을 확보한 뒤 다시 시도해 주세요.',
     catalogNotSaved: '오프라인용 단어장을 저장하지 못했어요. 저장 공간을 확보해 주세요.',
@@ -49,7 +49,7 @@ export const ko: Messages<'other'> = {
     roleTitle: '어떤 일을 하시나요?',
     roleSubtitle: '알맞은 주제를 추천해 드릴게요.',
     examsTitle: '준비 중인 시험이 있나요?',
-    examsSubtitle: '모두 골라 주세요. 없으면 넘어가도 돼요.',
+    examsSubtitle: '해당하는 시험을 모두 골라 주세요. 없으면 넘어가도 돼요.',
     reminderTitle: '언제 알려 드릴까요?',
     reminderSubtitle: '하루 한 번, 학습하지 않은 날에만 알려 드려요.',
     noReminders: '알림은 받지 않을게요',
@@ -66,7 +66,7 @@ export const ko: Messages<'other'> = {
   },
   roles: { doctor: '의사', nurse: '간호사', student: '학생', other: '기타' },
   roleDescriptions: {
-    doctor: '병원 또는 일차 진료',
+    doctor: '병원 또는 의원 근무',
     nurse: '조산사 포함',
     student: '의학, 간호학, 조산학, 약학',
     other: '약사, 치과의사, 응급구조사, 요양보호사',
@@ -90,8 +90,8 @@ export const ko: Messages<'other'> = {
   },
   home: {
     morning: '좋은 아침이에요',
-    afternoon: '좋은 오후예요',
-    evening: '좋은 저녁이에요',
+    afternoon: '안녕하세요',
+    evening: '오늘도 수고했어요',
     streakHint: '학습 기록을 엽니다',
     sessionTitle: '오늘의 학습',
     firstDayTitle: '첫 번째 학습',
@@ -335,7 +335,7 @@ export const ko: Messages<'other'> = {
   },
   buildSentence: {
     tryAgain: '아쉬워요. 표시된 단어를 옮겨 한 번 더 해 보세요.',
-    wordInSentence: '{{word}}, 문장의 {{position, number}}번 단어',
+    wordInSentence: '{{word}}, 문장의 {{position, number}}번째 단어',
     addHint: '단어를 문장에 넣습니다',
     removeHint: '단어를 문장에서 뺍니다',
   },
@@ -385,7 +385,7 @@ export const ko: Messages<'other'> = {
     accentHint: '휴대폰에 해당 음성이 있으면 이 억양으로 예문을 읽어 줘요.',
     accentSample: '미리 듣기',
     contentVersion: '콘텐츠 버전',
-    contentSummary_other: '용어 {{count, number}}개, {{date}} 배포',
+    contentSummary_other: '용어 {{count, number}}개, {{date}} 업데이트',
   },
   dailyGoals: {
     minutes10: '쉬는 시간에 가볍게',
@@ -505,7 +505,7 @@ export const ko: Messages<'other'> = {
   backupErrors: {
     damaged: '파일 일부가 없거나 변경되었어요. 다시 내보내거나 다른 사본을 사용해 주세요.',
     foreign: '‘백업 내보내기’로 만든 파일을 골라 주세요. 이름이 ‘wardspeak-backup’으로 시작해요.',
-    newerFormat: '더 높은 버전의 앱에서 만든 백업이에요. 업데이트한 뒤 다시 시도해 주세요.',
+    newerFormat: '더 새로운 버전의 앱에서 만든 백업이에요. 업데이트한 뒤 다시 시도해 주세요.',
     oversized: 'Wardspeak 백업은 {{size}}를 넘지 않아요. 다른 파일을 골라 주세요.',
     unreadable: 'Wardspeak 백업이 맞는지, 다운로드가 끝났는지 확인해 주세요.',
   },

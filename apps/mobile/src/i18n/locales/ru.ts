@@ -18,10 +18,10 @@ export const ru: Messages<'one' | 'few' | 'many' | 'other'> = {
     streak_few: '{{count, number}} дня подряд',
     streak_many: '{{count, number}} дней подряд',
     streak_other: '{{count, number}} дня подряд',
-    termsLearned_one: 'Выучено: {{learned, number}} из {{count, number}} термина',
-    termsLearned_few: 'Выучено: {{learned, number}} из {{count, number}} терминов',
-    termsLearned_many: 'Выучено: {{learned, number}} из {{count, number}} терминов',
-    termsLearned_other: 'Выучено: {{learned, number}} из {{count, number}} термина',
+    termsLearned_one: 'Выучено терминов: {{learned, number}} из {{count, number}}',
+    termsLearned_few: 'Выучено терминов: {{learned, number}} из {{count, number}}',
+    termsLearned_many: 'Выучено терминов: {{learned, number}} из {{count, number}}',
+    termsLearned_other: 'Выучено терминов: {{learned, number}} из {{count, number}}',
     reviewsTomorrow_one: 'Завтра {{count, number}} повторение',
     reviewsTomorrow_few: 'Завтра {{count, number}} повторения',
     reviewsTomorrow_many: 'Завтра {{count, number}} повторений',
@@ -88,7 +88,7 @@ export const ru: Messages<'one' | 'few' | 'many' | 'other'> = {
     OET: 'Английский для медиков',
     NCLEX: 'Сестринская лицензия, США и Канада',
     USMLE: 'Врачебная лицензия, США',
-    PLAB: 'Регистрация врача, Великобритания',
+    PLAB: 'Регистрация врача, Британия',
     IELTS: 'Общий и академический английский',
   },
   timePicker: {
@@ -146,10 +146,10 @@ export const ru: Messages<'one' | 'few' | 'many' | 'other'> = {
   },
   variants: { us: 'США', abbreviation: 'Сокращённо', fullForm: 'Полностью' },
   partsOfSpeech: {
-    noun: 'существительное',
-    verb: 'глагол',
-    adjective: 'прилагательное',
-    adverb: 'наречие',
+    noun: 'сущ.',
+    verb: 'глаг.',
+    adjective: 'прил.',
+    adverb: 'нареч.',
     phrase: 'выражение',
     abbreviation: 'сокращение',
   },
@@ -229,12 +229,12 @@ export const ru: Messages<'one' | 'few' | 'many' | 'other'> = {
     reviewsAvailable: 'Повторения всегда бесплатны, и карточки уже ждут.',
     nothingToReview: 'Сейчас повторять нечего.',
     getPremium: 'Подключить Premium',
-    reviewsOnly: 'Только повторять',
+    reviewsOnly: 'Только повторения',
     waitUntilTomorrow: 'До завтра',
   },
   reminders: {
     channel: 'Напоминания о занятиях',
-    title: 'Пора заняться английским для медиков',
+    title: 'Пора заняться медицинским английским',
     reviewsDue_one: 'Пора повторить {{count, number}} термин',
     reviewsDue_few: 'Пора повторить {{count, number}} термина',
     reviewsDue_many: 'Пора повторить {{count, number}} терминов',
@@ -333,8 +333,8 @@ export const ru: Messages<'one' | 'few' | 'many' | 'other'> = {
   gameInstructions: {
     match: 'Найдите пары',
     blank: 'Заполните пропуск',
-    crossword: 'Разгадайте слова',
-    wordsearch: 'Проведите по терминам',
+    crossword: 'Отгадайте слова',
+    wordsearch: 'Выделите термины пальцем',
     build: 'Соберите предложение',
   },
   games: {
@@ -374,7 +374,7 @@ export const ru: Messages<'one' | 'few' | 'many' | 'other'> = {
     backToGames: 'К играм',
     unavailableTitle: 'Для этой игры нужно больше слов',
     unavailableMessage:
-      'Выученные термины ей пока не подходят. Выучите ещё несколько и возвращайтесь.',
+      'Знакомые вам термины для неё пока не подходят. Выучите ещё несколько и возвращайтесь.',
   },
   crossword: {
     across: '{{number, number}} по горизонтали',
@@ -395,8 +395,8 @@ export const ru: Messages<'one' | 'few' | 'many' | 'other'> = {
   },
   wordSearch: {
     showWord: 'Показать слово',
-    tapHint: 'Или нажмите первую и последнюю буквы',
-    tapLastLetter: 'Теперь нажмите последнюю букву',
+    tapHint: 'Или нажмите на первую и последнюю буквы',
+    tapLastLetter: 'Теперь нажмите на последнюю букву',
   },
   buildSentence: {
     tryAgain: 'Не совсем. Переставьте отмеченные слова и попробуйте ещё раз.',
@@ -451,7 +451,7 @@ export const ru: Messages<'one' | 'few' | 'many' | 'other'> = {
     settingsFailed: 'Не удалось открыть настройки. Найдите Wardspeak в настройках телефона.',
     uiLanguage: 'Язык интерфейса',
     translationLanguage: 'Язык перевода',
-    translationHint: 'Выберите английский, чтобы учить только по определениям.',
+    translationHint: 'Выберите английский, чтобы видеть только определения, без перевода.',
     theme: 'Оформление',
     autoplay: 'Автоозвучка',
     autoplayHint: 'Произносить термин при появлении',
@@ -610,7 +610,7 @@ export const ru: Messages<'one' | 'few' | 'many' | 'other'> = {
     noLimit: 'Новые термины без дневного лимита',
     allGames: 'Все пять игр каждый день',
     restore: 'Восстановить покупки',
-    restoring: 'Восстанавливаем…',
+    restoring: 'Ищем покупки…',
     freePlan: 'Бесплатный тариф',
     upgradeTitle: 'Учитесь без ограничений',
     upgradeMessage: 'Premium снимает дневной лимит и открывает все пять игр.',
@@ -624,8 +624,8 @@ export const ru: Messages<'one' | 'few' | 'many' | 'other'> = {
   },
   plans: { monthly: 'На месяц', yearly: 'На год', lifetime: 'Навсегда' },
   planNames: {
-    monthly: 'Месячная подписка',
-    yearly: 'Годовая подписка',
+    monthly: 'Подписка на месяц',
+    yearly: 'Подписка на год',
     lifetime: 'Доступ навсегда',
   },
   planBilling: {
@@ -664,8 +664,8 @@ export const ru: Messages<'one' | 'few' | 'many' | 'other'> = {
   },
   documents: {
     terms: 'Условия использования',
-    privacy: 'Политика конфиденциальности',
-    disclaimer: 'Отказ от ответственности',
+    privacy: 'Политика приватности',
+    disclaimer: 'Важная информация',
     credits: 'Благодарности',
   },
   documentSummaries: {
@@ -683,7 +683,7 @@ export const ru: Messages<'one' | 'few' | 'many' | 'other'> = {
       'Бесплатно доступны пять новых терминов в день, повторения без ограничений и Игра дня. Premium снимает дневной лимит и открывает все игры.',
     renewalTitle: 'Подписки',
     renewalBody:
-      'App Store или Google Play списывает оплату при подтверждении покупки. Месячная и годовая подписки продлеваются автоматически, если не отменить их в магазине минимум за 24 часа до конца периода. Удаление приложения не отменяет подписку.',
+      'App Store или Google Play списывает оплату при подтверждении покупки. Подписки на месяц и на год продлеваются автоматически, если не отменить их в магазине минимум за 24 часа до конца периода. Удаление приложения не отменяет подписку.',
     lifetimeTitle: 'Доступ навсегда',
     lifetimeBody:
       'Оплачивается один раз и действует бессрочно. Эта покупка не отменяет уже оформленную подписку.',

@@ -193,7 +193,7 @@ export const vi: Messages<'other'> = {
       'Bạn đã học {{limit, number}} từ mới của hôm nay. Đến nửa đêm sẽ có thêm {{limit, number}} từ, còn với Premium thì không giới hạn.',
     reviewsAvailable: 'Ôn tập luôn miễn phí và bạn đang có thẻ chờ ôn.',
     nothingToReview: 'Hiện chưa có gì cần ôn.',
-    getPremium: 'Nâng cấp Premium',
+    getPremium: 'Nâng cấp lên Premium',
     reviewsOnly: 'Chỉ ôn tập',
     waitUntilTomorrow: 'Hẹn ngày mai',
   },
@@ -248,7 +248,7 @@ export const vi: Messages<'other'> = {
     downloadingTitle: 'Đang tải',
     progress: '{{downloaded}} / {{total}}',
     completeTitle: 'Có thể học ngoại tuyến',
-    failedTitle: 'Đã ngừng tải',
+    failedTitle: 'Tải xuống bị gián đoạn',
     failedMessage: 'Hãy kiểm tra kết nối rồi thử lại.',
     offlineTitle: 'Bạn đang ngoại tuyến',
     offlineMessage: 'Kết nối mạng để tải hình ảnh và âm thanh.',
@@ -288,7 +288,7 @@ export const vi: Messages<'other'> = {
     build: 'Xếp câu',
   },
   gameInstructions: {
-    match: 'Chạm các cặp khớp nhau',
+    match: 'Chạm vào các cặp đúng',
     blank: 'Chọn từ còn thiếu',
     crossword: 'Giải ô chữ theo gợi ý',
     wordsearch: 'Vuốt qua từng từ',
@@ -296,7 +296,7 @@ export const vi: Messages<'other'> = {
   },
   games: {
     subtitle_other: 'Chơi với {{count, number}} từ bạn đã học',
-    lockedSubtitle: 'Năm cách luyện những từ bạn học',
+    lockedSubtitle: '5 cách luyện những từ bạn học',
     learnMore_other: 'Học thêm {{count, number}} từ để chơi',
     gameOfDay: 'Trò chơi hôm nay',
     free: 'Miễn phí',
@@ -311,7 +311,7 @@ export const vi: Messages<'other'> = {
   game: {
     progress: 'Tiến độ ván chơi',
     score: 'Điểm: {{score, number}}',
-    combo: '{{length, number}} câu liền',
+    combo: '{{length, number}} lần liên tiếp',
     round: 'Vòng {{current, number}}/{{total, number}}',
     check: 'Kiểm tra',
     correct: 'Chính xác!',
@@ -343,8 +343,8 @@ export const vi: Messages<'other'> = {
   },
   wordSearch: {
     showWord: 'Hiện từ',
-    tapHint: 'Hoặc chạm chữ cái đầu và cuối',
-    tapLastLetter: 'Giờ hãy chạm chữ cái cuối',
+    tapHint: 'Hoặc chạm vào chữ cái đầu và cuối',
+    tapLastLetter: 'Giờ hãy chạm vào chữ cái cuối',
   },
   buildSentence: {
     tryAgain: 'Chưa đúng. Hãy đổi chỗ các từ được đánh dấu rồi thử lại.',
@@ -454,7 +454,7 @@ export const vi: Messages<'other'> = {
     daysInMonth_other: '{{count, number}} ngày học',
     previousMonth: 'Tháng trước',
     nextMonth: 'Tháng sau',
-    learnedSince_other: '{{count, number}} từ kể từ {{date}}',
+    learnedSince_other: 'Kể từ {{date}}: {{count, number}} từ',
     learnedChart:
       'Số từ đã học: {{startCount, number}} trước {{startDate}}, {{endCount, number}} tính đến hôm nay',
     forecastTitle: '7 ngày tới',
@@ -488,7 +488,7 @@ export const vi: Messages<'other'> = {
     gamesPlayed: 'Số ván đã chơi',
     contentsNote:
       'Bản sao lưu gồm cài đặt nhưng không gồm Premium. Để lấy lại Premium, hãy chọn “Khôi phục giao dịch mua”.',
-    export: 'Xuất bản sao lưu',
+    export: 'Xuất tệp sao lưu',
     exportFailed: 'Không xuất được bản sao lưu. Hãy giải phóng dung lượng điện thoại rồi thử lại.',
     restore: 'Khôi phục từ tệp',
     confirmTitle: 'Khôi phục bản sao lưu này?',
@@ -520,7 +520,7 @@ export const vi: Messages<'other'> = {
   backupErrors: {
     damaged: 'Một phần tệp bị thiếu hoặc bị sửa. Hãy xuất lại hoặc thử bản khác.',
     foreign:
-      'Hãy chọn tệp được tạo bằng “Xuất bản sao lưu”. Tên tệp bắt đầu bằng “wardspeak-backup”.',
+      'Hãy chọn tệp được tạo bằng “Xuất tệp sao lưu”. Tên tệp bắt đầu bằng “wardspeak-backup”.',
     newerFormat:
       'Bản sao lưu này được tạo bằng phiên bản mới hơn. Hãy cập nhật ứng dụng rồi thử lại.',
     oversized: 'Bản sao lưu Wardspeak không bao giờ vượt quá {{size}}. Hãy chọn tệp khác.',
@@ -529,14 +529,14 @@ export const vi: Messages<'other'> = {
   premium: {
     title: 'Wardspeak Premium',
     noLimit: 'Không giới hạn từ mới mỗi ngày',
-    allGames: 'Đủ năm trò chơi, mỗi ngày',
+    allGames: 'Đủ 5 trò chơi, mỗi ngày',
     restore: 'Khôi phục giao dịch mua',
     restoring: 'Đang khôi phục…',
     freePlan: 'Gói miễn phí',
     upgradeTitle: 'Học không giới hạn',
-    upgradeMessage: 'Premium bỏ giới hạn hằng ngày và mở cả năm trò chơi.',
+    upgradeMessage: 'Premium bỏ giới hạn hằng ngày và mở cả 5 trò chơi.',
     active: 'Premium',
-    activeMessage: 'Không giới hạn hằng ngày. Đủ năm trò chơi.',
+    activeMessage: 'Không giới hạn hằng ngày. Đủ 5 trò chơi.',
     periodEnd: 'Kỳ hiện tại kết thúc vào {{date}}',
     changePlan: 'Đổi gói',
     manageSubscriptions: 'Quản lý gói đăng ký',
@@ -597,7 +597,7 @@ export const vi: Messages<'other'> = {
       'Wardspeak dành cho việc học ngôn ngữ của cá nhân bạn. Ứng dụng không tư vấn y khoa, có thể có sai sót và không bảo đảm kết quả thi.',
     plansTitle: 'Gói miễn phí và Premium',
     plansBody:
-      'Gói miễn phí gồm năm từ mới mỗi ngày, ôn tập không giới hạn và Trò chơi hôm nay. Premium bỏ giới hạn hằng ngày và mở mọi trò chơi.',
+      'Gói miễn phí gồm 5 từ mới mỗi ngày, ôn tập không giới hạn và Trò chơi hôm nay. Premium bỏ giới hạn hằng ngày và mở mọi trò chơi.',
     renewalTitle: 'Gói đăng ký',
     renewalBody:
       'App Store hoặc Google Play tính phí khi bạn xác nhận. Gói tháng và gói năm tự động gia hạn, trừ khi bạn hủy trong cửa hàng ít nhất 24 giờ trước khi hết kỳ. Xóa ứng dụng không hủy các gói này.',
@@ -614,7 +614,7 @@ export const vi: Messages<'other'> = {
       'Tiến độ, cài đặt và lịch sử tìm kiếm được lưu trên điện thoại và không bao giờ gửi cho chúng tôi. Dữ liệu chỉ rời máy qua bản sao lưu của chính điện thoại hoặc tệp bạn chọn chia sẻ.',
     downloadsTitle: 'Tải xuống',
     downloadsBody:
-      'Ứng dụng liên hệ máy chủ của chúng tôi để tải bộ từ vựng, hình ảnh, âm thanh. Nhật ký máy chủ có thể lưu địa chỉ IP của bạn, thời điểm và các tệp được yêu cầu.',
+      'Ứng dụng kết nối với máy chủ của chúng tôi để tải bộ từ vựng, hình ảnh, âm thanh. Nhật ký máy chủ có thể lưu địa chỉ IP của bạn, thời điểm và các tệp được yêu cầu.',
     purchasesTitle: 'Giao dịch mua',
     purchasesBody:
       'Apple hoặc Google xử lý thanh toán. Ứng dụng biết bạn dùng gói nào nhưng không bao giờ thấy tên hay thông tin thẻ của bạn.',
