@@ -16,7 +16,7 @@ terms:
     examples:
       - inNotes: Colicky central [abdominal] pain around the umbilicus since last night.
       - toPatient: For the [abdominal] examination, please lie flat and uncover your tummy.
-      - toPatient: A hernia bulges through your [abdominal] wall.
+      - toPatient: The mesh will strengthen your [abdominal] wall.
     translations: { es: abdominal, pt: abdominal, fr: abdominal, de: abdominell, ru: брюшной, it: addominale, tr: karınla ilgili, pl: brzuszny, hi: उदर संबंधी, ko: 복부의, vi: thuộc bụng, id: terkait perut, ar: بطني }
     picture: scene abdominal background=green
 
@@ -113,7 +113,7 @@ terms:
     definition: The long, wide part of the gut that takes water out of waste to form stool.
     layTerm: large bowel
     examples:
-      - toPatient: The surgeon will remove part of your sigmoid [colon].
+      - toPatient: The camera goes all the way round your [colon].
       - inNotes: Scope passed to the caecum; two polyps removed from the sigmoid [colon].
       - toColleague: The X-ray shows stool filling her ascending, transverse and descending [colon].
     translations: { es: colon, pt: cólon, fr: côlon, de: Dickdarm, ru: ободочная кишка, it: colon, tr: kolon, pl: okrężnica, hi: बड़ी आँत, ko: 결장, vi: đại tràng, id: usus besar, ar: القولون }

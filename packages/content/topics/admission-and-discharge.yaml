@@ -145,7 +145,7 @@ terms:
     examples:
       - toColleague: She's been an [inpatient] since March and misses home.
       - toPatient: It isn't safe to go home, so you'll have the angiogram as an [inpatient].
-      - toColleague: Dr Rao sees her [inpatients] on the wards every morning until they're discharged.
+      - toColleague: Dr Rao sees her [inpatients] on the ward before she starts clinic.
     translations: { es: paciente hospitalizado, pt: paciente internado, fr: patient hospitalisé, de: stationärer Patient, ru: стационарный пациент, it: degente, tr: yatan hasta, pl: pacjent hospitalizowany, hi: भर्ती मरीज़, ko: 입원 환자, vi: bệnh nhân nội trú, id: pasien rawat inap, ar: مريض داخلي }
     picture: scene inpatient
 

@@ -66,7 +66,7 @@ terms:
     synonymIds: [paramedic]
     examples:
       - toColleague: Who's taking handover from the [ambulance crew]? They need to get back on the road.
-      - fromPatient: Both members of the [ambulance crew] carried me downstairs.
+      - fromPatient: The [ambulance crew] carried me downstairs in their chair.
       - inNotes: Aspirin already given by the [ambulance crew] during the journey to hospital.
     translations: { es: personal de la ambulancia, pt: equipe da ambulância, fr: équipage de l'ambulance, de: Rettungswagenbesatzung, ru: бригада скорой помощи, it: equipaggio dell'ambulanza, tr: ambulans ekibi, pl: zespół ratownictwa medycznego, hi: एम्बुलेंस दल, ko: 구급대, vi: kíp xe cấp cứu, id: kru ambulans, ar: طاقم الإسعاف }
     picture: scene ambulance-crew background=blue

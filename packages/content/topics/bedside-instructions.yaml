@@ -342,7 +342,7 @@ terms:
     examples:
       - toPatient: "[Push against my hand] with your foot, as if you're pressing a car pedal."
       - toColleague: He can lift the leg, but he's too weak to [push against my hand].
-      - toPatient: "[Push against my hand] while I resist you."
+      - toPatient: "[Push against my hand] and try to move it."
     translations: { es: empuje contra mi mano, pt: faça força contra a minha mão, fr: poussez contre ma main, de: drücken Sie gegen meine Hand, ru: надавите на мою руку, it: spinga contro la mia mano, tr: elimi itin, pl: proszę napierać na moją dłoń, hi: मेरे हाथ को धकेलिए, ko: 제 손을 밀어 보세요, vi: đẩy vào tay tôi, id: dorong tangan saya, ar: ادفع يدي }
     picture: scene push-against-my-hand
 
@@ -377,7 +377,7 @@ terms:
     partOfSpeech: phrase
     definition: Said when you want someone to lower their face towards their chest.
     examples:
-      - toPatient: Bend your neck and [tuck your chin in].
+      - toPatient: "[Tuck your chin in] towards your chest."
       - toColleague: The nasogastric tube went down easily once he [tucked his chin in] and swallowed.
       - fromPatient: The speech therapist told me to look down and [tuck my chin in] when drinking.
     translations: { es: baje la barbilla al pecho, pt: encoste o queixo no peito, fr: rentrez le menton, de: nehmen Sie das Kinn zur Brust, ru: прижмите подбородок к груди, it: avvicini il mento al petto, tr: çenenizi göğsünüze yaklaştırın, pl: proszę przyciągnąć brodę do klatki piersiowej, hi: ठुड्डी छाती की ओर झुकाइए, ko: 턱을 당기세요, vi: gập cằm về phía ngực, id: tundukkan dagu ke arah dada, ar: قرّب ذقنك من صدرك }

@@ -142,7 +142,7 @@ terms:
     examples:
       - toPatient: Do you get [urgency], where you have to drop everything and run to the toilet?
       - inNotes: Colitis flare with faecal [urgency]; gets less than a minute's warning.
-      - toColleague: Her overactive bladder causes sudden, desperate [urgency].
+      - toColleague: Her [urgency] means she rarely reaches the toilet in time.
     translations: { es: necesidad imperiosa, pt: urgência para urinar ou evacuar, fr: besoin impérieux, de: imperativer Drang, ru: императивный позыв, it: stimolo impellente, tr: ani sıkışma hissi, pl: parcie naglące, hi: अचानक तेज़ हाजत, ko: 대소변 절박감, vi: tiêu tiểu gấp, id: desakan buang air, ar: إلحاح }
     picture: scene urgency background=amber
 

@@ -316,7 +316,7 @@ terms:
     examples:
       - inNotes: Reports aching wrists and knees but no swelling; likely viral [arthralgia].
       - toColleague: Her joints ache but aren't inflamed, so it's [arthralgia] rather than arthritis.
-      - toColleague: Her joint pain is probably just letrozole-induced [arthralgia].
+      - toColleague: She stopped letrozole because of [arthralgia] in her hands.
     translations: { es: artralgia, pt: artralgia, fr: arthralgie, de: Arthralgie, ru: артралгия, it: artralgia, tr: artralji, pl: ból stawów, hi: जोड़ों का दर्द, ko: 관절통, vi: đau khớp, id: artralgia, ar: ألم مفصلي }
     picture: patient(face=wince,hand=elbow) joint+pain
 

@@ -402,7 +402,7 @@ terms:
     synonymIds: [paralysis]
     examples:
       - inNotes: Complete [paraplegia] since T10 cord injury; no leg movement, full power in both arms.
-      - toColleague: His spinal injury left him with [paraplegia].
+      - toColleague: Untreated cord compression could leave her with permanent [paraplegia].
       - toColleague: With his [paraplegia], he can't feel anything below the waist, so check his heels and sacrum.
     translations: { es: paraplejia, pt: paraplegia, fr: paraplégie, de: Paraplegie, ru: параплегия, it: paraplegia, tr: parapleji, pl: porażenie kończyn dolnych, hi: निचले शरीर का लकवा, ko: 하반신 마비, vi: liệt hai chi dưới, id: kelumpuhan kedua tungkai, ar: شلل نصفي سفلي }
     picture: scene paraplegia background=blue

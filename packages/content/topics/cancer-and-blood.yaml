@@ -154,7 +154,7 @@ terms:
     examples:
       - toPatient: These tablets lower the risk of [recurrence], meaning the chance of the cancer coming back.
       - inNotes: New nodule in old mastectomy scar; biopsy confirms local [recurrence].
-      - fromPatient: It's in the same place; is it a [recurrence]?
+      - fromPatient: Could this be a [recurrence] of my old melanoma?
     translations: { es: recidiva, pt: recidiva, fr: récidive, de: Rezidiv, ru: рецидив, it: recidiva, tr: nüks, pl: wznowa, hi: पुनरावृत्ति, ko: 재발, vi: tái phát, id: kekambuhan, ar: عودة المرض }
     picture: scene recurrence background=amber
 
@@ -235,7 +235,7 @@ terms:
     examples:
       - inNotes: Pearly nodule with a rolled edge on the nose; likely [basal cell carcinoma].
       - toPatient: Unlike melanoma, a [basal cell carcinoma] hardly ever spreads.
-      - fromPatient: That rodent ulcer on my ear is called a [basal cell carcinoma] in the letter.
+      - fromPatient: The shiny sore on my ear that never healed was a [basal cell carcinoma].
     translations: { es: carcinoma basocelular, pt: carcinoma basocelular, fr: carcinome basocellulaire, de: Basalzellkarzinom, ru: базальноклеточный рак, it: carcinoma basocellulare, tr: bazal hücreli karsinom, pl: rak podstawnokomórkowy, hi: बेसल सेल कार्सिनोमा, ko: 기저세포암, vi: ung thư biểu mô tế bào đáy, id: karsinoma sel basal, ar: سرطان الخلايا القاعدية }
     picture: scene basal-cell-carcinoma
 

@@ -386,7 +386,7 @@ terms:
     variants: [fullForm: to take out, us: discharge medications]
     layTerm: tablets for home
     examples:
-      - toColleague: Every discharge letter needs a [TTO] for pharmacy.
+      - toColleague: She can't go home until pharmacy dispenses her [TTO].
       - inNotes: "[TTO] written for tomorrow's discharge, with a two-week supply of all medicines."
       - toColleague: Mr Gill has left without his [TTO] bag, and his insulin's in it.
     translations: { es: medicación al alta, pt: medicação de alta, fr: traitement de sortie, de: Entlassmedikation, ru: лекарства при выписке, it: terapia alla dimissione, tr: taburculuk ilaçları, pl: leki wydawane przy wypisie, hi: छुट्टी पर घर ले जाने की दवाएँ, ko: 퇴원약, vi: thuốc mang về khi ra viện, id: obat pulang, ar: أدوية الخروج }

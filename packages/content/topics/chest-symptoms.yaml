@@ -166,7 +166,7 @@ terms:
     synonymIds: [chest-pain]
     examples:
       - fromPatient: The [chest tightness] feels like a belt being pulled around my ribs.
-      - toPatient: Does the [chest tightness] feel like wearing a corset?
+      - toPatient: Does that squeezing [chest tightness] ease when you rest?
       - inNotes: Asthma review; wheeze, cough and band-like [chest tightness] in cold air.
     translations: { es: opresión en el pecho, pt: aperto no peito, fr: oppression thoracique, de: Engegefühl in der Brust, ru: стеснение в груди, it: costrizione toracica, tr: göğüste sıkışma, pl: ucisk w klatce piersiowej, hi: सीने में जकड़न, ko: 가슴 답답함, vi: tức ngực, id: rasa sesak di dada, ar: ضيق في الصدر }
     picture: scene chest-tightness
@@ -528,7 +528,7 @@ terms:
     definition: Describes a cough set off by a light, itchy feeling in the throat.
     examples:
       - fromPatient: It's a [tickly] cough, as if there's a feather in my throat.
-      - toPatient: Lozenges can soothe that itchy, [tickly] feeling.
+      - toPatient: Honey and lemon can soothe a [tickly] throat.
       - toColleague: Her throat has felt itchy and [tickly] ever since she started lisinopril.
     translations: { es: con cosquilleo en la garganta, pt: com coceira na garganta, fr: qui chatouille la gorge, de: kitzelnd, ru: с першением, it: con solletico in gola, tr: gıcık yapan, pl: łaskoczący, hi: गले में खिचखिच वाली, ko: 목이 간질간질한, vi: ngứa họng, id: disertai gatal tenggorokan, ar: مصحوب بدغدغة في الحلق }
     picture: scene tickly

@@ -78,7 +78,7 @@ terms:
     examples:
       - toColleague: Morphine made her hallucinate, so the pain team switched her to oral [oxycodone].
       - toPatient: OxyContin is the slow-release form of [oxycodone].
-      - inNotes: Sore after knee replacement; given [oxycodone] as OxyNorm liquid before physiotherapy.
+      - inNotes: Day one after knee replacement; immediate-release [oxycodone] given before physiotherapy.
     translations: { es: oxicodona, pt: oxicodona, fr: oxycodone, de: Oxycodon, ru: оксикодон, it: ossicodone, tr: oksikodon, pl: oksykodon, hi: ऑक्सीकोडोन, ko: 옥시코돈, vi: oxycodon, id: oksikodon, ar: أوكسيكودون }
     picture: drug pill-bottle+lock knee+stitched+pain effect=lowers
 
@@ -91,7 +91,7 @@ terms:
     acceptedWarnings: { untranslated: The international nonproprietary name has the same spelling in these languages. }
     examples:
       - fromPatient: The [tramadol] capsules helped my back, but nobody told me they were an opioid.
-      - toColleague: Taking [tramadol] for pain alongside sertraline risks serotonin syndrome.
+      - toColleague: She's on sertraline, so [tramadol] could cause serotonin syndrome.
       - inNotes: Known epilepsy, so [tramadol] avoided when stepping up analgesia.
     translations: { es: tramadol, pt: tramadol, fr: tramadol, de: Tramadol, ru: трамадол, it: tramadolo, tr: tramadol, pl: tramadol, hi: ट्रामाडोल, ko: 트라마돌, vi: tramadol, id: tramadol, ar: ترامادول }
     picture: drug capsule(tint=green) lower-back+pain effect=lowers
@@ -156,7 +156,7 @@ terms:
     definition: An antibiotic for chest infections, acne and tick bites that makes skin burn easily in the sun.
     variants: [abbreviation: doxy]
     examples:
-      - toPatient: The antibiotic [doxycycline] makes you burn in the sun.
+      - toPatient: Wear sunscreen while you're taking [doxycycline] for your acne.
       - inNotes: Bull's-eye rash after a tick bite; [doxycycline] prescribed for Lyme disease.
       - toColleague: His chlamydia test is positive, so I've given him a week of [doxycycline].
     translations: { es: doxiciclina, pt: doxiciclina, fr: doxycycline, de: Doxycyclin, ru: доксициклин, it: doxiciclina, tr: doksisiklin, pl: doksycyklina, hi: डॉक्सीसाइक्लिन, ko: 독시사이클린, vi: doxycyclin, id: doksisiklin, ar: دوكسيسيكلين }
@@ -171,7 +171,7 @@ terms:
     examples:
       - inNotes: Left leg cellulitis, no penicillin allergy; oral [flucloxacillin] started.
       - toColleague: The staph in his wound isn't MRSA, so [flucloxacillin] will cover it.
-      - toPatient: The usual penicillin for skin infections is [flucloxacillin].
+      - fromPatient: She keeps spitting out the [flucloxacillin] for her impetigo.
     translations: { es: flucloxacilina, pt: flucloxacilina, fr: flucloxacilline, de: Flucloxacillin, ru: флуклоксациллин, it: flucloxacillina, tr: flukloksasilin, pl: flukloksacylina, hi: फ़्लूक्लोक्सासिलिन, ko: 플루클록사실린, vi: flucloxacilin, id: flukloksasilin, ar: فلوكلوكساسيلين }
     picture: drug capsule cellulitis-leg effect=heals
 
@@ -385,7 +385,7 @@ terms:
     acceptedWarnings: { untranslated: The international nonproprietary name has the same spelling in these languages. }
     examples:
       - toColleague: Beta blockers like [bisoprolol] can mask a hypo.
-      - inNotes: Atrial fibrillation, rate controlled on [bisoprolol], a once-daily beta blocker.
+      - inNotes: Atrial fibrillation, rate controlled on once-daily [bisoprolol]; no wheeze or dizziness.
       - toPatient: Your GP will slowly increase the [bisoprolol], the beta blocker for your heart.
     translations: { es: bisoprolol, pt: bisoprolol, fr: bisoprolol, de: Bisoprolol, ru: бисопролол, it: bisoprololo, tr: bisoprolol, pl: bisoprolol, hi: बिसोप्रोलोल, ko: 비소프롤롤, vi: bisoprolol, id: bisoprolol, ar: بيسوبرولول }
     picture: scene bisoprolol background=blue
@@ -594,7 +594,7 @@ terms:
     definition: An antibiotic that collects in the urine and is used only for bladder infections.
     examples:
       - inNotes: Uncomplicated cystitis; three-day course of [nitrofurantoin] issued.
-      - toPatient: The antibiotic [nitrofurantoin] may turn your urine dark yellow.
+      - toPatient: Don't worry if [nitrofurantoin] turns your urine dark yellow.
       - toColleague: She has loin pain and fever, and [nitrofurantoin] only works in the bladder.
     translations: { es: nitrofurantoína, pt: nitrofurantoína, fr: nitrofurantoïne, de: Nitrofurantoin, ru: нитрофурантоин, it: nitrofurantoina, tr: nitrofurantoin, pl: nitrofurantoina, hi: नाइट्रोफ़्यूरेंटोइन, ko: 니트로푸란토인, vi: nitrofurantoin, id: nitrofurantoin, ar: نيتروفورانتوين }
     picture: drug pill bladder+infected
@@ -697,7 +697,7 @@ terms:
     definition: A water tablet that keeps potassium in the body, used in heart failure and liver disease.
     layTerm: water tablet
     examples:
-      - toColleague: His potassium is 6.1, so stop the [spironolactone] and use a different diuretic.
+      - toColleague: His potassium is 6.1, so stop the [spironolactone] and get an ECG now.
       - inNotes: Ascites improving on [spironolactone] and a low-salt diet.
       - fromPatient: My breasts have been tender since I started that water tablet, [spironolactone].
     translations: { es: espironolactona, pt: espironolactona, fr: spironolactone, de: Spironolacton, ru: спиронолактон, it: spironolattone, tr: spironolakton, pl: spironolakton, hi: स्पाइरोनोलैक्टोन, ko: 스피로노락톤, vi: spironolacton, id: spironolakton, ar: سبيرونولاكتون }
@@ -789,7 +789,7 @@ terms:
     examples:
       - toPatient: Although [amitriptyline] is an antidepressant, I'm suggesting it for your nerve pain.
       - fromPatient: The bedtime [amitriptyline] has cut my migraines, but my mouth is so dry.
-      - toColleague: The tricyclic he overdosed on was [amitriptyline].
+      - toColleague: His QRS is widening after the [amitriptyline] overdose.
     translations: { es: amitriptilina, pt: amitriptilina, fr: amitriptyline, de: Amitriptylin, ru: амитриптилин, it: amitriptilina, tr: amitriptilin, pl: amitryptylina, hi: एमिट्रिप्टिलीन, ko: 아미트립틸린, vi: amitriptylin, id: amitriptilin, ar: أميتريبتيلين }
     picture: scene amitriptyline background=purple
 
@@ -802,6 +802,6 @@ terms:
     examples:
       - fromPatient: My stream is much stronger since starting [tamsulosin].
       - inNotes: Retention due to enlarged prostate; [tamsulosin] started before catheter removal.
-      - toPatient: The alpha blocker [tamsulosin] may help you pass the kidney stone.
+      - toPatient: We'll try [tamsulosin] to relax the tube and help your kidney stone pass.
     translations: { es: tamsulosina, pt: tansulosina, fr: tamsulosine, de: Tamsulosin, ru: тамсулозин, it: tamsulosina, tr: tamsulosin, pl: tamsulozyna, hi: टैमसुलोसिन, ko: 탐스로신, vi: tamsulosin, id: tamsulosin, ar: تامسولوسين }
     picture: drug capsule prostate+with(urine-drop)

@@ -40,7 +40,7 @@ terms:
     examples:
       - toColleague: Our [emergency department] missed the four-hour target again.
       - toPatient: If you vomit blood, go straight to the [emergency department] at your nearest hospital.
-      - inNotes: Triaged in the hospital's [emergency department] after a high-speed collision.
+      - inNotes: Brought to the [emergency department] by ambulance after a high-speed collision.
     translations: { es: servicio de urgencias, pt: pronto-socorro, fr: service des urgences, de: Notaufnahme, ru: отделение экстренной помощи, it: pronto soccorso, tr: acil servis, pl: szpitalny oddział ratunkowy, hi: आपातकालीन विभाग, ko: 응급실, vi: khoa cấp cứu, id: instalasi gawat darurat, ar: قسم الطوارئ }
     picture: scene emergency-department
 
@@ -65,7 +65,7 @@ terms:
     examples:
       - toPatient: We'll see you in the fracture [clinic] next week.
       - toColleague: Dr Wu has twenty outpatients booked into her [clinic] this afternoon.
-      - inNotes: Home today; to be seen in the outpatient [clinic] in six weeks.
+      - inNotes: Did not attend diabetes [clinic]; new appointment sent by post.
     translations: { es: consulta externa, pt: ambulatório, fr: consultation externe, de: Ambulanz, ru: амбулатория, it: ambulatorio, tr: poliklinik, pl: poradnia, hi: क्लिनिक, ko: 외래 진료실, vi: phòng khám, id: poliklinik, ar: عيادة }
     picture: clinic
 
@@ -451,7 +451,7 @@ terms:
     variants: [us: labor and delivery]
     layTerm: the delivery room
     examples:
-      - toPatient: Ring the [labour ward] midwife when your waters break.
+      - toPatient: Ring the [labour ward] when your waters break.
       - toColleague: She's eight centimetres dilated and wants to push; get her to [labour ward] now.
       - inNotes: Baby born on [labour ward] at 04:12; both moved to postnatal at 07:00.
     translations: { es: paritorio, pt: centro obstétrico, fr: salle de naissance, de: Kreißsaal, ru: родильное отделение, it: blocco parto, tr: doğumhane, pl: blok porodowy, hi: प्रसव वार्ड, ko: 분만실, vi: khoa sinh, id: kamar bersalin, ar: جناح الولادة }

@@ -348,7 +348,7 @@ terms:
     definition: Feeling or showing the effects of an illness, not just having an abnormal test.
     examples:
       - toColleague: His pulse is 38 and he's [symptomatic], with dizziness and chest pain.
-      - inNotes: Admitted for transfusion for [symptomatic] anaemia; breathless on minimal effort.
+      - inNotes: Admitted with [symptomatic] anaemia, breathless on minimal effort; for transfusion today.
       - toColleague: We only operate on gallstones if they become [symptomatic].
     translations: { es: sintomático, pt: sintomático, fr: symptomatique, de: symptomatisch, ru: симптомный, it: sintomatico, tr: semptomatik, pl: objawowy, hi: लक्षणयुक्त, ko: 증상이 있는, vi: có triệu chứng, id: bergejala, ar: مصحوب بأعراض }
     picture: scene symptomatic

@@ -246,7 +246,7 @@ terms:
     examples:
       - toColleague: He has cirrhosis and new confusion, probably [hepatic] encephalopathy.
       - inNotes: Dose reduced for [hepatic] impairment; bilirubin and ALT both raised.
-      - toColleague: Her liver ultrasound shows a simple [hepatic] cyst.
+      - toColleague: Her portal and [hepatic] veins are patent on Doppler.
     translations: { es: hepático, pt: hepático, fr: hépatique, de: hepatisch, ru: печёночный, it: epatico, tr: hepatik, pl: wątrobowy, hi: यकृत संबंधी, ko: 간의, vi: thuộc gan, id: hepatik, ar: كبدي }
     picture: scene hepatic
 

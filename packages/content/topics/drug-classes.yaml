@@ -438,8 +438,8 @@ terms:
     partOfSpeech: adjective
     definition: Describes an antibiotic that works against many different kinds of germ.
     examples:
-      - toColleague: Start [broad-spectrum] antibiotics until we know the organism.
-      - toPatient: This is a [broad-spectrum] medicine, so it kills lots of different bacteria.
+      - toColleague: Continue [broad-spectrum] antibiotics until we know the organism.
+      - toPatient: A [broad-spectrum] antibiotic kills many good gut bacteria too, so you may get diarrhoea.
       - inNotes: Cultures back; [broad-spectrum] cover narrowed to amoxicillin alone.
     translations: { es: de amplio espectro, pt: de amplo espectro, fr: à large spectre, de: mit breitem Wirkspektrum, ru: широкого спектра действия, it: ad ampio spettro, tr: geniş spektrumlu, pl: o szerokim spektrum, hi: व्यापक प्रभाव वाला, ko: 광범위한, vi: phổ rộng, id: berspektrum luas, ar: واسع الطيف }
     picture: scene broad-spectrum

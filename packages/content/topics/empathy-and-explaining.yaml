@@ -245,7 +245,7 @@ terms:
     partOfSpeech: phrase
     definition: Said of news or information that is too much to understand all at once.
     examples:
-      - toPatient: All this information is [a lot to take in].
+      - toPatient: I know I've given you [a lot to take in].
       - fromPatient: Diabetes, injections, a new diet; it's [a lot to take in] in one morning.
       - toColleague: Yesterday's diagnosis was [a lot to take in], so expect her to ask everything again.
     translations: { es: mucho que asimilar, pt: muita coisa para assimilar, fr: beaucoup à assimiler, de: viel auf einmal, ru: трудно сразу всё осмыслить, it: tanto da assimilare, tr: bir anda sindirmesi zor, pl: dużo jak na jeden raz, hi: एक साथ समझने के लिए बहुत कुछ, ko: 한꺼번에 받아들이기 벅찬 일, vi: quá nhiều điều để tiếp nhận, id: banyak yang harus dicerna, ar: أمور كثيرة يصعب استيعابها }

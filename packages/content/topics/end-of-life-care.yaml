@@ -29,7 +29,7 @@ terms:
     examples:
       - toColleague: Don't start compressions; she has a valid [do not resuscitate] order.
       - toPatient: A [do not resuscitate] decision only covers CPR, so all your other treatment carries on.
-      - fromPatient: Does [do not resuscitate] mean no chest compressions?
+      - fromPatient: Mum keeps her [do not resuscitate] form on the fridge.
     translations: { es: no reanimar, pt: não reanimar, fr: ne pas réanimer, de: keine Wiederbelebung, ru: не реанимировать, it: non rianimare, tr: canlandırma uygulanmayacak, pl: nie reanimować, hi: सीपीआर न देने का निर्देश, ko: 심폐소생술 금지, vi: không hồi sức tim phổi, id: jangan diresusitasi, ar: عدم الإنعاش }
     picture: scene do-not-resuscitate background=purple
 

@@ -118,7 +118,7 @@ terms:
     synonymIds: [common-cold]
     examples:
       - inNotes: "Runny nose, sore throat, chest clear: viral [upper respiratory tract infection]."
-      - toColleague: Colds are the commonest [upper respiratory tract infections].
+      - toColleague: A viral [upper respiratory tract infection] triggered his asthma.
       - toPatient: It's an [upper respiratory tract infection], so it's in her nose and throat, not her lungs.
     translations: { es: infección de las vías respiratorias altas, pt: infecção das vias aéreas superiores, fr: infection des voies respiratoires supérieures, de: Infekt der oberen Atemwege, ru: инфекция верхних дыхательных путей, it: infezione delle alte vie respiratorie, tr: üst solunum yolu enfeksiyonu, pl: infekcja górnych dróg oddechowych, hi: ऊपरी श्वसन मार्ग का संक्रमण, ko: 상기도 감염, vi: nhiễm trùng đường hô hấp trên, id: infeksi saluran pernapasan atas, ar: عدوى الجهاز التنفسي العلوي }
     picture: scene upper-respiratory-tract-infection
@@ -184,7 +184,7 @@ terms:
     examples:
       - fromPatient: I've got [double vision]; I can see two of you.
       - toPatient: Does covering one eye stop the [double vision]?
-      - inNotes: Myasthenia worsening; reports [double vision] by evening and sees two television sets.
+      - inNotes: Myasthenia worsening; ptosis and [double vision] by evening, with images side by side.
     translations: { es: visión doble, pt: visão dupla, fr: vision double, de: Doppelbilder, ru: двоение в глазах, it: visione doppia, tr: çift görme, pl: podwójne widzenie, hi: दो-दो दिखना, ko: 복시, vi: nhìn đôi, id: penglihatan ganda, ar: ازدواج الرؤية }
     picture: scene double-vision background=green
 
@@ -363,7 +363,7 @@ terms:
     examples:
       - inNotes: Horizontal [diplopia] on looking left, with the two images side by side.
       - toColleague: His [diplopia] disappears when he covers either eye.
-      - toColleague: She sees two of my finger on upgaze; [diplopia] could mean an orbital fracture.
+      - toColleague: Since the punch, she's had vertical [diplopia] on upgaze, so I suspect a blowout fracture.
     translations: { es: diplopía, pt: diplopia, fr: diplopie, de: Diplopie, ru: диплопия, it: diplopia, tr: diplopi, pl: diplopia, hi: द्विदृष्टि, ko: 복시, vi: song thị, id: diplopia, ar: شفع }
     picture: scene diplopia
 

@@ -235,7 +235,7 @@ terms:
       - toPatient: Do you wake up [thirsty] and need a drink?
       - toColleague: Mr Abara is nil by mouth but so [thirsty] that he's begging for a sip.
     translations: { es: sediento, pt: com sede, fr: assoiffé, de: durstig, ru: испытывающий жажду, it: assetato, tr: susamış, pl: spragniony, hi: प्यासा, ko: 목마른, vi: khát nước, id: haus, ar: عطشان }
-    picture: think patient(face=tired,hand=throat,beard=none) drinking-straw
+    picture: scene thirsty background=amber
 
   - id: sweat
     term: sweat

@@ -128,7 +128,7 @@ terms:
     definition: Already sent or requested, with the answer still to come.
     synonymIds: [outstanding]
     examples:
-      - inNotes: Started on broad-spectrum antibiotics [pending] blood culture results.
+      - inNotes: Blood cultures sent before antibiotics were started; results [pending].
       - toColleague: Her second troponin is still [pending] in the lab.
       - toPatient: You've had the scan, but the report is [pending], so I can't tell you yet.
     translations: { es: pendiente de resultado, pt: aguardando resultado, fr: en attente, de: ausstehend, ru: в работе, it: in corso, tr: sonucu beklenen, pl: w toku, hi: लंबित, ko: 결과 대기 중인, vi: đang chờ kết quả, id: menunggu hasil, ar: قيد الانتظار }
@@ -231,7 +231,7 @@ terms:
     definition: To arrange something or solve a practical problem; informal and mainly UK.
     examples:
       - toPatient: Don't worry, we'll [sort out] transport to get you home.
-      - toColleague: Her tablets were in a muddle, and it took the pharmacist an hour to [sort out].
+      - toColleague: It took the pharmacist an hour to [sort out] the muddle with her tablets.
       - fromPatient: I can't be admitted until I've [sorted out] someone to feed the dog.
     translations: { es: solucionar, pt: resolver, fr: régler, de: regeln, ru: уладить, it: sistemare, tr: halletmek, pl: załatwić, hi: निपटाना, ko: 해결하다, vi: thu xếp, id: membereskan, ar: يدبّر }
     picture: scene sort-out

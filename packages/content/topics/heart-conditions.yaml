@@ -266,7 +266,7 @@ terms:
     definition: The group name for emergencies in which blood flow to the heart muscle suddenly falls.
     variants: [abbreviation: ACS]
     examples:
-      - toPatient: We suspect [acute coronary syndrome], which means either a heart attack or a near miss.
+      - toPatient: We suspect [acute coronary syndrome], which means a heart attack or the threat of one.
       - inNotes: Chest pain at rest with ECG changes; treating as [acute coronary syndrome] pending troponin.
       - toColleague: The [acute coronary syndrome] protocol also covers unstable angina.
     translations: { es: síndrome coronario agudo, pt: síndrome coronariana aguda, fr: syndrome coronarien aigu, de: akutes Koronarsyndrom, ru: острый коронарный синдром, it: sindrome coronarica acuta, tr: akut koroner sendrom, pl: ostry zespół wieńcowy, hi: एक्यूट कोरोनरी सिंड्रोम, ko: 급성 관상 동맥 증후군, vi: hội chứng vành cấp, id: sindrom koroner akut, ar: متلازمة الشريان التاجي الحادة }
@@ -296,7 +296,7 @@ terms:
     synonymIds: [myocardial-infarction, heart-attack]
     examples:
       - toColleague: Rising troponin without ST elevation makes this an [NSTEMI].
-      - inNotes: Infarct confirmed by troponin, with ST depression only; diagnosis [NSTEMI], inpatient angiogram planned.
+      - inNotes: Lateral ST depression and raised troponin; treated as [NSTEMI], inpatient angiogram planned.
       - toPatient: You've had an [NSTEMI], a heart attack where the artery is usually only partly blocked.
     translations: { es: infarto sin elevación del ST, pt: infarto sem supradesnivelamento do ST, fr: infarctus sans sus-décalage du ST, de: Nicht-ST-Hebungsinfarkt, ru: инфаркт миокарда без подъёма сегмента ST, it: infarto senza sopraslivellamento del tratto ST, tr: ST yükselmesiz miyokard enfarktüsü, pl: zawał bez uniesienia odcinka ST, hi: बिना एसटी उत्थान वाला हृदयाघात, ko: ST분절 비상승 심근경색, vi: nhồi máu cơ tim không ST chênh lên, id: infark miokard tanpa elevasi ST, ar: احتشاء عضلة القلب دون ارتفاع المقطع ST }
     picture: scene nstemi
@@ -404,7 +404,7 @@ terms:
       - inNotes: Admitted with acute [decompensated] heart failure after running out of diuretics.
       - toColleague: His cirrhosis is now [decompensated], with ascites and jaundice.
       - toColleague: Her heart coped for years, but now she's [decompensated] and overloaded with fluid.
-    translations: { es: descompensado, pt: descompensado, fr: décompensé, de: dekompensiert, ru: декомпенсированный, it: scompensato, tr: dekompanse, pl: zdekompensowany, hi: अक्षतिपूरित, ko: 비대상성의, vi: mất bù, id: dekompensata, ar: لا معاوض }
+    translations: { es: descompensado, pt: descompensado, fr: décompensé, de: dekompensiert, ru: декомпенсированный, it: scompensato, tr: dekompanse, pl: zdekompensowany, hi: डीकम्पेन्सेटेड, ko: 비대상성의, vi: mất bù, id: dekompensata, ar: لا معاوض }
     picture: balance heart(tint=pale) fluid-drop(count=6) heavier=right
 
   - id: atherosclerosis

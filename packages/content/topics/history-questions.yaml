@@ -54,7 +54,7 @@ terms:
     examples:
       - toPatient: "[How long have you had] this cough, a few days or several weeks?"
       - toPatient: Roughly [how long have you had] diabetes?
-      - toPatient: "[How long have you had] this mole, or were you born with it?"
+      - toPatient: "[How long have you had] this mole, and has it changed in that time?"
     translations: { es: desde cuándo tiene, pt: há quanto tempo você tem, fr: depuis quand avez-vous, de: seit wann haben Sie, ru: как давно у вас, it: da quanto tempo ha, tr: ne zamandır var, pl: od jak dawna występuje, hi: आपको यह कब से है, ko: 언제부터 그러셨어요, vi: anh chị bị bao lâu rồi, id: sudah berapa lama Anda mengalami, ar: منذ متى تعاني من }
     picture: scene how-long-have-you-had
 
