@@ -174,7 +174,7 @@ terms:
     definition: A single amount of fluid or medicine given quickly, all in one go.
     examples:
       - toColleague: Her pressure is low, so give a rapid fluid [bolus] over ten minutes.
-      - toColleague: Is this drug a [bolus] injection or a slow infusion?
+      - toColleague: Is it given as a [bolus] or an infusion?
       - toPatient: Each time you press the button, the pump gives you one small [bolus] of painkiller.
     translations: { es: bolo, pt: bólus, fr: bolus, de: Bolus, ru: болюс, it: bolo, tr: bolus, pl: bolus, hi: बोलस, ko: 일시 주입, vi: liều tiêm truyền nhanh, id: bolus, ar: دفعة وريدية }
     picture: scene bolus background=purple
@@ -517,7 +517,7 @@ terms:
     definition: The hollow channel inside a tube; one line may have several.
     layTerm: channel
     examples:
-      - toColleague: Run these two drugs through separate [lumens] of the same line.
+      - toColleague: These two drugs are incompatible, so run them through separate [lumens] of her PICC.
       - toColleague: One [lumen] of his central line is blocked.
       - inNotes: Blood cultures taken from all three [lumens] of the neck line.
     translations: { es: luz del catéter, pt: lúmen, fr: lumière du cathéter, de: Katheterlumen, ru: просвет, it: lume, tr: lümen, pl: światło cewnika, hi: ल्यूमेन, ko: 내강, vi: nòng ống thông, id: lumen, ar: لمعة }

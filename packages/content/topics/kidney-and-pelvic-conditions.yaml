@@ -377,7 +377,7 @@ terms:
     wordParts: [-itis]
     examples:
       - inNotes: Febrile with perineal pain; gland boggy and very tender rectally, indicating acute [prostatitis].
-      - toPatient: That painful, infected gland means you have [prostatitis].
+      - toPatient: Your prostate is very tender, which suggests [prostatitis].
       - fromPatient: My chronic [prostatitis] gives me an ache behind my testicles, and ejaculating hurts.
     translations: { es: prostatitis, pt: prostatite, fr: prostatite, de: Prostatitis, ru: простатит, it: prostatite, tr: prostatit, pl: zapalenie prostaty, hi: प्रोस्टेट की सूजन, ko: 전립선염, vi: viêm tuyến tiền liệt, id: radang prostat, ar: التهاب البروستاتا }
     picture: prostate+inflamed@gland

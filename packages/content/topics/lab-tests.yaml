@@ -40,7 +40,7 @@ terms:
     examples:
       - toPatient: Your swab was [positive], so you do have flu.
       - fromPatient: I got two lines on the pregnancy test; does that mean it's [positive]?
-      - inNotes: Urine [positive] for nitrites and blood; antibiotics started.
+      - inNotes: Dysuria for two days; urine [positive] for nitrites, so antibiotics started.
     translations: { es: positivo, pt: positivo, fr: positif, de: positiv, ru: положительный, it: positivo, tr: pozitif, pl: dodatni, hi: पॉज़िटिव, ko: 양성, vi: dương tính, id: positif, ar: إيجابي }
     picture: scene positive
 
@@ -51,7 +51,7 @@ terms:
     definition: Describes a test that has not found the thing it was looking for.
     variants: [abbreviation: neg]
     examples:
-      - toPatient: Your HIV test was [negative], so you don't have the virus.
+      - toPatient: I'm pleased to say your repeat HIV test was also [negative].
       - toColleague: She can leave isolation after two [negative] swabs.
       - inNotes: Blood cultures [negative], with no growth at five days.
     translations: { es: negativo, pt: negativo, fr: négatif, de: negativ, ru: отрицательный, it: negativo, tr: negatif, pl: ujemny, hi: नेगेटिव, ko: 음성, vi: âm tính, id: negatif, ar: سلبي }
@@ -449,7 +449,7 @@ terms:
     variants: [abbreviation: UCx]
     examples:
       - inNotes: Catheter sample sent for [urine culture]; no growth at 48 hours.
-      - toColleague: Did her nephrostomy [urine culture] grow anything?
+      - toColleague: Has the [urine culture] from her nephrostomy grown anything?
       - toPatient: The [urine culture] takes two days and tells us which germ is in your bladder.
     translations: { es: urocultivo, pt: urocultura, fr: examen cytobactériologique des urines, de: Urinkultur, ru: посев мочи, it: urinocoltura, tr: idrar kültürü, pl: posiew moczu, hi: यूरिन कल्चर, ko: 소변 배양 검사, vi: cấy nước tiểu, id: kultur urine, ar: مزرعة البول }
     picture: scene urine-culture
@@ -623,7 +623,7 @@ terms:
     examples:
       - inNotes: "[Lipid profile] shows high LDL and triglycerides, with low HDL."
       - toColleague: What were the triglycerides on his [lipid profile]?
-      - toPatient: Your [lipid profile] tells us how much of each fat is in your blood.
+      - toPatient: You don't need to fast for the [lipid profile], as breakfast barely changes your cholesterol.
     translations: { es: perfil lipídico, pt: perfil lipídico, fr: bilan lipidique, de: Lipidprofil, ru: липидограмма, it: profilo lipidico, tr: lipid profili, pl: lipidogram, hi: लिपिड प्रोफ़ाइल, ko: 지질 검사, vi: xét nghiệm mỡ máu, id: profil lipid, ar: تحليل دهون الدم }
     picture: scene lipid-profile background=purple
 
@@ -634,7 +634,7 @@ terms:
     definition: A protein measured in the blood to show how much iron the body has stored.
     layTerm: your iron stores
     examples:
-      - toPatient: Your low [ferritin] means your iron stores are empty.
+      - toPatient: Your [ferritin] shows that your iron stores are low.
       - inNotes: Heavy periods with microcytic anaemia; [ferritin] 6, so oral iron started.
       - toColleague: Inflammation pushes [ferritin] up, so he could still be short of iron.
     translations: { es: ferritina, pt: ferritina, fr: ferritine, de: Ferritin, ru: ферритин, it: ferritina, tr: ferritin, pl: ferrytyna, hi: फ़ेरिटिन, ko: 페리틴, vi: ferritin, id: feritin, ar: فيريتين }
@@ -756,7 +756,7 @@ terms:
     examples:
       - inNotes: New temporal headache with [ESR] of 96 millimetres per hour.
       - toColleague: Her polymyalgia has sent her [ESR] above ninety.
-      - toPatient: The [ESR] shows inflammation by timing how quickly your red cells settle.
+      - toPatient: Your [ESR] shows that the inflammation is settling, so we can reduce the steroids.
     translations: { es: velocidad de sedimentación globular, pt: velocidade de hemossedimentação, fr: vitesse de sédimentation, de: Blutsenkungsgeschwindigkeit, ru: скорость оседания эритроцитов, it: velocità di eritrosedimentazione, tr: eritrosit sedimantasyon hızı, pl: odczyn Biernackiego, hi: लाल रक्त कोशिका अवसादन दर, ko: 적혈구 침강 속도, vi: tốc độ máu lắng, id: laju endap darah, ar: سرعة ترسب الكريات الحمر }
     picture: scene esr
 
@@ -781,7 +781,7 @@ terms:
     definition: An enzyme that breaks down fat, measured to look for an inflamed pancreas.
     examples:
       - toColleague: A [lipase] over three times normal suggests pancreatitis.
-      - inNotes: Epigastric pain radiating to the back; pancreatic enzymes raised, both amylase and [lipase].
+      - inNotes: Epigastric pain radiating to the back; amylase borderline but [lipase] markedly raised.
       - toPatient: Your pancreas is irritated and is leaking a fat-digesting enzyme called [lipase].
     translations: { es: lipasa, pt: lipase, fr: lipase, de: Lipase, ru: липаза, it: lipasi, tr: lipaz, pl: lipaza, hi: लाइपेज़, ko: 리파아제, vi: lipase, id: lipase, ar: ليباز }
     picture: scene lipase background=blue

@@ -268,7 +268,7 @@ terms:
     examples:
       - toPatient: You'll feel a burning stretch during [crowning], when the widest part of the head comes through.
       - toColleague: At [crowning], the head no longer slips back.
-      - inNotes: Head [crowning] at 03:10 and born slowly with the next contraction.
+      - inNotes: "[Crowning] at 03:10; perineum supported and head born slowly with the next contraction."
     translations: { es: coronación, pt: coroamento, fr: apparition de la tête à la vulve, de: Durchschneiden des Kopfes, ru: прорезывание головки, it: coronamento della testa, tr: taçlanma, pl: wyrzynanie się główki, hi: शिशु का सिर दिखना, ko: 발로, vi: đầu thai lộ ở âm hộ, id: kepala bayi tampak di vulva, ar: بروز رأس الجنين }
     picture: scene crowning background=green
 

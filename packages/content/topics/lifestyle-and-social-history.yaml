@@ -166,7 +166,7 @@ terms:
     layTerm: stopping smoking
     examples:
       - inNotes: "[Smoking cessation] advice given; keen to try nicotine patches."
-      - toPatient: Our [smoking cessation] nurse can help you quit cigarettes.
+      - toPatient: Our [smoking cessation] nurse can help you quit.
       - toColleague: He's still on twenty a day, so I've referred him to the [smoking cessation] service.
     translations: { es: deshabituación tabáquica, pt: cessação do tabagismo, fr: sevrage tabagique, de: Raucherentwöhnung, ru: отказ от курения, it: cessazione del fumo, tr: sigarayı bırakma, pl: zaprzestanie palenia, hi: धूम्रपान छोड़ना, ko: 금연, vi: cai thuốc lá, id: penghentian merokok, ar: الإقلاع عن التدخين }
     picture: talk nurse(hand=explain) patient(face=happy,hand=thumbs-up) cigarette+prohibited nicotine-gum
@@ -216,7 +216,7 @@ terms:
     partOfSpeech: verb
     definition: To breathe in the mist from an electronic cigarette.
     examples:
-      - toPatient: Which flavour do you use when you [vape]?
+      - toPatient: What strength of e-liquid do you [vape]?
       - fromPatient: I've swapped cigarettes for [vaping], so now I carry a charger instead of a lighter.
       - inNotes: Aged 15; [vapes] daily with a refillable nicotine device but has never smoked.
     translations: { es: vapear, pt: usar cigarro eletrônico, fr: vapoter, de: dampfen, ru: курить вейп, it: svapare, tr: elektronik sigara içmek, pl: palić e-papierosy, hi: ई-सिगरेट पीना, ko: 전자 담배를 피우다, vi: hút thuốc lá điện tử, id: mengisap rokok elektrik, ar: يدخن السيجارة الإلكترونية }

@@ -491,8 +491,8 @@ terms:
     layTerm: vaginal tablet
     examples:
       - toPatient: Use the applicator to push the thrush [pessary] high into your vagina at bedtime.
-      - inNotes: Prostaglandin [pessary] removed from vagina by its tape at 08:30; now contracting regularly.
-      - fromPatient: My vaginal [pessary] fell out before it dissolved.
+      - inNotes: Prostaglandin [pessary] inserted into the posterior fornix at 08:30 to induce labour.
+      - fromPatient: Can I put the [pessary] in during my period?
     translations: { es: óvulo vaginal, pt: óvulo vaginal, fr: ovule vaginal, de: Vaginalzäpfchen, ru: вагинальная свеча, it: ovulo vaginale, tr: vajinal ovül, pl: globulka dopochwowa, hi: योनि में रखने की गोली, ko: 질정, vi: viên đặt âm đạo, id: ovula vagina, ar: تحميلة مهبلية }
     picture: pessary uterus
 

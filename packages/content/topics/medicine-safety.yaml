@@ -234,7 +234,7 @@ terms:
     examples:
       - toColleague: Every specialist has added another tablet, and the resulting [polypharmacy] may be causing her falls.
       - inNotes: Reviewed by pharmacist for [polypharmacy]; list cut from thirteen drugs to eight.
-      - toColleague: With twelve regular drugs, her [polypharmacy] needs reviewing.
+      - toColleague: Fourteen regular medicines is serious [polypharmacy] at her age.
     translations: { es: polifarmacia, pt: polifarmácia, fr: polymédication, de: Multimedikation, ru: полипрагмазия, it: politerapia, tr: çoklu ilaç kullanımı, pl: wielolekowość, hi: एक साथ कई दवाओं का सेवन, ko: 다약제 복용, vi: dùng nhiều thuốc cùng lúc, id: polifarmasi, ar: تعدد الأدوية }
     picture: scene polypharmacy background=green
 

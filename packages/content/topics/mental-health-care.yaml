@@ -178,7 +178,7 @@ terms:
     definition: A state, with many possible causes, in which a person cannot tell what is real.
     wordParts: [psych-, -osis]
     examples:
-      - fromPatient: During my [psychosis], I completely lost touch with reality.
+      - fromPatient: During my [psychosis], voices told me I was being poisoned.
       - inNotes: Hallucinations and delusions after amphetamine use; drug-induced [psychosis] resolved within a week.
       - toColleague: She gave birth last week and believes the baby's possessed, so it's probably postpartum [psychosis].
     translations: { es: psicosis, pt: psicose, fr: psychose, de: Psychose, ru: психоз, it: psicosi, tr: psikoz, pl: psychoza, hi: मनोविकृति, ko: 정신증, vi: loạn thần, id: psikosis, ar: ذهان }

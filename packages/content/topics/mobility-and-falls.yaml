@@ -245,7 +245,7 @@ terms:
     partOfSpeech: verb
     definition: To catch your foot on something, so that you fall or nearly fall.
     examples:
-      - fromPatient: The cat [tripped] me up and I landed on my wrist.
+      - fromPatient: My slipper snagged on the rug, and I [tripped] and fell on my wrist.
       - toPatient: That trailing oxygen tubing could [trip] you up.
       - inNotes: Caught toe on kerb and [tripped]; no dizziness or palpitations beforehand.
     translations: { es: tropezar, pt: tropeçar, fr: trébucher, de: stolpern, ru: споткнуться, it: inciampare, tr: ayağı takılmak, pl: potknąć się, hi: ठोकर खाना, ko: 걸려 넘어지다, vi: vấp, id: tersandung, ar: يتعثر }
@@ -258,7 +258,7 @@ terms:
     definition: To have your foot slide by accident on a wet or smooth surface.
     examples:
       - fromPatient: My foot [slipped] on a patch of ice.
-      - toPatient: The floor's just been mopped, so your feet could [slip] from under you.
+      - toPatient: The floor's just been mopped, so mind you don't [slip] on the wet patch.
       - inNotes: Bruised coccyx after [slipping] on soapy tiles while getting out of the shower.
     translations: { es: resbalar, pt: escorregar, fr: glisser, de: ausrutschen, ru: поскользнуться, it: scivolare, tr: kaymak, pl: poślizgnąć się, hi: फिसलना, ko: 미끄러지다, vi: trượt chân, id: terpeleset, ar: ينزلق }
     picture: scene slip
@@ -360,7 +360,7 @@ terms:
     examples:
       - toColleague: Good [manual handling] technique protects your back.
       - toColleague: You can't use the hoist until you've done your [manual handling] training.
-      - inNotes: Staff back injury while lifting a patient; reported to the [manual handling] adviser.
+      - inNotes: "[Manual handling] assessment updated; needs two staff and a slide sheet for all turns."
     translations: { es: movilización manual de pacientes, pt: movimentação manual de pacientes, fr: manutention des patients, de: Heben und Bewegen von Patienten, ru: ручное перемещение пациентов, it: movimentazione manuale dei pazienti, tr: elle taşıma, pl: ręczne przemieszczanie pacjentów, hi: मरीज़ों को सुरक्षित उठाना-खिसकाना, ko: 환자 이동 기법, vi: nâng chuyển người bệnh bằng tay, id: pemindahan pasien secara manual, ar: المناولة اليدوية }
     picture: scene manual-handling
 

@@ -408,7 +408,7 @@ terms:
     layTerm: it's on the tip of my tongue
     examples:
       - inNotes: Mild [word-finding difficulty]; called a watch "the time thing".
-      - toColleague: Her [word-finding difficulty] is worst with names and nouns.
+      - toColleague: Her [word-finding difficulty] was obvious on the naming test.
       - toColleague: Her pronunciation is clear, but she has [word-finding difficulty] and keeps saying "thingy".
     translations: { es: dificultad para encontrar palabras, pt: dificuldade para encontrar palavras, fr: manque du mot, de: Wortfindungsstörung, ru: трудности с подбором слов, it: difficoltà a trovare le parole, tr: kelime bulma güçlüğü, pl: trudności w doborze słów, hi: सही शब्द याद न आना, ko: 단어 찾기 어려움, vi: khó tìm từ, id: kesulitan menemukan kata, ar: صعوبة إيجاد الكلمات }
     picture: scene word-finding-difficulty
@@ -515,7 +515,7 @@ terms:
     synonymIds: [floppy]
     examples:
       - inNotes: Left arm [flaccid], with no tone; drops to the bed when released.
-      - toColleague: Support her [flaccid] arm; it has no muscle tone.
+      - toColleague: Could this ascending [flaccid] paralysis be Guillain-Barré syndrome?
       - toColleague: In spinal shock the legs are [flaccid] at first and only later become spastic.
     translations: { es: flácido, pt: flácido, fr: flasque, de: schlaff, ru: вялый, it: flaccido, tr: flask, pl: wiotki, hi: शिथिल, ko: 이완성의, vi: mềm nhão, id: flaksid, ar: رخو }
     picture: scene flaccid background=green

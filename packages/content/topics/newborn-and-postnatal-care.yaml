@@ -291,7 +291,7 @@ terms:
       - toColleague: Close the [incubator] portholes to keep her warm.
       - inNotes: Born at 26 weeks; nursed in a closed [incubator] with 80% humidity.
     translations: { es: incubadora, pt: incubadora, fr: couveuse, de: Inkubator, ru: кувез, it: incubatrice, tr: kuvöz, pl: inkubator, hi: इनक्यूबेटर, ko: 인큐베이터, vi: lồng ấp, id: inkubator, ar: حاضنة }
-    picture: scene incubator background=amber
+    picture: incubator(skin=medium) background=amber
 
   - id: phototherapy
     term: phototherapy
@@ -305,7 +305,7 @@ terms:
       - inNotes: Bilirubin now well below the treatment line; [phototherapy] stopped at 09:00.
       - toColleague: Make sure his eye shields stay on while he's under [phototherapy].
     translations: { es: fototerapia, pt: fototerapia, fr: photothérapie, de: Fototherapie, ru: фототерапия, it: fototerapia, tr: fototerapi, pl: fototerapia, hi: फ़ोटोथेरेपी, ko: 광선 치료, vi: chiếu đèn, id: fototerapi, ar: العلاج الضوئي }
-    picture: scene phototherapy background=purple
+    picture: phototherapy-unit(skin=light) background=green
 
   - id: premature
     term: premature

@@ -172,7 +172,7 @@ terms:
     partOfSpeech: phrase
     definition: A polite opening of a referral letter, showing gratitude before the appointment has happened.
     examples:
-      - inNotes: "[Thank you for seeing] this 45-year-old plumber last week, and for your helpful advice."
+      - inNotes: Dear Dr Shah, [thank you for seeing] this 45-year-old plumber and advising on his knee.
       - toColleague: "[Thank you for seeing] my patient so quickly."
       - inNotes: I know your clinic is full, so [thank you for seeing] Ms Tran urgently.
     translations: { es: gracias por atender a, pt: agradeço por avaliar, fr: merci de recevoir, de: vielen Dank für die Mitbeurteilung, ru: благодарю за консультацию пациента, it: grazie per voler visitare, tr: hastayı gördüğünüz için teşekkürler, pl: dziękuję za przyjęcie pacjenta, hi: मरीज़ को देखने के लिए धन्यवाद, ko: 진료해 주셔서 감사합니다, vi: cảm ơn đã nhận khám, id: terima kasih atas kesediaan memeriksa, ar: أشكركم على معاينة }

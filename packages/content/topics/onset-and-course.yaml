@@ -231,7 +231,7 @@ terms:
     synonymIds: [fluctuate]
     examples:
       - toPatient: Is the numbness always there, or does it [come and go]?
-      - fromPatient: The rash [comes and goes], but never stays long.
+      - fromPatient: The rash isn't there today; it [comes and goes].
       - toColleague: His groin lump [comes and goes], appearing when he stands and vanishing when he lies down.
     translations: { es: ir y venir, pt: ir e vir, fr: aller et venir, de: kommen und gehen, ru: "то появляться, то исчезать", it: andare e venire, tr: gelip gitmek, pl: pojawiać się i znikać, hi: आते-जाते रहना, ko: 생겼다 없어졌다 하다, vi: lúc bị lúc hết, id: datang dan pergi, ar: يأتي ويذهب }
     picture: scene come-and-go

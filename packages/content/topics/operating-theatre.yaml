@@ -106,7 +106,7 @@ terms:
     wordParts: [lapar-, -otomy]
     synonymIds: [open-surgery]
     examples:
-      - toColleague: Keyhole surgery failed, so we converted to a [laparotomy].
+      - toColleague: Bleeding forced us to convert to a [laparotomy].
       - toPatient: In a [laparotomy], we open your tummy with one long cut to find the problem.
       - inNotes: Long midline abdominal scar from exploratory [laparotomy] after a stabbing in 2016.
     translations: { es: laparotomía, pt: laparotomia, fr: laparotomie, de: Laparotomie, ru: лапаротомия, it: laparotomia, tr: laparotomi, pl: laparotomia, hi: पेट खोलकर ऑपरेशन, ko: 개복술, vi: mở bụng, id: laparotomi, ar: فتح البطن }

@@ -358,7 +358,7 @@ terms:
     examples:
       - inNotes: Tearful and [distressed] after hearing the diagnosis; specialist nurse sat with her.
       - toColleague: Leo gets so [distressed] by needles that he sobs as soon as he sees the tray.
-      - toPatient: Crying is normal; many people get [distressed] at first.
+      - fromPatient: Mum gets very [distressed] and cries when we leave.
     translations: { es: angustiado, pt: angustiado, fr: en détresse, de: verzweifelt, ru: страдающий, it: angosciato, tr: sıkıntılı, pl: roztrzęsiony, hi: व्याकुल, ko: 괴로워하는, vi: đau khổ, id: tertekan, ar: مكروب }
     picture: patient(face=cry,hand=both-head)+sweat
 
@@ -435,7 +435,7 @@ terms:
     definition: Exactly the same as last time, neither better nor worse.
     examples:
       - inNotes: Left arm weakness [unchanged] since admission; power remains 3/5.
-      - toColleague: Her chest X-ray is [unchanged], neither better nor worse.
+      - toColleague: Today's chest X-ray is [unchanged] from Monday's.
       - toPatient: The size of your aneurysm is [unchanged]; it's four centimetres, just like last year.
     translations: { es: sin cambios, pt: inalterado, fr: inchangé, de: unverändert, ru: без изменений, it: invariato, tr: değişmemiş, pl: bez zmian, hi: अपरिवर्तित, ko: 변화 없는, vi: không thay đổi, id: tidak berubah, ar: دون تغيير }
     picture: scene unchanged

@@ -66,7 +66,7 @@ terms:
     definition: Said when you cannot get enough air, especially after moving or exercise.
     synonymIds: [breathless, shortness-of-breath, dyspnoea]
     examples:
-      - fromPatient: I get so [out of breath] that I'm gasping.
+      - fromPatient: My inhaler helps when I get [out of breath].
       - toPatient: How far can you walk before you're puffing and [out of breath]?
       - toColleague: He's too [out of breath] to finish a sentence, and his sats are dropping.
     translations: { es: sin aliento, pt: sem fôlego, fr: essoufflé, de: außer Atem, ru: запыхавшийся, it: senza fiato, tr: nefes nefese, pl: zdyszany, hi: साँस फूलना, ko: 숨이 찬, vi: hụt hơi, id: ngos-ngosan, ar: مقطوع النفس }

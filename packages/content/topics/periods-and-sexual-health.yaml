@@ -275,7 +275,7 @@ terms:
     wordParts: [dys-, men-, -rrhoea]
     examples:
       - inNotes: Misses school every month because of [dysmenorrhoea]; cramps are worst on day one.
-      - toColleague: Mefenamic acid has eased the cramps of her [dysmenorrhoea].
+      - toColleague: Her [dysmenorrhoea] eases with a hot water bottle.
       - toColleague: Her flow is normal, but painkillers don't touch her [dysmenorrhoea], so consider endometriosis.
     translations: { es: dismenorrea, pt: dismenorreia, fr: dysménorrhée, de: Dysmenorrhö, ru: дисменорея, it: dismenorrea, tr: dismenore, pl: bolesne miesiączkowanie, hi: कष्टार्तव, ko: 월경통, vi: thống kinh, id: dismenore, ar: عسر الطمث }
     picture: scene dysmenorrhoea background=purple

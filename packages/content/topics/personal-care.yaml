@@ -287,7 +287,7 @@ terms:
     examples:
       - toPatient: Shall I [shave] that stubble off your chin?
       - fromPatient: I nicked my neck while [shaving], and it bled for an hour.
-      - toColleague: We [shaved] a patch of his chest with a razor so the electrodes would stick.
+      - toColleague: His chest was too hairy for the electrodes to stick, so we [shaved] it.
     translations: { es: afeitar, pt: barbear, fr: raser, de: rasieren, ru: брить, it: radere, tr: tıraş etmek, pl: golić, hi: हजामत करना, ko: 면도하다, vi: cạo râu, id: mencukur, ar: يحلق }
     picture: scene shave background=blue
 

@@ -152,7 +152,7 @@ terms:
     definition: Describes a medicine that by law cannot be sold without a doctor's or other prescriber's order.
     variants: [us: Rx only, abbreviation: POM]
     examples:
-      - toPatient: It's illegal to sell amoxicillin over the counter here, because it's [prescription-only].
+      - toPatient: I'm afraid I can't sell you amoxicillin, because it's [prescription-only] in this country.
       - fromPatient: Is it sold over the counter or is it [prescription-only]?
       - toPatient: You can buy the mild cream, but the strong one is [prescription-only], so see your GP.
     translations: { es: de venta con receta, pt: de venda sob prescrição, fr: uniquement sur ordonnance, de: verschreibungspflichtig, ru: рецептурный, it: con obbligo di ricetta, tr: reçeteye tabi, pl: tylko na receptę, hi: केवल पर्चे पर मिलने वाली, ko: 처방전이 필요한, vi: chỉ bán theo đơn, id: harus dengan resep dokter, ar: لا يُصرف إلا بوصفة }

@@ -228,7 +228,7 @@ terms:
     definition: To do with the lower back.
     layTerm: lower back
     examples:
-      - toPatient: This low backache is coming from your [lumbar] spine.
+      - toPatient: Your sciatica comes from a slipped [lumbar] disc.
       - fromPatient: A [lumbar] cushion behind my waist makes driving much more comfortable.
       - inNotes: Fifth [lumbar] vertebra has slipped forward on the sacrum.
     translations: { es: lumbar, pt: lombar, fr: lombaire, de: lumbal, ru: поясничный, it: lombare, tr: lomber, pl: lędźwiowy, hi: कमर का, ko: 요추의, vi: thuộc thắt lưng, id: lumbal, ar: قطني }

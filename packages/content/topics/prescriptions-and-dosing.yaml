@@ -298,7 +298,7 @@ terms:
     examples:
       - toPatient: I can't give you more paracetamol; you've already had the [maximum dose] for today.
       - inNotes: Already on the [maximum dose] of amlodipine, so cannot increase; second agent added.
-      - toPatient: We can't go any higher than the [maximum dose].
+      - toColleague: What's the [maximum dose] of lidocaine for her weight?
     translations: { es: dosis máxima, pt: dose máxima, fr: dose maximale, de: Höchstdosis, ru: максимальная доза, it: dose massima, tr: maksimum doz, pl: dawka maksymalna, hi: अधिकतम खुराक, ko: 최대 용량, vi: liều tối đa, id: dosis maksimum, ar: الجرعة القصوى }
     picture: scene maximum-dose
 

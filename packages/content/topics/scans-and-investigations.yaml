@@ -252,7 +252,7 @@ terms:
     synonymIds: [pathology]
     examples:
       - inNotes: Two polyps removed and sent in formalin for [histology].
-      - toColleague: We've sent the whole mole for [histology].
+      - toColleague: The [histology] shows clear margins around the melanoma.
       - toPatient: Your gallbladder has gone to the lab, and the [histology] takes about two weeks.
     translations: { es: histología, pt: histologia, fr: histologie, de: Histologie, ru: гистология, it: esame istologico, tr: histoloji, pl: badanie histopatologiczne, hi: ऊतक परीक्षण, ko: 조직학 검사, vi: mô bệnh học, id: histologi, ar: الفحص النسيجي }
     picture: microscope body-tissue
@@ -431,7 +431,7 @@ terms:
       - inNotes: "[Holter monitor] returned after 48 hours of wear; overnight pauses of four seconds recorded."
       - fromPatient: Of course, I had no palpitations at all while I was wearing the [Holter monitor].
     translations: { es: monitor Holter, pt: Holter, fr: holter ECG, de: Langzeit-EKG, ru: холтеровский монитор, it: Holter cardiaco, tr: ritim Holteri, pl: holter EKG, hi: होल्टर मॉनिटर, ko: 홀터 심전도, vi: máy Holter điện tim, id: monitor Holter, ar: جهاز هولتر }
-    picture: scene holter-monitor
+    picture: scene holter-monitor background=green
 
   - id: stress-test
     term: stress test

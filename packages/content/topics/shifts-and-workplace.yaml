@@ -242,7 +242,7 @@ terms:
     definition: A new employee's first days, spent learning how the workplace runs; in the UK, also called induction.
     examples:
       - toColleague: Ward [orientation] helps new staff find their way around.
-      - toColleague: New employees get a badge and a tour of the hospital at [orientation].
+      - toColleague: You'll get your badge and a hospital tour at [orientation] on your first morning.
       - toPatient: This is Leo; he's an experienced nurse, but he's new here and still on [orientation].
     translations: { es: periodo de acogida, pt: integração, fr: période d'intégration, de: Einarbeitung, ru: вводное обучение, it: periodo di inserimento, tr: oryantasyon, pl: wdrożenie do pracy, hi: शुरुआती परिचय प्रशिक्षण, ko: 신규 직원 교육, vi: đào tạo hội nhập, id: masa orientasi, ar: فترة التهيئة الوظيفية }
     picture: scene orientation background=amber

@@ -83,7 +83,7 @@ terms:
     variants: [abbreviation: HCA, us: certified nursing assistant, abbreviation: CNA]
     examples:
       - toPatient: I'm a [healthcare assistant], so I'll fetch your nurse.
-      - toColleague: Jo's worked here as a [healthcare assistant] for twenty years, doing washes, meals and observations.
+      - toColleague: Ask the [healthcare assistant] to start the washes and breakfasts while you do the drugs.
       - toColleague: I worked as a [healthcare assistant] while I waited for my nursing registration.
     translations: { es: auxiliar de enfermería, pt: auxiliar de enfermagem, fr: aide-soignant, de: Pflegehelfer, ru: младшая медсестра, it: operatore socio-sanitario, tr: hasta bakıcı, pl: opiekun medyczny, hi: नर्सिंग सहायक, ko: 간호조무사, vi: hộ lý, id: asisten perawat, ar: مساعد تمريض }
     picture: scene healthcare-assistant background=blue

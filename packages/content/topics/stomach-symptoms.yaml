@@ -124,7 +124,7 @@ terms:
     examples:
       - toPatient: Have you noticed any [loss of appetite], or do you still feel hungry?
       - inNotes: Marked [loss of appetite] since her husband died; no interest in meals.
-      - toColleague: His [loss of appetite] worries me; he's never hungry.
+      - toColleague: His [loss of appetite] is new; he's usually ravenous.
     translations: { es: pérdida de apetito, pt: perda de apetite, fr: perte d'appétit, de: Appetitlosigkeit, ru: потеря аппетита, it: inappetenza, tr: iştahsızlık, pl: utrata apetytu, hi: भूख न लगना, ko: 식욕 부진, vi: chán ăn, id: hilang nafsu makan, ar: فقدان الشهية }
     picture: scene loss-of-appetite
 

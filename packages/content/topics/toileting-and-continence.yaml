@@ -173,7 +173,7 @@ terms:
     definition: A container with a long neck that a man holds to empty his bladder in bed.
     variants: [us: urinal]
     examples:
-      - toPatient: Rest your penis inside the [urine bottle].
+      - toPatient: Can you hold the [urine bottle] in place, Mr Hill?
       - fromPatient: I had a wee in the [urine bottle], then knocked it off the table.
       - toColleague: The men in bay two each need an empty [urine bottle] within reach overnight.
     translations: { es: orinal de botella, pt: papagaio, fr: urinal, de: Urinflasche, ru: утка, it: pappagallo, tr: ördek, pl: kaczka, hi: पेशाब की बोतल, ko: 소변기, vi: bô tiểu nam, id: botol urinal, ar: مبولة }
@@ -298,7 +298,7 @@ terms:
     definition: A product spread on skin to keep urine and other wetness from damaging it.
     synonymIds: [cream]
     examples:
-      - toPatient: I'll rub in some [barrier cream] to prevent soreness.
+      - toPatient: I'll dab on some [barrier cream] to prevent soreness.
       - inNotes: Moisture damage to both buttocks; cleansed, dried and [barrier cream] applied.
       - toColleague: Spread the [barrier cream] thinly, or it'll clog the pad and stop it absorbing.
     translations: { es: crema barrera, pt: creme de barreira, fr: crème protectrice, de: Hautschutzcreme, ru: защитный крем, it: crema barriera, tr: bariyer krem, pl: krem barierowy, hi: त्वचा-रक्षक क्रीम, ko: 피부 보호 크림, vi: kem bảo vệ da, id: krim pelindung kulit, ar: كريم عازل }

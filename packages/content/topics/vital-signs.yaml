@@ -169,7 +169,7 @@ terms:
     wordParts: [hypo-, -tension]
     examples:
       - inNotes: Persistent [hypotension] at 78/44 despite two fluid boluses.
-      - toColleague: She has [hypotension] even lying flat, so we've stopped her blood pressure tablets.
+      - toColleague: Her [hypotension] persists even lying flat, so we've held her blood pressure tablets.
       - toPatient: An epidural can make your blood pressure fall, so we watch closely for [hypotension].
     translations: { es: hipotensión, pt: hipotensão, fr: hypotension artérielle, de: Hypotonie, ru: артериальная гипотензия, it: ipotensione, tr: hipotansiyon, pl: niedociśnienie tętnicze, hi: निम्न रक्तचाप, ko: 저혈압, vi: hạ huyết áp, id: hipotensi, ar: انخفاض ضغط الدم }
     picture: gauge patient(wear=cuff,face=dizzy,complexion=pale)+dizzy level=very-low text=80/50
@@ -291,7 +291,7 @@ terms:
     examples:
       - toColleague: Bed four is [tachycardic] at 130 beats per minute.
       - inNotes: Febrile and [tachycardic] on arrival, pulse 118; sepsis screen started.
-      - toColleague: She gets [tachycardic] after every nebuliser, but her heart soon slows again.
+      - toColleague: She gets [tachycardic] after every nebuliser, but her pulse soon settles.
     translations: { es: taquicárdico, pt: taquicárdico, fr: tachycarde, de: tachykard, ru: с тахикардией, it: tachicardico, tr: taşikardik, pl: z tachykardią, hi: तेज़ हृदय गति वाला, ko: 빈맥이 있는, vi: có nhịp tim nhanh, id: mengalami takikardia, ar: مصاب بتسرع القلب }
     picture: monitor inpatient(face=worried)+on(heart+shake)@chest text=135 colour=red trace=yes
 
@@ -369,7 +369,7 @@ terms:
     term: regular
     ipa: ˈrɛɡjələr
     partOfSpeech: adjective
-    definition: Coming at even gaps, like a healthy heartbeat.
+    definition: Having equal gaps between beats, like a healthy pulse.
     layTerm: steady
     examples:
       - toPatient: Your pulse is nice and [regular], like a clock.

@@ -129,8 +129,8 @@ terms:
     definition: Thick yellow or green liquid that forms where there is an infection.
     examples:
       - fromPatient: The boil burst, and thick yellow [pus] came out.
-      - toPatient: Ring us if you see thick green [pus].
-      - inNotes: Abscess incised and 20 mL of thick [pus] released.
+      - toPatient: Ring us if [pus] starts leaking between the stitches.
+      - inNotes: Abscess incised and 20 mL of frank [pus] drained.
     translations: { es: pus, pt: pus, fr: pus, de: Eiter, ru: гной, it: pus, tr: irin, pl: ropa, hi: मवाद, ko: 고름, vi: mủ, id: nanah, ar: قيح }
     picture: pus-drop
 
