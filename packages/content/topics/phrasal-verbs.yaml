@@ -116,7 +116,7 @@ terms:
     examples:
       - toPatient: Does the pain [ease off] a little when you rest?
       - fromPatient: The cramps have [eased off] a bit, but they haven't gone.
-      - toPatient: Morning sickness is worst at around nine weeks, and then it starts to [ease off].
+      - toPatient: Morning sickness usually starts to [ease off] after the first three months.
     translations: { es: aflojar, pt: aliviar, fr: s'apaiser, de: nachlassen, ru: ослабевать, it: alleviarsi, tr: hafiflemek, pl: zelżeć, hi: हल्का पड़ना, ko: 덜해지다, vi: đỡ dần, id: berkurang, ar: يخف }
     picture: scene ease-off
 
@@ -295,7 +295,7 @@ terms:
     synonymIds: [shake-off]
     examples:
       - toPatient: White cells help your body to [fight off] germs.
-      - fromPatient: Will her immune system [fight off] the virus without antibiotics?
+      - fromPatient: Will her immune system [fight off] the infection without antibiotics?
       - toPatient: Those glands are swollen because they're busy [fighting off] your throat infection.
     translations: { es: combatir, pt: combater, fr: combattre, de: abwehren, ru: побороть, it: combattere, tr: savaşıp yenmek, pl: zwalczyć, hi: लड़कर हराना, ko: 싸워 물리치다, vi: chống lại, id: melawan, ar: يقاوم }
     picture: scene fight-off background=amber

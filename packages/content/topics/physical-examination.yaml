@@ -148,7 +148,7 @@ terms:
     examples:
       - inNotes: First and second [heart sounds] normal, with no murmurs.
       - toColleague: Muffled [heart sounds] can mean fluid in the pericardium.
-      - toPatient: The lub and dub you hear are normal [heart sounds], made by the valves closing.
+      - toPatient: Lean forward and hold your breath, so I can hear your [heart sounds] more clearly.
     translations: { es: ruidos cardíacos, pt: bulhas cardíacas, fr: bruits du cœur, de: Herztöne, ru: тоны сердца, it: toni cardiaci, tr: kalp sesleri, pl: tony serca, hi: हृदय ध्वनियाँ, ko: 심음, vi: tiếng tim, id: bunyi jantung, ar: أصوات القلب }
     picture: scene heart-sounds background=green
 
@@ -612,7 +612,7 @@ terms:
     layTerm: looking well
     examples:
       - inNotes: "[Well-appearing] toddler, smiling and playing despite the fever."
-      - toColleague: She's [well-appearing] and chatting, so I think she can go home.
+      - toColleague: She's [well-appearing] and chatting, with normal vitals and no signs of distress.
       - toColleague: Even a [well-appearing] newborn with fever needs tests.
     translations: { es: con buen aspecto general, pt: em bom estado geral, fr: en bon état général, de: in gutem Allgemeinzustand, ru: в удовлетворительном состоянии, it: in buone condizioni generali, tr: genel durumu iyi, pl: w dobrym stanie ogólnym, hi: स्वस्थ दिखने वाला, ko: 전신 상태가 양호해 보이는, vi: tổng trạng tốt, id: tampak sehat, ar: يبدو بحالة جيدة }
     picture: think doctor(hand=write) patient(age=child,face=happy,hand=wave)+clean

@@ -84,7 +84,7 @@ terms:
     definition: On the inner side, nearer to the centre of the body.
     layTerm: on the inner side
     examples:
-      - toPatient: The [medial] ligament is on your inner knee.
+      - toPatient: You've sprained the [medial] ligament on your inner knee.
       - inNotes: Bunion on [medial] side of foot, at the base of the big toe.
       - toColleague: Her eye won't turn towards her nose, so the [medial] rectus is weak.
     translations: { es: medial, pt: medial, fr: médial, de: medial, ru: медиальный, it: mediale, tr: iç yan, pl: przyśrodkowy, hi: भीतरी ओर का, ko: 내측의, vi: phía trong, id: sisi dalam, ar: إنسي }
@@ -136,7 +136,7 @@ terms:
     definition: Lying flat on the front, with the face down.
     layTerm: on your tummy
     examples:
-      - toColleague: She'll be face down, [prone], for her back surgery.
+      - toColleague: We'll position her [prone] for the back surgery.
       - inNotes: Severe ARDS; turned [prone] for sixteen hours, with face and chest padded.
       - toPatient: Lying [prone], on your tummy, can help more oxygen reach the back of your lungs.
     translations: { es: en decúbito prono, pt: em decúbito ventral, fr: en décubitus ventral, de: in Bauchlage, ru: лёжа на животе, it: prono, tr: yüzüstü, pl: leżący na brzuchu, hi: पेट के बल लेटा, ko: 복와위의, vi: nằm sấp, id: tengkurap, ar: منبطح }
@@ -164,7 +164,7 @@ terms:
     examples:
       - toColleague: Position him [semi-recumbent], at 45 degrees.
       - inNotes: Ventilated patient nursed [semi-recumbent], with bed head raised 30 degrees to reduce aspiration.
-      - toColleague: She can't lie flat or sit straight, so examine her [semi-recumbent], halfway between.
+      - toColleague: She gets breathless lying flat, so examine her [semi-recumbent], propped on a few pillows.
     translations: { es: semiincorporado, pt: semissentado, fr: demi-assis, de: halbsitzend, ru: полулёжа, it: semiseduto, tr: yarı oturur, pl: w pozycji półleżącej, hi: अधलेटा, ko: 반좌위의, vi: nửa nằm nửa ngồi, id: setengah duduk, ar: شبه مستلقٍ }
     picture: scene semi-recumbent background=pink
 
@@ -202,7 +202,7 @@ terms:
     definition: Higher in the body than another part.
     layTerm: upper
     examples:
-      - toColleague: The [superior] vena cava drains the head and arms.
+      - toColleague: His swollen face suggests [superior] vena cava obstruction.
       - inNotes: Laceration high on forehead, 5 cm [superior] to the bridge of the nose.
       - toColleague: The adrenal sits on top, at the [superior] pole of the kidney.
     translations: { es: superior, pt: superior, fr: supérieur, de: oberer, ru: верхний, it: superiore, tr: üst, pl: górny, hi: ऊपरी, ko: 상부의, vi: phía trên, id: bagian atas, ar: علوي }
@@ -256,7 +256,7 @@ terms:
     examples:
       - toPatient: A [thoracic] surgeon will operate on your lung.
       - inNotes: Tender over the [thoracic] spine, between the shoulder blades.
-      - toColleague: Count the ribs, because each pair attaches to one of the twelve [thoracic] vertebrae.
+      - toColleague: She has crush fractures of two [thoracic] vertebrae, T7 and T8.
     translations: { es: torácico, pt: torácico, fr: thoracique, de: thorakal, ru: грудной, it: toracico, tr: torasik, pl: piersiowy, hi: वक्षीय, ko: 흉부의, vi: thuộc lồng ngực, id: torakal, ar: صدري }
     picture: scene thoracic background=purple
 
@@ -360,9 +360,9 @@ terms:
     layTerm: on the same side
     wordParts: [later-]
     examples:
-      - toColleague: The bleed's on the right, and the [ipsilateral] pupil, the right one, is dilated.
+      - toColleague: Call neurosurgery; the bleed's on the right, and now the [ipsilateral] pupil is dilated.
       - inNotes: Left breast cancer involving [ipsilateral] axillary nodes; right axilla clear.
-      - toColleague: Cerebellar lesions cause [ipsilateral] signs, on the same side.
+      - toColleague: Cerebellar signs are [ipsilateral] to the lesion.
     translations: { es: homolateral, pt: ipsilateral, fr: homolatéral, de: gleichseitig, ru: ипсилатеральный, it: omolaterale, tr: aynı taraftaki, pl: tożstronny, hi: उसी ओर का, ko: 동측의, vi: cùng bên, id: sisi yang sama, ar: في الجانب نفسه }
     picture: scene ipsilateral background=green
 
@@ -400,7 +400,7 @@ terms:
     layTerm: moving out to the side
     examples:
       - toColleague: To test shoulder [abduction], ask him to lift both arms out sideways like wings.
-      - inNotes: Finger [abduction] is weak; she cannot spread them apart.
+      - inNotes: Ulnar nerve injury with weak [abduction]; cannot spread fingers.
       - toPatient: This [abduction] pillow holds your legs apart, which protects your new hip.
     translations: { es: abducción, pt: abdução, fr: abduction, de: Abduktion, ru: отведение, it: abduzione, tr: abdüksiyon, pl: odwodzenie, hi: अपावर्तन, ko: 외전, vi: động tác dạng, id: abduksi, ar: تبعيد }
     picture: scene abduction background=purple

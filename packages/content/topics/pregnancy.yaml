@@ -363,7 +363,7 @@ terms:
     layTerm: practice contractions
     examples:
       - fromPatient: Is this real labour or just [Braxton Hicks]?
-      - toPatient: When your bump goes hard for a moment, that's [Braxton Hicks]; your womb is only practising.
+      - toPatient: Occasional painless tightenings are usually [Braxton Hicks], but ring us if they hurt or become regular.
       - inNotes: Irregular, painless tightenings that stopped with rest; cervix closed, so likely [Braxton Hicks].
     translations: { es: contracciones de Braxton Hicks, pt: contrações de treinamento, fr: contractions de Braxton-Hicks, de: Übungswehen, ru: тренировочные схватки, it: contrazioni di Braxton Hicks, tr: yalancı doğum sancıları, pl: skurcze Braxtona-Hicksa, hi: झूठी प्रसव पीड़ा, ko: 가진통, vi: cơn gò sinh lý, id: kontraksi palsu, ar: انقباضات براكستون هيكس }
     picture: scene braxton-hicks background=green

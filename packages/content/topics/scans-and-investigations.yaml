@@ -498,7 +498,7 @@ terms:
     examples:
       - toPatient: A [bone density scan] will show if you have osteoporosis.
       - inNotes: Hip T-score of minus 2.8 on her latest [bone density scan].
-      - toColleague: She's been on steroids for years and broke her wrist easily; request a [bone density scan].
+      - toColleague: She's on long-term steroids and has had a fragility fracture; request a [bone density scan].
     translations: { es: densitometría ósea, pt: densitometria óssea, fr: ostéodensitométrie, de: Knochendichtemessung, ru: денситометрия, it: densitometria ossea, tr: kemik yoğunluğu ölçümü, pl: densytometria, hi: हड्डियों के घनत्व की जाँच, ko: 골밀도 검사, vi: đo mật độ xương, id: tes kepadatan tulang, ar: فحص كثافة العظام }
     picture: scene bone-density-scan background=blue
 

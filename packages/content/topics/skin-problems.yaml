@@ -226,7 +226,7 @@ terms:
     examples:
       - toColleague: This septic baby's legs are cold and [mottled].
       - inNotes: Knees [mottled] in a lace-like pattern; capillary refill five seconds.
-      - toPatient: Near the end, her circulation will slow and her feet may look [mottled], like marble.
+      - toPatient: Near the end, her circulation will slow, and her feet may look purple and [mottled].
     translations: { es: moteado, pt: moteado, fr: marbré, de: marmoriert, ru: мраморный, it: marezzato, tr: alacalı, pl: marmurkowaty, hi: चितकबरा, ko: 피부가 얼룩덜룩 푸른, vi: nổi vân tím, id: berbercak seperti marmer, ar: مرقّش }
     picture: mottled-skin(skin=light)
 
@@ -250,8 +250,8 @@ terms:
     synonymIds: [peeling]
     examples:
       - fromPatient: My scalp's so [flaky] that my shoulders are covered in white bits.
-      - toColleague: His legs are dry and [flaky]; it was like snow when I removed his socks.
-      - toPatient: Dandruff is just itchy, [flaky] skin on your scalp.
+      - toColleague: His legs are dry and [flaky], with loose scales of skin; could you prescribe an emollient?
+      - toPatient: This dandruff shampoo should help your [flaky] scalp.
     translations: { es: escamoso, pt: descamativo, fr: squameux, de: schuppig, ru: шелушащийся, it: squamoso, tr: pul pul, pl: łuszczący się, hi: परतदार, ko: 각질이 일어난, vi: bong vảy, id: bersisik, ar: قشري }
     picture: flaky-skin(skin=dark)
 
@@ -299,7 +299,7 @@ terms:
     examples:
       - fromPatient: My sunburnt shoulders are [peeling] in long strips.
       - inNotes: Fingertips [peeling] two weeks after scarlet fever, with healthy new skin beneath.
-      - toColleague: She's just started lamotrigine, and her skin is blistered and [peeling] off in sheets.
+      - toColleague: Please come now; she recently started lamotrigine, and her skin is blistered and [peeling] in sheets.
     translations: { es: que se pela, pt: descascando, fr: qui pèle, de: sich schälend, ru: облезающий, it: che si spella, tr: soyulan, pl: złuszczający się płatami, hi: खाल उतरती हुई, ko: 껍질이 벗겨지는, vi: lột da, id: mengelupas, ar: متقشر }
     picture: peeling-skin(skin=medium)
 
@@ -411,7 +411,7 @@ terms:
     examples:
       - inNotes: Honey-coloured crusts around nose and mouth, typical of [impetigo].
       - fromPatient: Nursery sent her home with golden scabs on her chin; they think it's [impetigo].
-      - toPatient: These golden, crusted sores look like [impetigo].
+      - toPatient: Don't touch the crusts, because [impetigo] spreads easily.
     translations: { es: impétigo, pt: impetigo, fr: impétigo, de: Borkenflechte, ru: импетиго, it: impetigine, tr: impetigo, pl: liszajec zakaźny, hi: इम्पेटिगो, ko: 농가진, vi: chốc lở, id: impetigo, ar: القوباء }
     picture: scene impetigo background=blue
 
@@ -461,7 +461,7 @@ terms:
     layTerm: swollen lips and face
     wordParts: [angio-]
     examples:
-      - toColleague: Her lips and tongue are swelling; it looks like [angioedema].
+      - toColleague: Call the anaesthetist; her [angioedema] has spread to the tongue.
       - inNotes: "ACE inhibitors contraindicated: previous [angioedema] needing intubation."
       - toPatient: Hives are on the surface, but [angioedema] is deeper and puffs up your eyelids.
     translations: { es: angioedema, pt: angioedema, fr: angio-œdème, de: Angioödem, ru: ангионевротический отёк, it: angioedema, tr: anjiyoödem, pl: obrzęk naczynioruchowy, hi: एंजियोएडिमा, ko: 혈관부종, vi: phù mạch, id: angioedema, ar: وذمة وعائية }

@@ -96,7 +96,7 @@ terms:
     layTerm: sister
     examples:
       - toColleague: The [charge nurse] decides who takes which patients on this shift.
-      - toColleague: Today's [charge nurse] will allocate the ward staff's breaks.
+      - toColleague: He's been promoted from staff nurse to [charge nurse].
       - fromPatient: Who's running this ward tonight? I'd like to speak to the [charge nurse].
     translations: { es: enfermera responsable de turno, pt: enfermeiro responsável pelo plantão, fr: infirmier responsable d'unité, de: Schichtleitung, ru: старшая медсестра, it: caposala, tr: sorumlu hemşire, pl: pielęgniarka oddziałowa, hi: प्रभारी नर्स, ko: 책임 간호사, vi: điều dưỡng trưởng ca, id: perawat penanggung jawab, ar: الممرض المسؤول }
     picture: scene charge-nurse background=amber
@@ -320,7 +320,7 @@ terms:
     examples:
       - toPatient: My background is nursing, and as an advanced [nurse practitioner] I can examine you and prescribe.
       - toColleague: After years as a ward sister, she did a master's and became a [nurse practitioner].
-      - toColleague: Our [nurse practitioner] diagnoses minor injuries without a doctor.
+      - toColleague: An emergency [nurse practitioner] runs our minor injuries unit.
     translations: { es: enfermera de práctica avanzada, pt: enfermeiro de prática avançada, fr: infirmier en pratique avancée, de: Pflegeexperte mit erweiterten Befugnissen, ru: медсестра расширенной практики, it: infermiere di pratica avanzata, tr: ileri uygulama hemşiresi, pl: pielęgniarka zaawansowanej praktyki, hi: नर्स प्रैक्टिशनर, ko: 전문 간호사, vi: điều dưỡng thực hành nâng cao, id: perawat praktisi, ar: ممرض ممارس متقدم }
     picture: scene nurse-practitioner background=amber
 

@@ -30,7 +30,7 @@ terms:
     examples:
       - toPatient: Here's a bowl in case you need to [vomit].
       - toColleague: She [vomited] her whole breakfast, and her tablets came up with it.
-      - inNotes: Child has [vomited] three times since the head injury; CT requested.
+      - inNotes: Child is drowsy and has [vomited] three times since the head injury; urgent CT requested.
     translations: { es: vomitar, pt: vomitar, fr: vomir, de: erbrechen, ru: рвать, it: vomitare, tr: kusmak, pl: wymiotować, hi: उल्टी करना, ko: 구토하다, vi: nôn, id: muntah, ar: يتقيأ }
     picture: scene vomit background=purple
 
@@ -44,7 +44,7 @@ terms:
     examples:
       - inNotes: Central [abdominal pain] since yesterday, now moved to the right iliac fossa.
       - toColleague: He's clutching his belly with severe [abdominal pain].
-      - toPatient: If you get bad [abdominal pain] or a swollen tummy after the colonoscopy, ring us.
+      - toPatient: If you have severe [abdominal pain] or a hard tummy after the colonoscopy, get emergency help.
     translations: { es: dolor abdominal, pt: dor abdominal, fr: douleur abdominale, de: Bauchschmerzen, ru: боль в животе, it: dolore addominale, tr: karın ağrısı, pl: ból brzucha, hi: पेट दर्द, ko: 복통, vi: đau bụng, id: nyeri perut, ar: ألم في البطن }
     picture: patient(pose=doubled-over).abdomen+pain
 
@@ -68,7 +68,7 @@ terms:
     synonymIds: [acid-reflux, indigestion]
     examples:
       - fromPatient: Spicy food gives me [heartburn], like fire rising up my chest.
-      - toPatient: That burning in your chest sounds like [heartburn].
+      - toPatient: Does acid come up when you get [heartburn]?
       - inNotes: 34 weeks pregnant; troubled by [heartburn] on lying down after meals, eased by antacids.
     translations: { es: acidez, pt: azia, fr: brûlures d'estomac, de: Sodbrennen, ru: изжога, it: bruciore di stomaco, tr: mide yanması, pl: zgaga, hi: सीने में जलन, ko: 속쓰림, vi: ợ nóng, id: rasa panas di dada, ar: حرقة المعدة }
     picture: patient(face=wince,hand=abdomen,clothes=navy).chest+burning
@@ -264,7 +264,7 @@ terms:
     layTerm: sick with old blood in it
     examples:
       - toColleague: See the dark brown grains in her bowl? That's [coffee-ground vomit].
-      - inNotes: On warfarin; one dark, granular [coffee-ground vomit] overnight but no fresh blood.
+      - inNotes: On warfarin; one dark, granular [coffee-ground vomit], so doctor called and urgent bloods sent.
       - toColleague: Was it fresh red blood or [coffee-ground vomit]?
     translations: { es: vómito en posos de café, pt: vômito em borra de café, fr: vomissement marc de café, de: Kaffeesatzerbrechen, ru: рвота кофейной гущей, it: vomito caffeano, tr: kahve telvesi şeklinde kusma, pl: fusowate wymioty, hi: कॉफ़ी के चूरे जैसी उल्टी, ko: 커피 찌꺼기 같은 구토물, vi: chất nôn như bã cà phê, id: muntah seperti ampas kopi, ar: قيء يشبه تفل القهوة }
     picture: vomit-coffee-ground hot-beverage

@@ -188,7 +188,7 @@ terms:
     examples:
       - toColleague: Put the [soiled] sheets in the red bag.
       - inNotes: Found with clothing heavily [soiled] with faeces; washed and changed.
-      - toPatient: The diarrhoea has left your nightdress [soiled], so let's get you a clean one.
+      - toPatient: Your nightdress is a little [soiled], so I'll help you wash and find a clean one.
     translations: { es: manchado, pt: sujo, fr: souillé, de: beschmutzt, ru: испачканный, it: imbrattato, tr: kirlenmiş, pl: zabrudzony, hi: मल-मूत्र से सना, ko: 배설물이 묻은, vi: dính bẩn, id: terkena kotoran, ar: متسخ }
     picture: scene soiled background=blue
 
@@ -199,7 +199,7 @@ terms:
     definition: The staff word for going to empty the bladder or bowel, or helping someone to.
     examples:
       - inNotes: Two-hourly [toileting] started; taken to the bathroom regularly and has stayed dry.
-      - toColleague: Offer [toileting] before bed so she stays dry.
+      - toColleague: Does she use the commode for [toileting]?
       - toColleague: He feeds himself but needs help with [toileting], especially wiping and pulling up his trousers.
     translations: { es: uso del retrete, pt: uso do banheiro, fr: passage aux toilettes, de: Toilettengang, ru: пользование туалетом, it: uso dei servizi igienici, tr: tuvalet ihtiyacını giderme, pl: korzystanie z toalety, hi: शौच क्रिया, ko: 용변 보기, vi: việc đi vệ sinh, id: aktivitas buang air, ar: قضاء الحاجة }
     picture: scene toileting

@@ -291,7 +291,7 @@ terms:
     synonymIds: [review, recheck]
     examples:
       - toColleague: Let's give the fluids and [re-evaluate] in an hour.
-      - inNotes: Abdomen soft when first assessed; [re-evaluated] two hours later and now rigid.
+      - inNotes: Abdomen soft on arrival but rigid when [re-evaluated] two hours later; surgical registrar called urgently.
       - toPatient: We've decided against surgery for now, but we can [re-evaluate] that decision in six weeks.
     translations: { es: reevaluar, pt: reavaliar, fr: réévaluer, de: erneut beurteilen, ru: повторно оценить, it: rivalutare, tr: yeniden değerlendirmek, pl: ponownie ocenić, hi: पुनर्मूल्यांकन करना, ko: 재평가하다, vi: đánh giá lại, id: mengevaluasi ulang, ar: يعيد التقييم }
     picture: cycle doctor(hand=write,face=think) care-plan+magnified
@@ -316,7 +316,7 @@ terms:
     layTerm: the usual one to start with
     examples:
       - toColleague: What comes next if the [first-line] drug fails?
-      - toPatient: We start with metformin because it's the [first-line] medicine; other tablets come later.
+      - toPatient: We usually start with metformin, because it's a [first-line] medicine for your type of diabetes.
       - inNotes: Cancer has progressed on [first-line] chemotherapy; second regimen to start next week.
     translations: { es: de primera línea, pt: de primeira linha, fr: de première intention, de: der ersten Wahl, ru: первой линии, it: di prima linea, tr: birinci basamak, pl: pierwszego rzutu, hi: पहली पसंद का, ko: 일차 선택의, vi: đầu tay, id: lini pertama, ar: من الخط الأول }
     picture: steps pill syringe scalpel pick=1

@@ -72,7 +72,7 @@ terms:
     synonymIds: [burn-up]
     examples:
       - toColleague: Bed four has just [spiked a temperature] of 39.4.
-      - toPatient: Keep a thermometer at home and ring us if you [spike a temperature] after chemotherapy.
+      - toPatient: After chemotherapy, keep a thermometer handy and ring us immediately if you [spike a temperature].
       - inNotes: Repeat blood cultures if she [spikes a temperature] again overnight.
     translations: { es: hacer un pico febril, pt: ter um pico de febre, fr: faire un pic de fièvre, de: auffiebern, ru: дать скачок температуры, it: avere un picco febbrile, tr: ateşi fırlamak, pl: nagle zagorączkować, hi: अचानक तेज़ बुखार चढ़ना, ko: 갑자기 열이 오르다, vi: đột ngột sốt cao, id: mendadak demam tinggi, ar: ترتفع حرارته فجأة }
     picture: graph inpatient(wear=thermometer,complexion=flushed,face=tired) shape=spike colour=red
@@ -154,7 +154,7 @@ terms:
     layTerm: high blood pressure
     wordParts: [hyper-, -tension]
     examples:
-      - toPatient: Doctors call high blood pressure [hypertension].
+      - toPatient: Cutting down on salt will help your [hypertension].
       - inNotes: Diagnosed with [hypertension] last year; home readings still average 168/98.
       - toColleague: Her pressure is only high in clinic, so it may be white coat [hypertension].
     translations: { es: hipertensión, pt: hipertensão, fr: hypertension artérielle, de: Hypertonie, ru: артериальная гипертензия, it: ipertensione, tr: hipertansiyon, pl: nadciśnienie tętnicze, hi: उच्च रक्तचाप, ko: 고혈압, vi: tăng huyết áp, id: hipertensi, ar: ارتفاع ضغط الدم }
@@ -333,7 +333,7 @@ terms:
     examples:
       - toPatient: Your blood pressure is slightly [elevated] at 145 over 90.
       - inNotes: Heart rate remains [elevated] at 115 despite good pain relief.
-      - toColleague: An [elevated] respiratory rate, like her 28, is often the first sign of sepsis.
+      - toColleague: An [elevated] respiratory rate can be the first sign of sepsis, and hers is 28.
     translations: { es: elevado, pt: elevado, fr: élevé, de: erhöht, ru: повышенный, it: elevato, tr: yüksek, pl: podwyższony, hi: बढ़ा हुआ, ko: 상승한, vi: tăng cao, id: meningkat, ar: مرتفع }
     picture: scene elevated
 
@@ -443,7 +443,7 @@ terms:
     examples:
       - inNotes: Marked [tachypnoea] at rest, 34 breaths per minute.
       - toColleague: Her breathing has slowed, so the [tachypnoea] is settling.
-      - toPatient: Your baby is breathing quickly; this [tachypnoea] is quite common after a caesarean.
+      - toPatient: Your baby's fast breathing, or [tachypnoea], may settle, but we need to check for infection.
     translations: { es: taquipnea, pt: taquipneia, fr: tachypnée, de: Tachypnoe, ru: тахипноэ, it: tachipnea, tr: takipne, pl: przyspieszony oddech, hi: तेज़ श्वसन गति, ko: 빈호흡, vi: thở nhanh, id: takipnea, ar: تسرع التنفس }
     picture: breathing rabbit pattern=fast
 

@@ -397,7 +397,7 @@ terms:
     examples:
       - inNotes: "[Non-blanching] erythema over sacrum with intact skin; category 1 pressure damage."
       - toColleague: A [non-blanching] rash with fever is an emergency.
-      - toPatient: If the spots stay visible when you press a glass on them, they're [non-blanching].
+      - toPatient: If the spots don't fade under a pressed glass, they're [non-blanching], so call an ambulance.
     translations: { es: no blanqueable, pt: não branqueável, fr: ne blanchissant pas à la pression, de: nicht wegdrückbar, ru: не бледнеющий при надавливании, it: non sbiancabile, tr: basmakla solmayan, pl: nieblednący pod uciskiem, hi: दबाने पर फीका न पड़ने वाला, ko: 눌러도 창백해지지 않는, vi: ấn không mất màu, id: tidak memucat saat ditekan, ar: لا يبيضّ بالضغط }
     picture: scene non-blanching background=green
 
@@ -433,7 +433,7 @@ terms:
     partOfSpeech: verb
     definition: To fill a deep wound or body opening with soft material.
     examples:
-      - toColleague: "[Pack] the abscess cavity loosely with ribbon gauze."
+      - toColleague: "[Pack] the abscess cavity loosely with alginate ribbon."
       - inNotes: Nosebleed continued despite cautery; left nostril [packed] with a nasal tampon.
       - fromPatient: The nurse [packs] the hole with a fresh dressing daily, so it heals from below.
     translations: { es: taponar, pt: tamponar, fr: mécher, de: tamponieren, ru: тампонировать, it: zaffare, tr: tampon yerleştirmek, pl: tamponować, hi: घाव में पट्टी भरना, ko: 패킹하다, vi: nhét gạc, id: memasang tampon, ar: يحشو }
@@ -446,8 +446,8 @@ terms:
     definition: Having a very bad odour, often because of infection.
     layTerm: stinky
     examples:
-      - toColleague: The wound is so [foul-smelling] that I noticed it from the doorway.
-      - inNotes: Fever and [foul-smelling] lochia five days after delivery; odour first noticed yesterday.
+      - toColleague: His ulcer has become [foul-smelling] since the last dressing change, so I suspect infection.
+      - inNotes: Fever and [foul-smelling] lochia five days after delivery; sepsis screen started and obstetrician called.
       - toColleague: Charcoal dressings reduce the odour from [foul-smelling] wounds.
     translations: { es: maloliente, pt: fétido, fr: malodorant, de: übelriechend, ru: зловонный, it: maleodorante, tr: kötü kokulu, pl: cuchnący, hi: बदबूदार, ko: 악취가 나는, vi: có mùi hôi, id: berbau busuk, ar: كريه الرائحة }
     picture: scene foul-smelling
