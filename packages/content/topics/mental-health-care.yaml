@@ -112,7 +112,7 @@ terms:
     examples:
       - toPatient: Needing a morning drink suggests [alcohol dependence].
       - inNotes: Severe [alcohol dependence]; a litre of vodka daily, with previous withdrawal seizures.
-      - toColleague: With his [alcohol dependence], he'll start shaking tonight, and he also needs thiamine.
+      - toColleague: With his [alcohol dependence], he needs thiamine and a withdrawal regimen before he starts shaking.
     translations: { es: dependencia del alcohol, pt: dependência de álcool, fr: alcoolodépendance, de: Alkoholabhängigkeit, ru: алкогольная зависимость, it: dipendenza da alcol, tr: alkol bağımlılığı, pl: uzależnienie od alkoholu, hi: शराब पर निर्भरता, ko: 알코올 의존, vi: lệ thuộc rượu, id: ketergantungan alkohol, ar: الاعتماد على الكحول }
     picture: cycle beer-mug patient(face=sick,complexion=sweaty,hand=hug-self)+shake
 
@@ -268,7 +268,7 @@ terms:
     definition: A condition of worrying too much about many different things on most days.
     variants: [abbreviation: GAD, us: generalized anxiety disorder]
     examples:
-      - toPatient: People with [generalised anxiety disorder] worry about almost everything.
+      - toPatient: Your constant worrying sounds like [generalised anxiety disorder].
       - inNotes: Uncontrollable daily worry about money, work and family for a year; [generalised anxiety disorder] diagnosed.
       - toColleague: Her fear has no single trigger and never switches off, which fits [generalised anxiety disorder].
     translations: { es: trastorno de ansiedad generalizada, pt: transtorno de ansiedade generalizada, fr: trouble anxieux généralisé, de: generalisierte Angststörung, ru: генерализованное тревожное расстройство, it: disturbo d'ansia generalizzato, tr: yaygın anksiyete bozukluğu, pl: zaburzenie lękowe uogólnione, hi: सामान्यीकृत चिंता विकार, ko: 범불안 장애, vi: rối loạn lo âu lan tỏa, id: gangguan cemas menyeluruh, ar: اضطراب القلق المعمم }
@@ -358,7 +358,7 @@ terms:
     definition: An illness in which a person eats huge amounts and then tries to get rid of the food.
     variants: [fullForm: bulimia nervosa]
     examples:
-      - toPatient: "[Bulimia] involves a cycle of bingeing and purging."
+      - toPatient: "Has your [bulimia] ever involved taking laxatives after binges?"
       - fromPatient: I hid my [bulimia] for years, bingeing at night and then making myself sick.
       - inNotes: Eroded enamel and low potassium from repeated self-induced vomiting; referred for treatment of [bulimia].
     translations: { es: bulimia, pt: bulimia, fr: boulimie, de: Bulimie, ru: булимия, it: bulimia, tr: bulimiya, pl: bulimia, hi: बुलीमिया, ko: 신경성 폭식증, vi: chứng ăn ói, id: bulimia, ar: الشره المرضي }

@@ -246,7 +246,7 @@ terms:
     definition: To catch your foot on something, so that you fall or nearly fall.
     examples:
       - fromPatient: My slipper snagged on the rug, and I [tripped] and fell on my wrist.
-      - toPatient: That trailing oxygen tubing could [trip] you up.
+      - toPatient: Be careful not to [trip] over your oxygen tubing.
       - inNotes: Caught toe on kerb and [tripped]; no dizziness or palpitations beforehand.
     translations: { es: tropezar, pt: tropeçar, fr: trébucher, de: stolpern, ru: споткнуться, it: inciampare, tr: ayağı takılmak, pl: potknąć się, hi: ठोकर खाना, ko: 걸려 넘어지다, vi: vấp, id: tersandung, ar: يتعثر }
     picture: scene trip
@@ -401,7 +401,7 @@ terms:
     examples:
       - inNotes: Marked [deconditioning] after three weeks in bed; now tires after five steps.
       - toColleague: Getting patients up and dressed helps prevent [deconditioning].
-      - toPatient: Your heart tests are normal; the breathlessness is [deconditioning] from months without exercise.
+      - toPatient: Your heart, lung and blood tests are normal; it's probably [deconditioning] from months without exercise.
     translations: { es: desacondicionamiento físico, pt: descondicionamento físico, fr: déconditionnement, de: Dekonditionierung, ru: детренированность, it: decondizionamento, tr: kondisyon kaybı, pl: spadek wydolności fizycznej, hi: निष्क्रियता से आई कमज़ोरी, ko: 탈조건화, vi: suy giảm thể lực do bất động, id: dekondisi, ar: تراجع اللياقة البدنية }
     picture: scene deconditioning
 

@@ -269,8 +269,8 @@ terms:
     partOfSpeech: adjective
     definition: Feeling sure that nothing in the future will get better.
     examples:
-      - toPatient: Does the future look completely [hopeless] to you?
-      - fromPatient: Everything seems [hopeless]; I can't see things ever changing.
+      - toPatient: Do you ever feel [hopeless] about the future?
+      - fromPatient: I feel completely [hopeless]; I can't see things ever changing.
       - inNotes: Less [hopeless] this week; now believes recovery is possible and is making plans.
     translations: { es: desesperanzado, pt: sem esperança, fr: sans espoir, de: hoffnungslos, ru: потерявший надежду, it: senza speranza, tr: umutsuz, pl: pozbawiony nadziei, hi: निराश, ko: 절망적인, vi: tuyệt vọng, id: putus asa, ar: يائس }
     picture: scene hopeless
@@ -444,7 +444,7 @@ terms:
     examples:
       - inNotes: Profound [apathy] since frontal stroke; not sad, but starts nothing unless prompted.
       - toPatient: Your husband isn't being lazy; his lack of motivation is [apathy] caused by the dementia.
-      - toColleague: Families often mistake [apathy] for laziness.
+      - toColleague: Her [apathy] leaves her with no drive for rehab.
     translations: { es: apatía, pt: apatia, fr: apathie, de: Apathie, ru: апатия, it: apatia, tr: apati, pl: apatia, hi: उदासीनता, ko: 무의욕, vi: thờ ơ, id: apati, ar: لامبالاة }
     picture: scene apathy
 

@@ -51,8 +51,8 @@ terms:
     layTerm: pins and needles
     synonymIds: [paraesthesia]
     examples:
-      - fromPatient: There's a [tingling] feeling in my fingertips, like tiny bubbles under the skin.
-      - toPatient: Breathing too fast can leave your lips [tingling].
+      - fromPatient: I get this [tingling] in my fingertips, like tiny bubbles under the skin.
+      - toPatient: Breathing too fast can cause [tingling] around your lips.
       - inNotes: Tapping over the wrist causes numbness and [tingling] in thumb and index finger.
     translations: { es: hormigueo, pt: formigamento, fr: picotements, de: Kribbeln, ru: покалывание, it: formicolio, tr: karıncalanma, pl: mrowienie, hi: झनझनाहट, ko: 찌릿찌릿한 느낌, vi: cảm giác châm chích, id: kesemutan, ar: تنميل }
     picture: palm+tingling@finger

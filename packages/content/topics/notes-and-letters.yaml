@@ -173,7 +173,7 @@ terms:
     definition: A polite opening of a referral letter, showing gratitude before the appointment has happened.
     examples:
       - inNotes: Dear Dr Shah, [thank you for seeing] this 45-year-old plumber and advising on his knee.
-      - toColleague: "[Thank you for seeing] my patient so quickly."
+      - toColleague: "[Thank you for seeing] my patient in tomorrow's clinic."
       - inNotes: I know your clinic is full, so [thank you for seeing] Ms Tran urgently.
     translations: { es: gracias por atender a, pt: agradeço por avaliar, fr: merci de recevoir, de: vielen Dank für die Mitbeurteilung, ru: благодарю за консультацию пациента, it: grazie per voler visitare, tr: hastayı gördüğünüz için teşekkürler, pl: dziękuję za przyjęcie pacjenta, hi: मरीज़ को देखने के लिए धन्यवाद, ko: 진료해 주셔서 감사합니다, vi: cảm ơn đã nhận khám, id: terima kasih atas kesediaan memeriksa, ar: أشكركم على معاينة }
     picture: scene thank-you-for-seeing background=purple
@@ -435,7 +435,7 @@ terms:
     examples:
       - toColleague: The surgeon's handwriting is barely [legible].
       - toColleague: Print your name in capitals so that it's [legible] to everyone.
-      - inNotes: Faxed prescription too smudged to be [legible]; new copy requested.
+      - inNotes: Handwritten prescription too smudged to be [legible]; prescriber asked to rewrite it.
     translations: { es: legible, pt: legível, fr: lisible, de: leserlich, ru: разборчивый, it: leggibile, tr: okunaklı, pl: czytelny, hi: पढ़ने योग्य, ko: 알아보기 쉬운, vi: dễ đọc, id: terbaca, ar: مقروء }
     picture: scene legible background=green
 

@@ -187,7 +187,7 @@ terms:
     examples:
       - fromPatient: I get [muddled] about which tablet is which.
       - toColleague: Elsie's a bit [muddled] this morning; she thinks it's Sunday and that I'm her niece.
-      - toPatient: It's easy to get the days [muddled] when you've been in hospital so long.
+      - toPatient: Anyone can get [muddled] about what day it is after so long in hospital.
     translations: { es: hecho un lío, pt: atrapalhado, fr: embrouillé, de: durcheinander, ru: путающийся в мыслях, it: un po' confuso, tr: kafası karışık, pl: skołowany, hi: उलझा हुआ, ko: 정신이 오락가락하는, vi: lẫn lộn, id: linglung, ar: مشوش }
     picture: scene muddled
 

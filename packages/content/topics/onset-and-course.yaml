@@ -205,7 +205,7 @@ terms:
     examples:
       - inNotes: Repeat chest X-ray is clear; pneumonia has completely [resolved].
       - toPatient: Most sore throats [resolve] completely without any treatment.
-      - toColleague: Her facial weakness fully [resolved] within an hour, and she's back to normal.
+      - toColleague: Her facial weakness fully [resolved] within an hour, but she still needs urgent TIA assessment.
     translations: { es: resolverse, pt: resolver-se, fr: disparaître, de: sich zurückbilden, ru: разрешаться, it: risolversi, tr: tamamen düzelmek, pl: ustąpić, hi: पूरी तरह ठीक हो जाना, ko: 소실되다, vi: hết hẳn, id: hilang sepenuhnya, ar: يزول }
     picture: change rash skin-intact
 
@@ -246,7 +246,7 @@ terms:
     examples:
       - inNotes: Referred for [recurrent] tonsillitis; seven separate infections in the past year.
       - toPatient: When urine infections keep coming back like this, we call them [recurrent].
-      - toColleague: She keeps coming back with [recurrent] chest infections.
+      - toColleague: Could bronchiectasis explain her [recurrent] chest infections?
     translations: { es: recurrente, pt: recorrente, fr: récidivant, de: rezidivierend, ru: рецидивирующий, it: ricorrente, tr: tekrarlayan, pl: nawracający, hi: बार-बार होने वाला, ko: 재발성의, vi: tái diễn, id: berulang, ar: متكرر }
     picture: scene recurrent
 
@@ -285,7 +285,7 @@ terms:
     examples:
       - fromPatient: I only get the [occasional] headache, maybe three or four a year.
       - inNotes: Reflux now just [occasional], less than once a month.
-      - toPatient: Don't worry about the [occasional] missed heartbeat.
+      - toPatient: Are the missed heartbeats frequent or just [occasional]?
     translations: { es: ocasional, pt: ocasional, fr: occasionnel, de: gelegentlich, ru: эпизодический, it: occasionale, tr: ara sıra olan, pl: sporadyczny, hi: कभी-कभार होने वाला, ko: 가끔 있는, vi: thỉnh thoảng, id: sesekali, ar: يحدث أحيانًا }
     picture: calendar patient(hand=forehead,face=wince) days=3,20 colour=red
 

@@ -248,7 +248,7 @@ terms:
     variants: [abbreviation: EBL]
     examples:
       - inNotes: "[Estimated blood loss] 150 mL; no transfusion required."
-      - toColleague: Adding the soaked swabs to the suction bottle gives an [estimated blood loss] of two litres.
+      - toColleague: Going by swab weights and suction volume, the [estimated blood loss] is two litres.
       - toColleague: Her [estimated blood loss] at delivery was 600 millilitres.
     translations: { es: pérdida estimada de sangre, pt: perda sanguínea estimada, fr: pertes sanguines estimées, de: geschätzter Blutverlust, ru: расчётная кровопотеря, it: perdita ematica stimata, tr: tahmini kan kaybı, pl: szacowana utrata krwi, hi: अनुमानित रक्त हानि, ko: 추정 실혈량, vi: lượng máu mất ước tính, id: perkiraan kehilangan darah, ar: فقدان الدم المقدّر }
     picture: scene estimated-blood-loss background=amber
@@ -313,7 +313,7 @@ terms:
     examples:
       - toColleague: "[Ligate] that vein with a silk tie."
       - inNotes: Splenic artery doubly [ligated], then divided between the two ties.
-      - toColleague: This vessel's too big for diathermy, so give me some thread and I'll [ligate] it.
+      - toColleague: This vessel's too big for diathermy, so I'll clamp it and [ligate] it with Vicryl.
     translations: { es: ligar, pt: ligar, fr: ligaturer, de: ligieren, ru: лигировать, it: legare, tr: bağlamak, pl: podwiązać, hi: धागे से बाँधना, ko: 결찰하다, vi: thắt, id: meligasi, ar: يربط }
     picture: scene ligate background=green
 

@@ -409,7 +409,7 @@ terms:
     examples:
       - inNotes: Right upper [extremity] swollen from shoulder to fingertips.
       - toColleague: Her trunk is warm but her [extremities] are cold.
-      - toPatient: In shock, blood moves away from the [extremities], so hands and feet turn pale.
+      - toPatient: Raynaud's reduces the blood flow to your [extremities], so wear gloves and warm socks.
     translations: { es: extremidad, pt: extremidade, fr: extrémité, de: Extremität, ru: конечность, it: estremità, tr: ekstremite, pl: kończyna, hi: हाथ-पैर, ko: 사지, vi: tứ chi, id: ekstremitas, ar: أحد الأطراف }
     picture: scene extremity
 
@@ -497,7 +497,7 @@ terms:
     layTerm: belly button
     examples:
       - fromPatient: The pain began around my [navel], then moved down to the right side.
-      - toPatient: The cord stump will drop off your baby's [navel].
+      - toPatient: Keep your baby's [navel] dry while the cord stump heals.
       - toPatient: An umbilical hernia is a soft bulge that pushes your [navel] outwards.
     translations: { es: ombligo, pt: umbigo, fr: nombril, de: Nabel, ru: пупок, it: ombelico, tr: göbek deliği, pl: pępek, hi: नाभि, ko: 배꼽, vi: rốn, id: pusar, ar: السرة }
     picture: scene navel

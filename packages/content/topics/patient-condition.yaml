@@ -81,7 +81,7 @@ terms:
     synonymIds: [recover]
     examples:
       - toPatient: Come back if your symptoms don't [improve].
-      - inNotes: Saturations [improved] slightly, from 86% to 90%, on sitting upright.
+      - inNotes: Saturations [improved] from 86% to 95% once sitting upright on oxygen; doctor informed.
       - fromPatient: My appetite is [improving] bit by bit; I managed half a sandwich today.
     translations: { es: mejorar, pt: melhorar, fr: s'améliorer, de: sich bessern, ru: улучшаться, it: migliorare, tr: düzelmek, pl: poprawiać się, hi: सुधार होना, ko: 호전되다, vi: cải thiện, id: membaik, ar: يتحسن }
     picture: scene improve
@@ -134,7 +134,7 @@ terms:
     synonymIds: [lethargic, groggy]
     examples:
       - toPatient: Don't drive if these antihistamines make you [drowsy].
-      - toColleague: She's very [drowsy] since the morphine and keeps falling asleep mid-sentence.
+      - toColleague: She's been very [drowsy] since the morphine and keeps falling asleep mid-sentence; please come now.
       - inNotes: Increasingly [drowsy] two hours after head injury, eyes opening only to voice.
     translations: { es: somnoliento, pt: sonolento, fr: somnolent, de: schläfrig, ru: сонливый, it: sonnolento, tr: uykuya meyilli, pl: senny, hi: उनींदा, ko: 졸린, vi: ngủ gà, id: mengantuk, ar: نعسان }
     picture: scene drowsy
@@ -238,7 +238,7 @@ terms:
     examples:
       - toColleague: He's getting [agitated] and pulling his lines out.
       - inNotes: Became [agitated] at 02:00, shouting at staff and banging on the ward door.
-      - toPatient: Stopping alcohol suddenly can make you sweaty, shaky and so [agitated] you lash out.
+      - toPatient: Alcohol withdrawal can make you sweaty, shaky and [agitated]; this medicine will help you feel calmer.
     translations: { es: agitado, pt: agitado, fr: agité, de: agitiert, ru: возбуждённый, it: agitato, tr: ajite, pl: pobudzony, hi: उत्तेजित, ko: 흥분하고 초조한, vi: kích động, id: gaduh gelisah, ar: هائج }
     picture: scene agitated
 
@@ -500,7 +500,7 @@ terms:
     examples:
       - toPatient: The worst is over and you're [on the mend].
       - fromPatient: I must be [on the mend], because I fancied a cooked breakfast today.
-      - toColleague: Bed nine is [on the mend]; his fever's gone and he walks further each day.
+      - toColleague: Mr Dunn is [on the mend]; his fever's gone and he walks further each day.
     translations: { es: en vías de recuperación, pt: em franca recuperação, fr: en voie de guérison, de: auf dem Weg der Besserung, ru: идёт на поправку, it: in via di guarigione, tr: iyileşme yolunda, pl: wraca do zdrowia, hi: ठीक होने की राह पर, ko: 회복 중인, vi: đang khỏe dần, id: berangsur pulih, ar: يتماثل للشفاء }
     picture: scene on-the-mend
 
@@ -524,7 +524,7 @@ terms:
     definition: Thinking and speaking clearly, especially between times of confusion.
     synonymIds: [oriented, alert]
     examples:
-      - toColleague: Her delirium comes and goes, so ask for consent during a [lucid] spell.
+      - toColleague: Her delirium comes and goes, so assess her capacity during a [lucid] spell.
       - fromPatient: Dad still has [lucid] moments when he knows us.
       - inNotes: Knocked out briefly, then a [lucid] interval before collapsing; CT shows extradural haematoma.
     translations: { es: lúcido, pt: lúcido, fr: lucide, de: bei klarem Verstand, ru: в ясном уме, it: lucido, tr: zihni berrak, pl: w logicznym kontakcie, hi: पूरे होश-हवास में, ko: 정신이 또렷한, vi: minh mẫn, id: berpikiran jernih, ar: صافي الذهن }

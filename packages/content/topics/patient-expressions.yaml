@@ -199,7 +199,7 @@ terms:
     examples:
       - fromPatient: The ambulance ride turned my stomach, and I'm still a bit [queasy].
       - toPatient: Does greasy food make you feel [queasy]?
-      - toColleague: Bed six went [queasy] after the morphine; is she written up for an antiemetic?
+      - toColleague: Mrs Cole feels [queasy] after the morphine; is she written up for an antiemetic?
     translations: { es: con el estómago revuelto, pt: enjoado, fr: barbouillé, de: flau im Magen, ru: подташнивает, it: nauseato, tr: midesi bulanmış, pl: z lekkimi mdłościami, hi: मितली जैसा, ko: 속이 울렁거리는, vi: nôn nao, id: enek, ar: مصاب بغثيان خفيف }
     picture: scene queasy
 
@@ -355,7 +355,7 @@ terms:
     synonymIds: [gastroenteritis, norovirus]
     examples:
       - fromPatient: There's a [tummy bug] going round the nursery, and now we're all vomiting.
-      - toPatient: Your diarrhoea comes from a [tummy bug] you've caught.
+      - toPatient: Your diarrhoea is probably caused by a [tummy bug].
       - toColleague: Priya caught a [tummy bug] and can't work until 48 hours after her last symptoms.
     translations: { es: virus estomacal, pt: virose intestinal, fr: gastro, de: Magen-Darm-Infekt, ru: кишечный грипп, it: virus intestinale, tr: mide virüsü, pl: jelitówka, hi: पेट का संक्रमण, ko: 장염, vi: nhiễm trùng đường ruột, id: muntaber, ar: نزلة معوية }
     picture: abdomen+infected@navel

@@ -129,7 +129,7 @@ terms:
     examples:
       - toPatient: Naproxen can irritate an empty stomach, so take it [with or after food].
       - fromPatient: The label says [with or after food]; does a biscuit count as a meal?
-      - toColleague: Give her metformin [with or after food], never before.
+      - toColleague: Give her metformin [with or after food] to reduce nausea.
     translations: { es: con o después de las comidas, pt: durante ou após as refeições, fr: pendant ou après le repas, de: zum oder nach dem Essen, ru: во время или после еды, it: durante o dopo i pasti, tr: yemekle veya yemekten sonra, pl: w trakcie lub po posiłku, hi: भोजन के साथ या बाद में, ko: 식사 중 또는 식후에, vi: trong hoặc sau bữa ăn, id: bersama atau sesudah makan, ar: مع الطعام أو بعده }
     picture: scene with-or-after-food background=amber
 
@@ -242,7 +242,7 @@ terms:
     examples:
       - fromPatient: Can I [crush] the tablet between two spoons?
       - inNotes: Tablets [crushed] to a fine powder and given in yoghurt, as advised by pharmacy.
-      - toColleague: Use the pestle and mortar to [crush] each of her medicines separately.
+      - toColleague: Check with pharmacy before you [crush] any of her tablets with the pestle and mortar.
     translations: { es: triturar, pt: triturar, fr: écraser, de: mörsern, ru: растолочь, it: frantumare, tr: ezmek, pl: rozkruszyć, hi: पीसना, ko: 가루로 부수다, vi: nghiền, id: menggerus, ar: يسحق }
     picture: pestle-and-mortar background=amber
 
@@ -329,7 +329,7 @@ terms:
     partOfSpeech: phrase
     definition: A label warning to store a medicine where children cannot get it.
     examples:
-      - toColleague: Every label must say [keep out of reach] of children.
+      - toColleague: This label is missing its [keep out of reach] warning.
       - toPatient: Iron tablets look like sweets, so they must be [kept out of reach] of your toddler.
       - fromPatient: With the grandchildren around, my pills are [kept out of reach] on the top shelf.
     translations: { es: mantener fuera del alcance, pt: manter fora do alcance, fr: tenir hors de portée, de: unzugänglich aufbewahren, ru: хранить в недоступном месте, it: tenere fuori dalla portata, tr: ulaşılamayacak yerde saklayınız, pl: przechowywać w miejscu niedostępnym, hi: पहुँच से दूर रखें, ko: 손이 닿지 않는 곳에 보관하세요, vi: để xa tầm tay, id: jauhkan dari jangkauan, ar: يُحفظ بعيدًا عن المتناول }
