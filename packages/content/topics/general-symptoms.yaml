@@ -105,7 +105,7 @@ terms:
     examples:
       - toPatient: Do you get [chills] even in a warm room?
       - fromPatient: One minute I'm boiling, and the next I get [chills] and need three blankets.
-      - inNotes: Reports mild [chills] with goosebumps ten minutes into transfusion, but no shaking.
+      - inNotes: Reports [chills] with goosebumps ten minutes into transfusion; blood stopped and doctor informed.
     translations: { es: escalofríos, pt: calafrios, fr: frissons, de: Frösteln, ru: озноб, it: brividi, tr: üşüme, pl: dreszcze, hi: ठंड लगना, ko: 오한, vi: ớn lạnh, id: panas dingin, ar: قشعريرة }
     picture: scene chills
 
@@ -438,7 +438,7 @@ terms:
     examples:
       - fromPatient: My eyelids are [puffy] when I wake up.
       - toPatient: Steroids can make your face look round and a little [puffy].
-      - toColleague: After six litres of fluid, his hands look soft and [puffy], like little cushions.
+      - toColleague: After six litres of fluid, his hands and face are looking a bit [puffy].
     translations: { es: abotargado, pt: empapuçado, fr: bouffi, de: aufgedunsen, ru: одутловатый, it: un po' gonfio, tr: şiş, pl: podpuchnięty, hi: फूला हुआ, ko: 푸석푸석하게 부은, vi: sưng húp, id: sembap, ar: منتفخ }
     picture: scene puffy background=blue
 
@@ -488,7 +488,7 @@ terms:
     examples:
       - inNotes: Pale and [diaphoretic] on arrival, with beads of sweat on forehead.
       - toColleague: He's so [diaphoretic] that his gown is soaked.
-      - toColleague: Room twelve is shaky and [diaphoretic] after her insulin, so I'm checking her glucose.
+      - toColleague: Mrs Ortiz is shaky and [diaphoretic] after her insulin, so I'm checking her glucose.
     translations: { es: diaforético, pt: sudoreico, fr: en sueurs profuses, de: schweißgebadet, ru: с профузным потоотделением, it: diaforetico, tr: aşırı terli, pl: zlany potem, hi: पसीने से लथपथ, ko: 발한이 심한, vi: vã mồ hôi, id: berkeringat berlebihan, ar: غزير التعرق }
     picture: scene diaphoretic
 

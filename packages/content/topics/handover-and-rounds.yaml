@@ -116,7 +116,7 @@ terms:
     definition: To expect something that has not come yet; formal and common in notes.
     examples:
       - inNotes: Medically fit for discharge; still [awaiting] a care home place.
-      - toColleague: We can only [await] the biopsy result.
+      - toColleague: The plan is to [await] the biopsy result.
       - toColleague: Four patients are on trolleys in the corridor, all [awaiting] beds.
     translations: { es: estar a la espera de, pt: aguardar, fr: être en attente de, de: abwarten, ru: ожидать, it: essere in attesa di, tr: beklemek, pl: oczekiwać na, hi: प्रतीक्षा करना, ko: 대기하다, vi: chờ, id: menunggu, ar: ينتظر }
     picture: scene await
@@ -180,7 +180,7 @@ terms:
     definition: Describes a time or procedure that passed with no problems or surprises.
     synonymIds: [unremarkable, settled]
     examples:
-      - toColleague: Bed three had an [uneventful] night, so there's nothing to report.
+      - toColleague: Mr Lewis had an [uneventful] night, so there's nothing to report.
       - inNotes: Postoperative course [uneventful]; discharged on day two without complications.
       - toPatient: Was your last pregnancy [uneventful], or were there problems?
     translations: { es: sin incidencias, pt: sem intercorrências, fr: sans incident, de: komplikationslos, ru: без происшествий, it: senza complicazioni, tr: sorunsuz, pl: bez powikłań, hi: बिना किसी परेशानी के, ko: 별일 없는, vi: không có biến cố, id: tanpa penyulit, ar: دون مشكلات }

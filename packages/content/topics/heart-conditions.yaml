@@ -68,7 +68,7 @@ terms:
     definition: The everyday name for a soft, dark red lump that can block a vein or artery.
     synonymIds: [thrombosis, deep-vein-thrombosis, embolism]
     examples:
-      - toPatient: These heparin injections stop [blood clots] from forming while you're stuck in bed.
+      - toPatient: These heparin injections help stop [blood clots] from forming while you're stuck in bed.
       - fromPatient: I once had a [blood clot] on my lung.
       - toColleague: After the birth she passed a [blood clot] the size of a plum.
     translations: { es: coágulo, pt: coágulo, fr: caillot, de: Blutgerinnsel, ru: сгусток крови, it: coagulo, tr: pıhtı, pl: skrzep, hi: ख़ून का थक्का, ko: 혈전, vi: cục máu đông, id: bekuan darah, ar: جلطة دموية }
@@ -99,7 +99,7 @@ terms:
     examples:
       - fromPatient: My [angina] comes on when I walk uphill and goes when I rest.
       - toPatient: This spray under the tongue relieves [angina].
-      - inNotes: Previously stable [angina] now occurring at rest; troponin normal.
+      - inNotes: Previously stable [angina] now occurring at rest; admitted for serial ECGs and troponins.
     translations: { es: angina de pecho, pt: angina de peito, fr: angor, de: Angina pectoris, ru: стенокардия, it: angina pectoris, tr: anjina pektoris, pl: dławica piersiowa, hi: एनजाइना, ko: 협심증, vi: đau thắt ngực, id: angina pektoris, ar: ذبحة صدرية }
     picture: scene angina background=green
 
@@ -283,7 +283,7 @@ terms:
     examples:
       - toColleague: This ECG shows a [STEMI], so activate the cath lab.
       - inNotes: Anterior [STEMI] with 4 mm elevation in V2 to V4; stented within an hour.
-      - toColleague: The crew are bypassing us and taking the [STEMI] straight for primary angioplasty.
+      - toColleague: He's having a [STEMI], so the crew are taking him straight for primary angioplasty.
     translations: { es: infarto con elevación del ST, pt: infarto com supradesnivelamento do ST, fr: infarctus avec sus-décalage du ST, de: ST-Hebungsinfarkt, ru: инфаркт миокарда с подъёмом сегмента ST, it: infarto con sopraslivellamento del tratto ST, tr: ST yükselmeli miyokard enfarktüsü, pl: zawał z uniesieniem odcinka ST, hi: एसटी उत्थान वाला हृदयाघात, ko: ST분절 상승 심근경색, vi: nhồi máu cơ tim ST chênh lên, id: infark miokard dengan elevasi ST, ar: احتشاء عضلة القلب مع ارتفاع المقطع ST }
     picture: ecg thrombus+alarm rhythm=st-elevation rate=60
 
@@ -321,7 +321,7 @@ terms:
     definition: The sudden blocking of a vessel by a clot, air or fat that has travelled from elsewhere.
     examples:
       - toColleague: An open central line can cause an air [embolism].
-      - toPatient: If a piece of clot breaks off and lodges somewhere else, that's an [embolism].
+      - toPatient: A clot from your heart has lodged in your leg, which we call an [embolism].
       - inNotes: Confused and hypoxic with petechiae two days after femoral fracture; fat [embolism] suspected.
     translations: { es: embolia, pt: embolia, fr: embolie, de: Embolie, ru: эмболия, it: embolia, tr: emboli, pl: zator, hi: एम्बोलिज़्म, ko: 색전증, vi: thuyên tắc, id: emboli, ar: انصمام }
     picture: scene embolism background=green
@@ -348,7 +348,7 @@ terms:
     examples:
       - toPatient: We'll take a vein from your leg to use as a [bypass graft].
       - inNotes: Sternotomy scar from triple coronary artery [bypass graft] in 2018.
-      - toPatient: The [bypass graft] carries blood around the blockage.
+      - toPatient: Blood is flowing well through your new [bypass graft].
     translations: { es: injerto de derivación, pt: ponte de safena, fr: pontage, de: Gefäßbypass, ru: сосудистый шунт, it: innesto di bypass, tr: baypas grefti, pl: pomost naczyniowy, hi: बाईपास ग्राफ़्ट, ko: 우회 이식편, vi: cầu nối mạch máu, id: cangkok pintas, ar: طعم مجازة }
     picture: scene bypass-graft background=green
 

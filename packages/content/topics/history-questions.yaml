@@ -26,7 +26,7 @@ terms:
     partOfSpeech: phrase
     definition: An opening question that asks why the patient has come.
     examples:
-      - toPatient: Good morning, I'm Dr Rao; [what brings you in] today?
+      - toPatient: I've read the nurse's note, but in your own words, [what brings you in] today?
       - toPatient: "[What brings you in] to see us this evening?"
       - toPatient: We haven't seen you at the practice for years, so [what brings you in]?
     translations: { es: "¿qué le trae por aquí?", pt: "o que traz você aqui?", fr: "qu'est-ce qui vous amène ?", de: "was führt Sie zu uns?", ru: "что вас к нам привело?", it: "che cosa la porta qui?", tr: "geliş sebebiniz nedir?", pl: "jaki jest powód wizyty?", hi: "कैसे आना हुआ?", ko: "어떻게 오셨어요?", vi: "anh chị đến khám vì lý do gì?", id: "ada keluhan apa?", ar: ما سبب زيارتك؟ }
@@ -421,7 +421,7 @@ terms:
     examples:
       - toColleague: Did her diabetes start in pregnancy, or is it [pre-existing]?
       - fromPatient: My travel insurance won't cover [pre-existing] conditions.
-      - inNotes: Left arm weakness is [pre-existing] and was present before today's fall.
+      - inNotes: Left arm weakness is [pre-existing], from an old stroke, and unchanged since today's fall.
     translations: { es: preexistente, pt: preexistente, fr: préexistant, de: vorbestehend, ru: имевшийся ранее, it: preesistente, tr: önceden var olan, pl: istniejący wcześniej, hi: पहले से मौजूद, ko: 기존의, vi: có từ trước, id: sudah ada sebelumnya, ar: موجود مسبقًا }
     picture: scene pre-existing
 

@@ -109,7 +109,7 @@ terms:
     examples:
       - fromPatient: I [inject] my insulin into my thigh.
       - toPatient: Once the needle is in, I'll slowly [inject] the anaesthetic.
-      - inNotes: Contrast [injected] by syringe through right arm cannula; no reaction.
+      - inNotes: Contrast [injected] through right arm cannula during CT; no reaction.
     translations: { es: inyectar, pt: injetar, fr: injecter, de: injizieren, ru: делать инъекцию, it: iniettare, tr: enjekte etmek, pl: wstrzykiwać, hi: इंजेक्शन लगाना, ko: 주사하다, vi: tiêm, id: menyuntikkan, ar: يحقن }
     picture: skin lesion=needle depth=fat fill=purple
 
@@ -161,7 +161,7 @@ terms:
     partOfSpeech: verb
     definition: To pull a measured amount of medicine into a syringe.
     examples:
-      - toColleague: Open the ampoule and [draw up] the morphine while I check the register.
+      - toColleague: I'll witness while you open the ampoule and [draw up] the morphine.
       - fromPatient: I can't see the syringe markings well enough to [draw up] my insulin.
       - toColleague: Use a blunt needle to [draw up] the drug.
     translations: { es: cargar la jeringa, pt: aspirar na seringa, fr: prélever à la seringue, de: aufziehen, ru: набрать в шприц, it: aspirare in siringa, tr: enjektöre çekmek, pl: nabrać do strzykawki, hi: सिरिंज में भरना, ko: 주사기에 재다, vi: rút thuốc, id: menarik obat ke spuit, ar: يسحب في المحقنة }
@@ -273,7 +273,7 @@ terms:
     layTerm: not blocked
     examples:
       - inNotes: Cannula [patent], flushing freely with no resistance.
-      - toColleague: Is his line still [patent], or has it blocked?
+      - toColleague: He's talking normally with no stridor, so his airway is [patent].
       - toColleague: Regular flushes keep the line [patent].
     translations: { es: permeable, pt: pérvio, fr: perméable, de: durchgängig, ru: проходимый, it: pervio, tr: açık, pl: drożny, hi: बिना रुकावट खुला, ko: 개방성이 유지된, vi: thông suốt, id: paten, ar: سالك }
     picture: scene patent background=green
@@ -353,7 +353,7 @@ terms:
     examples:
       - toColleague: "[Clamp] the line before you take the cap off, or air could get in."
       - toColleague: Nothing is flowing because the tubing is still [clamped].
-      - toPatient: If your line ever splits, [clamp] it with this little clip and phone us.
+      - toPatient: If your line splits, [clamp] it between the split and your skin, then phone us immediately.
     translations: { es: pinzar, pt: clampear, fr: clamper, de: abklemmen, ru: пережать, it: clampare, tr: klemplemek, pl: zacisnąć, hi: क्लैंप करना, ko: 클램프로 잠그다, vi: kẹp lại, id: mengeklem, ar: يغلق بالمشبك }
     picture: scene clamp background=purple
 
@@ -476,7 +476,7 @@ terms:
     layTerm: needle size
     examples:
       - toColleague: What [gauge] of cannula do you want, an 18 or a 20?
-      - toColleague: A higher [gauge] means a thinner needle.
+      - toColleague: Use a finer [gauge] of needle for the local anaesthetic.
       - inNotes: Fragile veins, so a fine 24-[gauge] cannula was used.
     translations: { es: calibre, pt: calibre, fr: calibre, de: Kanülengröße, ru: калибр иглы, it: calibro, tr: iğne kalınlığı, pl: rozmiar igły, hi: सुई का गेज, ko: 게이지, vi: cỡ kim, id: ukuran jarum, ar: عيار الإبرة }
     picture: needle-gauges

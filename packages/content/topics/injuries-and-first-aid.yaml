@@ -388,7 +388,7 @@ terms:
     synonymIds: [bruise]
     examples:
       - fromPatient: He punched me and gave me a [black eye].
-      - toPatient: A broken nose often leaves you with two [black eyes], a bit like a panda.
+      - toPatient: The bruising on your eyebrow may spread downwards and give you a [black eye].
       - toColleague: She was hiding a [black eye] behind sunglasses, so I asked if she's safe at home.
     translations: { es: ojo morado, pt: olho roxo, fr: œil au beurre noir, de: blaues Auge, ru: синяк под глазом, it: occhio nero, tr: morarmış göz, pl: podbite oko, hi: आँख पर नील, ko: 멍든 눈, vi: mắt bầm, id: mata lebam, ar: كدمة حول العين }
     picture: scene black-eye background=green
@@ -466,7 +466,7 @@ terms:
     examples:
       - toColleague: It's an [open fracture]; the tibia is sticking out through his skin.
       - toColleague: An [open fracture] needs early antibiotics to prevent bone infection.
-      - inNotes: "[Open fracture] of ankle with bone visible; wound photographed and covered with damp gauze."
+      - inNotes: "[Open fracture] of ankle with bone visible; wound photographed and covered with saline-soaked gauze."
     translations: { es: fractura abierta, pt: fratura exposta, fr: fracture ouverte, de: offene Fraktur, ru: открытый перелом, it: frattura esposta, tr: açık kırık, pl: złamanie otwarte, hi: खुला फ़्रैक्चर, ko: 개방 골절, vi: gãy xương hở, id: patah tulang terbuka, ar: كسر مفتوح }
     picture: scene open-fracture background=blue
 
@@ -477,7 +477,7 @@ terms:
     definition: Harm from a hard hit by something that is not sharp and does not enter the body.
     synonymIds: [trauma, injury, contusion]
     examples:
-      - toColleague: Is this penetrating injury or [blunt trauma]?
+      - toColleague: Are we dealing with penetrating or [blunt trauma]?
       - inNotes: "[Blunt trauma] to abdomen from a horse kick; skin unbroken, but spleen torn on CT."
       - toColleague: He has [blunt trauma] to the chest after being hit with a baseball bat.
     translations: { es: traumatismo cerrado, pt: trauma contuso, fr: traumatisme fermé, de: stumpfes Trauma, ru: тупая травма, it: trauma contusivo, tr: künt travma, pl: uraz tępy, hi: कुंद आघात, ko: 둔상, vi: chấn thương kín, id: trauma tumpul, ar: رضح كليل }
@@ -491,7 +491,7 @@ terms:
     synonymIds: [puncture-wound]
     examples:
       - toColleague: This [stab wound] was made with a kitchen knife.
-      - inNotes: Single [stab wound] to left chest; attacker used a 12 cm blade.
+      - inNotes: Single [stab wound] to left chest; knife left in place for removal in theatre.
       - toColleague: He was knifed in a fight, so roll him and check for more [stab wounds].
     translations: { es: herida por arma blanca, pt: ferimento por arma branca, fr: plaie par arme blanche, de: Messerstichwunde, ru: ножевое ранение, it: ferita da arma bianca, tr: bıçak yarası, pl: rana od noża, hi: चाकू का घाव, ko: 자상, vi: vết dao đâm, id: luka tikam, ar: جرح طعني }
     picture: scene stab-wound background=blue
@@ -543,7 +543,7 @@ terms:
     examples:
       - toColleague: Soot in the nostrils suggests [smoke inhalation].
       - inNotes: Rescued from a house fire; no skin burns, but hoarse and coughing from [smoke inhalation].
-      - toPatient: Your airway can swell hours after [smoke inhalation], so we're keeping all the firefighters overnight.
+      - toPatient: Your airway can swell hours after [smoke inhalation], so we're keeping you in overnight.
     translations: { es: inhalación de humo, pt: inalação de fumaça, fr: inhalation de fumée, de: Rauchgasinhalation, ru: отравление дымом, it: inalazione di fumo, tr: duman soluma, pl: zatrucie dymem, hi: साँस में धुआँ जाना, ko: 연기 흡입, vi: ngạt khói, id: terhirup asap, ar: استنشاق الدخان }
     picture: scene smoke-inhalation background=amber
 

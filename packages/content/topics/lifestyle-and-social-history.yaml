@@ -68,7 +68,7 @@ terms:
     examples:
       - toPatient: How many [cigarettes] do you smoke a day?
       - fromPatient: I light my first [cigarette] before I'm even out of bed.
-      - toColleague: He's gone outside with his lighter for a [cigarette], drip stand and all.
+      - toColleague: He's gone down to the smoking shelter for a [cigarette], drip stand and all.
     translations: { es: cigarrillo, pt: cigarro, fr: cigarette, de: Zigarette, ru: сигарета, it: sigaretta, tr: sigara, pl: papieros, hi: सिगरेट, ko: 담배, vi: điếu thuốc lá, id: rokok, ar: سيجارة }
     picture: scene cigarette
 
@@ -283,7 +283,7 @@ terms:
     examples:
       - fromPatient: I smoke [cannabis] to relax, maybe two joints a night.
       - inNotes: Toddler drowsy after eating [cannabis] gummies; urine positive for THC.
-      - toColleague: When he says weed, he means [cannabis].
+      - toColleague: Smoking strong [cannabis] may have triggered his psychosis.
     translations: { es: cannabis, pt: maconha, fr: cannabis, de: Cannabis, ru: каннабис, it: cannabis, tr: esrar, pl: marihuana, hi: गाँजा, ko: 대마초, vi: cần sa, id: ganja, ar: الحشيش }
     picture: cannabis-leaf
 
@@ -396,7 +396,7 @@ terms:
     definition: Not drunk at the moment, or no longer drinking after a problem with alcohol.
     examples:
       - fromPatient: Thanks to AA, I've been [sober] for two years.
-      - toColleague: He's too drunk to assess, so psychiatry will see him once he's [sober].
+      - toColleague: He's still drunk, so keep observing him and repeat the risk assessment once he's [sober].
       - toPatient: Do you fall only after drinking, or also when you're completely [sober]?
     translations: { es: sobrio, pt: sóbrio, fr: sobre, de: nüchtern, ru: трезвый, it: sobrio, tr: ayık, pl: trzeźwy, hi: नशामुक्त, ko: 술에 취하지 않은, vi: tỉnh rượu, id: tidak mabuk, ar: غير ثمل }
     picture: scene sober
@@ -461,7 +461,7 @@ terms:
     examples:
       - toPatient: "[Second-hand smoke] from your cigarettes can harm the baby."
       - fromPatient: I never touched cigarettes, but I breathed [second-hand smoke] behind a bar for twenty years.
-      - inNotes: Asthmatic child exposed to [second-hand smoke]; both parents light up indoors.
+      - inNotes: Child with asthma exposed to [second-hand smoke] at home; both parents are smokers.
     translations: { es: humo de tabaco ajeno, pt: fumo passivo, fr: tabagisme passif, de: Passivrauch, ru: пассивное курение, it: fumo passivo, tr: pasif sigara dumanı, pl: bierne palenie, hi: परोक्ष धूम्रपान, ko: 간접흡연, vi: khói thuốc thụ động, id: asap rokok orang lain, ar: التدخين السلبي }
     picture: scene second-hand-smoke background=amber
 

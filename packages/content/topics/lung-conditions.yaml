@@ -39,7 +39,7 @@ terms:
     partOfSpeech: abbreviation
     definition: Permanent narrowing of the airways with lung damage, usually after years of smoking.
     variants: [fullForm: chronic obstructive pulmonary disease]
-    layTerm: smoker's lung
+    layTerm: long-term lung damage
     synonymIds: [emphysema]
     examples:
       - toPatient: Emphysema and chronic bronchitis are both forms of [COPD].
@@ -72,7 +72,7 @@ terms:
     wordParts: [pulmon-]
     synonymIds: [embolism]
     examples:
-      - toPatient: A clot in the lung is called a [pulmonary embolism].
+      - toPatient: The clot on your lung scan is a [pulmonary embolism].
       - toColleague: She has a swollen calf and she's suddenly breathless; I'm worried about a [pulmonary embolism].
       - inNotes: D-dimer raised; CT angiogram confirms a right-sided [pulmonary embolism], so anticoagulation started.
     translations: { es: embolia pulmonar, pt: embolia pulmonar, fr: embolie pulmonaire, de: Lungenembolie, ru: тромбоэмболия лёгочной артерии, it: embolia polmonare, tr: pulmoner emboli, pl: zatorowość płucna, hi: फेफड़े की धमनी में थक्का, ko: 폐색전증, vi: thuyên tắc phổi, id: emboli paru, ar: انصمام رئوي }
@@ -241,7 +241,7 @@ terms:
     definition: A slow bacterial infection, usually of the lungs, that spreads by air and needs months of treatment.
     variants: [abbreviation: TB]
     examples:
-      - toColleague: He's started rifampicin and isoniazid for [tuberculosis], and his family needs screening.
+      - toColleague: He's started four-drug treatment for pulmonary [tuberculosis], and his family needs screening.
       - inNotes: Acid-fast bacilli seen in sputum; isolated in a negative-pressure room for presumed [tuberculosis].
       - toPatient: The BCG vaccine helps protect babies against [tuberculosis].
     translations: { es: tuberculosis, pt: tuberculose, fr: tuberculose, de: Tuberkulose, ru: туберкулёз, it: tubercolosi, tr: tüberküloz, pl: gruźlica, hi: क्षय रोग, ko: 결핵, vi: bệnh lao, id: tuberkulosis, ar: السل }
@@ -293,7 +293,7 @@ terms:
     layTerm: a build-up of carbon dioxide
     wordParts: [hyper-]
     examples:
-      - inNotes: Repeat gas shows hypoxia with [hypercapnia]; PaCO2 up from 7 to 9.5 kPa.
+      - inNotes: Repeat gas shows acidosis and worsening [hypercapnia], with PaCO2 9.5 kPa; non-invasive ventilation started.
       - toColleague: Too much oxygen can worsen [hypercapnia] in COPD.
       - toPatient: He's drowsy because he isn't breathing out enough carbon dioxide, which we call [hypercapnia].
     translations: { es: hipercapnia, pt: hipercapnia, fr: hypercapnie, de: Hyperkapnie, ru: гиперкапния, it: ipercapnia, tr: hiperkapni, pl: hiperkapnia, hi: खून में कार्बन डाइऑक्साइड की अधिकता, ko: 고탄산혈증, vi: tăng CO2 máu, id: hiperkapnia, ar: فرط ثاني أكسيد الكربون في الدم }
@@ -336,7 +336,7 @@ terms:
     examples:
       - toColleague: The blue valve on the [Venturi mask] gives 24%.
       - inNotes: Known carbon dioxide retainer; switched to a [Venturi mask] for controlled oxygen.
-      - toPatient: This coloured piece on your [Venturi mask] mixes in air, so you get an exact amount.
+      - toPatient: This coloured piece on your [Venturi mask] controls exactly how much oxygen you get.
     translations: { es: mascarilla Venturi, pt: máscara de Venturi, fr: masque Venturi, de: Venturi-Maske, ru: маска Вентури, it: maschera di Venturi, tr: Venturi maskesi, pl: maska Venturiego, hi: वेंचुरी मास्क, ko: 벤투리 마스크, vi: mặt nạ Venturi, id: masker Venturi, ar: قناع فنتوري }
     picture: venturi-mask label(text=35%,colour=amber)
 
@@ -364,7 +364,7 @@ terms:
     examples:
       - toPatient: The scarring in your lungs is called [pulmonary fibrosis].
       - inNotes: Dry cough, clubbing and honeycombing on CT, consistent with idiopathic [pulmonary fibrosis].
-      - toColleague: Her lungs are stiff after years on amiodarone; could it have caused [pulmonary fibrosis]?
+      - toColleague: She's breathless with fine crackles after years on amiodarone; could it have caused [pulmonary fibrosis]?
     translations: { es: fibrosis pulmonar, pt: fibrose pulmonar, fr: fibrose pulmonaire, de: Lungenfibrose, ru: фиброз лёгких, it: fibrosi polmonare, tr: akciğer fibrozisi, pl: włóknienie płuc, hi: फेफड़ों का फ़ाइब्रोसिस, ko: 폐섬유증, vi: xơ phổi, id: fibrosis paru, ar: تليف رئوي }
     picture: scene pulmonary-fibrosis background=blue
 
@@ -378,7 +378,7 @@ terms:
     examples:
       - toPatient: It hurts to breathe because you have [pleurisy]; the lining around your lung is inflamed.
       - fromPatient: When I had [pleurisy], every breath felt like a knife in my side.
-      - toColleague: That friction rub fits with viral [pleurisy].
+      - toColleague: Exclude a pulmonary embolism before calling this viral [pleurisy].
     translations: { es: pleuritis, pt: pleurisia, fr: pleurésie sèche, de: Rippenfellentzündung, ru: плеврит, it: pleurite, tr: plörezi, pl: zapalenie opłucnej, hi: फेफड़े की झिल्ली की सूजन, ko: 흉막염, vi: viêm màng phổi, id: pleuritis, ar: التهاب الجنبة }
     picture: scene pleurisy background=blue
 
