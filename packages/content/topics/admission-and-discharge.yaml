@@ -469,7 +469,7 @@ terms:
     examples:
       - toColleague: Another [no-show] has left me with an empty slot.
       - toColleague: Since we started sending text reminders, we've had far fewer [no-shows].
-      - toPatient: If you neither come nor cancel, the office records you as a [no-show].
+      - toPatient: If you miss your appointment without calling us, you'll be marked as a [no-show].
     translations: { es: paciente que no acude, pt: paciente faltoso, fr: patient non venu, de: nicht erschienener Patient, ru: неявившийся пациент, it: paziente non presentatosi, tr: randevusuna gelmeyen hasta, pl: pacjent nieobecny na wizycie, hi: समय लेकर न आने वाला मरीज़, ko: 예약 부도 환자, vi: bệnh nhân bỏ hẹn, id: pasien mangkir, ar: متغيب عن الموعد }
     picture: scene no-show
 

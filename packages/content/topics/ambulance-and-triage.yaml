@@ -227,7 +227,7 @@ terms:
     examples:
       - inNotes: Appears heavily [intoxicated]; smells of alcohol, with an empty vodka bottle beside him.
       - toColleague: Don't assume she's just [intoxicated] because she came from a bar; check her glucose.
-      - toPatient: After eight pints you are too [intoxicated] to drive.
+      - toPatient: You're still [intoxicated], so please stay until you sober up.
     translations: { es: ebrio, pt: embriagado, fr: en état d'ivresse, de: berauscht, ru: в состоянии опьянения, it: in stato di ebbrezza, tr: sarhoş, pl: odurzony, hi: नशे में, ko: 취한, vi: say, id: mabuk, ar: في حالة سُكر }
     picture: scene intoxicated
 

@@ -166,7 +166,7 @@ terms:
     examples:
       - toColleague: Her [cardiac monitor] is showing fast atrial fibrillation.
       - toPatient: You'll stay wired to this [cardiac monitor] so we can watch your heartbeat all night.
-      - inNotes: Potassium 6.8; attached to [cardiac monitor] for continuous rhythm observation.
+      - inNotes: Potassium 6.8; ECG done, emergency treatment started and rhythm watched continuously on [cardiac monitor].
     translations: { es: monitor cardíaco, pt: monitor cardíaco, fr: moniteur cardiaque, de: EKG-Monitor, ru: кардиомонитор, it: monitor cardiaco, tr: kardiyak monitör, pl: kardiomonitor, hi: कार्डियक मॉनिटर, ko: 심전도 모니터, vi: máy theo dõi điện tim, id: monitor jantung, ar: جهاز مراقبة القلب }
     picture: cardiac-monitor
 
@@ -243,7 +243,7 @@ terms:
     wordParts: [electro-]
     examples:
       - toPatient: For the ECG, I'll stick ten [electrodes] on your chest, arms and legs.
-      - toColleague: That isn't asystole; an [electrode] has come unstuck.
+      - toColleague: He's talking, so that flat line means a loose [electrode].
       - fromPatient: After the EEG, it took days to wash the [electrode] glue out of my hair.
     translations: { es: electrodo, pt: eletrodo, fr: électrode, de: Elektrode, ru: электрод, it: elettrodo, tr: elektrot, pl: elektroda, hi: इलेक्ट्रोड, ko: 전극, vi: điện cực, id: elektroda, ar: قطب كهربائي }
     picture: electrode

@@ -15,7 +15,7 @@ terms:
     examples:
       - toPatient: "[Take a deep breath] and fill your lungs right to the bottom."
       - fromPatient: It hurts to [take a deep breath] or cough.
-      - toColleague: He's too sore to cough or [take a deep breath], so he's at risk of pneumonia.
+      - toColleague: I could just feel his liver edge when he [took a deep breath].
     translations: { es: respire hondo, pt: respire fundo, fr: inspirez profondément, de: atmen Sie tief ein, ru: сделайте глубокий вдох, it: faccia un respiro profondo, tr: derin bir nefes alın, pl: proszę wziąć głęboki wdech, hi: गहरी साँस लीजिए, ko: 숨을 깊게 들이쉬세요, vi: hít một hơi thật sâu, id: tarik napas dalam-dalam, ar: خذ نفسًا عميقًا }
     picture: scene take-a-deep-breath
 
@@ -137,7 +137,7 @@ terms:
     definition: Said when you want someone who is sitting to bring their chest towards their knees.
     examples:
       - toPatient: "[Lean forward], away from the pillows, so I can listen to your back."
-      - inNotes: Sharp chest pain, worse lying flat and eased by [leaning forward]; likely pericarditis.
+      - inNotes: Sharp chest pain, worse lying flat and eased by [leaning forward]; ECG suggests pericarditis.
       - toColleague: Help him [lean forward] over the sick bowl.
     translations: { es: inclínese hacia delante, pt: incline-se para a frente, fr: penchez-vous en avant, de: beugen Sie sich vor, ru: наклонитесь вперёд, it: si pieghi in avanti, tr: öne eğilin, pl: proszę pochylić się do przodu, hi: आगे झुकिए, ko: 몸을 앞으로 숙이세요, vi: cúi người về phía trước, id: condongkan badan ke depan, ar: انحنِ إلى الأمام }
     picture: scene lean-forward
@@ -316,7 +316,7 @@ terms:
     partOfSpeech: phrase
     definition: Said when you offer your arm to someone who needs support or feels unsafe.
     examples:
-      - toPatient: Here's my arm; [hold on to me] until the dizziness passes.
+      - toPatient: Here's my arm; [hold on to me] and I'll guide you to the chair.
       - toColleague: Mrs Gray [held on to me] all the way to the toilet; she needs a frame.
       - toPatient: You can [hold on to me] for balance.
     translations: { es: agárrese a mí, pt: segure-se em mim, fr: tenez-vous à moi, de: halten Sie sich an mir fest, ru: держитесь за меня, it: si tenga a me, tr: bana tutunun, pl: proszę się mnie trzymać, hi: मुझे पकड़े रहिए, ko: 저를 잡으세요, vi: vịn vào tôi, id: berpeganglah pada saya, ar: تمسّك بي }
@@ -354,7 +354,7 @@ terms:
     variants: [us: let it go limp]
     examples:
       - toPatient: Relax your arm and [let it go floppy].
-      - toColleague: I couldn't get a knee reflex until she stopped tensing and [let it go floppy].
+      - toColleague: I couldn't get a reflex until she stopped tensing her leg and [let it go floppy].
       - fromPatient: I'm trying to [let it go floppy], but my shoulder won't relax.
     translations: { es: déjelo flojo, pt: deixe bem mole, fr: relâchez complètement, de: lassen Sie ganz locker, ru: полностью расслабьте, it: lo lasci morbido, tr: tamamen gevşek bırakın, pl: proszę całkiem rozluźnić, hi: बिल्कुल ढीला छोड़ दीजिए, ko: 힘을 쭉 빼세요, vi: thả lỏng hoàn toàn, id: lemaskan saja, ar: أرخِها تمامًا }
     picture: scene let-it-go-floppy background=blue

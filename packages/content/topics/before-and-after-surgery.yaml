@@ -201,7 +201,7 @@ terms:
     definition: The act of taking something out of the body or off it.
     synonymIds: [extraction, resection]
     examples:
-      - toPatient: A mastectomy is the [removal] of a breast.
+      - toPatient: Mole [removal] usually leaves a small scar.
       - inNotes: Wound healing well; booked with practice nurse for suture [removal] on day ten.
       - fromPatient: I've had loose stools ever since my gallbladder [removal]; can you really live without one?
     translations: { es: extirpación, pt: remoção, fr: ablation, de: Entfernung, ru: удаление, it: asportazione, tr: çıkarma, pl: usunięcie, hi: निकालना, ko: 제거, vi: cắt bỏ, id: pengangkatan, ar: إزالة }

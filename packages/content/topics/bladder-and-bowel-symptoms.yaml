@@ -75,7 +75,7 @@ terms:
     examples:
       - inNotes: Denies any [urinary] symptoms; no dysuria, frequency or haematuria.
       - toPatient: Your kidneys and bladder are both part of your [urinary] system.
-      - toColleague: A [urinary] catheter will drain his bladder.
+      - toColleague: Her culture confirms another [urinary] tract infection.
     translations: { es: urinario, pt: urinário, fr: urinaire, de: die Harnwege betreffend, ru: мочевой, it: urinario, tr: üriner, pl: moczowy, hi: मूत्र संबंधी, ko: 비뇨기의, vi: thuộc tiết niệu, id: terkait saluran kemih, ar: بولي }
     picture: locator urinary-system at=pelvis
 
@@ -116,7 +116,7 @@ terms:
     examples:
       - inNotes: Two days of [dysuria]; says passing urine feels like razor blades.
       - toColleague: It no longer burns when she pees, so the [dysuria] has settled.
-      - toColleague: His [dysuria] makes him wince when he passes urine.
+      - toColleague: A young man with [dysuria] needs a chlamydia test.
     translations: { es: disuria, pt: disúria, fr: brûlures mictionnelles, de: Dysurie, ru: болезненное мочеиспускание, it: disuria, tr: dizüri, pl: dyzuria, hi: पेशाब में जलन, ko: 배뇨통, vi: tiểu buốt, id: disuria, ar: حرقة البول }
     picture: scene dysuria background=purple
 
@@ -128,7 +128,7 @@ terms:
     layTerm: going more often
     examples:
       - inNotes: Marked urinary [frequency], passing small amounts every thirty minutes.
-      - toColleague: Fifteen small wees a day definitely counts as [frequency].
+      - toColleague: Cutting out caffeine has reduced her daytime [frequency].
       - toPatient: Needing to wee more often is called [frequency], and it's common in early pregnancy.
     translations: { es: polaquiuria, pt: polaciúria, fr: pollakiurie, de: Pollakisurie, ru: учащённое мочеиспускание, it: pollachiuria, tr: sık idrara çıkma, pl: częstomocz, hi: बार-बार पेशाब आना, ko: 빈뇨, vi: tiểu nhiều lần, id: sering berkemih, ar: تكرار التبول }
     picture: scene frequency background=green
@@ -170,7 +170,7 @@ terms:
     examples:
       - inNotes: Painless visible [haematuria], urine the colour of red wine; urgent cystoscopy requested.
       - toColleague: His catheter bag shows frank [haematuria] with clots.
-      - toPatient: The dipstick found a trace of blood, which we call microscopic [haematuria].
+      - toPatient: The dipstick found blood that you can't see, which we call non-visible [haematuria].
     translations: { es: hematuria, pt: hematúria, fr: hématurie, de: Hämaturie, ru: гематурия, it: ematuria, tr: hematüri, pl: krwiomocz, hi: पेशाब में खून, ko: 혈뇨, vi: tiểu ra máu, id: hematuria, ar: بيلة دموية }
     picture: urine-bloody
 
@@ -193,7 +193,7 @@ terms:
     partOfSpeech: adjective
     definition: Completely liquid, with no solid pieces.
     examples:
-      - inNotes: Six [watery] stools since midnight, entirely liquid with no solid pieces.
+      - inNotes: Six [watery] stools since midnight, all Bristol type 7; isolated and sample sent.
       - fromPatient: His poo is so [watery] that it soaks into the nappy like wee.
       - toPatient: Is the diarrhoea mushy or completely [watery]?
     translations: { es: acuoso, pt: aquoso, fr: aqueux, de: wässrig, ru: водянистый, it: acquoso, tr: sulu, pl: wodnisty, hi: पानी जैसा, ko: 물 같은, vi: toàn nước, id: cair, ar: مائي }
@@ -453,7 +453,7 @@ terms:
     examples:
       - inNotes: Persistent [oliguria] of 15 mL an hour; catheter patent and bladder empty.
       - toColleague: He's only made 300 mL of urine in 24 hours, which counts as [oliguria].
-      - toColleague: These tiny hourly urine volumes mean she has [oliguria].
+      - toColleague: Her [oliguria] hasn't responded to the fluid challenge.
     translations: { es: oliguria, pt: oligúria, fr: oligurie, de: Oligurie, ru: олигурия, it: oliguria, tr: oligüri, pl: skąpomocz, hi: पेशाब बहुत कम बनना, ko: 핍뇨, vi: thiểu niệu, id: oliguria, ar: قلة البول }
     picture: scene oliguria background=blue
 

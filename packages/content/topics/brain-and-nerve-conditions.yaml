@@ -30,7 +30,7 @@ terms:
     examples:
       - toPatient: Doctors call a mini-stroke a [transient ischaemic attack].
       - inNotes: Slurred speech and arm weakness, fully resolved in twenty minutes; probable [transient ischaemic attack].
-      - toColleague: He's back to normal, but a [transient ischaemic attack] warns that a stroke may follow.
+      - toColleague: He's fully recovered, but a suspected [transient ischaemic attack] needs specialist review within 24 hours.
     translations: { es: accidente isquémico transitorio, pt: ataque isquêmico transitório, fr: accident ischémique transitoire, de: transitorische ischämische Attacke, ru: транзиторная ишемическая атака, it: attacco ischemico transitorio, tr: geçici iskemik atak, pl: przemijający atak niedokrwienny, hi: क्षणिक इस्केमिक दौरा, ko: 일과성 허혈 발작, vi: cơn thiếu máu não thoáng qua, id: serangan iskemik sesaat, ar: نوبة إقفارية عابرة }
     picture: scene transient-ischaemic-attack background=green
 
@@ -136,7 +136,7 @@ terms:
     variants: [abbreviation: GTC]
     layTerm: grand mal
     examples:
-      - toPatient: If he went stiff and then jerked all over, it was a [tonic-clonic] seizure.
+      - toPatient: He went stiff and then jerked all over, so it sounds like a [tonic-clonic] seizure.
       - inNotes: Generalised [tonic-clonic] seizure for two minutes, with tongue biting.
       - toColleague: Are her seizures brief absences or full [tonic-clonic] ones?
     translations: { es: tónico-clónico, pt: tônico-clônico, fr: tonico-clonique, de: tonisch-klonisch, ru: тонико-клонический, it: tonico-clonico, tr: tonik-klonik, pl: toniczno-kloniczny, hi: टॉनिक-क्लोनिक, ko: 강직 간대성의, vi: co cứng - co giật, id: tonik-klonik, ar: توتري رمعي }
@@ -205,7 +205,7 @@ terms:
     examples:
       - inNotes: Sensation lost in a glove-and-stocking pattern, consistent with diabetic [peripheral neuropathy].
       - toPatient: This chemotherapy can damage the nerves in your fingers and toes, causing [peripheral neuropathy].
-      - fromPatient: Diabetes has given me [peripheral neuropathy] in both feet.
+      - fromPatient: My [peripheral neuropathy] makes both feet burn.
     translations: { es: neuropatía periférica, pt: neuropatia periférica, fr: neuropathie périphérique, de: periphere Neuropathie, ru: периферическая нейропатия, it: neuropatia periferica, tr: periferik nöropati, pl: neuropatia obwodowa, hi: परिधीय न्यूरोपैथी, ko: 말초 신경병증, vi: bệnh thần kinh ngoại biên, id: neuropati perifer, ar: اعتلال الأعصاب المحيطية }
     picture: scene peripheral-neuropathy background=blue
 
@@ -266,7 +266,7 @@ terms:
     synonymIds: [tumour]
     examples:
       - fromPatient: I'm scared that these headaches mean something is growing in my head, like a [brain tumour].
-      - toColleague: Glioblastoma is a very aggressive [brain tumour].
+      - toColleague: Dexamethasone has reduced the oedema around her [brain tumour].
       - inNotes: Enhancing frontal lobe mass on MRI, probably a primary [brain tumour]; biopsy planned.
     translations: { es: tumor cerebral, pt: tumor cerebral, fr: tumeur cérébrale, de: Hirntumor, ru: опухоль головного мозга, it: tumore cerebrale, tr: beyin tümörü, pl: guz mózgu, hi: ब्रेन ट्यूमर, ko: 뇌종양, vi: u não, id: tumor otak, ar: ورم دماغي }
     picture: scene brain-tumour background=amber
@@ -321,7 +321,7 @@ terms:
     examples:
       - toColleague: He takes lactulose to prevent hepatic [encephalopathy].
       - toPatient: Toxins that her liver can't clear are affecting her brain, which is called [encephalopathy].
-      - inNotes: Heavy drinker, confused and ataxic; IV thiamine given for suspected Wernicke's [encephalopathy].
+      - inNotes: Known alcohol dependence, now confused and ataxic; IV thiamine given for suspected Wernicke's [encephalopathy].
     translations: { es: encefalopatía, pt: encefalopatia, fr: encéphalopathie, de: Enzephalopathie, ru: энцефалопатия, it: encefalopatia, tr: ensefalopati, pl: encefalopatia, hi: एन्सेफ़ैलोपैथी, ko: 뇌병증, vi: bệnh não, id: ensefalopati, ar: اعتلال دماغي }
     picture: scene encephalopathy background=amber
 
@@ -374,7 +374,7 @@ terms:
     examples:
       - inNotes: Progressive weakness, wasting and tongue fasciculations, with normal sensation; [motor neurone disease] suspected.
       - toPatient: In [motor neurone disease], the nerve cells that control your muscles gradually stop working.
-      - toColleague: ALS is the commonest form of [motor neurone disease].
+      - toColleague: He takes riluzole to slow his [motor neurone disease].
     translations: { es: enfermedad de la motoneurona, pt: doença do neurônio motor, fr: maladie du motoneurone, de: Motoneuronerkrankung, ru: болезнь двигательного нейрона, it: malattia del motoneurone, tr: motor nöron hastalığı, pl: choroba neuronu ruchowego, hi: मोटर न्यूरॉन रोग, ko: 운동신경세포병, vi: bệnh tế bào thần kinh vận động, id: penyakit neuron motorik, ar: مرض العصبون الحركي }
     picture: scene motor-neurone-disease background=green
 
@@ -388,7 +388,7 @@ terms:
     examples:
       - fromPatient: My son was starved of oxygen at birth, and he has [cerebral palsy].
       - inNotes: Born at 26 weeks; now aged six, with spastic [cerebral palsy] affecting both legs.
-      - toColleague: His [cerebral palsy] has affected his movement since infancy.
+      - toColleague: She takes baclofen for lifelong spasticity from [cerebral palsy].
     translations: { es: parálisis cerebral, pt: paralisia cerebral, fr: paralysie cérébrale, de: Zerebralparese, ru: детский церебральный паралич, it: paralisi cerebrale, tr: serebral palsi, pl: mózgowe porażenie dziecięce, hi: सेरेब्रल पाल्सी, ko: 뇌성마비, vi: bại não, id: palsi serebral, ar: الشلل الدماغي }
     picture: scene cerebral-palsy background=amber
 

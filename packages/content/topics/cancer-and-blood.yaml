@@ -31,7 +31,7 @@ terms:
     examples:
       - toPatient: Treatment has shrunk the [tumour] from five centimetres to two.
       - fromPatient: Is the [tumour] benign or malignant?
-      - inNotes: Solid pituitary [tumour] pressing on the optic nerves; surgical removal planned.
+      - inNotes: Solid pituitary [tumour] pressing on the optic chiasm; surgical removal planned.
     translations: { es: tumor, pt: tumor, fr: tumeur, de: Tumor, ru: опухоль, it: tumore, tr: tümör, pl: guz nowotworowy, hi: ट्यूमर, ko: 종양, vi: khối u, id: tumor, ar: ورم }
     picture: tumour
 
@@ -247,7 +247,7 @@ terms:
     variants: [fullForm: multiple myeloma]
     wordParts: [myel-, -oma]
     examples:
-      - toPatient: "[Myeloma] is a cancer of the plasma cells."
+      - toPatient: The [myeloma] in your marrow has weakened several bones.
       - inNotes: Paraprotein detected, with lytic lesions in skull and spine; [myeloma] likely.
       - toColleague: He has back pain, anaemia, high calcium and renal failure, so screen for [myeloma].
     translations: { es: mieloma, pt: mieloma, fr: myélome, de: Myelom, ru: миелома, it: mieloma, tr: miyelom, pl: szpiczak, hi: मायलोमा, ko: 골수종, vi: đa u tủy xương, id: mieloma, ar: الورم النقوي }
@@ -365,7 +365,7 @@ terms:
     definition: A substance in the blood whose level can show how active a cancer is.
     variants: [us: tumor marker]
     examples:
-      - toColleague: CA-125 is a [tumour marker] for ovarian cancer.
+      - toColleague: We're following her CA-125 as a [tumour marker].
       - toPatient: The [tumour marker] in your blood has fallen, which suggests that the treatment is working.
       - inNotes: Testicular mass; blood sent for [tumour markers], including AFP and hCG.
     translations: { es: marcador tumoral, pt: marcador tumoral, fr: marqueur tumoral, de: Tumormarker, ru: онкомаркер, it: marcatore tumorale, tr: tümör belirteci, pl: marker nowotworowy, hi: ट्यूमर मार्कर, ko: 종양 표지자, vi: chất chỉ điểm khối u, id: penanda tumor, ar: واسم ورمي }
@@ -378,7 +378,7 @@ terms:
     definition: An operation to remove a whole breast.
     wordParts: [mast-, -ectomy]
     examples:
-      - toPatient: A [mastectomy] means removing the whole breast.
+      - toPatient: We can't save the breast, so we recommend a [mastectomy].
       - fromPatient: I carry a faulty BRCA gene, so I chose a double [mastectomy].
       - inNotes: Left [mastectomy] with immediate implant reconstruction; two drains in place.
     translations: { es: mastectomía, pt: mastectomia, fr: mastectomie, de: Mastektomie, ru: мастэктомия, it: mastectomia, tr: mastektomi, pl: mastektomia, hi: स्तन निकालने का ऑपरेशन, ko: 유방 절제술, vi: cắt bỏ tuyến vú, id: mastektomi, ar: استئصال الثدي }

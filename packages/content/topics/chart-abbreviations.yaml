@@ -416,7 +416,7 @@ terms:
     examples:
       - inNotes: Vital signs [q4h]; recorded at 08:00, 12:00 and 16:00 so far.
       - toColleague: His nebs are [q4h]; he had one at two, so the next is at six.
-      - toColleague: Neuro checks [q4h] means six sets a day.
+      - toColleague: Her neuro checks can drop from hourly to [q4h].
     translations: { es: cada cuatro horas, pt: de quatro em quatro horas, fr: toutes les quatre heures, de: alle vier Stunden, ru: каждые четыре часа, it: ogni quattro ore, tr: dört saatte bir, pl: co cztery godziny, hi: हर चार घंटे में, ko: 4시간마다, vi: bốn giờ một lần, id: setiap empat jam, ar: كل أربع ساعات }
     picture: scene q4h background=green
 
@@ -442,7 +442,7 @@ terms:
     synonymIds: [alcohol]
     examples:
       - inNotes: "[ETOH] intake: six beers daily, plus whisky at weekends."
-      - toColleague: His last drink was two days ago, so watch for [ETOH] withdrawal.
+      - toColleague: His last drink was six hours ago, so watch for [ETOH] withdrawal.
       - inNotes: Found outside a bar, smelling strongly of [ETOH].
     translations: { es: alcohol etílico, pt: álcool, fr: alcool, de: Alkohol, ru: алкоголь, it: alcol, tr: alkol, pl: alkohol, hi: शराब, ko: 알코올, vi: rượu, id: alkohol, ar: كحول }
     picture: scene etoh background=purple

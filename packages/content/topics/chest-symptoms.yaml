@@ -30,8 +30,8 @@ terms:
     synonymIds: [angina]
     examples:
       - toColleague: Bed five has crushing [chest pain] and needs an ECG.
-      - inNotes: Sharp left-sided [chest pain], reproduced by pressing on the ribs; troponin normal.
-      - fromPatient: The [chest pain] hurt so much that I thought it was a heart attack.
+      - inNotes: Sharp left-sided [chest pain], reproduced by pressing on the ribs; ECG and serial troponins normal.
+      - fromPatient: The [chest pain] was so bad that I thought it was a heart attack.
     translations: { es: dolor torácico, pt: dor no peito, fr: douleur thoracique, de: Brustschmerz, ru: боль в груди, it: dolore toracico, tr: göğüs ağrısı, pl: ból w klatce piersiowej, hi: सीने में दर्द, ko: 흉통, vi: đau ngực, id: nyeri dada, ar: ألم في الصدر }
     picture: scene chest-pain
 
@@ -209,7 +209,7 @@ terms:
     examples:
       - toColleague: She has a [productive cough] with thick yellow sputum.
       - inNotes: Bronchiectasis with daily [productive cough]; brings up about an eggcupful each morning.
-      - toPatient: You're bringing up phlegm, so yours is what we call a [productive cough].
+      - toPatient: With a [productive cough], it's better to bring the phlegm up than hold it back.
     translations: { es: tos productiva, pt: tosse produtiva, fr: toux grasse, de: produktiver Husten, ru: продуктивный кашель, it: tosse produttiva, tr: balgamlı öksürük, pl: kaszel produktywny, hi: बलगम वाली खाँसी, ko: 가래 기침, vi: ho có đờm, id: batuk berdahak, ar: سعال مصحوب ببلغم }
     picture: scene productive-cough
 
@@ -288,7 +288,7 @@ terms:
     examples:
       - toColleague: He coughed the blood up rather than vomiting it, so it's [haemoptysis].
       - inNotes: Night sweats, cough and [haemoptysis], with red streaks in sputum; TB suspected.
-      - toColleague: The bleeding lung tumour is causing her [haemoptysis].
+      - toColleague: His unexplained [haemoptysis] needs an urgent lung cancer referral.
     translations: { es: hemoptisis, pt: hemoptise, fr: hémoptysie, de: Hämoptyse, ru: кровохарканье, it: emottisi, tr: hemoptizi, pl: krwioplucie, hi: खाँसी में खून आना, ko: 객혈, vi: ho ra máu, id: hemoptisis, ar: نفث الدم }
     picture: scene haemoptysis
 
@@ -525,11 +525,11 @@ terms:
     term: tickly
     ipa: ˈtɪkli
     partOfSpeech: adjective
-    definition: Describes a cough set off by a light, itchy feeling in the throat.
+    definition: Describes a throat with a light, itchy feeling, or the cough that this sets off.
     examples:
       - fromPatient: It's a [tickly] cough, as if there's a feather in my throat.
       - toPatient: Honey and lemon can soothe a [tickly] throat.
-      - toColleague: Her throat has felt itchy and [tickly] ever since she started lisinopril.
+      - toColleague: She's had a dry, [tickly] cough ever since she started lisinopril.
     translations: { es: con cosquilleo en la garganta, pt: com coceira na garganta, fr: qui chatouille la gorge, de: kitzelnd, ru: с першением, it: con solletico in gola, tr: gıcık yapan, pl: łaskoczący, hi: गले में खिचखिच वाली, ko: 목이 간질간질한, vi: ngứa họng, id: disertai gatal tenggorokan, ar: مصحوب بدغدغة في الحلق }
     picture: scene tickly
 

@@ -14,7 +14,7 @@ terms:
     layTerm: baby
     examples:
       - inNotes: Five-month-old [infant] brought in by father with poor feeding.
-      - toColleague: Any child under one counts as an [infant].
+      - toColleague: Any febrile [infant] under three months needs urgent assessment.
       - toPatient: At seven months she's still an [infant], and babies under one shouldn't have honey.
     translations: { es: lactante, pt: lactente, fr: nourrisson, de: Säugling, ru: грудной ребёнок, it: lattante, tr: süt çocuğu, pl: niemowlę, hi: शिशु, ko: 영아, vi: trẻ nhũ nhi, id: bayi, ar: رضيع }
     picture: baby
@@ -26,7 +26,7 @@ terms:
     definition: A child aged about one to three, who has recently learnt to walk.
     examples:
       - fromPatient: Now that he's a [toddler] and walking, he gets into every cupboard.
-      - toPatient: Every [toddler] gets bruised shins from learning to run.
+      - toPatient: A [toddler] who's learning to run often has bruised shins.
       - inNotes: Lively [toddler], aged 20 months, with a bead up her left nostril.
     translations: { es: niño pequeño, pt: criança pequena, fr: tout-petit, de: Kleinkind, ru: ребёнок раннего возраста, it: bambino ai primi passi, tr: yeni yürüyen çocuk, pl: małe dziecko, hi: चलना सीखता छोटा बच्चा, ko: 걸음마기 아이, vi: trẻ chập chững, id: batita, ar: طفل دارج }
     picture: scene toddler background=green
@@ -234,7 +234,7 @@ terms:
     wordParts: [nas-]
     examples:
       - toPatient: See how her nostrils widen with every breath? We call that [nasal flaring].
-      - inNotes: Increased work of breathing, with head bobbing and visible [nasal flaring] around the oxygen prongs.
+      - inNotes: Increased work of breathing, with grunting, recession, head bobbing and [nasal flaring]; registrar called urgently.
       - toColleague: Watch the baby's nostrils for [nasal flaring].
     translations: { es: aleteo nasal, pt: batimento de asa do nariz, fr: battement des ailes du nez, de: Nasenflügeln, ru: раздувание крыльев носа, it: alitamento delle pinne nasali, tr: burun kanadı solunumu, pl: poruszanie skrzydełkami nosa, hi: नथुने फूलना, ko: 콧방울 벌렁임, vi: phập phồng cánh mũi, id: napas cuping hidung, ar: اتساع فتحتي الأنف }
     picture: scene nasal-flaring background=green
@@ -311,7 +311,7 @@ terms:
     examples:
       - toPatient: Does she [babble], making sounds like ba-ba and da-da?
       - fromPatient: He [babbles] all day but has no real words.
-      - inNotes: Silent baby who has not begun to [babble] by eleven months; hearing test requested.
+      - inNotes: Eleven months old and has not begun to [babble]; hearing test requested.
     translations: { es: balbucear, pt: balbuciar, fr: babiller, de: brabbeln, ru: лепетать, it: fare lallazione, tr: babıldamak, pl: gaworzyć, hi: तोतली आवाज़ें निकालना, ko: 옹알이하다, vi: bi bô, id: mengoceh, ar: يناغي }
     picture: scene babble background=green
 
