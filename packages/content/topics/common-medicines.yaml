@@ -131,7 +131,7 @@ terms:
     synonymIds: [amoxicillin]
     examples:
       - toColleague: Stop! Flucloxacillin is a type of [penicillin], and she's allergic.
-      - toPatient: Amoxicillin belongs to the [penicillin] family of antibiotics.
+      - toPatient: Your throat swab grew strep, so you need a course of [penicillin].
       - inNotes: Early syphilis treated with intramuscular benzathine [penicillin]; no reaction.
     translations: { es: penicilina, pt: penicilina, fr: pénicilline, de: Penicillin, ru: пенициллин, it: penicillina, tr: penisilin, pl: penicylina, hi: पेनिसिलिन, ko: 페니실린, vi: penicilin, id: penisilin, ar: بنسلين }
     picture: scene penicillin background=purple
@@ -145,7 +145,7 @@ terms:
     examples:
       - toColleague: Augmentin is a brand name for [co-amoxiclav].
       - inNotes: Deep cat bite to hand, no drug allergies; wound irrigated and [co-amoxiclav] prescribed.
-      - toPatient: We're changing you to [co-amoxiclav], which adds clavulanic acid to the antibiotic you had before.
+      - toPatient: Amoxicillin alone hasn't cleared her ear infection, so we're changing to [co-amoxiclav].
     translations: { es: amoxicilina con ácido clavulánico, pt: amoxicilina com clavulanato, fr: amoxicilline-acide clavulanique, de: Amoxicillin-Clavulansäure, ru: амоксициллин с клавулановой кислотой, it: amoxicillina e acido clavulanico, tr: amoksisilin-klavulanat, pl: amoksycylina z kwasem klawulanowym, hi: को-एमोक्सिक्लैव, ko: 아목시실린-클라불란산, vi: amoxicilin-acid clavulanic, id: amoksisilin-klavulanat, ar: أموكسيسيلين مع حمض الكلافولانيك }
     picture: scene co-amoxiclav background=amber
 
@@ -199,7 +199,7 @@ terms:
     examples:
       - fromPatient: I skip my [furosemide] when I go out, because it keeps me running to the toilet.
       - inNotes: Pulmonary oedema; passed 1.5 litres of urine after IV [furosemide] and breathing easier.
-      - toColleague: The loop diuretic we usually use is [furosemide].
+      - toColleague: He's still fluid overloaded, so let's increase the [furosemide].
     translations: { es: furosemida, pt: furosemida, fr: furosémide, de: Furosemid, ru: фуросемид, it: furosemide, tr: furosemid, pl: furosemid, hi: फ़्यूरोसेमाइड, ko: 푸로세미드, vi: furosemid, id: furosemid, ar: فوروسيميد }
     picture: scene furosemide background=blue
 
@@ -342,7 +342,7 @@ terms:
     layTerm: cholesterol tablet
     examples:
       - fromPatient: My cholesterol has halved since I started [atorvastatin].
-      - inNotes: LDL still above target after his heart attack; [atorvastatin] increased, repeat lipids in three months.
+      - inNotes: LDL still above target on the starting dose; [atorvastatin] increased, repeat lipids in three months.
       - toPatient: Your cholesterol tablet, [atorvastatin], occasionally causes muscle pain, so tell us if that happens.
     translations: { es: atorvastatina, pt: atorvastatina, fr: atorvastatine, de: Atorvastatin, ru: аторвастатин, it: atorvastatina, tr: atorvastatin, pl: atorwastatyna, hi: एटोरवास्टैटिन, ko: 아토르바스타틴, vi: atorvastatin, id: atorvastatin, ar: أتورفاستاتين }
     picture: scene atorvastatin background=purple
@@ -734,7 +734,7 @@ terms:
     definition: A two-drug antibiotic drip that kills many kinds of germ in serious hospital infections.
     variants: [abbreviation: pip-tazo]
     examples:
-      - toColleague: Tazocin and Zosyn are both brands of [piperacillin-tazobactam].
+      - toColleague: Tazocin is [piperacillin-tazobactam], so check for penicillin allergy.
       - inNotes: Febrile and neutropenic after chemotherapy; IV [piperacillin-tazobactam] given within the hour.
       - toColleague: Co-amoxiclav won't cover Pseudomonas, so microbiology suggest stepping up to [piperacillin-tazobactam].
     translations: { es: piperacilina-tazobactam, pt: piperacilina-tazobactam, fr: pipéracilline-tazobactam, de: Piperacillin-Tazobactam, ru: пиперациллин-тазобактам, it: piperacillina-tazobactam, tr: piperasilin-tazobaktam, pl: piperacylina z tazobaktamem, hi: पिपेरासिलिन-टैज़ोबैक्टम, ko: 피페라실린-타조박탐, vi: piperacilin-tazobactam, id: piperasilin-tazobaktam, ar: بيبيراسيلين-تازوباكتام }

@@ -51,7 +51,7 @@ terms:
     examples:
       - inNotes: Risks, benefits and alternatives explained and understood; written [informed consent] given.
       - toColleague: She signed, but without an interpreter she understood nothing, so that isn't [informed consent].
-      - toColleague: Explaining the risks is part of [informed consent].
+      - toColleague: He's still too drowsy to give [informed consent].
     translations: { es: consentimiento informado, pt: consentimento livre e esclarecido, fr: consentement éclairé, de: Einwilligung nach Aufklärung, ru: информированное согласие, it: consenso informato, tr: aydınlatılmış onam, pl: świadoma zgoda, hi: सूचित सहमति, ko: 설명 후 동의, vi: đồng ý sau khi được giải thích, id: persetujuan setelah penjelasan, ar: موافقة مستنيرة }
     picture: scene informed-consent
 
@@ -114,7 +114,7 @@ terms:
     definition: The duty not to pass on what you know about a patient to other people.
     synonymIds: [privacy]
     examples:
-      - toPatient: What you tell me stays between us; I'd only break [confidentiality] if someone were in danger.
+      - toPatient: This stays within your care team; I'd only break [confidentiality] if someone were in danger.
       - toColleague: Discussing cases in the lift breaks patient [confidentiality].
       - inNotes: Employer phoned asking for the diagnosis; nothing shared, for reasons of [confidentiality].
     translations: { es: confidencialidad, pt: sigilo profissional, fr: secret médical, de: Schweigepflicht, ru: врачебная тайна, it: segreto professionale, tr: gizlilik, pl: tajemnica zawodowa, hi: गोपनीयता, ko: 비밀 유지, vi: bảo mật thông tin, id: kerahasiaan, ar: السرية }
@@ -191,7 +191,7 @@ terms:
     examples:
       - toColleague: We caught it in time, but it was a [near miss].
       - inNotes: Wrong blood collected but spotted at the bedside check; reported as a [near miss].
-      - toColleague: Nobody was hurt, but report the [near miss] anyway.
+      - toColleague: Pharmacy spotted my prescribing error and logged a [near miss].
     translations: { es: cuasiincidente, pt: quase erro, fr: presque-accident, de: Beinahe-Fehler, ru: едва не случившийся инцидент, it: quasi evento, tr: ramak kala olay, pl: zdarzenie niedoszłe, hi: बाल-बाल टली चूक, ko: 근접 오류, vi: sự cố suýt xảy ra, id: kejadian nyaris cedera, ar: خطأ وشيك }
     picture: scene near-miss
 

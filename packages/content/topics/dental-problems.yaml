@@ -79,7 +79,7 @@ terms:
     examples:
       - toPatient: Bleeding when you brush often means [gum disease].
       - fromPatient: Mum never had a filling, but she lost all her teeth to [gum disease].
-      - toPatient: "[Gum disease] has two main stages: gingivitis first, and later periodontitis."
+      - toPatient: "[Gum disease] is already loosening these front teeth, and smoking makes it worse."
     translations: { es: enfermedad de las encías, pt: doença gengival, fr: maladie des gencives, de: Zahnfleischerkrankung, ru: заболевание дёсен, it: malattia gengivale, tr: diş eti hastalığı, pl: choroba dziąseł, hi: मसूड़ों की बीमारी, ko: 잇몸병, vi: bệnh nướu răng, id: penyakit gusi, ar: مرض اللثة }
     picture: scene gum-disease background=green
 
@@ -333,7 +333,7 @@ terms:
     wordParts: [mal-]
     examples:
       - inNotes: Class III [malocclusion], with lower teeth biting ahead of the uppers; orthodontic referral made.
-      - toPatient: "[Malocclusion] means your teeth don't meet properly."
+      - toPatient: Braces can correct the [malocclusion] and improve your bite.
       - toColleague: His bite feels wrong since the punch, and new [malocclusion] suggests a fractured mandible.
     translations: { es: maloclusión, pt: má oclusão, fr: malocclusion, de: Fehlbiss, ru: неправильный прикус, it: malocclusione, tr: maloklüzyon, pl: wada zgryzu, hi: दाँतों का ग़लत मिलान, ko: 부정 교합, vi: sai khớp cắn, id: maloklusi, ar: سوء الإطباق }
     picture: scene malocclusion background=green

@@ -289,7 +289,7 @@ terms:
     examples:
       - toPatient: A [fissure sealant] covers the deep grooves in his new molars, so food can't get in.
       - inNotes: Aged seven; resin [fissure sealants] placed on the biting surfaces of four caries-free molars.
-      - fromPatient: Will a [fissure sealant] protect those deep grooves?
+      - fromPatient: Will a [fissure sealant] stop her back tooth decaying?
     translations: { es: sellador de fisuras, pt: selante de fissuras, fr: scellement de sillons, de: Fissurenversiegelung, ru: герметик для фиссур, it: sigillante per solchi, tr: fissür örtücü, pl: lak szczelinowy, hi: फ़िशर सीलेंट, ko: 치아 홈 메우기, vi: chất trám bít hố rãnh, id: penutup ceruk gigi, ar: سادّ الشقوق }
     picture: scene fissure-sealant background=purple
 

@@ -117,7 +117,7 @@ terms:
     examples:
       - toPatient: When you press this button, a light comes on at the [nurses' station].
       - toColleague: I left her chart by the phone at the [nurses' station].
-      - toColleague: Let's do handover at the [nurses' station].
+      - toColleague: Our ward clerk sits at the [nurses' station].
     translations: { es: control de enfermería, pt: posto de enfermagem, fr: poste de soins, de: Pflegestützpunkt, ru: сестринский пост, it: postazione infermieristica, tr: hemşire bankosu, pl: dyżurka pielęgniarska, hi: नर्सिंग स्टेशन, ko: 간호사실, vi: quầy điều dưỡng, id: pos perawat, ar: محطة التمريض }
     picture: scene nurses-station background=amber
 
@@ -209,7 +209,7 @@ terms:
     examples:
       - toColleague: Please empty this bedpan in the [sluice].
       - toColleague: The macerator in the [sluice] is blocked again, and the used urine bottles are piling up.
-      - inNotes: Soiled commode taken to the [sluice], disinfected and labelled as clean.
+      - inNotes: Bedpan emptied in the [sluice] before stool sample was taken; specimen still needed.
     translations: { es: cuarto de sucio, pt: expurgo, fr: local vidoir, de: unreiner Arbeitsraum, ru: санитарная комната, it: locale vuotatoio, tr: kirli malzeme odası, pl: brudownik, hi: बेडपैन धोने का कमरा, ko: 오물 처리실, vi: phòng xử lý đồ bẩn, id: ruang utilitas kotor, ar: غرفة الأدوات المتسخة }
     picture: scene sluice background=green
 
@@ -341,7 +341,7 @@ terms:
     examples:
       - toColleague: I can't get the catheter past his prostate, so I've called [urology].
       - inNotes: Stone blocking the left ureter; [urology] will insert a stent tonight.
-      - toColleague: A twisted testicle needs immediate [urology] review.
+      - toColleague: Suspected testicular torsion needs immediate [urology] review.
     translations: { es: urología, pt: urologia, fr: urologie, de: Urologie, ru: урология, it: urologia, tr: üroloji, pl: urologia, hi: मूत्र रोग विभाग, ko: 비뇨의학과, vi: khoa tiết niệu, id: urologi, ar: جراحة المسالك البولية }
     picture: scene urology
 
@@ -437,7 +437,7 @@ terms:
     layTerm: the eye doctors
     wordParts: [ophthalm-, -logy]
     examples:
-      - toColleague: Sudden loss of vision needs same-day [ophthalmology] review.
+      - toColleague: She's suddenly lost her sight, so phone [ophthalmology] now.
       - inNotes: Dense cataracts in both eyes; on the [ophthalmology] waiting list.
       - toPatient: Don't drive to your [ophthalmology] appointment, because the drops will blur your sight.
     translations: { es: oftalmología, pt: oftalmologia, fr: ophtalmologie, de: Augenheilkunde, ru: офтальмология, it: oculistica, tr: göz hastalıkları, pl: okulistyka, hi: नेत्र विज्ञान, ko: 안과, vi: nhãn khoa, id: oftalmologi, ar: طب العيون }

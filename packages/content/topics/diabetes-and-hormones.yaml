@@ -70,7 +70,7 @@ terms:
     wordParts: [hypo-, glyc-, -aemia]
     examples:
       - toPatient: Skipping a meal after insulin can cause [hypoglycaemia].
-      - inNotes: Sweaty and confused, with glucose 2.4; [hypoglycaemia] treated with oral gel.
+      - inNotes: Sweaty and confused but able to swallow, glucose 2.4; [hypoglycaemia] treated with oral gel.
       - fromPatient: I carry jelly sweets everywhere in case of [hypoglycaemia].
     translations: { es: hipoglucemia, pt: hipoglicemia, fr: hypoglycémie, de: Hypoglykämie, ru: гипогликемия, it: ipoglicemia, tr: hipoglisemi, pl: hipoglikemia, hi: रक्त शर्करा की कमी, ko: 저혈당, vi: hạ đường huyết, id: hipoglikemia, ar: نقص سكر الدم }
     picture: scene hypoglycaemia
@@ -251,7 +251,7 @@ terms:
     layTerm: being very overweight
     examples:
       - inNotes: Severe [obesity], BMI 46; referred to the weight management service.
-      - toColleague: A BMI over thirty is classed as [obesity].
+      - toColleague: His [obesity] is making the sleep apnoea worse.
       - fromPatient: I've struggled with [obesity] all my life, and no diet keeps the weight off.
     translations: { es: obesidad, pt: obesidade, fr: obésité, de: Adipositas, ru: ожирение, it: obesità, tr: obezite, pl: otyłość, hi: मोटापा, ko: 비만, vi: béo phì, id: obesitas, ar: السمنة }
     picture: patient(pose=on-scales,build=heavy) tape-measure
@@ -265,7 +265,7 @@ terms:
     layTerm: high potassium
     wordParts: [hyper-, -aemia]
     examples:
-      - inNotes: Missed two dialysis sessions; severe [hyperkalaemia], with potassium 7.2.
+      - inNotes: Missed dialysis; severe [hyperkalaemia], with potassium 7.2; ECG done and emergency treatment started.
       - toColleague: Those tall, tented T waves suggest [hyperkalaemia].
       - toPatient: Spironolactone can make your potassium rise, so we'll test your blood for [hyperkalaemia].
     translations: { es: hiperpotasemia, pt: hipercalemia, fr: hyperkaliémie, de: Hyperkaliämie, ru: гиперкалиемия, it: iperkaliemia, tr: hiperkalemi, pl: hiperkaliemia, hi: खून में पोटैशियम की अधिकता, ko: 고칼륨혈증, vi: tăng kali máu, id: hiperkalemia, ar: فرط بوتاسيوم الدم }
@@ -460,7 +460,7 @@ terms:
     layTerm: to do with hormones
     wordParts: [endo-]
     examples:
-      - toPatient: The thyroid and pituitary are both [endocrine] glands.
+      - toPatient: The [endocrine] clinic will monitor your overactive thyroid.
       - toColleague: Her hormone results make no sense to me, so I've asked the [endocrine] team.
       - inNotes: Severe hypertension at 26; screening for [endocrine] causes such as Cushing's and phaeochromocytoma.
     translations: { es: endocrino, pt: endócrino, fr: endocrinien, de: endokrin, ru: эндокринный, it: endocrino, tr: endokrin, pl: endokrynny, hi: अंतःस्रावी, ko: 내분비의, vi: thuộc nội tiết, id: endokrin, ar: متعلق بالغدد الصماء }
@@ -552,7 +552,7 @@ terms:
     variants: [us: goiter]
     layTerm: a swollen thyroid
     examples:
-      - toPatient: An enlarged thyroid gland is called a [goitre].
+      - toPatient: We'll scan your thyroid to measure the [goitre].
       - inNotes: Large multinodular [goitre] that rises on swallowing and pushes the trachea to the left.
       - fromPatient: My [goitre] has grown so big that I can't button my collar.
     translations: { es: bocio, pt: bócio, fr: goitre, de: Struma, ru: зоб, it: gozzo, tr: guatr, pl: wole, hi: घेंघा, ko: 갑상선종, vi: bướu cổ, id: gondok, ar: تضخم الغدة الدرقية }

@@ -67,7 +67,7 @@ terms:
     examples:
       - toPatient: It's probably a sprain, but we'll X-ray it to [rule out] a break.
       - toColleague: A normal ECG doesn't [rule out] a heart attack.
-      - inNotes: Pulmonary embolism [ruled out] by negative CT; anticoagulant stopped.
+      - inNotes: Pulmonary embolism [ruled out] by negative CTPA; treatment-dose anticoagulant stopped.
     translations: { es: descartar, pt: descartar, fr: éliminer, de: ausschließen, ru: исключить, it: escludere, tr: dışlamak, pl: wykluczyć, hi: संभावना ख़ारिज करना, ko: 배제하다, vi: loại trừ, id: menyingkirkan kemungkinan, ar: يستبعد }
     picture: scene rule-out
 
@@ -91,7 +91,7 @@ terms:
     synonymIds: [finding]
     examples:
       - toPatient: Yellow eyes can be a [sign] of liver trouble.
-      - toColleague: Pain is a symptom she reports, but a rash is a [sign] we can see.
+      - toColleague: Her wound is clean and dry, with no [sign] of infection.
       - inNotes: Tender in right upper quadrant, with a positive Murphy's [sign].
     translations: { es: signo, pt: sinal, fr: signe, de: Krankheitszeichen, ru: признак, it: segno, tr: klinik belirti, pl: objaw przedmiotowy, hi: रोग का संकेत, ko: 징후, vi: dấu hiệu, id: tanda, ar: علامة }
     picture: scene sign
@@ -311,7 +311,7 @@ terms:
     definition: Any feature of the body, or of a test result, that is not as it should be.
     examples:
       - inNotes: Heart, lungs and abdomen examined; no [abnormality] detected.
-      - toPatient: The twenty-week scan checks for any [abnormalities] in how your baby has formed.
+      - toPatient: The twenty-week scan looks for major [abnormalities] in how your baby has formed.
       - toColleague: The only [abnormality] in her bloods is a slightly low sodium.
     translations: { es: anomalía, pt: anormalidade, fr: anomalie, de: Auffälligkeit, ru: отклонение от нормы, it: anomalia, tr: anormallik, pl: nieprawidłowość, hi: असामान्यता, ko: 이상, vi: điểm bất thường, id: kelainan, ar: شذوذ }
     picture: scene abnormality
@@ -477,7 +477,7 @@ terms:
     partOfSpeech: adjective
     definition: Decided for now, but likely to be confirmed or changed later.
     examples:
-      - inNotes: My [provisional] diagnosis is angina, subject to your further assessment.
+      - inNotes: Exertional chest tightness; [provisional] diagnosis of stable angina, pending CT coronary angiogram.
       - toColleague: That CT report is only [provisional]; the consultant radiologist will finalise it tomorrow.
       - toPatient: This operation date is [provisional] and may change.
     translations: { es: provisional, pt: provisório, fr: provisoire, de: vorläufig, ru: предварительный, it: provvisorio, tr: geçici, pl: wstępny, hi: अनंतिम, ko: 잠정적인, vi: sơ bộ, id: sementara, ar: مبدئي }
@@ -599,7 +599,7 @@ terms:
     examples:
       - inNotes: Neck X-ray shows age-related [degenerative] changes.
       - toPatient: This is a [degenerative] tear, from years of wear rather than one injury.
-      - toColleague: Huntington's is a [degenerative] disease, in which brain cells gradually die.
+      - toColleague: She knows Huntington's is a [degenerative] disease, so she's planning ahead while she can.
     translations: { es: degenerativo, pt: degenerativo, fr: dégénératif, de: degenerativ, ru: дегенеративный, it: degenerativo, tr: dejeneratif, pl: zwyrodnieniowy, hi: अपक्षयी, ko: 퇴행성의, vi: thoái hóa, id: degeneratif, ar: تنكسي }
     picture: scene degenerative background=purple
 
@@ -678,7 +678,7 @@ terms:
     definition: A test result that shows a condition which the person does not really have.
     layTerm: false alarm
     examples:
-      - toPatient: You don't have HIV; the first test was a [false positive].
+      - toPatient: Both follow-up tests show no HIV, so the first result was a [false positive].
       - toColleague: Contaminated blood cultures can give a [false positive].
       - fromPatient: I've never taken heroin; could poppy seeds cause a [false positive] on the drug test?
     translations: { es: falso positivo, pt: falso positivo, fr: faux positif, de: falsch positiver Befund, ru: ложноположительный результат, it: falso positivo, tr: yanlış pozitif, pl: wynik fałszywie dodatni, hi: ग़लत पॉज़िटिव नतीजा, ko: 위양성, vi: dương tính giả, id: positif palsu, ar: نتيجة إيجابية كاذبة }

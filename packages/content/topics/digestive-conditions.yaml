@@ -41,7 +41,7 @@ terms:
     examples:
       - fromPatient: The [hernia] in my groin pops out when I cough, but I can push it back.
       - toPatient: That bulge at your navel is a [hernia].
-      - inNotes: Tender, irreducible femoral [hernia] with vomiting; trapped bowel suspected.
+      - inNotes: Tender, irreducible femoral [hernia] with vomiting; strangulation suspected and surgeons called immediately.
     translations: { es: hernia, pt: hérnia, fr: hernie, de: Hernie, ru: грыжа, it: ernia, tr: fıtık, pl: przepuklina, hi: हर्निया, ko: 탈장, vi: thoát vị, id: hernia, ar: فتق }
     picture: scene hernia background=green
 
@@ -82,7 +82,7 @@ terms:
     examples:
       - toColleague: Black, tarry stools suggest an upper [GI bleed].
       - inNotes: Passing fresh blood and clots rectally; admitted with a lower [GI bleed].
-      - toColleague: This melaena means a [GI bleed], but we don't know the source yet.
+      - toColleague: He's vomiting blood and tachycardic; it's a big [GI bleed], so I need you now.
     translations: { es: hemorragia digestiva, pt: hemorragia digestiva, fr: hémorragie digestive, de: gastrointestinale Blutung, ru: желудочно-кишечное кровотечение, it: emorragia digestiva, tr: gastrointestinal kanama, pl: krwawienie z przewodu pokarmowego, hi: पाचन तंत्र में रक्तस्राव, ko: 위장관 출혈, vi: xuất huyết tiêu hóa, id: perdarahan saluran cerna, ar: نزيف هضمي }
     picture: stomach+bleeding vomit-bloody stool-black
 
@@ -108,7 +108,7 @@ terms:
     variants: [us: hemorrhoids]
     layTerm: piles
     examples:
-      - toPatient: "[Haemorrhoids] are swollen veins in your back passage."
+      - toPatient: Straining on the toilet makes your [haemorrhoids] swell.
       - fromPatient: My [haemorrhoids] hang down like little grapes after I've been to the toilet.
       - inNotes: Painless bright red bleeding on wiping; internal [haemorrhoids] seen at proctoscopy and banded.
     translations: { es: hemorroides, pt: hemorroidas, fr: hémorroïdes, de: Hämorrhoiden, ru: геморрой, it: emorroidi, tr: hemoroit, pl: hemoroidy, hi: बवासीर, ko: 치핵, vi: bệnh trĩ, id: wasir, ar: البواسير }
@@ -148,9 +148,9 @@ terms:
     definition: Inflammation of the inner surface of the stomach.
     wordParts: [gastr-, -itis]
     examples:
-      - toPatient: "[Gastritis] means that your stomach lining is inflamed."
+      - toPatient: The ibuprofen has irritated your stomach lining, causing [gastritis].
       - inNotes: Stomach mucosa diffusely red, in keeping with [gastritis]; no ulcer seen.
-      - toColleague: That burning epigastric pain after a weekend of whisky is probably alcoholic [gastritis].
+      - toColleague: His lipase, troponin and ECG are normal, so that epigastric burning is probably alcohol-related [gastritis].
     translations: { es: gastritis, pt: gastrite, fr: gastrite, de: Magenschleimhautentzündung, ru: гастрит, it: gastrite, tr: gastrit, pl: zapalenie błony śluzowej żołądka, hi: जठरशोथ, ko: 위염, vi: viêm dạ dày, id: radang lambung, ar: التهاب المعدة }
     picture: stomach+inflamed
 
@@ -218,7 +218,7 @@ terms:
     examples:
       - toPatient: Your appendix is inflamed, so you need an [appendicectomy].
       - inNotes: Small scar over McBurney's point from an open [appendicectomy] at age nine.
-      - toColleague: It can't be appendicitis, because he had an [appendicectomy] last year.
+      - toColleague: Appendicitis is very unlikely, because he had an [appendicectomy] last year.
     translations: { es: apendicectomía, pt: apendicectomia, fr: appendicectomie, de: Appendektomie, ru: аппендэктомия, it: appendicectomia, tr: apendektomi, pl: appendektomia, hi: अपेंडिक्स निकालने का ऑपरेशन, ko: 충수 절제술, vi: cắt ruột thừa, id: operasi usus buntu, ar: استئصال الزائدة الدودية }
     picture: scene appendicectomy background=green
 
@@ -296,7 +296,7 @@ terms:
     variants: [fullForm: hepatic steatosis]
     examples:
       - toPatient: Losing weight can often reverse a [fatty liver].
-      - inNotes: Obese non-drinker with mildly raised ALT; bright ultrasound appearance suggests [fatty liver].
+      - inNotes: BMI 36, no alcohol, mildly raised ALT; bright ultrasound appearance suggests [fatty liver].
       - fromPatient: They said it's only [fatty liver] so far, with no scarring or cirrhosis yet.
     translations: { es: hígado graso, pt: gordura no fígado, fr: stéatose hépatique, de: Fettleber, ru: жировой гепатоз, it: fegato grasso, tr: karaciğer yağlanması, pl: stłuszczenie wątroby, hi: फ़ैटी लिवर, ko: 지방간, vi: gan nhiễm mỡ, id: perlemakan hati, ar: الكبد الدهني }
     picture: scene fatty-liver background=blue
@@ -351,7 +351,7 @@ terms:
     examples:
       - toPatient: One of the little pouches in your bowel wall is infected, which is called [diverticulitis].
       - inNotes: Aged 72 with fever and left iliac fossa pain; CT confirms sigmoid [diverticulitis].
-      - fromPatient: Those bowel pouches have given me [diverticulitis] again.
+      - fromPatient: My lower left side hurts; is it [diverticulitis] again?
     translations: { es: diverticulitis, pt: diverticulite, fr: diverticulite, de: Divertikulitis, ru: дивертикулит, it: diverticolite, tr: divertikülit, pl: zapalenie uchyłków, hi: डायवर्टीकुलाइटिस, ko: 게실염, vi: viêm túi thừa, id: divertikulitis, ar: التهاب الرتوج }
     picture: scene diverticulitis background=green
 
@@ -439,7 +439,7 @@ terms:
     definition: Infection of the tubes that carry bile, usually because one is blocked.
     wordParts: [chol-, -itis]
     examples:
-      - toColleague: Fever, jaundice and right upper pain suggest ascending [cholangitis].
+      - toColleague: Fever, jaundice and right upper quadrant pain suggest ascending [cholangitis].
       - toPatient: A stone is blocking your bile duct, and the infection behind it is called [cholangitis].
       - inNotes: Septic from [cholangitis]; urgent ERCP drained pus from the common bile duct.
     translations: { es: colangitis, pt: colangite, fr: angiocholite, de: Cholangitis, ru: холангит, it: colangite, tr: kolanjit, pl: zapalenie dróg żółciowych, hi: पित्त नली का संक्रमण, ko: 담관염, vi: viêm đường mật, id: kolangitis, ar: التهاب القنوات الصفراوية }

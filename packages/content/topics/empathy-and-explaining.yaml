@@ -74,9 +74,9 @@ terms:
     definition: To say or do something that makes a worried person feel calmer.
     synonymIds: [put-your-mind-at-rest]
     examples:
-      - toPatient: I can [reassure] you that the lump is completely harmless.
+      - toPatient: I can [reassure] you that the biopsy was completely normal.
       - inNotes: Very anxious before theatre; calmer after being [reassured] by the anaesthetist.
-      - toColleague: His parents are terrified; could you [reassure] them that he's going to be fine?
+      - toColleague: His parents are terrified; could you [reassure] them that the operation went well?
     translations: { es: tranquilizar, pt: tranquilizar, fr: rassurer, de: beruhigen, ru: успокоить, it: rassicurare, tr: güven vermek, pl: uspokoić, hi: तसल्ली देना, ko: 안심시키다, vi: trấn an, id: menenangkan, ar: يطمئن }
     picture: scene reassure
 

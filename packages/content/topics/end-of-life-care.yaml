@@ -43,7 +43,7 @@ terms:
     synonymIds: [symptom-control]
     examples:
       - toPatient: With [comfort care], we stop the tests and needles and simply keep her free from distress.
-      - inNotes: Family agree to [comfort care] only; antibiotics, blood tests and observations stopped.
+      - inNotes: Now dying; for [comfort care] only, as discussed with family; antibiotics and blood tests stopped.
       - toColleague: We've moved from active treatment to [comfort care].
     translations: { es: cuidados de confort, pt: medidas de conforto, fr: soins de confort, de: rein lindernde Behandlung, ru: уход для облегчения страданий, it: cure di conforto, tr: konfor bakımı, pl: opieka zapewniająca komfort, hi: केवल आराम देने वाली देखभाल, ko: 안위 간호, vi: chăm sóc xoa dịu, id: perawatan untuk kenyamanan, ar: رعاية تهدف إلى الراحة }
     picture: scene comfort-care background=amber
@@ -252,7 +252,7 @@ terms:
     layTerm: has died
     examples:
       - inNotes: Belongings of the [deceased] patient listed and handed to his daughter.
-      - toPatient: Are your parents still living or are they [deceased]?
+      - toPatient: Our records list your father as [deceased]; is that right?
       - toColleague: Mark her record as [deceased], so her husband doesn't get any more appointment letters.
     translations: { es: fallecido, pt: falecido, fr: décédé, de: verstorben, ru: умерший, it: deceduto, tr: vefat etmiş, pl: zmarły, hi: मृत, ko: 사망한, vi: đã mất, id: sudah meninggal, ar: متوفى }
     picture: scene deceased background=blue
@@ -391,7 +391,7 @@ terms:
     examples:
       - toPatient: This pattern of deep breaths, then shallow ones, then a pause is called [Cheyne-Stokes breathing].
       - inNotes: Cyclical [Cheyne-Stokes breathing] since midnight, with apnoeas of thirty seconds; not distressed.
-      - toColleague: That waxing and waning pattern is [Cheyne-Stokes breathing].
+      - toColleague: His heart failure causes [Cheyne-Stokes breathing] during sleep.
     translations: { es: respiración de Cheyne-Stokes, pt: respiração de Cheyne-Stokes, fr: respiration de Cheyne-Stokes, de: Cheyne-Stokes-Atmung, ru: дыхание Чейна — Стокса, it: respiro di Cheyne-Stokes, tr: Cheyne-Stokes solunumu, pl: oddech Cheyne'a-Stokesa, hi: चेन-स्टोक्स श्वसन, ko: 체인-스토크스 호흡, vi: nhịp thở Cheyne-Stokes, id: pernapasan Cheyne-Stokes, ar: تنفس تشاين ستوكس }
     picture: breathing pattern=periodic
 

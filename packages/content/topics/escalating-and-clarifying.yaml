@@ -26,7 +26,7 @@ terms:
     synonymIds: [stat]
     examples:
       - toColleague: Is it [urgent], or can it wait until after the round?
-      - toPatient: I've marked your referral as [urgent], so you'll be seen within two weeks.
+      - toPatient: I've marked your referral as [urgent], so ring us if you've heard nothing by Friday.
       - toColleague: This result is too [urgent] to leave until morning.
     translations: { es: urgente, pt: urgente, fr: urgent, de: dringend, ru: срочный, it: urgente, tr: acil, pl: pilny, hi: अत्यावश्यक, ko: 긴급한, vi: khẩn, id: mendesak, ar: عاجل }
     picture: scene urgent
@@ -277,7 +277,7 @@ terms:
     examples:
       - toColleague: I'm typing in the organism now; [how do you spell that]?
       - toPatient: Thank you, Mrs Clarke; [how do you spell that], with or without an E?
-      - fromPatient: "[How do you spell that] long drug name?"
+      - fromPatient: You said apixaban, but [how do you spell that]?
     translations: { es: "¿cómo se escribe?", pt: "como se escreve?", fr: "comment ça s'écrit ?", de: "wie schreibt man das?", ru: "как это пишется?", it: "come si scrive?", tr: "nasıl yazılıyor?", pl: "jak to się pisze?", hi: "इसकी स्पेलिंग क्या है?", ko: "철자가 어떻게 되나요?", vi: "từ đó đánh vần thế nào?", id: "bagaimana ejaannya?", ar: كيف تُهجّى هذه الكلمة؟ }
     picture: scene how-do-you-spell-that
 
@@ -315,7 +315,7 @@ terms:
     examples:
       - toColleague: Unexplained weight loss is a [red flag] for cancer.
       - inNotes: Simple back pain with no [red flags]; bladder, bowels and leg power normal.
-      - toPatient: One [red flag] to watch for is a rash that doesn't fade when pressed.
+      - toPatient: A rash that doesn't fade when pressed is a [red flag], so call an ambulance.
     translations: { es: signo de alarma, pt: sinal de alarme, fr: signe d'alerte, de: Warnzeichen, ru: тревожный признак, it: segnale d'allarme, tr: alarm bulgusu, pl: objaw alarmowy, hi: खतरे का संकेत, ko: 위험 징후, vi: dấu hiệu cảnh báo, id: tanda bahaya, ar: علامة إنذار }
     picture: scene red-flag
 

@@ -87,7 +87,7 @@ terms:
     examples:
       - toPatient: Stick your [tongue] out and move it from side to side.
       - fromPatient: I bit the side of my [tongue] during the seizure.
-      - toColleague: He's unconscious and snoring because his [tongue] has fallen back and is blocking his airway.
+      - toColleague: He's unconscious and his [tongue] has fallen back, blocking his airway; do a jaw thrust.
     translations: { es: lengua, pt: língua, fr: langue, de: Zunge, ru: язык, it: lingua, tr: dil, pl: język, hi: जीभ, ko: 혀, vi: lưỡi, id: lidah, ar: اللسان }
     picture: tongue
 
@@ -299,7 +299,7 @@ terms:
     examples:
       - toColleague: Jaundice usually shows first in the [sclera].
       - toPatient: The metal has cut your [sclera], the tough white wall of the eye.
-      - inNotes: Child with repeated fractures and a bluish [sclera] in each eye; possible brittle bone disease.
+      - inNotes: Child with repeated fractures and a blue tinge to the [sclera]; possible osteogenesis imperfecta.
     translations: { es: esclerótica, pt: esclera, fr: sclère, de: Sklera, ru: склера, it: sclera, tr: sklera, pl: twardówka, hi: श्वेतपटल, ko: 공막, vi: củng mạc, id: sklera, ar: الصلبة }
     picture: scene sclera background=green
 
@@ -481,7 +481,7 @@ terms:
     examples:
       - toColleague: The cavity is in the [premolar] behind her canine.
       - inNotes: Severe crowding; orthodontist has asked for all four first [premolars] to be extracted.
-      - toColleague: It has two cusps and sits in front of the molars, so it's a [premolar].
+      - toColleague: This is an upper first [premolar], so expect two canals, buccal and palatal.
     translations: { es: premolar, pt: pré-molar, fr: prémolaire, de: Prämolar, ru: премоляр, it: premolare, tr: küçük azı dişi, pl: ząb przedtrzonowy, hi: अग्रचर्वणक दाँत, ko: 작은어금니, vi: răng hàm nhỏ, id: geraham kecil, ar: ضاحك }
     picture: scene premolar background=purple
 
