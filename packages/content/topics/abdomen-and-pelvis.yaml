@@ -91,7 +91,7 @@ terms:
       - toPatient: We need to drain the infected bile from your [gallbladder].
       - fromPatient: Fatty food gave me such pain that they took my [gallbladder] out, stones and all.
       - inNotes: "[Gallbladder] not seen on ultrasound, in keeping with previous cholecystectomy."
-    translations: { es: vesícula biliar, pt: vesícula biliar, fr: vésicule biliaire, de: Gallenblase, ru: жёлчный пузырь, it: colecisti, tr: safra kesesi, pl: pęcherzyk żółciowy, hi: पित्ताशय, ko: 담낭, vi: túi mật, id: kandung empedu, ar: المرارة }
+    translations: { es: vesícula biliar, pt: vesícula biliar, fr: vésicule biliaire, de: Gallenblase, ru: желчный пузырь, it: colecisti, tr: safra kesesi, pl: pęcherzyk żółciowy, hi: पित्ताशय, ko: 담낭, vi: túi mật, id: kandung empedu, ar: المرارة }
     picture: gallbladder background=pink
 
   - id: organ
@@ -382,7 +382,7 @@ terms:
       - toPatient: One healthy [testicle] still makes plenty of sperm.
       - inNotes: Baby's left [testicle] undescended; felt in the groin rather than the scrotum.
       - fromPatient: I was checking myself in the shower, and my right [testicle] feels harder than the left.
-    translations: { es: testículo, pt: testículo, fr: testicule, de: Hoden, ru: яичко, it: testicolo, tr: testis, pl: jądro, hi: वृषण, ko: 고환, vi: tinh hoàn, id: buah zakar, ar: الخصية }
+    translations: { es: testículo, pt: testículo, fr: testicule, de: Hoden, ru: яичко, it: testicolo, tr: testis, pl: jądro, hi: अंडकोष, ko: 고환, vi: tinh hoàn, id: buah zakar, ar: الخصية }
     picture: testicle.testis
 
   - id: scrotum
@@ -431,7 +431,7 @@ terms:
       - toPatient: A blocked [bile duct] is causing your jaundice.
       - inNotes: Common [bile duct] dilated to 14 mm; stone extracted at ERCP.
       - toPatient: Rarely, gallbladder surgery injures the [bile duct], the main tube that drains your liver.
-    translations: { es: conducto biliar, pt: ducto biliar, fr: voie biliaire, de: Gallengang, ru: жёлчный проток, it: dotto biliare, tr: safra kanalı, pl: przewód żółciowy, hi: पित्त नली, ko: 담관, vi: ống mật, id: saluran empedu, ar: القناة الصفراوية }
+    translations: { es: conducto biliar, pt: ducto biliar, fr: voie biliaire, de: Gallengang, ru: желчный проток, it: dotto biliare, tr: safra kanalı, pl: przewód żółciowy, hi: पित्त नली, ko: 담관, vi: ống mật, id: saluran empedu, ar: القناة الصفراوية }
     picture: biliary-tree.bile-duct
 
   - id: duodenum
@@ -456,7 +456,7 @@ terms:
       - inNotes: "[Perineum] intact after birth; no sutures required."
       - toPatient: Massaging your [perineum] in the last weeks of pregnancy can make tearing less likely.
       - toColleague: He fell astride his bike's crossbar and has a bruised [perineum], just behind the scrotum.
-    translations: { es: periné, pt: períneo, fr: périnée, de: Damm, ru: промежность, it: perineo, tr: perine, pl: krocze, hi: मूलाधार, ko: 회음부, vi: tầng sinh môn, id: perineum, ar: العجان }
+    translations: { es: periné, pt: períneo, fr: périnée, de: Damm, ru: промежность, it: perineo, tr: perine, pl: krocze, hi: पेरिनियम, ko: 회음부, vi: tầng sinh môn, id: perineum, ar: العجان }
     picture: scene perineum background=green
 
   - id: pelvic-floor

@@ -97,7 +97,7 @@ terms:
       - toPatient: Is your wife your [next of kin]?
       - inNotes: Died at 04:35; [next of kin] informed and on their way.
       - fromPatient: I never married or had children, so my sister is my [next of kin].
-    translations: { es: familiar más cercano, pt: parente mais próximo, fr: plus proche parent, de: nächster Angehöriger, ru: ближайший родственник, it: parente più prossimo, tr: en yakın akraba, pl: najbliższy krewny, hi: निकटतम परिजन, ko: 가장 가까운 친족, vi: thân nhân gần nhất, id: keluarga terdekat, ar: أقرب الأقارب }
+    translations: { es: familiar más cercano, pt: parente mais próximo, fr: plus proche parent, de: nächster Angehöriger, ru: ближайший родственник, it: parente più prossimo, tr: en yakın akraba, pl: osoba najbliższa, hi: निकटतम परिजन, ko: 가장 가까운 친족, vi: thân nhân gần nhất, id: keluarga terdekat, ar: أقرب الأقارب }
     picture: scene next-of-kin
 
   - id: referral
@@ -213,7 +213,7 @@ terms:
       - toPatient: Have you ever been [hospitalised] for your asthma?
       - inNotes: "[Hospitalised] three times last winter with COPD, spending 26 nights on the ward."
       - toColleague: This flu strain is bad enough to [hospitalise] even fit young adults.
-    translations: { es: hospitalizar, pt: hospitalizar, fr: hospitaliser, de: ins Krankenhaus einweisen, ru: госпитализировать, it: ospedalizzare, tr: hastaneye yatırmak, pl: hospitalizować, hi: अस्पताल में भर्ती करना, ko: 입원시키다, vi: cho nằm viện, id: merawat inap, ar: ينوّم في المستشفى }
+    translations: { es: hospitalizar, pt: hospitalizar, fr: hospitaliser, de: ins Krankenhaus einweisen, ru: госпитализировать, it: ospedalizzare, tr: hastaneye yatırmak, pl: hospitalizować, hi: अस्पताल में भर्ती करना, ko: 입원시키다, vi: cho nằm viện, id: merawat inap, ar: يُبقي في المستشفى للعلاج }
     picture: scene hospitalise
 
   - id: waiting-list
@@ -326,7 +326,7 @@ terms:
       - toPatient: We'll repair your hernia as a [day case], so you'll be home by evening.
       - toColleague: Cataract surgery is usually a [day case].
       - inNotes: Listed as a [day case] but kept overnight for vomiting after anaesthetic.
-    translations: { es: cirugía ambulatoria, pt: cirurgia ambulatorial, fr: chirurgie ambulatoire, de: ambulanter Eingriff, ru: операция одного дня, it: intervento in ricovero diurno, tr: günübirlik vaka, pl: zabieg jednodniowy, hi: उसी दिन छुट्टी वाला ऑपरेशन, ko: 당일 수술, vi: ca phẫu thuật trong ngày, id: bedah rawat sehari, ar: جراحة اليوم الواحد }
+    translations: { es: cirugía ambulatoria, pt: cirurgia ambulatorial, fr: chirurgie ambulatoire, de: ambulanter Eingriff, ru: операция одного дня, it: intervento in day surgery, tr: günübirlik vaka, pl: zabieg jednodniowy, hi: उसी दिन छुट्टी वाला ऑपरेशन, ko: 당일 수술, vi: ca phẫu thuật trong ngày, id: bedah rawat sehari, ar: جراحة اليوم الواحد }
     picture: scene day-case
 
   - id: patient-transport
@@ -444,7 +444,7 @@ terms:
       - toPatient: It's a [walk-in] clinic, so you don't need an appointment.
       - fromPatient: My GP was fully booked, so I just turned up at the [walk-in] centre.
       - toColleague: Besides the booked list, we've had nine [walk-in] patients this morning.
-    translations: { es: sin cita previa, pt: sem agendamento, fr: sans rendez-vous, de: ohne Termin, ru: без предварительной записи, it: ad accesso diretto, tr: randevusuz, pl: bez zapisów, hi: बिना समय लिए, ko: 예약 없이 방문하는, vi: không cần hẹn trước, id: tanpa janji temu, ar: دون موعد مسبق }
+    translations: { es: sin cita previa, pt: sem agendamento, fr: sans rendez-vous, de: ohne Termin, ru: без предварительной записи, it: ad accesso diretto, tr: randevusuz, pl: bez zapisów, hi: बिना अपॉइंटमेंट के, ko: 예약 없이 방문하는, vi: không cần hẹn trước, id: tanpa janji temu, ar: دون موعد مسبق }
     picture: scene walk-in
 
   - id: outlier
@@ -457,7 +457,7 @@ terms:
       - toColleague: We have one medical [outlier] on the surgical ward.
       - toColleague: The round takes ages because our [outliers] are scattered across five other wards.
       - inNotes: Respiratory [outlier] on gynaecology; to move back when a bed is free.
-    translations: { es: paciente ectópico, pt: paciente internado fora da especialidade, fr: patient hébergé, de: Außenlieger, ru: пациент в непрофильном отделении, it: paziente in appoggio, tr: emanet yatan hasta, pl: pacjent leżący na innym oddziale, hi: दूसरे वार्ड में रखा मरीज़, ko: 타과 병동 입원 환자, vi: bệnh nhân nằm gửi khoa khác, id: pasien titipan, ar: مريض منوّم في غير قسمه }
+    translations: { es: paciente ectópico, pt: paciente internado fora da especialidade, fr: patient hébergé, de: Außenlieger, ru: пациент в непрофильном отделении, it: paziente in appoggio, tr: emanet yatan hasta, pl: pacjent leżący na innym oddziale, hi: दूसरे वार्ड में रखा मरीज़, ko: 타과 병동 입원 환자, vi: bệnh nhân nằm gửi khoa khác, id: pasien titipan, ar: مريض مقيم في غير قسمه }
     picture: scene outlier
 
   - id: no-show

@@ -40,7 +40,7 @@ terms:
       - fromPatient: My husband has [collapsed]; he's on the floor and I can't wake him.
       - toColleague: Did she trip, or did she just [collapse]?
       - inNotes: Runner [collapsed] at the marathon finish line and was carried to the medical tent.
-    translations: { es: desplomarse, pt: desfalecer, fr: s'effondrer, de: zusammenbrechen, ru: внезапно упасть, it: accasciarsi, tr: yere yığılmak, pl: zasłabnąć, hi: अचानक गिर पड़ना, ko: 쓰러지다, vi: ngã quỵ, id: kolaps, ar: ينهار }
+    translations: { es: desplomarse, pt: desfalecer, fr: s'effondrer, de: zusammenbrechen, ru: внезапно упасть, it: accasciarsi, tr: yere yığılmak, pl: zasłabnąć, hi: अचानक गिर पड़ना, ko: 쓰러지다, vi: ngã quỵ, id: kolaps, ar: يسقط فجأة }
     picture: scene collapse
 
   - id: stretcher
@@ -186,7 +186,7 @@ terms:
       - toColleague: An untrained [bystander] at the bus stop started CPR.
       - inNotes: Collapsed in the street; [bystanders] who stopped to help describe two minutes of jerking.
       - fromPatient: I don't know him at all; I'm just a [bystander] who saw him fall.
-    translations: { es: testigo presencial, pt: transeunte, fr: témoin, de: Passant, ru: очевидец, it: astante, tr: görgü tanığı, pl: świadek zdarzenia, hi: मौके पर मौजूद व्यक्ति, ko: 주변 목격자, vi: người chứng kiến, id: orang di sekitar kejadian, ar: أحد المارة }
+    translations: { es: testigo presencial, pt: testemunha no local, fr: témoin, de: Umstehender, ru: очевидец, it: astante, tr: olay yerindeki vatandaş, pl: świadek zdarzenia, hi: मौके पर मौजूद व्यक्ति, ko: 주변 목격자, vi: người chứng kiến, id: orang di sekitar kejadian, ar: أحد المارة }
     picture: scene bystander
 
   - id: casualty
@@ -256,7 +256,7 @@ terms:
       - toColleague: I need three more people for a [log roll], so we can examine her back.
       - toPatient: In a [log roll], we turn you all in one piece, so please don't help.
       - toColleague: Whoever holds the head leads the [log roll].
-    translations: { es: volteo en bloque, pt: rolamento em bloco, fr: retournement en bloc, de: achsengerechtes Drehen, ru: поворот единым блоком, it: rotazione in asse, tr: kütük yuvarlama, pl: obrót w osi, hi: रीढ़ सीधी रखकर करवट दिलाना, ko: 통나무 굴리기법, vi: lăn nguyên khối, id: memiringkan tubuh segaris, ar: دحرجة المصاب كتلة واحدة }
+    translations: { es: volteo en bloque, pt: rolamento em bloco, fr: retournement en bloc, de: achsengerechtes Drehen, ru: поворот единым блоком, it: rotazione in asse, tr: kütük yuvarlama, pl: obrót w osi, hi: रीढ़ सीधी रखकर करवट दिलाना, ko: 통나무 굴리기법, vi: lăn nguyên khối, id: teknik log roll, ar: دحرجة المصاب كتلة واحدة }
     picture: scene log-roll
 
   - id: spinal-board
@@ -388,7 +388,7 @@ terms:
       - toColleague: A train has derailed, and the hospital has declared a [major incident].
       - toColleague: Off-duty staff get called in during a [major incident].
       - toPatient: Your operation is postponed because we've activated our [major incident] plan after the explosion.
-    translations: { es: incidente con múltiples víctimas, pt: incidente com múltiplas vítimas, fr: événement à victimes multiples, de: Großschadensereignis, ru: происшествие с массовыми пострадавшими, it: maxiemergenza, tr: kitlesel yaralanma olayı, pl: zdarzenie masowe, hi: बड़ा हादसा, ko: 다수 사상자 사고, vi: sự cố thương vong hàng loạt, id: insiden korban massal, ar: حادث متعدد الإصابات }
+    translations: { es: incidente con múltiples víctimas, pt: incidente com múltiplas vítimas, fr: événement à victimes multiples, de: Großschadensereignis, ru: ЧС с большим числом пострадавших, it: maxiemergenza, tr: kitlesel yaralanma olayı, pl: zdarzenie masowe, hi: बड़ा हादसा, ko: 다수 사상자 사고, vi: sự cố thương vong hàng loạt, id: insiden korban massal, ar: حادث متعدد الإصابات }
     picture: scene major-incident background=amber
 
   - id: drowning

@@ -360,7 +360,7 @@ terms:
       - toColleague: Drop the used forceps into the [kidney dish].
       - toPatient: Hold this curved [kidney dish] against your cheek while I wash out your eye.
       - toColleague: Rest the end of the catheter in the [kidney dish] to catch the first urine.
-    translations: { es: riñonera, pt: cuba rim, fr: haricot, de: Nierenschale, ru: почкообразный лоток, it: bacinella reniforme, tr: böbrek küvet, pl: miska nerkowata, hi: किडनी ट्रे, ko: 곡반, vi: khay hạt đậu, id: bengkok, ar: حوض كلوي }
+    translations: { es: riñonera, pt: cuba rim, fr: haricot, de: Nierenschale, ru: почкообразный лоток, it: bacinella reniforme, tr: böbrek küvet, pl: miska nerkowata, hi: किडनी ट्रे, ko: 곡반, vi: khay hạt đậu, id: bengkok, ar: وعاء كلوي الشكل }
     picture: kidney-dish
 
   - id: tongue-depressor

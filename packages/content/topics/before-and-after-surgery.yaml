@@ -45,7 +45,7 @@ terms:
       - toPatient: With a [general anaesthetic], you'll be completely asleep.
       - fromPatient: I'd rather be unconscious, so can I have a [general anaesthetic] instead?
       - inNotes: No time for a spinal; intubated and delivered by caesarean under [general anaesthetic].
-    translations: { es: anestesia general, pt: anestesia geral, fr: anesthésie générale, de: Vollnarkose, ru: общий наркоз, it: anestesia generale, tr: genel anestezi, pl: znieczulenie ogólne, hi: पूरी बेहोशी की दवा, ko: 전신 마취, vi: gây mê toàn thân, id: bius total, ar: تخدير عام }
+    translations: { es: anestesia general, pt: anestesia geral, fr: anesthésie générale, de: Vollnarkose, ru: общая анестезия, it: anestesia generale, tr: genel anestezi, pl: znieczulenie ogólne, hi: पूरी बेहोशी की दवा, ko: 전신 마취, vi: gây mê toàn thân, id: bius total, ar: تخدير عام }
     picture: scene general-anaesthetic
 
   - id: local-anaesthetic
@@ -191,7 +191,7 @@ terms:
       - toPatient: With light [sedation] you'll be drowsy and relaxed, but still able to talk.
       - fromPatient: Will the [sedation] make me sleepy during my colonoscopy?
       - inNotes: Shoulder reduced under conscious [sedation] with midazolam; responsive to voice throughout.
-    translations: { es: sedación, pt: sedação, fr: sédation, de: Sedierung, ru: седация, it: sedazione, tr: sedasyon, pl: sedacja, hi: दवा से शांत करना, ko: 진정, vi: an thần, id: sedasi, ar: تركين }
+    translations: { es: sedación, pt: sedação, fr: sédation, de: Sedierung, ru: седация, it: sedazione, tr: sedasyon, pl: sedacja, hi: दवा से शांत करना, ko: 진정, vi: an thần, id: sedasi, ar: تهدئة }
     picture: scene sedation
 
   - id: removal
@@ -349,7 +349,7 @@ terms:
       - toPatient: The surgeon will [mark the site] with an arrow.
       - toColleague: Nobody has [marked the site], so how do we know which knee it is?
       - inNotes: Left side confirmed with patient, and Ms Adler [marked the site] in permanent ink.
-    translations: { es: marcar la zona quirúrgica, pt: demarcar o sítio cirúrgico, fr: marquer le site opératoire, de: den Eingriffsort markieren, ru: отметить место операции, it: marcare il sito chirurgico, tr: ameliyat bölgesini işaretlemek, pl: oznaczyć miejsce operacji, hi: ऑपरेशन की जगह पर निशान लगाना, ko: 수술 부위를 표시하다, vi: đánh dấu vị trí mổ, id: menandai lokasi operasi, ar: يعلّم موضع الجراحة }
+    translations: { es: marcar la zona quirúrgica, pt: demarcar o sítio cirúrgico, fr: marquer le site opératoire, de: den Eingriffsort markieren, ru: отметить место операции, it: marcare il sito chirurgico, tr: ameliyat bölgesini işaretlemek, pl: oznaczyć miejsce operacji, hi: ऑपरेशन की जगह पर निशान लगाना, ko: 수술 부위를 표시하다, vi: đánh dấu vị trí mổ, id: menandai lokasi operasi, ar: يضع علامة على موضع الجراحة }
     picture: scene mark-the-site
 
   - id: numbing-cream
@@ -363,7 +363,7 @@ terms:
       - toPatient: This blob of [numbing cream] makes your hand go to sleep, Zara.
       - toColleague: Wipe off the [numbing cream] before you cannulate.
       - fromPatient: I'm terrified of needles; could you rub on some [numbing cream] first?
-    translations: { es: crema anestésica, pt: pomada anestésica, fr: crème anesthésiante, de: Betäubungscreme, ru: обезболивающий крем, it: crema anestetica, tr: uyuşturucu krem, pl: krem znieczulający, hi: सुन्न करने वाली क्रीम, ko: 마취 크림, vi: kem gây tê, id: krim kebas, ar: كريم مخدر }
+    translations: { es: crema anestésica, pt: pomada anestésica, fr: crème anesthésiante, de: Betäubungscreme, ru: обезболивающий крем, it: crema anestetica, tr: uyuşturucu krem, pl: krem znieczulający, hi: सुन्न करने वाली क्रीम, ko: 마취 크림, vi: kem gây tê, id: krim anestesi, ar: كريم مخدر }
     picture: scene numbing-cream
 
   - id: premedication

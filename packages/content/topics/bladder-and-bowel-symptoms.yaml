@@ -308,7 +308,7 @@ terms:
       - inNotes: Incontinent of both urine and [faeces] overnight; washed and bed changed.
       - toColleague: The X-ray shows a colon loaded with [faeces].
       - toPatient: This germ spreads through [faeces], so wash your hands well after every dirty nappy.
-    translations: { es: heces, pt: fezes, fr: matières fécales, de: Kot, ru: кал, it: feci, tr: dışkı, pl: kał, hi: विष्ठा, ko: 분변, vi: phân, id: feses, ar: غائط }
+    translations: { es: heces, pt: fezes, fr: matières fécales, de: Fäzes, ru: кал, it: feci, tr: dışkı, pl: kał, hi: मल, ko: 분변, vi: phân, id: feses, ar: غائط }
     picture: scene faeces background=green
 
   - id: cloudy

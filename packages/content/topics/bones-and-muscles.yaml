@@ -174,7 +174,7 @@ terms:
       - toColleague: Roll him to check his [sacrum] for pressure damage.
       - toPatient: The fall cracked your [sacrum], the triangular bone at the back of your pelvis.
       - inNotes: Pain over left sacroiliac joint, where the ilium meets the [sacrum].
-    translations: { es: sacro, pt: sacro, fr: sacrum, de: Kreuzbein, ru: крестец, it: osso sacro, tr: sakrum, pl: kość krzyżowa, hi: त्रिकास्थि, ko: 천골, vi: xương cùng, id: tulang kelangkang, ar: العجز }
+    translations: { es: sacro, pt: sacro, fr: sacrum, de: Kreuzbein, ru: крестец, it: osso sacro, tr: sakrum, pl: kość krzyżowa, hi: त्रिकास्थि, ko: 천골, vi: xương cùng, id: sakrum, ar: العجز }
     picture: pelvis(tint=orange).sacrum
 
   - id: coccyx
@@ -277,7 +277,7 @@ terms:
       - inNotes: Colles' fracture of the left distal [radius].
       - toPatient: You've cracked your [radius], the forearm bone on your thumb side.
       - toColleague: To find the wrist pulse, press the artery gently against the [radius].
-    translations: { es: radio, pt: rádio, fr: radius, de: Speiche, ru: лучевая кость, it: radio, tr: radius, pl: kość promieniowa, hi: रेडियस हड्डी, ko: 요골, vi: xương quay, id: tulang pengumpil, ar: الكعبرة }
+    translations: { es: radio, pt: rádio, fr: radius, de: Speiche, ru: лучевая кость, it: radio, tr: radius, pl: kość promieniowa, hi: रेडियस हड्डी, ko: 요골, vi: xương quay, id: tulang radius, ar: الكعبرة }
     picture: scene radius background=blue
 
   - id: ulna
@@ -289,7 +289,7 @@ terms:
       - toPatient: You've broken your [ulna] at the point of the elbow.
       - inNotes: Raised forearm to block a blow; isolated nightstick fracture of the [ulna].
       - toPatient: That bump on the little-finger side of your wrist is just the end of your [ulna].
-    translations: { es: cúbito, pt: ulna, fr: cubitus, de: Elle, ru: локтевая кость, it: ulna, tr: dirsek kemiği, pl: kość łokciowa, hi: अल्ना हड्डी, ko: 척골, vi: xương trụ, id: tulang hasta, ar: الزند }
+    translations: { es: cúbito, pt: ulna, fr: cubitus, de: Elle, ru: локтевая кость, it: ulna, tr: dirsek kemiği, pl: kość łokciowa, hi: अल्ना हड्डी, ko: 척골, vi: xương trụ, id: tulang ulna, ar: الزند }
     picture: scene ulna background=green
 
   - id: tibia

@@ -17,7 +17,7 @@ terms:
       - toColleague: Her [BP] is ninety over fifty.
       - inNotes: "[BP] 182/104 in right arm, repeated with a larger cuff."
       - fromPatient: I've been on ramipril for my [BP] since it went sky-high last year.
-    translations: { es: tensión arterial, pt: pressão arterial, fr: tension artérielle, de: Blutdruck, ru: артериальное давление, it: pressione arteriosa, tr: kan basıncı, pl: ciśnienie tętnicze, hi: रक्तचाप, ko: 혈압, vi: huyết áp, id: tekanan darah, ar: ضغط الدم }
+    translations: { es: presión arterial, pt: pressão arterial, fr: tension artérielle, de: Blutdruck, ru: артериальное давление, it: pressione arteriosa, tr: kan basıncı, pl: ciśnienie tętnicze, hi: रक्तचाप, ko: 혈압, vi: huyết áp, id: tekanan darah, ar: ضغط الدم }
     picture: scene bp background=amber
 
   - id: prn
@@ -308,7 +308,7 @@ terms:
       - inNotes: Postoperative [N/V] settled after one dose of ondansetron.
       - inNotes: Severe [N/V] at eight weeks of pregnancy; unable to keep fluids down.
       - toColleague: The night note says "denies [N/V]", but I've just found him retching over a bowl.
-    translations: { es: náuseas y vómitos, pt: náuseas e vômitos, fr: nausées et vomissements, de: Übelkeit und Erbrechen, ru: тошнота и рвота, it: nausea e vomito, tr: bulantı ve kusma, pl: nudności i wymioty, hi: मितली और उल्टी, ko: 오심과 구토, vi: buồn nôn và nôn, id: mual dan muntah, ar: غثيان وقيء }
+    translations: { es: náuseas y vómitos, pt: náuseas e vômitos, fr: nausées et vomissements, de: Übelkeit und Erbrechen, ru: тошнота и рвота, it: nausea e vomito, tr: bulantı ve kusma, pl: nudności i wymioty, hi: मतली और उल्टी, ko: 오심과 구토, vi: buồn nôn và nôn, id: mual dan muntah, ar: غثيان وقيء }
     picture: scene n-v background=amber
 
   - id: abx

@@ -18,7 +18,7 @@ terms:
       - toPatient: Any [shortness of breath], or a feeling that you can't get enough air?
       - inNotes: Increasing [shortness of breath] for three days; now unable to finish a sentence.
       - toColleague: Oxygen and sitting upright eased his [shortness of breath].
-    translations: { es: falta de aire, pt: falta de ar, fr: essoufflement, de: Kurzatmigkeit, ru: нехватка воздуха, it: fiato corto, tr: nefes darlığı, pl: zadyszka, hi: साँस फूलना, ko: 숨참, vi: hụt hơi, id: sesak napas, ar: ضيق النفس }
+    translations: { es: falta de aire, pt: falta de ar, fr: essoufflement, de: Kurzatmigkeit, ru: нехватка воздуха, it: fiato corto, tr: nefes darlığı, pl: brak tchu, hi: साँस फूलना, ko: 숨참, vi: khó thở, id: sesak napas, ar: ضيق النفس }
     picture: patient(face=gasp,hand=chest,age=older,beard=none)+breath
 
   - id: chest-pain
@@ -71,7 +71,7 @@ terms:
       - fromPatient: I get so [breathless] on hills that I have to stop for air.
       - toColleague: She is too [breathless] to speak in full sentences.
       - inNotes: Became [breathless] while washing; respiratory rate 30, saturations 89%.
-    translations: { es: sin aliento, pt: sem fôlego, fr: essoufflé, de: kurzatmig, ru: задыхающийся, it: affannato, tr: nefesi daralmış, pl: zdyszany, hi: फूली साँस वाला, ko: 숨이 찬, vi: bị khó thở, id: kehabisan napas, ar: مقطوع النفس }
+    translations: { es: sin aliento, pt: sem fôlego, fr: essoufflé, de: kurzatmig, ru: задыхающийся, it: affannato, tr: nefesi daralmış, pl: odczuwający duszność, hi: फूली साँस वाला, ko: 숨이 찬, vi: bị khó thở, id: kehabisan napas, ar: مقطوع النفس }
     picture: scene breathless
 
   - id: wheeze
@@ -100,7 +100,7 @@ terms:
       - inNotes: Sudden [dyspnoea] after a long flight; hypoxic and speaking in single words, but denies pain.
       - toColleague: Her COPD now causes [dyspnoea] even at rest.
       - toPatient: The word [dyspnoea] in your letter simply means that you find breathing difficult.
-    translations: { es: disnea, pt: dispneia, fr: dyspnée, de: Dyspnoe, ru: одышка, it: dispnea, tr: dispne, pl: duszność, hi: श्वास कष्ट, ko: 호흡곤란, vi: chứng khó thở, id: dispnea, ar: زلة تنفسية }
+    translations: { es: disnea, pt: dispneia, fr: dyspnée, de: Dyspnoe, ru: одышка, it: dispnea, tr: dispne, pl: duszność, hi: श्वास कष्ट, ko: 호흡곤란, vi: chứng khó thở, id: dispnea, ar: عسر التنفس }
     picture: inpatient(face=gasp,hand=throat,complexion=sweaty,beard=none) lungs+warning
 
   - id: phlegm
@@ -127,7 +127,7 @@ terms:
       - toPatient: Cough deeply into this pot to give us a [sputum] sample.
       - inNotes: Expectorating rust-coloured [sputum]; specimen sent for culture.
       - toColleague: We need three [sputum] samples to test for TB.
-    translations: { es: esputo, pt: escarro, fr: expectorations, de: Auswurf, ru: мокрота, it: espettorato, tr: balgam, pl: plwocina, hi: बलगम, ko: 객담, vi: đàm, id: sputum, ar: قشع }
+    translations: { es: esputo, pt: escarro, fr: expectorations, de: Auswurf, ru: мокрота, it: espettorato, tr: balgam, pl: plwocina, hi: बलगम, ko: 객담, vi: đờm, id: sputum, ar: قشع }
     picture: scene sputum background=amber
 
   - id: palpitations
@@ -542,7 +542,7 @@ terms:
       - fromPatient: This loud, [hacking] cough shakes my whole body and hurts my ribs.
       - toColleague: His [hacking] cough kept the whole bay awake.
       - inNotes: Smokes thirty a day; harsh, [hacking] cough heard throughout consultation.
-    translations: { es: seca y áspera, pt: seca e forte, fr: sèche et quinteuse, de: hart und bellend, ru: надсадный, it: secca e insistente, tr: kesik kesik ve sert, pl: suchy i męczący, hi: ज़ोरदार और लगातार, ko: 심하게 콜록거리는, vi: sù sụ, id: keras dan beruntun, ar: خشن ومتقطع }
+    translations: { es: seca y áspera, pt: seca e forte, fr: sèche et quinteuse, de: hart und trocken, ru: надсадный, it: secca e insistente, tr: kesik kesik ve sert, pl: suchy i męczący, hi: ज़ोरदार और लगातार, ko: 심하게 콜록거리는, vi: sù sụ, id: keras dan beruntun, ar: خشن ومتقطع }
     picture: scene hacking
 
   - id: pant

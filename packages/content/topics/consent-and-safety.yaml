@@ -79,7 +79,7 @@ terms:
       - inNotes: Offered a shower but politely [declined]; would prefer one tomorrow.
       - toPatient: You can accept or [decline] any screening test.
       - toColleague: Mrs Ito has been [declining] her paracetamol, saying, "No, thank you, I'm not sore."
-    translations: { es: rechazar, pt: não aceitar, fr: décliner, de: ablehnen, ru: отклонить предложение, it: non accettare, tr: kabul etmemek, pl: nie wyrazić zgody, hi: विनम्रता से मना करना, ko: 사양하다, vi: khước từ, id: tidak bersedia, ar: يمتنع عن }
+    translations: { es: rechazar, pt: não aceitar, fr: décliner, de: ablehnen, ru: не дать согласия, it: non accettare, tr: kabul etmemek, pl: nie wyrazić zgody, hi: विनम्रता से मना करना, ko: 거절하다, vi: không đồng ý, id: tidak bersedia, ar: يمتنع عن }
     picture: scene decline
 
   - id: refuse
@@ -254,7 +254,7 @@ terms:
       - inNotes: Child is underfed, unwashed and often left alone; concerns about [neglect] raised.
       - toColleague: Leaving someone in wet sheets all day is [neglect].
       - fromPatient: Nobody hit Mum in that home, but they didn't feed her, and that's [neglect].
-    translations: { es: abandono, pt: negligência nos cuidados, fr: délaissement, de: Vernachlässigung, ru: пренебрежение уходом, it: incuria, tr: ihmal, pl: zaniedbywanie, hi: उपेक्षा, ko: 방임, vi: bỏ bê, id: penelantaran, ar: إهمال }
+    translations: { es: abandono, pt: negligência nos cuidados, fr: négligence, de: Vernachlässigung, ru: пренебрежение нуждами, it: incuria, tr: ihmal, pl: zaniedbywanie, hi: उपेक्षा, ko: 방임, vi: bỏ bê, id: penelantaran, ar: إهمال }
     picture: scene neglect
 
   - id: power-of-attorney
@@ -279,7 +279,7 @@ terms:
       - toPatient: Are you Lily's parent or [legal guardian]?
       - inNotes: Both parents deceased; the court has appointed his aunt as [legal guardian].
       - toColleague: The babysitter can't sign for the operation, because she isn't the boy's [legal guardian].
-    translations: { es: tutor legal, pt: responsável legal, fr: tuteur légal, de: Vormund, ru: опекун, it: tutore legale, tr: yasal vasi, pl: opiekun prawny, hi: क़ानूनी अभिभावक, ko: 법정 후견인, vi: người giám hộ hợp pháp, id: wali sah, ar: الوصي القانوني }
+    translations: { es: tutor legal, pt: responsável legal, fr: tuteur légal, de: gesetzlicher Vertreter, ru: опекун, it: tutore legale, tr: yasal vasi, pl: opiekun prawny, hi: क़ानूनी अभिभावक, ko: 법정 후견인, vi: người giám hộ hợp pháp, id: wali sah, ar: الوصي القانوني }
     picture: scene legal-guardian
 
   - id: make-a-complaint
@@ -394,7 +394,7 @@ terms:
       - toColleague: Abandoning a patient breaches your [duty of care].
       - toPatient: I have a [duty of care] to you, so I can't just leave you here injured.
       - toColleague: Your [duty of care] doesn't end with your shift; it ends when you've handed over.
-    translations: { es: deber de cuidado, pt: dever de cuidado, fr: obligation de soins, de: Sorgfaltspflicht, ru: обязанность оказывать надлежащую помощь, it: dovere di assistenza, tr: özen yükümlülüğü, pl: obowiązek należytej opieki, hi: देखभाल का कर्तव्य, ko: 주의 의무, vi: nghĩa vụ chăm sóc, id: kewajiban merawat, ar: واجب الرعاية }
+    translations: { es: deber de cuidado, pt: dever de cuidado, fr: devoir de diligence, de: Sorgfaltspflicht, ru: обязанность оказывать надлежащую помощь, it: dovere di assistenza, tr: özen yükümlülüğü, pl: obowiązek należytej opieki, hi: देखभाल का कर्तव्य, ko: 주의 의무, vi: nghĩa vụ chăm sóc, id: kewajiban merawat, ar: واجب الرعاية }
     picture: scene duty-of-care
 
   - id: duty-of-candour

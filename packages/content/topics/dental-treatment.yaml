@@ -131,7 +131,7 @@ terms:
       - fromPatient: It's the high-pitched whine of the [drill] that terrifies me.
       - toPatient: I'll use the [drill] to remove the decay.
       - toPatient: You'll feel some vibration from the slow [drill], but it shouldn't hurt.
-    translations: { es: torno dental, pt: broca, fr: fraise, de: Bohrer, ru: бормашина, it: trapano, tr: diş frezi, pl: wiertło, hi: डेंटल ड्रिल, ko: 치과용 드릴, vi: máy khoan răng, id: bor gigi, ar: مثقب الأسنان }
+    translations: { es: torno dental, pt: broca, fr: fraise, de: Bohrer, ru: бормашина, it: trapano, tr: aeratör, pl: wiertło, hi: डेंटल ड्रिल, ko: 치과용 드릴, vi: máy khoan răng, id: bor gigi, ar: مثقب الأسنان }
     picture: dental-drill
 
   - id: mouthwash
@@ -237,7 +237,7 @@ terms:
       - inNotes: Left [bitewing] shows early caries between the upper premolars; bone levels normal.
       - toPatient: Close your back teeth on this little tab while I take the [bitewing] X-ray.
       - toColleague: She's due for routine left and right [bitewings].
-    translations: { es: radiografía de aleta de mordida, pt: radiografia interproximal, fr: cliché rétrocoronaire, de: Bissflügelaufnahme, ru: прикусный снимок, it: radiografia interprossimale, tr: ısırtma radyografisi, pl: zdjęcie skrzydłowo-zgryzowe, hi: बाइटविंग एक्स-रे, ko: 교익 방사선 사진, vi: phim cánh cắn, id: foto rontgen sayap gigit, ar: صورة شعاعية مجنحة }
+    translations: { es: radiografía de aleta de mordida, pt: radiografia interproximal, fr: cliché rétrocoronaire, de: Bissflügelaufnahme, ru: прикусный снимок, it: radiografia interprossimale, tr: ısırtma radyografisi, pl: zdjęcie skrzydłowo-zgryzowe, hi: बाइटविंग एक्स-रे, ko: 교익 방사선 사진, vi: phim cánh cắn, id: rontgen bitewing, ar: صورة شعاعية مجنحة }
     picture: bitewing-film
 
   - id: interdental-brush
@@ -277,7 +277,7 @@ terms:
       - toPatient: I'll paint this banana-flavoured [fluoride varnish] on all her teeth to strengthen the enamel.
       - inNotes: Aged four, high caries risk; [fluoride varnish] applied to all surfaces, repeat in three months.
       - fromPatient: The [fluoride varnish] has left his teeth sticky.
-    translations: { es: barniz de flúor, pt: verniz fluoretado, fr: vernis fluoré, de: Fluoridlack, ru: фторлак, it: vernice al fluoro, tr: florür verniği, pl: lakier fluorkowy, hi: फ़्लोराइड वार्निश, ko: 불소 바니시, vi: véc-ni fluor, id: pernis fluorida, ar: طلاء الفلورايد }
+    translations: { es: barniz de flúor, pt: verniz fluoretado, fr: vernis fluoré, de: Fluoridlack, ru: фторлак, it: vernice al fluoro, tr: florür verniği, pl: lakier fluorkowy, hi: फ़्लोराइड वार्निश, ko: 불소 바니시, vi: véc-ni fluor, id: varnish fluor, ar: طلاء الفلورايد }
     picture: scene fluoride-varnish background=blue
 
   - id: fissure-sealant
@@ -290,7 +290,7 @@ terms:
       - toPatient: A [fissure sealant] covers the deep grooves in his new molars, so food can't get in.
       - inNotes: Aged seven; resin [fissure sealants] placed on the biting surfaces of four caries-free molars.
       - fromPatient: Will a [fissure sealant] stop her back tooth decaying?
-    translations: { es: sellador de fisuras, pt: selante de fissuras, fr: scellement de sillons, de: Fissurenversiegelung, ru: герметик для фиссур, it: sigillante per solchi, tr: fissür örtücü, pl: lak szczelinowy, hi: फ़िशर सीलेंट, ko: 치아 홈 메우기, vi: chất trám bít hố rãnh, id: penutup ceruk gigi, ar: سادّ الشقوق }
+    translations: { es: sellador de fisuras, pt: selante de fissuras, fr: scellement de sillons, de: Fissurenversiegelung, ru: герметик для фиссур, it: sigillante per solchi, tr: fissür örtücü, pl: lak szczelinowy, hi: फ़िशर सीलेंट, ko: 치아 홈 메우기, vi: chất trám bít hố rãnh, id: sealant pit dan fisura, ar: سادّ الشقوق }
     picture: scene fissure-sealant background=purple
 
   - id: retainer
@@ -302,7 +302,7 @@ terms:
       - toPatient: A [retainer] keeps your teeth straight after braces.
       - fromPatient: Without my [retainer], my teeth are going crooked again.
       - inNotes: Orthodontic treatment complete; wire [retainer] bonded behind lower incisors to prevent relapse.
-    translations: { es: retenedor, pt: contenção ortodôntica, fr: appareil de contention, de: Retentionsgerät, ru: ретейнер, it: apparecchio di contenzione, tr: pekiştirme apareyi, pl: aparat retencyjny, hi: रिटेनर, ko: 교정 유지 장치, vi: hàm duy trì, id: alat penahan posisi gigi, ar: مثبّت الأسنان }
+    translations: { es: retenedor, pt: contenção ortodôntica, fr: appareil de contention, de: Retentionsgerät, ru: ретейнер, it: apparecchio di contenzione, tr: pekiştirme apareyi, pl: aparat retencyjny, hi: रिटेनर, ko: 교정 유지 장치, vi: hàm duy trì, id: retainer gigi, ar: مثبّت الأسنان }
     picture: retainer
 
   - id: mouthguard
@@ -340,7 +340,7 @@ terms:
       - toPatient: A [veneer] covers only the front of the tooth, a bit like a false fingernail.
       - fromPatient: I'd like wafer-thin porcelain [veneers] on my front teeth.
       - inNotes: Half a millimetre of labial enamel removed from discoloured incisor, ready for a [veneer].
-    translations: { es: carilla, pt: faceta, fr: facette, de: Verblendschale, ru: винир, it: faccetta, tr: yaprak porselen, pl: licówka, hi: विनियर, ko: 라미네이트, vi: mặt dán sứ, id: venir gigi, ar: قشرة تجميلية }
+    translations: { es: carilla, pt: faceta, fr: facette, de: Verblendschale, ru: винир, it: faccetta, tr: yaprak porselen, pl: licówka, hi: विनियर, ko: 라미네이트, vi: mặt dán sứ, id: veneer gigi, ar: قشرة تجميلية }
     picture: dental-veneer
 
   - id: rubber-dam

@@ -283,7 +283,7 @@ terms:
       - toColleague: There are blasts on her blood film, so phone [haematology] now.
       - inNotes: Under [haematology] for sickle cell disease; last crisis in March.
       - toPatient: I'm referring you to [haematology] about your low platelets.
-    translations: { es: hematología, pt: hematologia, fr: hématologie, de: Hämatologie, ru: гематология, it: ematologia, tr: hematoloji, pl: hematologia, hi: रुधिर विज्ञान, ko: 혈액내과, vi: khoa huyết học, id: hematologi, ar: طب أمراض الدم }
+    translations: { es: hematología, pt: hematologia, fr: hématologie, de: Hämatologie, ru: гематология, it: ematologia, tr: hematoloji, pl: hematologia, hi: रक्त रोग विभाग, ko: 혈액내과, vi: khoa huyết học, id: hematologi, ar: طب أمراض الدم }
     picture: doctor(hand=hold)+on(blood-tube)@held blood-cells
 
   - id: neurology
@@ -356,7 +356,7 @@ terms:
       - toColleague: Ask [nephrology] whether he needs dialysis tonight.
       - inNotes: eGFR down to 24 with heavy proteinuria; referred to [nephrology].
       - toPatient: The [nephrology] team will explain what your kidney biopsy showed.
-    translations: { es: nefrología, pt: nefrologia, fr: néphrologie, de: Nephrologie, ru: нефрология, it: nefrologia, tr: nefroloji, pl: nefrologia, hi: गुर्दा रोग विज्ञान, ko: 신장내과, vi: khoa thận, id: nefrologi, ar: طب الكلى }
+    translations: { es: nefrología, pt: nefrologia, fr: néphrologie, de: Nephrologie, ru: нефрология, it: nefrologia, tr: nefroloji, pl: nefrologia, hi: गुर्दा रोग विभाग, ko: 신장내과, vi: khoa thận, id: nefrologi, ar: طب الكلى }
     picture: doctor(hand=point) kidney-section dialysis-machine
 
   - id: dermatology
@@ -385,7 +385,7 @@ terms:
       - inNotes: Swollen finger joints with morning stiffness; urgent [rheumatology] referral sent.
       - fromPatient: I go to [rheumatology] twice a year for my lupus.
       - toColleague: Ask [rheumatology] whether to pause the methotrexate she takes for her arthritis.
-    translations: { es: reumatología, pt: reumatologia, fr: rhumatologie, de: Rheumatologie, ru: ревматология, it: reumatologia, tr: romatoloji, pl: reumatologia, hi: गठिया रोग विज्ञान, ko: 류마티스내과, vi: khoa thấp khớp, id: reumatologi, ar: طب الروماتيزم }
+    translations: { es: reumatología, pt: reumatologia, fr: rhumatologie, de: Rheumatologie, ru: ревматология, it: reumatologia, tr: romatoloji, pl: reumatologia, hi: गठिया रोग विभाग, ko: 류마티스내과, vi: khoa thấp khớp, id: reumatologi, ar: طب الروماتيزم }
     picture: doctor(hand=explain) hand-bones+inflamed@knuckle
 
   - id: psychiatry
@@ -440,7 +440,7 @@ terms:
       - toColleague: She's suddenly lost her sight, so phone [ophthalmology] now.
       - inNotes: Dense cataracts in both eyes; on the [ophthalmology] waiting list.
       - toPatient: Don't drive to your [ophthalmology] appointment, because the drops will blur your sight.
-    translations: { es: oftalmología, pt: oftalmologia, fr: ophtalmologie, de: Augenheilkunde, ru: офтальмология, it: oculistica, tr: göz hastalıkları, pl: okulistyka, hi: नेत्र विज्ञान, ko: 안과, vi: nhãn khoa, id: oftalmologi, ar: طب العيون }
+    translations: { es: oftalmología, pt: oftalmologia, fr: ophtalmologie, de: Augenheilkunde, ru: офтальмология, it: oculistica, tr: göz hastalıkları, pl: okulistyka, hi: नेत्र रोग विभाग, ko: 안과, vi: nhãn khoa, id: oftalmologi, ar: طب العيون }
     picture: scene ophthalmology
 
   - id: labour-ward

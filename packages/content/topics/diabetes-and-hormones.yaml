@@ -140,7 +140,7 @@ terms:
       - toPatient: Your [HbA1c] tells us your average sugar level over the past three months.
       - inNotes: Diabetes review; [HbA1c] improved from 75 to 53 mmol/mol.
       - toColleague: Her [HbA1c] of ten percent shows poor long-term control.
-    translations: { es: hemoglobina glucosilada, pt: hemoglobina glicada, fr: hémoglobine glyquée, de: Langzeitblutzucker, ru: гликированный гемоглобин, it: emoglobina glicata, tr: glikozile hemoglobin, pl: hemoglobina glikowana, hi: ग्लाइकेटेड हीमोग्लोबिन, ko: 당화혈색소, vi: chỉ số HbA1c, id: hemoglobin terglikasi, ar: السكر التراكمي }
+    translations: { es: hemoglobina glucosilada, pt: hemoglobina glicada, fr: hémoglobine glyquée, de: HbA1c-Wert, ru: гликированный гемоглобин, it: emoglobina glicata, tr: glikozile hemoglobin, pl: hemoglobina glikowana, hi: ग्लाइकेटेड हीमोग्लोबिन, ko: 당화혈색소, vi: chỉ số HbA1c, id: hemoglobin terglikasi, ar: السكر التراكمي }
     picture: scene hba1c background=blue
 
   - id: ketones
@@ -178,7 +178,7 @@ terms:
       - toColleague: He's nil by mouth with type 1 diabetes, so start an insulin [sliding scale].
       - toPatient: On the [sliding scale], the higher your sugar is, the more insulin you get.
       - toColleague: Hourly insulin rates are prescribed on the [sliding scale] chart.
-    translations: { es: escala móvil de insulina, pt: escala de correção de insulina, fr: protocole d'insuline selon la glycémie, de: Insulin-Korrekturschema, ru: скользящая шкала инсулина, it: schema insulinico al bisogno, tr: kan şekerine göre insülin şeması, pl: ruchoma skala insuliny, hi: इंसुलिन स्लाइडिंग स्केल, ko: 인슐린 슬라이딩 스케일, vi: thang trượt insulin, id: skala luncur insulin, ar: جدول الإنسولين المتدرج }
+    translations: { es: escala móvil de insulina, pt: escala de correção de insulina, fr: protocole d'insuline selon la glycémie, de: Insulin-Korrekturschema, ru: скользящая шкала инсулина, it: schema insulinico al bisogno, tr: kan şekerine göre insülin şeması, pl: insulina według glikemii, hi: इंसुलिन स्लाइडिंग स्केल, ko: 인슐린 슬라이딩 스케일, vi: thang trượt insulin, id: insulin sliding scale, ar: جدول الإنسولين المتدرج }
     picture: scene sliding-scale background=blue
 
   - id: glucometer
@@ -512,7 +512,7 @@ terms:
       - toPatient: With [carb counting], you match your insulin to the grams of starch and sugar you eat.
       - fromPatient: I weigh my pasta and rice for [carb counting].
       - inNotes: Guesses her mealtime doses; dietitian to teach [carb counting] using food labels.
-    translations: { es: conteo de carbohidratos, pt: contagem de carboidratos, fr: comptage des glucides, de: Kohlenhydratberechnung, ru: подсчёт углеводов, it: conta dei carboidrati, tr: karbonhidrat sayımı, pl: liczenie węglowodanów, hi: कार्बोहाइड्रेट की गिनती, ko: 탄수화물 계산, vi: tính lượng bột đường, id: penghitungan karbohidrat, ar: حساب الكربوهيدرات }
+    translations: { es: recuento de hidratos de carbono, pt: contagem de carboidratos, fr: comptage des glucides, de: Kohlenhydratberechnung, ru: подсчёт углеводов, it: conta dei carboidrati, tr: karbonhidrat sayımı, pl: liczenie węglowodanów, hi: कार्बोहाइड्रेट की गिनती, ko: 탄수화물 계산, vi: tính lượng bột đường, id: penghitungan karbohidrat, ar: حساب الكربوهيدرات }
     picture: scene carb-counting background=green
 
   - id: glucose-tolerance-test

@@ -106,7 +106,7 @@ terms:
       - toPatient: "Good news: your heart tracing is completely [normal]."
       - fromPatient: Is it [normal] to feel this tired after an operation, or should I worry?
       - toColleague: Her potassium was high yesterday, but it's back to [normal] this morning.
-    translations: { es: normal, pt: normal, fr: normal, de: normal, ru: нормальный, it: normale, tr: normal, pl: prawidłowy, hi: सामान्य, ko: 정상인, vi: bình thường, id: normal, ar: طبيعي }
+    translations: { es: normal, pt: normal, fr: normal, de: normal, ru: нормальный, it: normale, tr: normal, pl: prawidłowy, hi: सामान्य, ko: 정상적인, vi: bình thường, id: normal, ar: طبيعي }
     picture: gauge patient(face=happy,hand=thumbs-up) level=normal
 
   - id: abnormal
@@ -209,7 +209,7 @@ terms:
       - toColleague: What were your main [findings] on examination?
       - inNotes: "Operative [findings]: perforated appendix with pus in the pelvis."
       - toPatient: Slight wear in the discs is a very common [finding] on back scans.
-    translations: { es: hallazgo, pt: achado, fr: constatation, de: Befund, ru: находка, it: reperto, tr: bulgu, pl: stwierdzona zmiana, hi: जाँच का निष्कर्ष, ko: 소견, vi: phát hiện, id: temuan, ar: موجودة سريرية }
+    translations: { es: hallazgo, pt: achado, fr: constatation, de: Befund, ru: находка, it: reperto, tr: bulgu, pl: stwierdzona zmiana, hi: जाँच का निष्कर्ष, ko: 소견, vi: phát hiện, id: temuan, ar: نتيجة الفحص }
     picture: scene finding
 
   - id: significant
@@ -313,7 +313,7 @@ terms:
       - inNotes: Heart, lungs and abdomen examined; no [abnormality] detected.
       - toPatient: The twenty-week scan looks for major [abnormalities] in how your baby has formed.
       - toColleague: The only [abnormality] in her bloods is a slightly low sodium.
-    translations: { es: anomalía, pt: anormalidade, fr: anomalie, de: Auffälligkeit, ru: отклонение от нормы, it: anomalia, tr: anormallik, pl: nieprawidłowość, hi: असामान्यता, ko: 이상, vi: điểm bất thường, id: kelainan, ar: شذوذ }
+    translations: { es: anomalía, pt: anormalidade, fr: anomalie, de: Auffälligkeit, ru: отклонение от нормы, it: anomalia, tr: anormallik, pl: nieprawidłowość, hi: असामान्यता, ko: 이상, vi: điểm bất thường, id: kelainan, ar: تغيّر غير طبيعي }
     picture: scene abnormality
 
   - id: screening
@@ -430,7 +430,7 @@ terms:
       - toPatient: An [enlarged] prostate can slow your urine stream.
       - inNotes: Heart [enlarged] on X-ray, filling over half the width of the chest.
       - toColleague: His spleen is so [enlarged] that I can feel its edge at the navel.
-    translations: { es: agrandado, pt: aumentado, fr: augmenté de volume, de: vergrößert, ru: увеличенный, it: ingrossato, tr: büyümüş, pl: powiększony, hi: बढ़ा हुआ, ko: 비대해진, vi: phì đại, id: membesar, ar: متضخم }
+    translations: { es: agrandado, pt: aumentado, fr: augmenté de volume, de: vergrößert, ru: увеличенный, it: ingrossato, tr: büyümüş, pl: powiększony, hi: बढ़ा हुआ, ko: 비대해진, vi: to ra, id: membesar, ar: متضخم }
     picture: scene enlarged
 
   - id: borderline
@@ -480,7 +480,7 @@ terms:
       - inNotes: Exertional chest tightness; [provisional] diagnosis of stable angina, pending CT coronary angiogram.
       - toColleague: That CT report is only [provisional]; the consultant radiologist will finalise it tomorrow.
       - toPatient: This operation date is [provisional] and may change.
-    translations: { es: provisional, pt: provisório, fr: provisoire, de: vorläufig, ru: предварительный, it: provvisorio, tr: geçici, pl: wstępny, hi: अनंतिम, ko: 잠정적인, vi: sơ bộ, id: sementara, ar: مبدئي }
+    translations: { es: provisional, pt: provisório, fr: provisoire, de: vorläufig, ru: предварительный, it: provvisorio, tr: kesinleşmemiş, pl: wstępny, hi: अनंतिम, ko: 잠정적인, vi: sơ bộ, id: sementara, ar: مبدئي }
     picture: scene provisional
 
   - id: inconclusive
@@ -559,7 +559,7 @@ terms:
       - inNotes: Angiogram shows a tight 90% [stenosis] of the right coronary artery.
       - toPatient: Spinal [stenosis] means the canal around your nerves has become too narrow.
       - toColleague: Her mitral [stenosis] followed childhood rheumatic fever.
-    translations: { es: estenosis, pt: estenose, fr: sténose, de: Stenose, ru: стеноз, it: stenosi, tr: darlık, pl: zwężenie, hi: संकीर्णता, ko: 협착, vi: chứng hẹp, id: stenosis, ar: تضيّق }
+    translations: { es: estenosis, pt: estenose, fr: sténose, de: Stenose, ru: стеноз, it: stenosi, tr: darlık, pl: zwężenie, hi: सँकरापन, ko: 협착, vi: chứng hẹp, id: stenosis, ar: تضيّق }
     picture: scene stenosis background=blue
 
   - id: rupture
@@ -723,5 +723,5 @@ terms:
       - toColleague: Older women often have [atypical] heart attack symptoms.
       - inNotes: "Chest pain [atypical] for angina: fleeting, sharp and unrelated to effort."
       - toPatient: Your migraines are [atypical]; they don't follow the usual pattern, so I'd like a scan.
-    translations: { es: atípico, pt: atípico, fr: atypique, de: atypisch, ru: атипичный, it: atipico, tr: atipik, pl: nietypowy, hi: अप्रारूपिक, ko: 비전형적인, vi: không điển hình, id: atipikal, ar: غير نمطي }
+    translations: { es: atípico, pt: atípico, fr: atypique, de: atypisch, ru: атипичный, it: atipico, tr: atipik, pl: nietypowy, hi: आम ढर्रे से अलग, ko: 비전형적인, vi: không điển hình, id: atipikal, ar: غير نمطي }
     picture: grid cell cell cell cell cancer-cell(tint=orange) cell pick=5

@@ -188,7 +188,7 @@ terms:
       - toColleague: His pressure is only 92 over 54, so I've held all his [antihypertensives].
       - inNotes: Still 165/100 on ramipril and amlodipine; third [antihypertensive] added.
       - toColleague: One [antihypertensive] isn't controlling her blood pressure.
-    translations: { es: antihipertensivo, pt: anti-hipertensivo, fr: antihypertenseur, de: Blutdrucksenker, ru: гипотензивное средство, it: antipertensivo, tr: antihipertansif, pl: lek hipotensyjny, hi: रक्तचाप कम करने की दवा, ko: 항고혈압제, vi: thuốc hạ huyết áp, id: antihipertensi, ar: خافض لضغط الدم }
+    translations: { es: antihipertensivo, pt: anti-hipertensivo, fr: antihypertenseur, de: Antihypertensivum, ru: гипотензивное средство, it: antipertensivo, tr: antihipertansif, pl: lek hipotensyjny, hi: रक्तचाप कम करने की दवा, ko: 항고혈압제, vi: thuốc hạ huyết áp, id: antihipertensi, ar: خافض لضغط الدم }
     picture: scene antihypertensive
 
   - id: beta-blocker
@@ -336,7 +336,7 @@ terms:
       - inNotes: Temperature fell from 39.6 to 37.8 within an hour of an [antipyretic].
       - toColleague: A regular [antipyretic] could be hiding his fever.
       - toPatient: Paracetamol is also an [antipyretic], which means it will bring her temperature down.
-    translations: { es: antipirético, pt: antitérmico, fr: antipyrétique, de: Fiebersenker, ru: жаропонижающее, it: antipiretico, tr: ateş düşürücü, pl: lek przeciwgorączkowy, hi: बुखार उतारने की दवा, ko: 해열제, vi: thuốc hạ sốt, id: antipiretik, ar: خافض للحرارة }
+    translations: { es: antipirético, pt: antitérmico, fr: antipyrétique, de: Antipyretikum, ru: жаропонижающее, it: antipiretico, tr: ateş düşürücü, pl: lek przeciwgorączkowy, hi: बुखार उतारने की दवा, ko: 해열제, vi: thuốc hạ sốt, id: antipiretik, ar: خافض للحرارة }
     picture: scene antipyretic
 
   - id: antacid

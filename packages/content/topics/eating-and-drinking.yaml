@@ -44,7 +44,7 @@ terms:
       - toColleague: Don't give him breakfast; he's [nil by mouth].
       - inNotes: Failed swallow screen; to remain [nil by mouth] until speech therapy review.
       - fromPatient: The sign says I'm [nil by mouth]; does that mean not even water?
-    translations: { es: dieta absoluta, pt: dieta zero, fr: à jeun strict, de: nüchtern, ru: ничего через рот, it: digiuno assoluto, tr: oral alım kapalı, pl: nic doustnie, hi: मुँह से कुछ नहीं, ko: 금식, vi: nhịn ăn uống hoàn toàn, id: dipuasakan, ar: لا شيء عن طريق الفم }
+    translations: { es: dieta absoluta, pt: dieta zero, fr: à jeun strict, de: nüchtern, ru: не есть и не пить, it: digiuno assoluto, tr: oral alım kapalı, pl: nic doustnie, hi: मुँह से कुछ नहीं, ko: 금식, vi: nhịn ăn uống hoàn toàn, id: dipuasakan, ar: لا شيء عن طريق الفم }
     picture: scene nil-by-mouth
 
   - id: swallow

@@ -40,7 +40,7 @@ terms:
       - toPatient: Your sister died last month? Oh, [I'm sorry to hear that].
       - toPatient: "[I'm sorry to hear that] you had a bad night."
       - toPatient: So you've lost your job as well? [I'm sorry to hear that], Mr Evans.
-    translations: { es: lamento oír eso, pt: sinto muito em saber disso, fr: je suis désolé de l'apprendre, de: das tut mir leid zu hören, ru: мне жаль это слышать, it: mi dispiace sentirlo, tr: bunu duyduğuma üzüldüm, pl: przykro mi to słyszeć, hi: यह सुनकर दुख हुआ, ko: 그러셨다니 안타깝네요, vi: tôi rất tiếc khi nghe vậy, id: saya turut prihatin mendengarnya, ar: يؤسفني سماع ذلك }
+    translations: { es: lamento oír eso, pt: sinto muito por isso, fr: je suis désolé de l'apprendre, de: das tut mir leid zu hören, ru: мне жаль это слышать, it: mi dispiace sentirlo, tr: bunu duyduğuma üzüldüm, pl: przykro mi to słyszeć, hi: यह सुनकर दुख हुआ, ko: 그러셨다니 안타깝네요, vi: tôi rất tiếc khi nghe vậy, id: saya turut prihatin mendengarnya, ar: يؤسفني سماع ذلك }
     picture: scene im-sorry-to-hear-that
 
   - id: let-me-know-if

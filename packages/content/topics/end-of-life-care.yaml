@@ -108,7 +108,7 @@ terms:
       - toPatient: It's very hard to watch a [loved one] die.
       - toPatient: Are there any [loved ones], family or close friends, you'd like us to call?
       - inNotes: Died peacefully, surrounded by [loved ones], including his partner and oldest friend.
-    translations: { es: ser querido, pt: ente querido, fr: proche, de: nahestehender Mensch, ru: близкий человек, it: persona cara, tr: sevilen yakın, pl: bliska osoba, hi: प्रियजन, ko: 사랑하는 사람, vi: người thân yêu, id: orang terkasih, ar: شخص عزيز }
+    translations: { es: ser querido, pt: ente querido, fr: proche, de: nahestehender Mensch, ru: близкий человек, it: persona cara, tr: sevdiği kişi, pl: bliska osoba, hi: प्रियजन, ko: 사랑하는 사람, vi: người thân yêu, id: orang terkasih, ar: شخص عزيز }
     picture: scene loved-one background=pink
 
   - id: terminal
@@ -147,7 +147,7 @@ terms:
       - toPatient: This little pump is a [syringe driver]; it gives her medicine under the skin continuously.
       - inNotes: No longer swallowing; morphine and midazolam started subcutaneously via [syringe driver] over 24 hours.
       - toColleague: His [syringe driver] needs a new battery.
-    translations: { es: infusor de jeringa, pt: bomba de seringa, fr: pousse-seringue, de: Spritzenpumpe, ru: шприцевой насос, it: pompa a siringa, tr: enjektör pompası, pl: pompa strzykawkowa, hi: सिरिंज पंप, ko: 시린지 펌프, vi: bơm tiêm điện, id: pompa spuit, ar: مضخة المحقنة }
+    translations: { es: infusor de jeringa, pt: bomba de seringa, fr: pousse-seringue, de: Spritzenpumpe, ru: шприцевой насос, it: pompa a siringa, tr: enjektör pompası, pl: pompa strzykawkowa, hi: सिरिंज पंप, ko: 시린지 펌프, vi: bơm tiêm điện, id: syringe pump, ar: مضخة المحقنة }
     picture: syringe-driver background=amber
 
   - id: goals-of-care
@@ -320,7 +320,7 @@ terms:
       - toColleague: Her [preferred place of death] is her own home.
       - inNotes: Has changed his [preferred place of death] from home to the hospice.
       - toColleague: Has anyone asked where he'd like to be? There's no [preferred place of death] recorded.
-    translations: { es: lugar preferido para morir, pt: local de preferência para morrer, fr: lieu de décès souhaité, de: gewünschter Sterbeort, ru: предпочитаемое место смерти, it: luogo di morte preferito, tr: tercih edilen ölüm yeri, pl: preferowane miejsce śmierci, hi: अंतिम समय के लिए पसंदीदा स्थान, ko: 희망 임종 장소, vi: nơi mong muốn qua đời, id: tempat meninggal yang diinginkan, ar: المكان المفضل للوفاة }
+    translations: { es: lugar preferido para morir, pt: local de preferência para morrer, fr: lieu de décès souhaité, de: gewünschter Sterbeort, ru: предпочитаемое место смерти, it: luogo di morte preferito, tr: tercih edilen ölüm yeri, pl: preferowane miejsce śmierci, hi: अंतिम समय के लिए इच्छित स्थान, ko: 희망 임종 장소, vi: nơi mong muốn qua đời, id: tempat meninggal yang diinginkan, ar: المكان المفضل للوفاة }
     picture: scene preferred-place-of-death background=green
 
   - id: last-wishes
@@ -432,7 +432,7 @@ terms:
       - toColleague: Any unexplained death must be reported to the [coroner].
       - toPatient: Because he died after an accident, the [coroner] will probably hold an inquest.
       - inNotes: Died during surgery; lines and tubes left in place until the [coroner] gives permission.
-    translations: { es: autoridad forense, pt: autoridade médico-legal, fr: magistrat enquêtant sur les décès, de: amtlicher Todesermittler, ru: коронер, it: magistrato che indaga sui decessi, tr: ölüm soruşturma yetkilisi, pl: koroner, hi: मृत्यु जाँच अधिकारी, ko: 검시관, vi: viên chức điều tra tử vong, id: koroner, ar: محقق الوفيات }
+    translations: { es: autoridad forense, pt: autoridade médico-legal, fr: magistrat enquêtant sur les décès, de: amtlicher Todesermittler, ru: коронер, it: magistrato che indaga sui decessi, tr: ölüm soruşturma yetkilisi, pl: koroner, hi: मृत्यु जाँच अधिकारी, ko: 검시관, vi: viên chức điều tra tử vong, id: pejabat penyelidik kematian, ar: محقق الوفيات }
     picture: scene coroner background=amber
 
   - id: post-mortem

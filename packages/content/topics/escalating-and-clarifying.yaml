@@ -131,7 +131,7 @@ terms:
       - toColleague: Just [bleep] 2041 and wait by the phone.
       - inNotes: On-call doctor [bleeped] twice with no reply; switchboard checking her pager.
       - toPatient: I've [bleeped] the anaesthetist, and he'll ring when he sees his pager.
-    translations: { es: llamar al busca, pt: bipar, fr: biper, de: anpiepen, ru: вызвать по пейджеру, it: chiamare al cercapersone, tr: çağrı cihazından aramak, pl: wezwać przez pager, hi: पेजर पर बुलाना, ko: 호출기로 호출하다, vi: gọi qua máy nhắn tin, id: memanggil lewat penyeranta, ar: يستدعي بجهاز النداء }
+    translations: { es: llamar al busca, pt: bipar, fr: biper, de: anpiepen, ru: вызвать по пейджеру, it: chiamare al cercapersone, tr: çağrı cihazından aramak, pl: wezwać przez pager, hi: पेजर पर बुलाना, ko: 호출기로 호출하다, vi: gọi qua máy nhắn tin, id: memanggil lewat pager, ar: يستدعي بجهاز النداء }
     picture: scene bleep
 
   - id: double-check
@@ -156,7 +156,7 @@ terms:
       - toColleague: "[Just to confirm], you said fifteen, one five, and not fifty?"
       - toPatient: So, [just to confirm], it's your left knee we're operating on today?
       - toColleague: I'm ringing [just to confirm] that her bed is ready.
-    translations: { es: solo para confirmar, pt: só para confirmar, fr: juste pour confirmer, de: nur zur Bestätigung, ru: просто чтобы подтвердить, it: solo per conferma, tr: teyit etmek için soruyorum, pl: tylko dla potwierdzenia, hi: बस पुष्टि के लिए, ko: 확인차 여쭙겠습니다, vi: xin xác nhận lại, id: sekadar memastikan, ar: فقط للتأكيد }
+    translations: { es: solo para confirmar, pt: só para confirmar, fr: juste pour confirmer, de: nur zur Bestätigung, ru: хочу уточнить, it: solo per conferma, tr: teyit etmek için soruyorum, pl: tylko dla potwierdzenia, hi: बस पुष्टि के लिए, ko: 확인차 여쭙겠습니다, vi: xin xác nhận lại, id: sekadar memastikan, ar: فقط للتأكيد }
     picture: dialogue nurse(hand=point-up) doctor(hand=thumbs-up,face=smile) label(text=10:30?,colour=blue) check-mark-button
 
   - id: give-me-a-hand
@@ -168,7 +168,7 @@ terms:
       - toColleague: Can you [give me a hand] turning Mrs Ali?
       - fromPatient: I can't reach my socks; would you [give me a hand], love?
       - toPatient: Moving you takes two people, so I'll ask Joy to [give me a hand].
-    translations: { es: echarme una mano, pt: me dar uma mão, fr: me donner un coup de main, de: mir kurz helfen, ru: помочь мне, it: darmi una mano, tr: bana yardım etmek, pl: pomóc mi, hi: मेरा हाथ बँटाना, ko: 좀 거들어 주다, vi: giúp tôi một tay, id: bantu saya sebentar, ar: يمد لي يد العون }
+    translations: { es: echarme una mano, pt: me dar uma mão, fr: me donner un coup de main, de: mir kurz helfen, ru: помочь мне, it: darmi una mano, tr: bir el atar mısın, pl: pomóc mi, hi: मेरा हाथ बँटाना, ko: 좀 거들어 주다, vi: giúp tôi một tay, id: bantu saya sebentar, ar: يمد لي يد العون }
     picture: scene give-me-a-hand
 
   - id: i-didnt-catch-that

@@ -259,7 +259,7 @@ terms:
       - fromPatient: I felt [feverish] last night, but I don't own a thermometer.
       - toPatient: Babies often get hot and [feverish] after this vaccine.
       - toColleague: Mrs Roy says she feels shivery and [feverish]; can you take her temperature?
-    translations: { es: con sensación de fiebre, pt: febril, fr: fiévreux, de: fiebrig, ru: с ощущением жара, it: febbricitante, tr: ateşli, pl: rozpalony, hi: बुख़ार-सा महसूस होना, ko: 열감이 있는, vi: hâm hấp sốt, id: meriang, ar: محموم }
+    translations: { es: con sensación de fiebre, pt: febril, fr: fiévreux, de: fiebrig, ru: с ощущением жара, it: febbricitante, tr: ateşli, pl: rozpalony, hi: बुख़ार-सा महसूस करता हुआ, ko: 열감이 있는, vi: hâm hấp sốt, id: meriang, ar: محموم }
     picture: scene feverish
 
   - id: shiver
@@ -309,7 +309,7 @@ terms:
       - inNotes: "[Low-grade] fever for two weeks, never above 37.9°C."
       - toPatient: A [low-grade] temperature is common after surgery.
       - toColleague: Her fevers were only [low-grade] until tonight, when she spiked to 39.5.
-    translations: { es: de bajo grado, pt: baixo, fr: peu élevé, de: subfebril, ru: субфебрильный, it: di basso grado, tr: subfebril, pl: podgorączkowy, hi: हल्का, ko: 미열의, vi: nhẹ, id: subfebris, ar: منخفض الدرجة }
+    translations: { es: poco elevado, pt: baixo, fr: peu élevé, de: subfebril, ru: субфебрильный, it: poco elevato, tr: subfebril, pl: podgorączkowy, hi: हल्का, ko: 미열의, vi: nhẹ, id: subfebris, ar: منخفض الدرجة }
     picture: scene low-grade
 
   - id: flu-like
@@ -362,7 +362,7 @@ terms:
       - inNotes: Chronic [insomnia]; takes three hours to fall asleep most nights.
       - toPatient: Evening coffee could be making your [insomnia] worse.
       - fromPatient: I've tried everything for my [insomnia], but I still lie awake until dawn.
-    translations: { es: insomnio, pt: insônia, fr: insomnie, de: Schlaflosigkeit, ru: бессонница, it: insonnia, tr: uykusuzluk, pl: bezsenność, hi: अनिद्रा, ko: 불면증, vi: mất ngủ, id: insomnia, ar: أرق }
+    translations: { es: insomnio, pt: insônia, fr: insomnie, de: Insomnie, ru: бессонница, it: insonnia, tr: uykusuzluk, pl: bezsenność, hi: अनिद्रा, ko: 불면증, vi: mất ngủ, id: insomnia, ar: أرق }
     picture: scene insomnia
 
   - id: malaise

@@ -157,7 +157,7 @@ terms:
       - inNotes: 72-year-old admitted with pneumonia on a [background] of COPD and diabetes.
       - toColleague: That's the situation; as for [background], she had a bowel resection two days ago.
       - toColleague: Can you give me some [background] on this patient?
-    translations: { es: antecedentes, pt: antecedentes, fr: antécédents, de: Vorgeschichte, ru: анамнез, it: precedenti clinici, tr: özgeçmiş, pl: dotychczasowy wywiad, hi: पृष्ठभूमि, ko: 배경 병력, vi: bệnh sử nền, id: latar belakang, ar: الخلفية المرضية }
+    translations: { es: antecedentes, pt: antecedentes, fr: antécédents, de: Vorgeschichte, ru: анамнез, it: precedenti clinici, tr: özgeçmiş, pl: dotychczasowy wywiad, hi: पृष्ठभूमि, ko: 배경 병력, vi: tiền sử, id: latar belakang, ar: الخلفية المرضية }
     picture: scene background
 
   - id: sbar
@@ -325,7 +325,7 @@ terms:
       - toColleague: "Just a [heads-up]: two admissions will be coming your way within the hour."
       - toColleague: Give intensive care a [heads-up] that he may need a bed later.
       - toPatient: I'll give you a [heads-up] before anything hurts.
-    translations: { es: aviso previo, pt: aviso antecipado, fr: petit avertissement, de: Vorwarnung, ru: предупреждение, it: preavviso, tr: ön uyarı, pl: wczesne ostrzeżenie, hi: पहले से सूचना, ko: 귀띔, vi: lời báo trước, id: pemberitahuan awal, ar: تنبيه مسبق }
+    translations: { es: aviso previo, pt: aviso antecipado, fr: petit mot pour prévenir, de: Vorwarnung, ru: предупреждение, it: preavviso, tr: ön uyarı, pl: wczesne ostrzeżenie, hi: पहले से सूचना, ko: 귀띔, vi: lời báo trước, id: pemberitahuan awal, ar: تنبيه مسبق }
     picture: scene heads-up
 
   - id: fill-you-in
@@ -437,5 +437,5 @@ terms:
       - toColleague: We always [debrief] after a cardiac arrest.
       - toColleague: That was a hard death for everyone, so let's sit down and [debrief] before leaving.
       - inNotes: Theatre team [debriefed] after the failed intubation; two learning points agreed.
-    translations: { es: analizar lo ocurrido en equipo, pt: discutir o ocorrido em equipe, fr: débriefer, de: nachbesprechen, ru: проводить разбор, it: rivedere insieme l'accaduto, tr: olay sonrası değerlendirme yapmak, pl: omówić zdarzenie, hi: घटना के बाद चर्चा करना, ko: 디브리핑하다, vi: họp rút kinh nghiệm, id: melakukan evaluasi pascakejadian, ar: يعقد جلسة مراجعة بعد الحدث }
+    translations: { es: analizar lo ocurrido en equipo, pt: fazer o debriefing, fr: débriefer, de: nachbesprechen, ru: проводить разбор, it: fare il debriefing, tr: olay sonrası değerlendirme yapmak, pl: omówić zdarzenie, hi: घटना के बाद चर्चा करना, ko: 디브리핑하다, vi: họp rút kinh nghiệm, id: melakukan evaluasi pascakejadian, ar: يعقد جلسة مراجعة بعد الحدث }
     picture: scene debrief

@@ -394,7 +394,7 @@ terms:
       - toColleague: She only mentioned the black stools when I went through the head-to-toe [systems review].
       - inNotes: On [systems review], denies any chest, bowel, urinary or neurological symptoms.
       - toColleague: Did the [systems review] turn up any other symptoms?
-    translations: { es: anamnesis por aparatos, pt: revisão de sistemas, fr: revue des systèmes, de: Systemanamnese, ru: опрос по системам органов, it: anamnesi per apparati, tr: sistem sorgusu, pl: wywiad układowy, hi: सभी अंग-तंत्रों के बारे में पूछताछ, ko: 계통별 문진, vi: lược qua các cơ quan, id: anamnesis sistem, ar: مراجعة أجهزة الجسم }
+    translations: { es: anamnesis por aparatos, pt: revisão de sistemas, fr: interrogatoire par appareil, de: Systemanamnese, ru: опрос по системам органов, it: anamnesi per apparati, tr: sistem sorgusu, pl: wywiad układowy, hi: सभी अंग-तंत्रों के बारे में पूछताछ, ko: 계통별 문진, vi: lược qua các cơ quan, id: anamnesis sistem, ar: مراجعة أجهزة الجسم }
     picture: scene systems-review
 
   - id: collateral-history

@@ -105,7 +105,7 @@ terms:
       - fromPatient: It's lonely in [isolation], shut in this room with no one to talk to.
       - toColleague: The child with measles needs an [isolation] room.
       - inNotes: Neutropenic after stem cell transplant; remains in protective [isolation].
-    translations: { es: aislamiento, pt: isolamento, fr: isolement, de: Isolierung, ru: изоляция, it: isolamento, tr: izolasyon, pl: izolacja, hi: पृथक्करण, ko: 격리, vi: cách ly, id: isolasi, ar: عزل }
+    translations: { es: aislamiento, pt: isolamento, fr: isolement, de: Isolierung, ru: изоляция, it: isolamento, tr: izolasyon, pl: izolacja, hi: आइसोलेशन, ko: 격리, vi: cách ly, id: isolasi, ar: عزل }
     picture: scene isolation
 
   - id: sterile

@@ -169,7 +169,7 @@ terms:
       - fromPatient: I [twisted] my ankle stepping off the kerb.
       - toPatient: Did your knee [twist] round while your foot stayed fixed on the ground?
       - inNotes: Wrist pain since his arm was [twisted] behind his back during a fight.
-    translations: { es: torcerse, pt: torcer, fr: se tordre, de: sich verdrehen, ru: подвернуть, it: storcersi, tr: burkmak, pl: skręcić, hi: मुड़ जाना, ko: 접질리다, vi: bị trẹo, id: terpelintir, ar: يلوي }
+    translations: { es: torcerse, pt: torcer, fr: se tordre, de: sich verdrehen, ru: подвернуть, it: storcersi, tr: burkmak, pl: skręcić, hi: मुड़ जाना, ko: 접질리다, vi: bị trẹo, id: terkilir, ar: يلوي }
     picture: scene twist background=amber
 
   - id: graze
@@ -365,7 +365,7 @@ terms:
       - inNotes: Toddler with a [scald] to the chest after pulling over a mug of tea.
       - toPatient: Steam from a kettle can cause a nasty [scald].
       - toColleague: He couldn't feel how hot the bathwater was, and he has [scalds] on both feet.
-    translations: { es: escaldadura, pt: escaldadura, fr: ébouillantage, de: Verbrühung, ru: ожог кипятком, it: scottatura, tr: haşlanma yanığı, pl: oparzenie wrzątkiem, hi: गरम तरल से जलना, ko: 열탕 화상, vi: bỏng nước sôi, id: luka tersiram air panas, ar: حرق سمطي }
+    translations: { es: escaldadura, pt: escaldadura, fr: ébouillantement, de: Verbrühung, ru: ожог кипятком, it: scottatura, tr: haşlanma yanığı, pl: oparzenie wrzątkiem, hi: गरम तरल से जलना, ko: 열탕 화상, vi: bỏng nước sôi, id: luka tersiram air panas, ar: حرق سمطي }
     picture: scene scald background=purple
 
   - id: whiplash

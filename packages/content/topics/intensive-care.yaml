@@ -87,7 +87,7 @@ terms:
       - toPatient: The [arterial line] in her wrist shows us her blood pressure, beat by beat.
       - toColleague: Take the blood gas from his [arterial line].
       - inNotes: Left radial [arterial line] zeroed; good waveform, and fingers warm and pink.
-    translations: { es: vía arterial, pt: cateter arterial, fr: cathéter artériel, de: arterieller Zugang, ru: артериальный катетер, it: catetere arterioso, tr: arter kateteri, pl: linia tętnicza, hi: आर्टेरियल लाइन, ko: 동맥 라인, vi: ống thông động mạch, id: jalur arteri, ar: قثطرة شريانية }
+    translations: { es: vía arterial, pt: cateter arterial, fr: cathéter artériel, de: arterieller Zugang, ru: артериальный катетер, it: catetere arterioso, tr: arter kateteri, pl: linia tętnicza, hi: आर्टेरियल लाइन, ko: 동맥 라인, vi: ống thông động mạch, id: jalur arteri, ar: قسطرة شريانية }
     picture: arterial-line
 
   - id: mean-arterial-pressure
@@ -185,7 +185,7 @@ terms:
       - toColleague: More [PEEP] should stop her alveoli from collapsing at the end of each breath.
       - inNotes: Minimal settings, with pressure support of 8 over a [PEEP] of 5 cmH2O.
       - toColleague: Put a [PEEP] valve on the resuscitation bag.
-    translations: { es: presión positiva al final de la espiración, pt: pressão positiva expiratória final, fr: pression expiratoire positive, de: positiver endexspiratorischer Druck, ru: положительное давление в конце выдоха, it: pressione positiva di fine espirazione, tr: ekspiryum sonu pozitif basınç, pl: dodatnie ciśnienie końcowo-wydechowe, hi: साँस छोड़ने के अंत में धनात्मक दबाव, ko: 호기말 양압, vi: áp lực dương cuối thì thở ra, id: tekanan positif akhir ekspirasi, ar: الضغط الإيجابي في نهاية الزفير }
+    translations: { es: presión positiva al final de la espiración, pt: pressão positiva expiratória final, fr: pression expiratoire positive, de: positiver endexspiratorischer Druck, ru: положительное давление в конце выдоха, it: pressione positiva di fine espirazione, tr: ekspiryum sonu pozitif basınç, pl: dodatnie ciśnienie końcowowydechowe, hi: साँस छोड़ने के अंत में धनात्मक दबाव, ko: 호기말 양압, vi: áp lực dương cuối thì thở ra, id: tekanan positif akhir ekspirasi, ar: الضغط الإيجابي في نهاية الزفير }
     picture: scene peep background=amber
 
   - id: tidal-volume
@@ -311,7 +311,7 @@ terms:
       - inNotes: Severe metabolic [acidosis], with pH 7.08 and bicarbonate 9.
       - toColleague: Retained carbon dioxide is causing her respiratory [acidosis].
       - toPatient: His kidneys can't remove acid from his blood, so we're using dialysis to correct the [acidosis].
-    translations: { es: acidosis, pt: acidose, fr: acidose, de: Azidose, ru: ацидоз, it: acidosi, tr: asidoz, pl: kwasica, hi: अम्लरक्तता, ko: 산증, vi: nhiễm toan, id: asidosis, ar: حماض }
+    translations: { es: acidosis, pt: acidose, fr: acidose, de: Azidose, ru: ацидоз, it: acidosi, tr: asidoz, pl: kwasica, hi: एसिडोसिस, ko: 산증, vi: nhiễm toan, id: asidosis, ar: حماض }
     picture: scene acidosis background=blue
 
   - id: septic-shock
@@ -325,7 +325,7 @@ terms:
       - inNotes: Infected kidney, lactate 5 and needing noradrenaline despite fluids; in [septic shock].
       - toPatient: The infection has made her blood pressure fall dangerously low, which is called [septic shock].
       - toColleague: Fever with persistent hypotension suggests [septic shock].
-    translations: { es: choque séptico, pt: choque séptico, fr: choc septique, de: septischer Schock, ru: септический шок, it: shock settico, tr: septik şok, pl: wstrząs septyczny, hi: सेप्टिक शॉक, ko: 패혈성 쇼크, vi: sốc nhiễm khuẩn, id: syok septik, ar: صدمة إنتانية }
+    translations: { es: shock séptico, pt: choque séptico, fr: choc septique, de: septischer Schock, ru: септический шок, it: shock settico, tr: septik şok, pl: wstrząs septyczny, hi: सेप्टिक शॉक, ko: 패혈성 쇼크, vi: sốc nhiễm khuẩn, id: syok septik, ar: صدمة إنتانية }
     picture: scene septic-shock
 
   - id: ards

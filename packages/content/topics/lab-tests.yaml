@@ -162,7 +162,7 @@ terms:
       - toPatient: This throat [swab] might make you gag.
       - toColleague: Roll the tip of the [swab] over the wound, then push it into its tube.
       - fromPatient: They twirled that [swab] so far up my nose that my eyes watered.
-    translations: { es: hisopo, pt: cotonete de coleta, fr: écouvillon, de: Abstrich, ru: мазок, it: tampone, tr: sürüntü, pl: wymaz, hi: स्वैब, ko: 검체 채취용 면봉, vi: que phết, id: usap, ar: مسحة }
+    translations: { es: hisopo, pt: swab de coleta, fr: écouvillon, de: Abstrich, ru: мазок, it: tampone, tr: sürüntü, pl: wymaz, hi: स्वैब, ko: 검체 채취용 면봉, vi: que phết, id: usap, ar: مسحة }
     picture: swab
 
   - id: haemoglobin
@@ -218,7 +218,7 @@ terms:
       - toPatient: With diarrhoea you lose water and [electrolytes], such as sodium and potassium.
       - toColleague: Which of her [electrolytes] need replacing, besides potassium?
       - inNotes: Refeeding syndrome with several deranged [electrolytes]; phosphate and magnesium being replaced.
-    translations: { es: electrolitos, pt: eletrólitos, fr: électrolytes, de: Elektrolyte, ru: электролиты, it: elettroliti, tr: elektrolitler, pl: elektrolity, hi: इलेक्ट्रोलाइट्स, ko: 전해질, vi: chất điện giải, id: elektrolit, ar: الشوارد }
+    translations: { es: electrolitos, pt: eletrólitos, fr: électrolytes, de: Elektrolyte, ru: электролиты, it: elettroliti, tr: elektrolitler, pl: elektrolity, hi: इलेक्ट्रोलाइट्स, ko: 전해질, vi: chất điện giải, id: elektrolit, ar: الكهارل }
     picture: scene electrolytes
 
   - id: potassium
@@ -703,7 +703,7 @@ terms:
       - toColleague: Send the pus for culture and [sensitivities].
       - inNotes: "[Sensitivities] show resistance to trimethoprim; switched to nitrofurantoin."
       - toPatient: We've found the bug, and tomorrow's [sensitivities] will tell us which antibiotic works against it.
-    translations: { es: antibiograma, pt: antibiograma, fr: antibiogramme, de: Antibiogramm, ru: чувствительность к антибиотикам, it: antibiogramma, tr: antibiyogram, pl: antybiogram, hi: एंटीबायोटिक संवेदनशीलता, ko: 항생제 감수성 결과, vi: kháng sinh đồ, id: hasil uji kepekaan antibiotik, ar: نتائج التحسس للمضادات الحيوية }
+    translations: { es: antibiograma, pt: antibiograma, fr: antibiogramme, de: Antibiogramm, ru: чувствительность к антибиотикам, it: antibiogramma, tr: antibiyogram, pl: antybiogram, hi: एंटीबायोटिक संवेदनशीलता, ko: 항생제 감수성 결과, vi: kháng sinh đồ, id: hasil uji kepekaan antibiotik, ar: حساسية الجرثومة للمضادات الحيوية }
     picture: scene sensitivities
 
   - id: haemolysed

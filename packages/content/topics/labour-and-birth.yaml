@@ -399,7 +399,7 @@ terms:
       - toPatient: Baby's head is [engaged], deep in your pelvis.
       - inNotes: Head well [engaged], with only one-fifth palpable abdominally.
       - toColleague: Don't break her waters yet; the head's still high and not [engaged].
-    translations: { es: encajado, pt: encaixado, fr: engagé, de: ins Becken eingetreten, ru: вставившийся в малый таз, it: impegnato, tr: angaje, pl: ustalony we wchodzie miednicy, hi: श्रोणि में उतरा हुआ, ko: 골반에 진입한, vi: đã lọt, id: sudah masuk panggul, ar: متدخل في الحوض }
+    translations: { es: encajado, pt: encaixado, fr: engagé, de: ins Becken eingetreten, ru: вставившийся в малый таз, it: impegnato, tr: angaje, pl: ustalony we wchodzie miednicy, hi: श्रोणि में उतरा हुआ, ko: 골반에 진입한, vi: đã lọt, id: sudah masuk panggul, ar: مستقر في الحوض }
     picture: fetus-engaged
 
   - id: effacement
@@ -452,7 +452,7 @@ terms:
       - toPatient: The afterbirth still hasn't come out, so you have a [retained placenta].
       - inNotes: Third stage exceeded one hour; taken to theatre for manual removal of [retained placenta].
       - toColleague: A [retained placenta] stops the womb from contracting.
-    translations: { es: retención de placenta, pt: placenta retida, fr: rétention placentaire, de: Plazentaretention, ru: задержка последа, it: ritenzione di placenta, tr: plasenta retansiyonu, pl: zatrzymanie łożyska, hi: आँवल का अंदर रह जाना, ko: 잔류 태반, vi: sót nhau, id: retensio plasenta, ar: احتباس المشيمة }
+    translations: { es: retención de placenta, pt: placenta retida, fr: rétention placentaire, de: Plazentaretention, ru: задержка последа, it: ritenzione di placenta, tr: plasenta retansiyonu, pl: zatrzymanie łożyska, hi: प्लेसेंटा का अंदर रह जाना, ko: 잔류 태반, vi: sót nhau, id: retensio plasenta, ar: احتباس المشيمة }
     picture: scene retained-placenta background=green
 
   - id: stillbirth
@@ -464,5 +464,5 @@ terms:
       - fromPatient: My first pregnancy ended in a [stillbirth]; her heart stopped at 38 weeks.
       - toPatient: Reporting reduced movements early can help prevent [stillbirth].
       - inNotes: Seen by bereavement midwife after yesterday's [stillbirth] at term; parents have held their son.
-    translations: { es: muerte fetal, pt: óbito fetal, fr: mortinaissance, de: Totgeburt, ru: мертворождение, it: morte endouterina, tr: ölü doğum, pl: martwe urodzenie, hi: मृत जन्म, ko: 사산, vi: thai chết lưu, id: lahir mati, ar: ولادة جنين ميت }
+    translations: { es: muerte fetal, pt: óbito fetal, fr: mort fœtale in utero, de: Totgeburt, ru: мертворождение, it: morte endouterina, tr: ölü doğum, pl: martwe urodzenie, hi: मृत जन्म, ko: 사산, vi: thai chết lưu, id: lahir mati, ar: ولادة جنين ميت }
     picture: scene stillbirth background=purple

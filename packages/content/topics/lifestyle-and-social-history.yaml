@@ -4,7 +4,7 @@ group: history
 roles: [doctor, nurse, student]
 exams: [OET, USMLE, PLAB, IELTS]
 coverTermId: balanced-diet
-titles: { en: Lifestyle and social history, es: Hábitos e historia social, pt: Hábitos de vida e história social, fr: Mode de vie et contexte social, de: Lebensstil und Sozialanamnese, ru: Образ жизни и социальный анамнез, it: Stile di vita e anamnesi sociale, tr: Yaşam tarzı ve sosyal öykü, pl: Styl życia i wywiad społeczny, hi: जीवनशैली और सामाजिक इतिहास, ko: 생활 습관과 사회력, vi: Lối sống và tiền sử xã hội, id: Gaya hidup dan riwayat sosial, ar: نمط الحياة والتاريخ الاجتماعي }
+titles: { en: Lifestyle and social history, es: Hábitos e historia social, pt: Hábitos de vida e história social, fr: Mode de vie et contexte social, de: Lebensstil und Sozialanamnese, ru: Образ жизни и социальный анамнез, it: Stile di vita e anamnesi sociale, tr: Yaşam tarzı ve sosyal öykü, pl: Styl życia i wywiad środowiskowy, hi: जीवनशैली और सामाजिक इतिहास, ko: 생활 습관과 사회력, vi: Lối sống và tiền sử xã hội, id: Gaya hidup dan riwayat sosial, ar: نمط الحياة والتاريخ الاجتماعي }
 terms:
   - id: alcohol
     term: alcohol

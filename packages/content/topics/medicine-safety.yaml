@@ -194,7 +194,7 @@ terms:
       - toColleague: Acetylcysteine is the [antidote] for paracetamol poisoning.
       - fromPatient: My toddler has swallowed some rat poison; is there an [antidote]?
       - inNotes: Poisons centre advises there is no specific [antidote]; supportive care only.
-    translations: { es: antídoto, pt: antídoto, fr: antidote, de: Gegenmittel, ru: противоядие, it: antidoto, tr: panzehir, pl: odtrutka, hi: विषनाशक दवा, ko: 해독제, vi: thuốc giải độc, id: penawar racun, ar: ترياق }
+    translations: { es: antídoto, pt: antídoto, fr: antidote, de: Gegenmittel, ru: антидот, it: antidoto, tr: antidot, pl: odtrutka, hi: विषनाशक दवा, ko: 해독제, vi: thuốc giải độc, id: antidot, ar: ترياق }
     picture: scene antidote background=green
 
   - id: tolerance
@@ -207,7 +207,7 @@ terms:
       - toPatient: The same dose works less well now because you've built up a [tolerance].
       - inNotes: On morphine for years; high [tolerance] means she will need more analgesia after surgery.
       - toColleague: Nitrates stop working once [tolerance] develops.
-    translations: { es: tolerancia, pt: tolerância, fr: accoutumance, de: Toleranz, ru: толерантность, it: assuefazione, tr: tolerans, pl: tolerancja, hi: दवा के प्रति सहनशीलता, ko: 내성, vi: lờn thuốc, id: toleransi obat, ar: تحمّل دوائي }
+    translations: { es: tolerancia, pt: tolerância, fr: accoutumance, de: Toleranz, ru: толерантность, it: tolleranza, tr: tolerans, pl: tolerancja, hi: दवा के प्रति सहनशीलता, ko: 내성, vi: dung nạp thuốc, id: toleransi obat, ar: تحمّل دوائي }
     picture: scene tolerance background=amber
 
   - id: dependence
@@ -412,7 +412,7 @@ terms:
       - toColleague: Isotretinoin is highly [teratogenic], so she needs a pregnancy test before each prescription.
       - toColleague: Methotrexate is [teratogenic], so is she using contraception?
       - inNotes: Hoping to conceive but on valproate, which is [teratogenic]; contraception to continue until specialist review.
-    translations: { es: teratógeno, pt: teratogênico, fr: tératogène, de: fruchtschädigend, ru: тератогенный, it: teratogeno, tr: teratojenik, pl: teratogenny, hi: भ्रूण में विकृति पैदा करने वाला, ko: 기형을 유발하는, vi: gây quái thai, id: teratogenik, ar: مشوّه للأجنة }
+    translations: { es: teratógeno, pt: teratogênico, fr: tératogène, de: teratogen, ru: тератогенный, it: teratogeno, tr: teratojenik, pl: teratogenny, hi: भ्रूण में विकृति पैदा करने वाला, ko: 기형을 유발하는, vi: gây quái thai, id: teratogenik, ar: مشوّه للأجنة }
     picture: scene teratogenic background=purple
 
   - id: off-label
@@ -424,7 +424,7 @@ terms:
       - toPatient: This use is [off-label], meaning the medicine is officially approved for a different condition.
       - toColleague: It's only licensed for adults, so prescribing it to a child would be [off-label].
       - fromPatient: My insurer won't pay for [off-label] use.
-    translations: { es: fuera de ficha técnica, pt: fora da bula, fr: hors AMM, de: zulassungsüberschreitend, ru: вне инструкции, it: fuori indicazione, tr: endikasyon dışı, pl: poza wskazaniami rejestracyjnymi, hi: स्वीकृत उपयोग से हटकर, ko: 허가 범위 외의, vi: ngoài chỉ định được duyệt, id: di luar indikasi resmi, ar: خارج الاستطباب المعتمد }
+    translations: { es: fuera de ficha técnica, pt: fora da bula, fr: hors AMM, de: im Off-Label-Use, ru: вне инструкции, it: fuori indicazione, tr: endikasyon dışı, pl: poza wskazaniami rejestracyjnymi, hi: स्वीकृत उपयोग से हटकर, ko: 허가 범위 외의, vi: ngoài chỉ định được duyệt, id: di luar indikasi resmi, ar: خارج الاستطباب المعتمد }
     picture: scene off-label background=green
 
   - id: placebo

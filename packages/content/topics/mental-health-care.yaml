@@ -98,7 +98,7 @@ terms:
       - fromPatient: My gambling [addiction] cost us our house.
       - fromPatient: I'm scared of getting hooked on morphine, because [addiction] runs in my family.
       - toPatient: Being unable to stop isn't weakness; [addiction] is an illness, and we can treat it.
-    translations: { es: adicción, pt: vício, fr: addiction, de: Sucht, ru: зависимость, it: dipendenza patologica, tr: bağımlılık, pl: nałóg, hi: लत, ko: 중독, vi: nghiện, id: kecanduan, ar: إدمان }
+    translations: { es: adicción, pt: adicção, fr: addiction, de: Sucht, ru: зависимость, it: dipendenza patologica, tr: bağımlılık, pl: nałóg, hi: लत, ko: 중독, vi: nghiện, id: kecanduan, ar: إدمان }
     picture: scene addiction
 
   - id: alcohol-dependence
@@ -298,7 +298,7 @@ terms:
       - fromPatient: My [obsessive-compulsive disorder] makes me check the cooker exactly forty times before bed.
       - toColleague: His handwashing rituals are part of [obsessive-compulsive disorder].
       - toPatient: "[Obsessive-compulsive disorder] isn't about liking things tidy; the rituals are driven by fear."
-    translations: { es: trastorno obsesivo-compulsivo, pt: transtorno obsessivo-compulsivo, fr: trouble obsessionnel compulsif, de: Zwangsstörung, ru: обсессивно-компульсивное расстройство, it: disturbo ossessivo-compulsivo, tr: obsesif kompulsif bozukluk, pl: zaburzenie obsesyjno-kompulsyjne, hi: मनोग्रसित-बाध्यता विकार, ko: 강박 장애, vi: rối loạn ám ảnh cưỡng chế, id: gangguan obsesif kompulsif, ar: الوسواس القهري }
+    translations: { es: trastorno obsesivo-compulsivo, pt: transtorno obsessivo-compulsivo, fr: trouble obsessionnel compulsif, de: Zwangsstörung, ru: обсессивно-компульсивное расстройство, it: disturbo ossessivo-compulsivo, tr: obsesif kompulsif bozukluk, pl: zaburzenie obsesyjno-kompulsyjne, hi: मनोग्रस्ति-बाध्यता विकार, ko: 강박 장애, vi: rối loạn ám ảnh cưỡng chế, id: gangguan obsesif kompulsif, ar: الوسواس القهري }
     picture: cycle patient(face=worried,hand=head)+with(microbe) sink
 
   - id: phobia
@@ -361,7 +361,7 @@ terms:
       - toPatient: "Has your [bulimia] ever involved taking laxatives after binges?"
       - fromPatient: I hid my [bulimia] for years, bingeing at night and then making myself sick.
       - inNotes: Eroded enamel and low potassium from repeated self-induced vomiting; referred for treatment of [bulimia].
-    translations: { es: bulimia, pt: bulimia, fr: boulimie, de: Bulimie, ru: булимия, it: bulimia, tr: bulimiya, pl: bulimia, hi: बुलीमिया, ko: 신경성 폭식증, vi: chứng ăn ói, id: bulimia, ar: الشره المرضي }
+    translations: { es: bulimia, pt: bulimia, fr: boulimie, de: Bulimie, ru: булимия, it: bulimia, tr: bulimiya, pl: bulimia, hi: बुलीमिया, ko: 신경성 폭식증, vi: ăn vô độ tâm thần, id: bulimia, ar: الشره المرضي }
     picture: scene bulimia
 
   - id: adhd
@@ -412,7 +412,7 @@ terms:
       - fromPatient: Running is my main [coping strategy] when life gets hard.
       - toPatient: Drinking has been your way of managing, so let's find a healthier [coping strategy].
       - inNotes: "Identified three [coping strategies] for bad days: music, gardening and phoning her brother."
-    translations: { es: estrategia de afrontamiento, pt: estratégia de enfrentamento, fr: stratégie d'adaptation, de: Bewältigungsstrategie, ru: стратегия совладания, it: strategia di adattamento, tr: başa çıkma stratejisi, pl: strategia radzenia sobie, hi: मुश्किल से निपटने का तरीक़ा, ko: 대처 전략, vi: cách ứng phó, id: strategi koping, ar: استراتيجية التأقلم }
+    translations: { es: estrategia de afrontamiento, pt: estratégia de enfrentamento, fr: stratégie d'adaptation, de: Bewältigungsstrategie, ru: стратегия совладания, it: strategia di coping, tr: başa çıkma stratejisi, pl: strategia radzenia sobie, hi: मुश्किल से निपटने का तरीक़ा, ko: 대처 전략, vi: cách ứng phó, id: strategi koping, ar: استراتيجية التأقلم }
     picture: scene coping-strategy background=blue
 
   - id: support-group

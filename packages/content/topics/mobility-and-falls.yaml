@@ -80,7 +80,7 @@ terms:
       - toPatient: Push your [walking frame] forward, then step into it.
       - fromPatient: I'd like a [walking frame] with front wheels, because lifting this one tires me.
       - toColleague: Check that all four legs of his [walking frame] are set to the same height.
-    translations: { es: andador, pt: andador, fr: déambulateur, de: Gehgestell, ru: ходунки, it: deambulatore, tr: yürüteç, pl: balkonik, hi: वॉकर, ko: 보행기, vi: khung tập đi, id: alat bantu jalan berkaki empat, ar: مشّاية }
+    translations: { es: andador, pt: andador, fr: déambulateur, de: Gehgestell, ru: ходунки, it: deambulatore, tr: yürüteç, pl: balkonik, hi: वॉकर, ko: 보행기, vi: khung tập đi, id: walker, ar: مشّاية }
     picture: scene walking-frame
 
   - id: unsteady

@@ -94,7 +94,7 @@ terms:
       - toPatient: Everyone feels a bit [nervous] before an operation.
       - fromPatient: Dentists make me [nervous]; I've had butterflies in my stomach all morning.
       - toColleague: I was so [nervous] giving my first injection that my hands shook.
-    translations: { es: nervioso, pt: apreensivo, fr: nerveux, de: nervös, ru: взволнованный, it: in apprensione, tr: tedirgin, pl: stremowany, hi: घबराया हुआ, ko: 긴장한, vi: hồi hộp, id: gugup, ar: متوتر }
+    translations: { es: nervioso, pt: apreensivo, fr: nerveux, de: nervös, ru: взволнованный, it: in apprensione, tr: tedirgin, pl: podenerwowany, hi: घबराया हुआ, ko: 긴장한, vi: hồi hộp, id: gugup, ar: متوتر }
     picture: scene nervous
 
   - id: tearful
@@ -296,7 +296,7 @@ terms:
       - toColleague: She's become [paranoid] and thinks we're poisoning her food.
       - fromPatient: Cannabis made me so [paranoid] that I trusted nobody.
       - inNotes: Increasingly [paranoid]; keeps curtains shut, convinced that the neighbours are spying on him.
-    translations: { es: paranoide, pt: paranoico, fr: paranoïaque, de: paranoid, ru: параноидный, it: paranoico, tr: paranoid, pl: paranoiczny, hi: शक और वहम से ग्रस्त, ko: 편집적인, vi: hoang tưởng bị hại, id: curiga berlebihan, ar: مصاب بجنون الارتياب }
+    translations: { es: paranoide, pt: paranoico, fr: paranoïaque, de: paranoid, ru: параноидный, it: paranoico, tr: paranoid, pl: paranoiczny, hi: शक और वहम से ग्रस्त, ko: 편집적인, vi: hoang tưởng bị hại, id: curiga berlebihan, ar: مصاب بالارتياب المرضي }
     picture: scene paranoid background=purple
 
   - id: delusion

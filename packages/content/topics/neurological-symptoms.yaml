@@ -145,7 +145,7 @@ terms:
       - toColleague: Ask her to smile, and look for [facial droop].
       - inNotes: Left [facial droop] with flattened nasolabial fold; forehead spared.
       - toPatient: Your [facial droop] is from Bell's palsy, and your smile should gradually even out.
-    translations: { es: caída de un lado de la cara, pt: desvio da rima labial, fr: affaissement du visage, de: hängende Gesichtshälfte, ru: перекос лица, it: deviazione della rima orale, tr: yüzde kayma, pl: opadanie połowy twarzy, hi: चेहरे का एक ओर लटकना, ko: 안면 처짐, vi: méo mặt, id: wajah mencong, ar: تدلي جانب الوجه }
+    translations: { es: desviación de la comisura bucal, pt: desvio da rima labial, fr: affaissement du visage, de: hängende Gesichtshälfte, ru: перекос лица, it: deviazione della rima orale, tr: yüzde kayma, pl: opadanie połowy twarzy, hi: चेहरे का एक ओर लटकना, ko: 안면 처짐, vi: méo mặt, id: wajah mencong, ar: تدلي جانب الوجه }
     picture: scene facial-droop
 
   - id: tremor
@@ -357,7 +357,7 @@ terms:
       - inNotes: Prickling [paraesthesia] in a glove-and-stocking distribution since starting chemotherapy.
       - toColleague: Record her pins and needles as [paraesthesia].
       - inNotes: Leaning on elbow provokes [paraesthesia] in ring and little fingers, described as "buzzing".
-    translations: { es: parestesia, pt: parestesia, fr: paresthésie, de: Parästhesie, ru: парестезия, it: parestesia, tr: parestezi, pl: parestezja, hi: अपसंवेदन, ko: 감각 이상, vi: dị cảm, id: parestesia, ar: مذل }
+    translations: { es: parestesia, pt: parestesia, fr: paresthésie, de: Parästhesie, ru: парестезия, it: parestesia, tr: parestezi, pl: parestezja, hi: पैरेस्थीसिया, ko: 감각 이상, vi: dị cảm, id: parestesia, ar: مذل }
     picture: scene paraesthesia background=purple
 
   - id: twitch
@@ -370,7 +370,7 @@ terms:
       - fromPatient: Too much coffee makes my eyelid [twitch].
       - toColleague: The corner of his mouth keeps [twitching]; could those tiny flickers be a focal seizure?
       - inNotes: Small patches of calf muscle seen [twitching] under the skin, without moving the leg.
-    translations: { es: dar pequeñas contracciones, pt: tremelicar, fr: tressauter, de: zucken, ru: подёргиваться, it: guizzare, tr: seğirmek, pl: drgać, hi: फड़कना, ko: 씰룩거리다, vi: máy giật, id: berkedut, ar: يرفّ }
+    translations: { es: tener pequeñas contracciones, pt: tremelicar, fr: tressauter, de: zucken, ru: подёргиваться, it: guizzare, tr: seğirmek, pl: drgać, hi: फड़कना, ko: 씰룩거리다, vi: máy giật, id: berkedut, ar: يرفّ }
     picture: scene twitch
 
   - id: jerk
@@ -476,7 +476,7 @@ terms:
       - inNotes: Cerebellar [ataxia] with broad-based gait; cannot walk heel to toe despite normal power.
       - toColleague: Cerebellar damage from years of drinking explains his [ataxia].
       - toColleague: She overshoots on finger-to-nose testing, so there's limb [ataxia] on the left.
-    translations: { es: ataxia, pt: ataxia, fr: ataxie, de: Ataxie, ru: атаксия, it: atassia, tr: ataksi, pl: ataksja, hi: गतिविभ्रम, ko: 운동 실조, vi: thất điều, id: ataksia, ar: رنح }
+    translations: { es: ataxia, pt: ataxia, fr: ataxie, de: Ataxie, ru: атаксия, it: atassia, tr: ataksi, pl: ataksja, hi: एटैक्सिया, ko: 운동 실조, vi: thất điều, id: ataksia, ar: رنح }
     picture: scene ataxia
 
   - id: vacant
@@ -529,5 +529,5 @@ terms:
       - fromPatient: Because of my [foot drop], my toes scrape along the pavement.
       - inNotes: Right [foot drop] with high-stepping gait after tight cast; peroneal nerve palsy suspected.
       - toPatient: This ankle splint should help with your [foot drop].
-    translations: { es: pie caído, pt: pé caído, fr: pied tombant, de: Fußheberschwäche, ru: свисающая стопа, it: piede cadente, tr: düşük ayak, pl: opadająca stopa, hi: पंजे का लटकना, ko: 족하수, vi: bàn chân rủ, id: kaki terkulai, ar: سقوط القدم }
+    translations: { es: pie caído, pt: pé caído, fr: pied tombant, de: Fußheberschwäche, ru: свисающая стопа, it: piede cadente, tr: düşük ayak, pl: opadająca stopa, hi: पंजे का लटकना, ko: 족하수, vi: bàn chân rủ, id: drop foot, ar: سقوط القدم }
     picture: scene foot-drop background=blue

@@ -55,7 +55,7 @@ terms:
       - inNotes: Reports a mild cough but [denies] fever or breathlessness.
       - toColleague: I asked her directly, and she [denied] any suicidal thoughts.
       - fromPatient: Why does my letter say I [deny] smoking, as if you don't believe me?
-    translations: { es: negar, pt: negar, fr: ne pas rapporter, de: verneinen, ru: отрицать, it: negare, tr: olmadığını belirtmek, pl: negować, hi: इनकार करना, ko: 부인하다, vi: phủ nhận, id: menyangkal, ar: ينفي }
+    translations: { es: negar, pt: negar, fr: ne pas rapporter, de: verneinen, ru: отрицать, it: negare, tr: olmadığını belirtmek, pl: negować, hi: इनकार करना, ko: 부인하다, vi: cho biết không có, id: menyangkal, ar: ينفي }
     picture: scene deny background=green
 
   - id: medical-record
@@ -409,7 +409,7 @@ terms:
       - inNotes: If you have any queries, please [do not hesitate to] contact me.
       - inNotes: I have discharged him, but [do not hesitate to] refer him back if symptoms recur.
       - toPatient: Please [do not hesitate to] ring the ward.
-    translations: { es: no dude en, pt: não hesite em, fr: n'hésitez pas à, de: zögern Sie nicht, ru: без колебаний обращайтесь, it: non esiti a, tr: tereddüt etmeyiniz, pl: proszę się nie wahać, hi: संकोच न करें, ko: 주저하지 마시고, vi: xin đừng ngần ngại, id: jangan ragu untuk, ar: لا تترددوا في }
+    translations: { es: no dude en, pt: não hesite em, fr: n'hésitez pas à, de: zögern Sie nicht, ru: при необходимости обращайтесь, it: non esiti a, tr: tereddüt etmeyiniz, pl: w razie potrzeby proszę, hi: संकोच न करें, ko: 주저하지 마시고, vi: xin đừng ngần ngại, id: jangan ragu untuk, ar: لا تترددوا في }
     picture: scene do-not-hesitate-to background=amber
 
   - id: amend

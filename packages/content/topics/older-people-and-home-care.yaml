@@ -30,7 +30,7 @@ terms:
       - fromPatient: I gave up work to become my wife's full-time [carer].
       - toColleague: A [carer] comes every morning to wash and dress him.
       - inNotes: Daughter is sole [carer], providing help day and night, and is exhausted.
-    translations: { es: cuidador, pt: cuidador, fr: aidant, de: Pflegeperson, ru: ухаживающий, it: assistente familiare, tr: bakım veren, pl: opiekun, hi: देखभालकर्ता, ko: 간병인, vi: người chăm sóc, id: pengasuh, ar: مقدم الرعاية }
+    translations: { es: cuidador, pt: cuidador, fr: aidant, de: Pflegeperson, ru: ухаживающий, it: caregiver, tr: bakım veren, pl: opiekun, hi: देखभालकर्ता, ko: 간병인, vi: người chăm sóc, id: pengasuh, ar: مقدم الرعاية }
     picture: scene carer
 
   - id: delirium
@@ -148,7 +148,7 @@ terms:
       - toColleague: Mr Lowe tends to [wander] around the ward at night.
       - fromPatient: Mum [wandered] out of the house in her nightdress and couldn't find her way back.
       - inNotes: Found [wandering] in the car park, lost; walked back to the ward with staff.
-    translations: { es: deambular, pt: perambular, fr: déambuler, de: umherirren, ru: бесцельно бродить, it: vagare, tr: amaçsızca dolaşmak, pl: błąkać się, hi: भटकना, ko: 배회하다, vi: đi lang thang, id: berkeliaran, ar: يتجول بلا هدف }
+    translations: { es: deambular sin rumbo, pt: perambular, fr: déambuler, de: umherirren, ru: бесцельно бродить, it: vagare, tr: amaçsızca dolaşmak, pl: błąkać się, hi: भटकना, ko: 배회하다, vi: đi lang thang, id: berkeliaran, ar: يتجول بلا هدف }
     picture: scene wander background=green
 
   - id: prompt
@@ -188,7 +188,7 @@ terms:
       - fromPatient: I get [muddled] about which tablet is which.
       - toColleague: Elsie's a bit [muddled] this morning; she thinks it's Sunday and that I'm her niece.
       - toPatient: Anyone can get [muddled] about what day it is after so long in hospital.
-    translations: { es: hecho un lío, pt: atrapalhado, fr: embrouillé, de: durcheinander, ru: путающийся в мыслях, it: un po' confuso, tr: kafası karışık, pl: skołowany, hi: उलझा हुआ, ko: 정신이 오락가락하는, vi: lẫn lộn, id: linglung, ar: مشوش }
+    translations: { es: hecho un lío, pt: atrapalhado, fr: embrouillé, de: durcheinander, ru: путающийся в мыслях, it: un po' confuso, tr: kafası karışık, pl: skołowany, hi: उलझा हुआ, ko: 조금 헷갈려하는, vi: lẫn lộn, id: linglung, ar: مشوش }
     picture: scene muddled
 
   - id: cognitive-decline

@@ -57,7 +57,7 @@ terms:
       - inNotes: Three separate [episodes] of vomiting overnight, the last at 05:00.
       - toPatient: How many minutes does each [episode] usually last?
       - toColleague: She had a brief fainting [episode] on the toilet this morning.
-    translations: { es: episodio, pt: episódio, fr: épisode, de: Episode, ru: эпизод, it: episodio, tr: epizot, pl: epizod, hi: लक्षण का एक दौर, ko: 삽화, vi: lần xuất hiện triệu chứng, id: episode, ar: نوبة }
+    translations: { es: episodio, pt: episódio, fr: épisode, de: Episode, ru: эпизод, it: episodio, tr: epizot, pl: epizod, hi: लक्षण का एक दौर, ko: 증상 에피소드, vi: lần xuất hiện triệu chứng, id: episode, ar: نوبة }
     picture: scene episode
 
   - id: sudden
@@ -233,7 +233,7 @@ terms:
       - toPatient: Is the numbness always there, or does it [come and go]?
       - fromPatient: The rash isn't there today; it [comes and goes].
       - toColleague: His groin lump [comes and goes], appearing when he stands and vanishing when he lies down.
-    translations: { es: ir y venir, pt: ir e vir, fr: aller et venir, de: kommen und gehen, ru: "то появляться, то исчезать", it: andare e venire, tr: gelip gitmek, pl: pojawiać się i znikać, hi: आते-जाते रहना, ko: 생겼다 없어졌다 하다, vi: lúc bị lúc hết, id: datang dan pergi, ar: يأتي ويذهب }
+    translations: { es: ir y venir, pt: ir e vir, fr: aller et venir, de: kommen und gehen, ru: "то появляться, то исчезать", it: andare e venire, tr: gelip gitmek, pl: pojawiać się i znikać, hi: आते-जाते रहना, ko: 생겼다 없어졌다 하다, vi: lúc bị lúc hết, id: hilang timbul, ar: يأتي ويذهب }
     picture: scene come-and-go
 
   - id: recurrent
@@ -352,7 +352,7 @@ terms:
       - fromPatient: I had a nasty [bout] of flu.
       - toPatient: After a [bout] of diarrhoea, stay off work for another two days.
       - toColleague: Mr Reid has been frailer since his [bout] of pneumonia in January.
-    translations: { es: acceso, pt: episódio passageiro, fr: accès, de: kurze Krankheitsphase, ru: эпизод болезни, it: breve periodo di malattia, tr: kısa hastalık dönemi, pl: krótki okres choroby, hi: बीमारी का छोटा दौर, ko: 한차례 앓음, vi: trận ốm, id: masa sakit singkat, ar: وعكة }
+    translations: { es: episodio pasajero, pt: episódio passageiro, fr: accès, de: kurze Krankheitsphase, ru: эпизод болезни, it: breve periodo di malattia, tr: kısa hastalık dönemi, pl: krótki okres choroby, hi: बीमारी का छोटा दौर, ko: 한차례 앓음, vi: trận ốm, id: masa sakit singkat, ar: وعكة }
     picture: calendar patient(face=sick,wear=thermometer,alsoWear=blanket) days=9-12 colour=red
 
   - id: subside

@@ -264,7 +264,7 @@ terms:
       - inNotes: Good [haemostasis] achieved with pressure and ties; wound dry before closure.
       - toColleague: It's still oozing, so we don't have [haemostasis] yet.
       - inNotes: Bleeding duodenal ulcer clipped at endoscopy, with immediate [haemostasis].
-    translations: { es: hemostasia, pt: hemostasia, fr: hémostase, de: Blutstillung, ru: гемостаз, it: emostasi, tr: hemostaz, pl: hemostaza, hi: रक्तस्तंभन, ko: 지혈, vi: cầm máu, id: hemostasis, ar: الإرقاء }
+    translations: { es: hemostasia, pt: hemostasia, fr: hémostase, de: Blutstillung, ru: гемостаз, it: emostasi, tr: hemostaz, pl: hemostaza, hi: रक्तस्राव रोकना, ko: 지혈, vi: cầm máu, id: hemostasis, ar: الإرقاء }
     picture: scene haemostasis background=purple
 
   - id: resection

@@ -174,7 +174,7 @@ terms:
       - fromPatient: I stepped off the kerb badly and sprained my [ankle].
       - toPatient: Do your [ankles] swell over the tops of your shoes?
       - inNotes: Inversion injury to left [ankle]; tender over the lateral malleolus.
-    translations: { es: tobillo, pt: tornozelo, fr: cheville, de: Fußknöchel, ru: лодыжка, it: caviglia, tr: ayak bileği, pl: kostka, hi: टखना, ko: 발목, vi: cổ chân, id: pergelangan kaki, ar: الكاحل }
+    translations: { es: tobillo, pt: tornozelo, fr: cheville, de: Sprunggelenk, ru: голеностоп, it: caviglia, tr: ayak bileği, pl: kostka, hi: टखना, ko: 발목, vi: cổ chân, id: pergelangan kaki, ar: الكاحل }
     picture: scene ankle
 
   - id: groin
@@ -374,7 +374,7 @@ terms:
       - fromPatient: I played football without guards and got kicked on the [shin].
       - toColleague: Press over the [shin] bone to check for oedema.
       - inNotes: Skin tear on left [shin], over the tibia, from wheelchair footplate.
-    translations: { es: espinilla, pt: canela, fr: devant de la jambe, de: Schienbein, ru: передняя часть голени, it: stinco, tr: incik, pl: goleń, hi: पिंडली का अगला भाग, ko: 정강이, vi: ống chân, id: tulang kering, ar: مقدمة الساق }
+    translations: { es: espinilla, pt: canela, fr: devant de la jambe, de: Schienbein, ru: передняя часть голени, it: stinco, tr: bacağın ön yüzü, pl: goleń, hi: पिंडली का अगला भाग, ko: 정강이, vi: ống chân, id: tulang kering, ar: مقدمة الساق }
     picture: scene shin
 
   - id: thumb
@@ -410,7 +410,7 @@ terms:
       - inNotes: Right upper [extremity] swollen from shoulder to fingertips.
       - toColleague: Her trunk is warm but her [extremities] are cold.
       - toPatient: Raynaud's reduces the blood flow to your [extremities], so wear gloves and warm socks.
-    translations: { es: extremidad, pt: extremidade, fr: extrémité, de: Extremität, ru: конечность, it: estremità, tr: ekstremite, pl: kończyna, hi: हाथ-पैर, ko: 사지, vi: tứ chi, id: ekstremitas, ar: أحد الأطراف }
+    translations: { es: extremidad, pt: extremidade, fr: extrémité, de: Extremität, ru: конечность, it: estremità, tr: ekstremite, pl: kończyna, hi: हाथ-पैर, ko: 사지, vi: chi, id: ekstremitas, ar: أحد الأطراف }
     picture: scene extremity
 
   - id: scalp

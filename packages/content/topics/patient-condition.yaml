@@ -225,7 +225,7 @@ terms:
       - fromPatient: I fell [ill] on the last day of my holiday.
       - toColleague: Intensive care is full, and two critically [ill] patients are still waiting downstairs.
       - inNotes: Taken [ill] at work with vomiting and fever; brought in by a colleague.
-    translations: { es: enfermo, pt: doente, fr: malade, de: krank, ru: больной, it: ammalato, tr: hasta, pl: chory, hi: बीमार, ko: 병든, vi: bị bệnh, id: sakit, ar: مريض }
+    translations: { es: enfermo, pt: doente, fr: malade, de: krank, ru: больной, it: ammalato, tr: hasta, pl: chory, hi: बीमार, ko: 병에 걸린, vi: bị bệnh, id: sakit, ar: مريض }
     picture: scene ill
 
   - id: agitated
@@ -346,7 +346,7 @@ terms:
       - inNotes: "[Frail] 92-year-old, 41 kg, needing help with all daily activities."
       - toColleague: She's a [frail] elderly lady who walks with a frame.
       - fromPatient: Mum's become so [frail] since turning ninety; even a cold puts her in bed.
-    translations: { es: frágil, pt: frágil, fr: fragile, de: gebrechlich, ru: немощный, it: fragile, tr: kırılgan, pl: z zespołem kruchości, hi: दुर्बल, ko: 노쇠한, vi: suy yếu, id: renta, ar: واهن }
+    translations: { es: frágil, pt: frágil, fr: fragile, de: gebrechlich, ru: со старческой астенией, it: fragile, tr: kırılgan, pl: z zespołem kruchości, hi: दुर्बल, ko: 노쇠한, vi: suy yếu, id: renta, ar: واهن }
     picture: scene frail
 
   - id: distressed

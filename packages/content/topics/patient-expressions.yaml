@@ -56,7 +56,7 @@ terms:
       - fromPatient: I get so [light-headed] that I see stars.
       - toPatient: Is the room spinning, or are you [light-headed], as if about to pass out?
       - inNotes: Felt [light-headed] on rising from the commode; standing BP fell to 88/54.
-    translations: { es: mareado, pt: zonzo, fr: étourdi, de: schwummrig, ru: с лёгким головокружением, it: con la testa leggera, tr: bayılacak gibi, pl: bliski omdlenia, hi: सिर हल्का लगना, ko: 어질어질한, vi: choáng váng, id: kliyengan, ar: دائخ }
+    translations: { es: mareado, pt: zonzo, fr: étourdi, de: schwummrig, ru: близкий к обмороку, it: con la testa leggera, tr: bayılacak gibi, pl: bliski omdlenia, hi: हल्का चक्कर-सा लगना, ko: 어질어질한, vi: choáng váng, id: kliyengan, ar: دائخ }
     picture: scene light-headed
 
   - id: out-of-breath
@@ -83,7 +83,7 @@ terms:
       - fromPatient: I [feel sick], but nothing comes up.
       - toPatient: Have you actually vomited since the anaesthetic, or do you just [feel sick]?
       - toColleague: Mrs Doyle is still [feeling sick] despite the antiemetic, though her bowl has stayed empty.
-    translations: { es: tener ganas de vomitar, pt: sentir enjoo, fr: avoir mal au cœur, de: Übelkeit verspüren, ru: чувствовать тошноту, it: avere la nausea, tr: midesi bulanmak, pl: mieć mdłości, hi: जी मिचलाना, ko: 속이 메스껍다, vi: buồn nôn, id: merasa mual, ar: يشعر بالغثيان }
+    translations: { es: tener ganas de vomitar, pt: sentir enjoo, fr: avoir mal au cœur, de: mir ist schlecht, ru: чувствовать тошноту, it: avere la nausea, tr: midesi bulanmak, pl: mieć mdłości, hi: जी मिचलाना, ko: 속이 메스껍다, vi: buồn nôn, id: merasa mual, ar: يشعر بالغثيان }
     picture: think patient(face=sick,hand=mouth,complexion=green) vomit
 
   - id: tummy
@@ -200,7 +200,7 @@ terms:
       - fromPatient: The ambulance ride turned my stomach, and I'm still a bit [queasy].
       - toPatient: Does greasy food make you feel [queasy]?
       - toColleague: Mrs Cole feels [queasy] after the morphine; is she written up for an antiemetic?
-    translations: { es: con el estómago revuelto, pt: enjoado, fr: barbouillé, de: flau im Magen, ru: подташнивает, it: nauseato, tr: midesi bulanmış, pl: z lekkimi mdłościami, hi: मितली जैसा, ko: 속이 울렁거리는, vi: nôn nao, id: enek, ar: مصاب بغثيان خفيف }
+    translations: { es: con el estómago revuelto, pt: enjoado, fr: barbouillé, de: flau im Magen, ru: подташнивает, it: nauseato, tr: midesi bulanmış, pl: z lekkimi mdłościami, hi: मतली जैसा, ko: 속이 울렁거리는, vi: nôn nao, id: enek, ar: مصاب بغثيان خفيف }
     picture: scene queasy
 
   - id: off-my-food

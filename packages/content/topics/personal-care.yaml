@@ -288,7 +288,7 @@ terms:
       - toPatient: Shall I [shave] that stubble off your chin?
       - fromPatient: I nicked my neck while [shaving], and it bled for an hour.
       - toColleague: His chest was too hairy for the electrodes to stick, so we [shaved] it.
-    translations: { es: afeitar, pt: barbear, fr: raser, de: rasieren, ru: брить, it: radere, tr: tıraş etmek, pl: golić, hi: हजामत करना, ko: 면도하다, vi: cạo râu, id: mencukur, ar: يحلق }
+    translations: { es: afeitar, pt: barbear, fr: raser, de: rasieren, ru: брить, it: radere, tr: tıraş etmek, pl: golić, hi: हजामत करना, ko: 면도하다, vi: cạo, id: mencukur, ar: يحلق }
     picture: scene shave background=blue
 
   - id: moisturiser
@@ -388,7 +388,7 @@ terms:
       - toPatient: The podiatrist will [trim] your toenails.
       - fromPatient: Please don't shave my beard off; just [trim] it with scissors.
       - inNotes: Fingernails [trimmed] and filed to limit skin damage from scratching.
-    translations: { es: recortar, pt: aparar, fr: tailler, de: stutzen, ru: подстригать, it: spuntare, tr: ucundan kesmek, pl: przycinać, hi: छाँटना, ko: 다듬다, vi: cắt tỉa, id: memangkas, ar: يقلّم }
+    translations: { es: recortar, pt: aparar, fr: tailler, de: kürzen, ru: подстригать, it: spuntare, tr: ucundan kesmek, pl: przycinać, hi: छाँटना, ko: 다듬다, vi: cắt tỉa, id: memangkas, ar: يقلّم }
     picture: scene trim
 
   - id: tuck-in

@@ -43,7 +43,7 @@ terms:
       - fromPatient: My pill bottle is almost empty, so I'm calling for a [refill].
       - toPatient: This prescription has only one [refill] left.
       - inNotes: Requested an early oxycodone [refill] for the second month running; physician informed.
-    translations: { es: resurtido de receta, pt: reposição do medicamento, fr: renouvellement, de: erneute Abgabe, ru: повторный отпуск лекарства, it: rinnovo della fornitura, tr: ilaç yenileme, pl: ponowne wydanie leku, hi: दवा की रीफ़िल, ko: 재조제, vi: lần lấy thêm thuốc, id: penebusan ulang obat, ar: إعادة صرف الدواء }
+    translations: { es: nueva dispensación, pt: reposição do medicamento, fr: renouvellement, de: erneute Abgabe, ru: повторный отпуск лекарства, it: rinnovo della fornitura, tr: ilaç yenileme, pl: ponowne wydanie leku, hi: दवा की रीफ़िल, ko: 재조제, vi: lần lấy thêm thuốc, id: penebusan ulang obat, ar: إعادة صرف الدواء }
     picture: scene refill background=green
 
   - id: dispense
@@ -106,7 +106,7 @@ terms:
       - fromPatient: I'm going abroad, so could I have three months' [supply] instead of one?
       - toPatient: This box contains a four-week [supply].
       - inNotes: Left his tablets at home; pharmacist issued an emergency [supply] to cover the weekend.
-    translations: { es: suministro, pt: suprimento, fr: provision, de: Vorrat, ru: запас, it: scorta, tr: yetecek ilaç miktarı, pl: zapas, hi: दवा की आपूर्ति, ko: 공급 분량, vi: lượng thuốc được cấp, id: persediaan, ar: كمية تكفي لمدة }
+    translations: { es: suministro, pt: suprimento, fr: provision, de: Vorrat, ru: запас, it: scorta, tr: yetecek ilaç miktarı, pl: zapas, hi: तय अवधि की दवा, ko: 일정 기간분의 약, vi: lượng thuốc được cấp, id: persediaan, ar: كمية تكفي لمدة }
     picture: scene supply background=blue
 
   - id: on-an-empty-stomach
@@ -130,7 +130,7 @@ terms:
       - toPatient: Naproxen can irritate an empty stomach, so take it [with or after food].
       - fromPatient: The label says [with or after food]; does a biscuit count as a meal?
       - toColleague: Give her metformin [with or after food] to reduce nausea.
-    translations: { es: con o después de las comidas, pt: durante ou após as refeições, fr: pendant ou après le repas, de: zum oder nach dem Essen, ru: во время или после еды, it: durante o dopo i pasti, tr: yemekle veya yemekten sonra, pl: w trakcie lub po posiłku, hi: भोजन के साथ या बाद में, ko: 식사 중 또는 식후에, vi: trong hoặc sau bữa ăn, id: bersama atau sesudah makan, ar: مع الطعام أو بعده }
+    translations: { es: con o después de las comidas, pt: durante ou após as refeições, fr: pendant ou après le repas, de: zum oder nach dem Essen, ru: во время или после еды, it: durante o dopo i pasti, tr: yemekle veya yemekten sonra, pl: w trakcie posiłku lub po nim, hi: भोजन के साथ या बाद में, ko: 식사 중 또는 식후에, vi: trong hoặc sau bữa ăn, id: bersama atau sesudah makan, ar: مع الطعام أو بعده }
     picture: scene with-or-after-food background=amber
 
   - id: out-of-stock

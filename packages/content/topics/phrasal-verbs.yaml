@@ -4,7 +4,7 @@ group: core
 roles: [doctor, nurse, student, other]
 exams: [OET, USMLE, PLAB, IELTS]
 coverTermId: fight-off
-titles: { en: Phrasal verbs of illness and recovery, es: Verbos frasales de enfermedad y mejoría, pt: Verbos frasais de doença e recuperação, fr: Verbes à particule de la santé, de: Partikelverben zu Krankheit und Genesung, ru: Фразовые глаголы о болезни и выздоровлении, it: Verbi frasali di malattia e guarigione, tr: Hastalık ve iyileşmeyle ilgili öbek fiiller, pl: Czasowniki frazowe o chorobie i zdrowieniu, hi: बीमारी और सुधार की मुहावरेदार क्रियाएँ, ko: 질병과 회복의 구동사, vi: Cụm động từ về bệnh và hồi phục, id: Frasa kerja tentang sakit dan pulih, ar: الأفعال المركبة للمرض والتعافي }
+titles: { en: Phrasal verbs of illness and recovery, es: Verbos frasales de enfermedad y mejoría, pt: Verbos frasais de doença e recuperação, fr: Verbes à particule de la santé, de: Partikelverben zu Krankheit und Genesung, ru: Фразовые глаголы о болезни и выздоровлении, it: Verbi frasali di malattia e guarigione, tr: Hastalık ve iyileşmeyle ilgili öbek fiiller, pl: Czasowniki frazowe o chorobie i zdrowieniu, hi: बीमारी और सुधार की मुहावरेदार क्रियाएँ, ko: 질병과 회복의 구동사, vi: Cụm động từ về bệnh và hồi phục, id: Kata kerja frasa tentang sakit dan pulih, ar: الأفعال المركبة للمرض والتعافي }
 terms:
   - id: wear-off
     term: wear off
@@ -259,7 +259,7 @@ terms:
       - fromPatient: My old back injury is [playing up] again.
       - toPatient: Does your arthritis tend to [play up] in cold, damp weather?
       - toColleague: He says his ulcer has been [playing up] and giving him trouble all week.
-    translations: { es: dar guerra, pt: voltar a incomodar, fr: faire des siennes, de: Ärger machen, ru: пошаливать, it: fare i capricci, tr: azmak, pl: dawać się we znaki, hi: फिर परेशान करना, ko: 말썽을 부리다, vi: giở chứng, id: bertingkah lagi, ar: يعاود الإزعاج }
+    translations: { es: dar guerra, pt: voltar a incomodar, fr: faire des siennes, de: Ärger machen, ru: пошаливать, it: fare i capricci, tr: ağrısı azmak, pl: dawać się we znaki, hi: फिर परेशान करना, ko: 말썽을 부리다, vi: giở chứng, id: bertingkah lagi, ar: يعاود الإزعاج }
     picture: patient(pose=stick,age=older,face=angry)+pain@knee knee-joint+pain+repeat
 
   - id: settle-down
@@ -311,7 +311,7 @@ terms:
       - fromPatient: My legs just [gave way] underneath me.
       - toPatient: Does your knee ever buckle or [give way] on the stairs?
       - inNotes: Ankle unstable since sprain; [gives way] on uneven ground, causing two falls.
-    translations: { es: fallar, pt: falsear, fr: se dérober, de: wegknicken, ru: подкашиваться, it: cedere, tr: boşalmak, pl: uginać się, hi: जवाब दे जाना, ko: 다리가 풀리다, vi: khuỵu xuống, id: tiba-tiba tak kuat menopang, ar: تخونه ساقه }
+    translations: { es: fallar, pt: falsear, fr: se dérober, de: wegknicken, ru: подкашиваться, it: cedere, tr: dizi boşalmak, pl: uginać się, hi: जवाब दे जाना, ko: 다리가 풀리다, vi: khuỵu xuống, id: tiba-tiba tak kuat menopang, ar: تخونه ساقه }
     picture: scene give-way background=blue
 
   - id: doze-off

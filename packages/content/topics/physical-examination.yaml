@@ -403,7 +403,7 @@ terms:
       - toPatient: Let your arm go loose and heavy while I feel the [muscle tone].
       - toColleague: This floppy baby has very poor [muscle tone].
       - inNotes: Right leg stiff on passive movement; increased [muscle tone] since his stroke.
-    translations: { es: tono muscular, pt: tônus muscular, fr: tonus musculaire, de: Muskeltonus, ru: мышечный тонус, it: tono muscolare, tr: kas tonusu, pl: napięcie mięśniowe, hi: मांसपेशियों का तनाव, ko: 근긴장도, vi: trương lực cơ, id: tonus otot, ar: المقوية العضلية }
+    translations: { es: tono muscular, pt: tônus muscular, fr: tonus musculaire, de: Muskeltonus, ru: мышечный тонус, it: tono muscolare, tr: kas tonusu, pl: napięcie mięśniowe, hi: मांसपेशियों का तनाव, ko: 근긴장도, vi: trương lực cơ, id: tonus otot, ar: التوتر العضلي }
     picture: scene muscle-tone background=green
 
   - id: percuss
@@ -534,7 +534,7 @@ terms:
       - inNotes: Obvious quadriceps [wasting]; left thigh 3 cm thinner than right.
       - toPatient: Your calf looks thin because six weeks in plaster causes some muscle [wasting].
       - toColleague: His shrunken hand muscles show severe [wasting].
-    translations: { es: atrofia muscular, pt: atrofia muscular, fr: amyotrophie, de: Muskelschwund, ru: атрофия мышц, it: ipotrofia muscolare, tr: kas erimesi, pl: zanik mięśni, hi: मांसपेशियों का सूखना, ko: 근위축, vi: teo cơ, id: penyusutan otot, ar: ضمور عضلي }
+    translations: { es: atrofia muscular, pt: atrofia muscular, fr: amyotrophie, de: Muskelschwund, ru: атрофия мышц, it: ipotrofia muscolare, tr: kas erimesi, pl: zanik mięśni, hi: मांसपेशियों का सूखना, ko: 근위축, vi: teo cơ, id: atrofi otot, ar: ضمور عضلي }
     picture: scene wasting background=green
 
   - id: crepitus
@@ -548,7 +548,7 @@ terms:
       - toPatient: That grinding in your knee is called [crepitus].
       - inNotes: Osteoarthritic right shoulder, with coarse [crepitus] felt throughout passive movement.
       - toColleague: There's [crepitus] around his chest drain, like bubble wrap under the skin.
-    translations: { es: crepitación, pt: crepitação, fr: crépitation, de: Krepitation, ru: крепитация, it: scroscio, tr: krepitasyon, pl: krepitacja, hi: जोड़ में किरकिराहट, ko: 염발음, vi: tiếng lạo xạo, id: krepitasi, ar: فرقعة }
+    translations: { es: crepitación, pt: crepitação, fr: crépitation, de: Krepitation, ru: крепитация, it: crepitio, tr: krepitasyon, pl: krepitacja, hi: जोड़ में किरकिराहट, ko: 염발음, vi: tiếng lạo xạo, id: krepitasi, ar: فرقعة }
     picture: scene crepitus background=purple
 
   - id: digital-rectal-examination
@@ -640,5 +640,5 @@ terms:
       - inNotes: Horizontal [nystagmus] on left gaze, fast phase to the left.
       - toColleague: Vertical [nystagmus] points to a central cause.
       - toPatient: As I lay you back, I'll watch your eyes for a flicker called [nystagmus].
-    translations: { es: nistagmo, pt: nistagmo, fr: nystagmus, de: Nystagmus, ru: нистагм, it: nistagmo, tr: nistagmus, pl: oczopląs, hi: अक्षिदोलन, ko: 안진, vi: rung giật nhãn cầu, id: nistagmus, ar: رأرأة }
+    translations: { es: nistagmo, pt: nistagmo, fr: nystagmus, de: Nystagmus, ru: нистагм, it: nistagmo, tr: nistagmus, pl: oczopląs, hi: निस्टैग्मस, ko: 안진, vi: rung giật nhãn cầu, id: nistagmus, ar: رأرأة }
     picture: scene nystagmus

@@ -376,7 +376,7 @@ terms:
       - toPatient: You need about ninety degrees of knee [flexion], or bend, to sit comfortably.
       - inNotes: Limited spinal [flexion] prevents him from touching his toes.
       - toColleague: Test elbow [flexion] by asking her to pull her hand towards her shoulder.
-    translations: { es: flexión, pt: flexão, fr: flexion, de: Beugung, ru: сгибание, it: flessione, tr: fleksiyon, pl: zgięcie, hi: आकुंचन, ko: 굴곡, vi: động tác gấp, id: fleksi, ar: ثني }
+    translations: { es: flexión, pt: flexão, fr: flexion, de: Beugung, ru: сгибание, it: flessione, tr: fleksiyon, pl: zgięcie, hi: जोड़ मोड़ना, ko: 굴곡, vi: động tác gấp, id: fleksi, ar: ثني }
     picture: scene flexion background=blue
 
   - id: extension
@@ -402,7 +402,7 @@ terms:
       - toColleague: To test shoulder [abduction], ask him to lift both arms out sideways like wings.
       - inNotes: Ulnar nerve injury with weak [abduction]; cannot spread fingers.
       - toPatient: This [abduction] pillow holds your legs apart, which protects your new hip.
-    translations: { es: abducción, pt: abdução, fr: abduction, de: Abduktion, ru: отведение, it: abduzione, tr: abdüksiyon, pl: odwodzenie, hi: अपावर्तन, ko: 외전, vi: động tác dạng, id: abduksi, ar: تبعيد }
+    translations: { es: abducción, pt: abdução, fr: abduction, de: Abduktion, ru: отведение, it: abduzione, tr: abdüksiyon, pl: odwodzenie, hi: अंग को शरीर से दूर ले जाना, ko: 외전, vi: động tác dạng, id: abduksi, ar: تبعيد }
     picture: scene abduction background=purple
 
   - id: adduction
@@ -415,7 +415,7 @@ terms:
       - toPatient: Squeezing your knees together tests hip [adduction].
       - inNotes: Shoulder pain on [adduction], when bringing the arm across the chest.
       - toColleague: He can't grip paper between his straight fingers, so [adduction] is weak.
-    translations: { es: aducción, pt: adução, fr: adduction, de: Adduktion, ru: приведение, it: adduzione, tr: addüksiyon, pl: przywodzenie, hi: अभिवर्तन, ko: 내전, vi: động tác khép, id: aduksi, ar: تقريب }
+    translations: { es: aducción, pt: adução, fr: adduction, de: Adduktion, ru: приведение, it: adduzione, tr: addüksiyon, pl: przywodzenie, hi: अंग को शरीर की ओर लाना, ko: 내전, vi: động tác khép, id: aduksi, ar: تقريب }
     picture: scene adduction background=green
 
   - id: rotation

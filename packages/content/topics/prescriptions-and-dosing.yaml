@@ -445,7 +445,7 @@ terms:
       - toColleague: I've signed the register for the oxycodone; could you [countersign] next to my name?
       - toColleague: A registered nurse must [countersign] each entry a student makes.
       - inNotes: Unused fentanyl discarded; entry signed by Nurse Abara and [countersigned] by the witness.
-    translations: { es: refrendar con una segunda firma, pt: assinar como segundo conferente, fr: contresigner, de: gegenzeichnen, ru: заверить второй подписью, it: controfirmare, tr: ikinci imzayı atmak, pl: kontrasygnować, hi: प्रतिहस्ताक्षर करना, ko: 확인 서명을 하다, vi: đồng ký xác nhận, id: ikut menandatangani, ar: يصادق بتوقيع ثانٍ }
+    translations: { es: refrendar con una segunda firma, pt: assinar como segundo conferente, fr: contresigner, de: gegenzeichnen, ru: заверить второй подписью, it: controfirmare, tr: ikinci imzayı atmak, pl: potwierdzić drugim podpisem, hi: प्रतिहस्ताक्षर करना, ko: 확인 서명을 하다, vi: đồng ký xác nhận, id: ikut menandatangani, ar: يصادق بتوقيع ثانٍ }
     picture: scene countersign
 
   - id: medication-reconciliation

@@ -4,7 +4,7 @@ group: ward
 roles: [doctor, nurse, other]
 exams: [NCLEX, USMLE, PLAB]
 coverTermId: defibrillator
-titles: { en: Resuscitation and shock, es: Reanimación y choque, pt: Reanimação e choque, fr: Réanimation et état de choc, de: Reanimation und Schock, ru: Реанимация и шок, it: Rianimazione e shock, tr: Resüsitasyon ve şok, pl: Resuscytacja i wstrząs, hi: पुनर्जीवन और शॉक, ko: 소생술과 쇼크, vi: Hồi sinh tim phổi và sốc, id: Resusitasi dan syok, ar: الإنعاش والصدمة }
+titles: { en: Resuscitation and shock, es: Reanimación y shock, pt: Reanimação e choque, fr: Réanimation et état de choc, de: Reanimation und Schock, ru: Реанимация и шок, it: Rianimazione e shock, tr: Resüsitasyon ve şok, pl: Resuscytacja i wstrząs, hi: पुनर्जीवन और शॉक, ko: 소생술과 쇼크, vi: Hồi sinh tim phổi và sốc, id: Resusitasi dan syok, ar: الإنعاش والصدمة }
 terms:
   - id: cardiac-arrest
     term: cardiac arrest
@@ -70,7 +70,7 @@ terms:
       - toColleague: Stick the pads on and charge the [defibrillator].
       - fromPatient: The gym had a [defibrillator] on the wall, and one shock from it saved me.
       - inNotes: Implanted [defibrillator] fired twice overnight; felt like a kick in the chest.
-    translations: { es: desfibrilador, pt: desfibrilador, fr: défibrillateur, de: Defibrillator, ru: дефибриллятор, it: defibrillatore, tr: defibrilatör, pl: defibrylator, hi: डिफ़िब्रिलेटर, ko: 제세동기, vi: máy khử rung tim, id: alat kejut jantung, ar: مزيل الرجفان }
+    translations: { es: desfibrilador, pt: desfibrilador, fr: défibrillateur, de: Defibrillator, ru: дефибриллятор, it: defibrillatore, tr: defibrilatör, pl: defibrylator, hi: डिफ़िब्रिलेटर, ko: 제세동기, vi: máy khử rung tim, id: defibrilator, ar: مزيل الرجفان }
     picture: defibrillator
 
   - id: crash-trolley
@@ -198,7 +198,7 @@ terms:
       - toColleague: You hold the seal on his face, and I'll squeeze the [bag-valve mask].
       - inNotes: Apnoeic after sedation; ventilated by hand with a [bag-valve mask] for three minutes.
       - toColleague: Ventilate her with the [bag-valve mask] until we intubate.
-    translations: { es: balón resucitador con mascarilla, pt: bolsa-válvula-máscara, fr: insufflateur manuel, de: Beatmungsbeutel, ru: мешок Амбу, it: pallone autoespandibile, tr: balon-valf-maske, pl: worek samorozprężalny z maską, hi: अंबू बैग, ko: 백 밸브 마스크, vi: bóng bóp có mặt nạ, id: balon dan sungkup resusitasi, ar: حقيبة التنفس اليدوية }
+    translations: { es: balón resucitador con mascarilla, pt: bolsa-válvula-máscara, fr: insufflateur manuel, de: Beatmungsbeutel, ru: мешок Амбу, it: pallone autoespandibile, tr: balon-valf-maske, pl: worek samorozprężalny z maską, hi: अंबू बैग, ko: 백 밸브 마스크, vi: bóng bóp có mặt nạ, id: balon dan sungkup resusitasi, ar: كيس التنفس اليدوي }
     picture: bag-valve-mask
 
   - id: non-rebreather-mask
@@ -293,7 +293,7 @@ terms:
       - toColleague: I can feel a pulse; we have [return of spontaneous circulation].
       - inNotes: "[Return of spontaneous circulation] achieved after the third shock."
       - toColleague: We got [return of spontaneous circulation] at twelve minutes, but he arrested again soon afterwards.
-    translations: { es: recuperación de la circulación espontánea, pt: retorno da circulação espontânea, fr: reprise d'activité circulatoire spontanée, de: Rückkehr des Spontankreislaufs, ru: восстановление спонтанного кровообращения, it: ripresa della circolazione spontanea, tr: spontan dolaşımın geri dönmesi, pl: powrót spontanicznego krążenia, hi: स्वतः रक्त संचार की वापसी, ko: 자발 순환 회복, vi: tái lập tuần hoàn tự nhiên, id: kembalinya sirkulasi spontan, ar: عودة الدوران التلقائي }
+    translations: { es: recuperación de la circulación espontánea, pt: retorno da circulação espontânea, fr: reprise d'activité circulatoire spontanée, de: Rückkehr des Spontankreislaufs, ru: восстановление спонтанного кровообращения, it: ripresa della circolazione spontanea, tr: spontan dolaşımın geri dönmesi, pl: powrót spontanicznego krążenia, hi: स्वतः रक्त संचार की वापसी, ko: 자발 순환 회복, vi: tái lập tuần hoàn tự nhiên, id: kembalinya sirkulasi spontan, ar: عودة الدورة الدموية التلقائية }
     picture: ecg heart+start pulse-check+tick organ=none rhythm=restart background=green
 
   - id: peri-arrest
@@ -386,7 +386,7 @@ terms:
       - toColleague: His neck may be broken, so use a [jaw thrust] rather than a head tilt.
       - toColleague: For a [jaw thrust], put your fingers behind the angles of the mandible and lift.
       - inNotes: Snoring stopped with a two-handed [jaw thrust].
-    translations: { es: tracción mandibular, pt: anteriorização da mandíbula, fr: subluxation mandibulaire, de: Esmarch-Handgriff, ru: выдвижение нижней челюсти, it: sublussazione della mandibola, tr: çene itme manevrası, pl: wysunięcie żuchwy, hi: जबड़ा आगे धकेलना, ko: 턱 밀어 올리기, vi: thủ thuật đẩy hàm, id: manuver dorong rahang, ar: دفع الفك }
+    translations: { es: tracción mandibular, pt: anteriorização da mandíbula, fr: subluxation mandibulaire, de: Esmarch-Handgriff, ru: выдвижение нижней челюсти, it: sublussazione della mandibola, tr: çene itme manevrası, pl: wysunięcie żuchwy, hi: जबड़ा आगे धकेलना, ko: 턱 밀어 올리기, vi: thủ thuật đẩy hàm, id: manuver jaw thrust, ar: دفع الفك }
     picture: scene jaw-thrust background=green
 
   - id: oropharyngeal-airway

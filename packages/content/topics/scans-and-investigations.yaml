@@ -29,7 +29,7 @@ terms:
       - fromPatient: What kind of [scan] am I having, a CT or an MRI?
       - toPatient: Keep still during the CT [scan], please.
       - fromPatient: We saw the baby moving on the screen at my twelve-week [scan].
-    translations: { es: prueba de imagen, pt: exame de imagem, fr: examen d'imagerie, de: bildgebende Untersuchung, ru: сканирование, it: esame per immagini, tr: tarama, pl: badanie obrazowe, hi: स्कैन, ko: 스캔 검사, vi: chụp chiếu, id: pemindaian, ar: مسح تصويري }
+    translations: { es: prueba de imagen, pt: exame de imagem, fr: examen d'imagerie, de: bildgebende Untersuchung, ru: сканирование, it: esame per immagini, tr: görüntüleme, pl: badanie obrazowe, hi: स्कैन, ko: 스캔 검사, vi: chụp chiếu, id: pemindaian, ar: مسح تصويري }
     picture: scene scan background=blue
 
   - id: ecg
@@ -142,7 +142,7 @@ terms:
       - toPatient: You may feel warm all over as we inject the [contrast].
       - toColleague: Do you want the CT with or without [contrast]?
       - inNotes: Developed hives in the scanner after iodinated [contrast] in 2019.
-    translations: { es: medio de contraste, pt: contraste, fr: produit de contraste, de: Kontrastmittel, ru: контрастное вещество, it: mezzo di contrasto, tr: kontrast madde, pl: środek kontrastowy, hi: कॉन्ट्रास्ट डाई, ko: 조영제, vi: thuốc cản quang, id: zat kontras, ar: مادة ظليلة }
+    translations: { es: medio de contraste, pt: contraste, fr: produit de contraste, de: Kontrastmittel, ru: контрастное вещество, it: mezzo di contrasto, tr: kontrast madde, pl: środek kontrastowy, hi: कॉन्ट्रास्ट डाई, ko: 조영제, vi: thuốc cản quang, id: zat kontras, ar: مادة التباين }
     picture: scene contrast background=purple
 
   - id: imaging
@@ -199,7 +199,7 @@ terms:
       - toPatient: Your bowel must be completely empty for the [colonoscopy].
       - inNotes: Two sigmoid polyps removed at [colonoscopy]; caecum reached without difficulty.
       - fromPatient: They found blood in my poo test, so now I need a [colonoscopy].
-    translations: { es: colonoscopia, pt: colonoscopia, fr: coloscopie, de: Darmspiegelung, ru: колоноскопия, it: colonscopia, tr: kolonoskopi, pl: kolonoskopia, hi: कोलोनोस्कोपी, ko: 대장 내시경, vi: nội soi đại tràng, id: kolonoskopi, ar: تنظير القولون }
+    translations: { es: colonoscopia, pt: colonoscopia, fr: coloscopie, de: Koloskopie, ru: колоноскопия, it: colonscopia, tr: kolonoskopi, pl: kolonoskopia, hi: कोलोनोस्कोपी, ko: 대장 내시경, vi: nội soi đại tràng, id: kolonoskopi, ar: تنظير القولون }
     picture: scene colonoscopy background=blue
 
   - id: tracing
@@ -211,7 +211,7 @@ terms:
       - toPatient: This wiggly line on the paper is a [tracing] of your heartbeat.
       - toColleague: One lead fell off, so the [tracing] went flat.
       - inNotes: Fetal heart [tracing] reassuring for thirty minutes; printout signed and filed.
-    translations: { es: trazado, pt: traçado, fr: tracé, de: Kurvenaufzeichnung, ru: записанная кривая, it: tracciato, tr: trase, pl: zapis, hi: मशीन से बना ग्राफ़, ko: 파형 기록, vi: bản ghi sóng, id: grafik rekaman, ar: مخطط }
+    translations: { es: trazado, pt: traçado, fr: tracé, de: Kurvenaufzeichnung, ru: кривая, it: tracciato, tr: trase, pl: zapis, hi: मशीन से बना ग्राफ़, ko: 파형 기록, vi: bản ghi sóng, id: grafik rekaman, ar: مخطط }
     picture: ecg-strip
 
   - id: angiogram
@@ -308,7 +308,7 @@ terms:
       - toPatient: Give one short, hard blow into the [peak flow] meter.
       - fromPatient: My best [peak flow] is 480, but this morning I only managed 250.
       - inNotes: Acute asthma; [peak flow] rose from 40% to 70% of best after nebulisers.
-    translations: { es: flujo espiratorio máximo, pt: pico de fluxo expiratório, fr: débit de pointe, de: exspiratorischer Spitzenfluss, ru: пиковая скорость выдоха, it: picco di flusso espiratorio, tr: tepe akım hızı, pl: szczytowy przepływ wydechowy, hi: पीक फ़्लो, ko: 최대 호기 유속, vi: lưu lượng đỉnh, id: arus puncak ekspirasi, ar: ذروة الجريان الزفيري }
+    translations: { es: flujo espiratorio máximo, pt: pico de fluxo expiratório, fr: débit de pointe, de: Peak-Flow-Wert, ru: пиковая скорость выдоха, it: picco di flusso espiratorio, tr: tepe akım hızı, pl: szczytowy przepływ wydechowy, hi: पीक फ़्लो, ko: 최대 호기 유속, vi: lưu lượng đỉnh, id: arus puncak ekspirasi, ar: ذروة الجريان الزفيري }
     picture: scene peak-flow background=amber
 
   - id: spirometry
@@ -473,7 +473,7 @@ terms:
       - toPatient: A [cystoscopy] lets us look inside your bladder.
       - inNotes: Painless haematuria; flexible [cystoscopy] shows a small tumour near the left ureteric opening.
       - fromPatient: Is it normal for it to sting when I pee after the [cystoscopy]?
-    translations: { es: cistoscopia, pt: cistoscopia, fr: cystoscopie, de: Blasenspiegelung, ru: цистоскопия, it: cistoscopia, tr: sistoskopi, pl: cystoskopia, hi: सिस्टोस्कोपी, ko: 방광경 검사, vi: nội soi bàng quang, id: sistoskopi, ar: تنظير المثانة }
+    translations: { es: cistoscopia, pt: cistoscopia, fr: cystoscopie, de: Zystoskopie, ru: цистоскопия, it: cistoscopia, tr: sistoskopi, pl: cystoskopia, hi: सिस्टोस्कोपी, ko: 방광경 검사, vi: nội soi bàng quang, id: sistoskopi, ar: تنظير المثانة }
     picture: scene cystoscopy background=blue
 
   - id: pet-scan
@@ -486,7 +486,7 @@ terms:
       - toPatient: Before the [PET scan], we inject a slightly radioactive sugar that active cells take up.
       - toColleague: Two lymph nodes lit up on her [PET scan].
       - inNotes: Lymphoma shows a complete metabolic response on the end-of-treatment [PET scan].
-    translations: { es: tomografía por emisión de positrones, pt: tomografia por emissão de pósitrons, fr: TEP, de: Positronenemissionstomografie, ru: позитронно-эмиссионная томография, it: tomografia a emissione di positroni, tr: PET taraması, pl: badanie PET, hi: पेट-सीटी स्कैन, ko: 양전자 방출 단층촬영, vi: chụp PET, id: pemindaian PET, ar: التصوير المقطعي بالإصدار البوزيتروني }
+    translations: { es: tomografía por emisión de positrones, pt: tomografia por emissão de pósitrons, fr: TEP, de: Positronenemissionstomografie, ru: позитронно-эмиссионная томография, it: tomografia a emissione di positroni, tr: PET taraması, pl: badanie PET, hi: पीईटी स्कैन, ko: 양전자 방출 단층촬영, vi: chụp PET, id: pemindaian PET, ar: التصوير المقطعي بالإصدار البوزيتروني }
     picture: scene pet-scan background=amber
 
   - id: bone-density-scan

@@ -42,7 +42,7 @@ terms:
       - toColleague: Which surgeon is [on call] for emergencies tonight?
       - toColleague: I'm at home, but I'm [on call], so I have to keep my phone beside me.
       - toPatient: The consultant has left, but she's [on call] and will come straight back if we phone.
-    translations: { es: de guardia, pt: de sobreaviso, fr: d'astreinte, de: in Rufbereitschaft, ru: на дежурстве, it: reperibile, tr: icapçı, pl: na dyżurze pod telefonem, hi: ऑन-कॉल ड्यूटी पर, ko: 당직 중인, vi: trực sẵn sàng, id: siaga panggilan, ar: مناوب تحت الطلب }
+    translations: { es: de guardia, pt: de sobreaviso, fr: d'astreinte, de: in Rufbereitschaft, ru: на дежурстве, it: reperibile, tr: icapçı, pl: na dyżurze pod telefonem, hi: ऑन-कॉल ड्यूटी पर, ko: 당직 중인, vi: trực thường trú, id: jaga on call, ar: مناوب تحت الطلب }
     picture: scene on-call background=purple
 
   - id: cover

@@ -176,7 +176,7 @@ terms:
       - toColleague: I passed the NCLEX, so I'm now a [registered nurse].
       - toColleague: Nursing students can only give medicines while a [registered nurse] supervises them.
       - inNotes: Needs a nursing home with a [registered nurse], not just carers, on site at all times.
-    translations: { es: enfermera colegiada, pt: enfermeiro registrado, fr: infirmier diplômé d'État, de: examinierte Pflegefachkraft, ru: дипломированная медсестра, it: infermiere iscritto all'albo, tr: diplomalı hemşire, pl: pielęgniarka dyplomowana, hi: पंजीकृत नर्स, ko: 면허 간호사, vi: điều dưỡng có giấy phép hành nghề, id: perawat teregistrasi, ar: ممرض مرخّص }
+    translations: { es: enfermera colegiada, pt: enfermeiro com registro profissional, fr: infirmier diplômé d'État, de: examinierte Pflegefachkraft, ru: дипломированная медсестра, it: infermiere iscritto all'albo, tr: diplomalı hemşire, pl: pielęgniarka dyplomowana, hi: पंजीकृत नर्स, ko: 면허 간호사, vi: điều dưỡng có giấy phép hành nghề, id: perawat teregistrasi, ar: ممرض مرخّص }
     picture: scene registered-nurse background=purple
 
   - id: resident-doctor
@@ -230,7 +230,7 @@ terms:
       - fromPatient: The same [midwife] delivered both my babies at home.
       - toPatient: As your pregnancy is low-risk, you'll see a [midwife] and may never need a doctor.
       - inNotes: Community [midwife] to visit on day five to weigh baby and check feeding.
-    translations: { es: matrona, pt: obstetriz, fr: sage-femme, de: Hebamme, ru: акушерка, it: ostetrica, tr: ebe, pl: położna, hi: प्रशिक्षित दाई, ko: 조산사, vi: hộ sinh, id: bidan, ar: قابلة }
+    translations: { es: matrona, pt: obstetriz, fr: sage-femme, de: Hebamme, ru: акушерка, it: ostetrica, tr: ebe, pl: położna, hi: मिडवाइफ़, ko: 조산사, vi: hộ sinh, id: bidan, ar: قابلة }
     picture: scene midwife background=pink
 
   - id: paramedic

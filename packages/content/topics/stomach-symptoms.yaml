@@ -70,7 +70,7 @@ terms:
       - fromPatient: Spicy food gives me [heartburn], like fire rising up my chest.
       - toPatient: Does acid come up when you get [heartburn]?
       - inNotes: 34 weeks pregnant; troubled by [heartburn] on lying down after meals, eased by antacids.
-    translations: { es: acidez, pt: azia, fr: brûlures d'estomac, de: Sodbrennen, ru: изжога, it: bruciore di stomaco, tr: mide yanması, pl: zgaga, hi: सीने में जलन, ko: 속쓰림, vi: ợ nóng, id: rasa panas di dada, ar: حرقة المعدة }
+    translations: { es: acidez, pt: azia, fr: brûlures d'estomac, de: Sodbrennen, ru: изжога, it: bruciore di stomaco, tr: mide yanması, pl: zgaga, hi: सीने में जलन, ko: 가슴쓰림, vi: ợ nóng, id: rasa panas di dada, ar: حرقة المعدة }
     picture: patient(face=wince,hand=abdomen,clothes=navy).chest+burning
 
   - id: nauseous
@@ -139,7 +139,7 @@ terms:
       - toColleague: She needs thickened fluids because of her [dysphagia].
       - inNotes: Worsening [dysphagia] to solids; bread and meat stick behind the sternum.
       - toPatient: The stroke has weakened your father's swallow, a problem known as [dysphagia].
-    translations: { es: disfagia, pt: disfagia, fr: dysphagie, de: Schluckstörung, ru: дисфагия, it: disfagia, tr: yutma güçlüğü, pl: dysfagia, hi: निगलने में कठिनाई, ko: 연하곤란, vi: khó nuốt, id: disfagia, ar: عسر البلع }
+    translations: { es: disfagia, pt: disfagia, fr: dysphagie, de: Dysphagie, ru: дисфагия, it: disfagia, tr: yutma güçlüğü, pl: dysfagia, hi: निगलने में कठिनाई, ko: 연하곤란, vi: khó nuốt, id: disfagia, ar: عسر البلع }
     picture: scene dysphagia
 
   - id: distended
@@ -225,7 +225,7 @@ terms:
       - toColleague: He's just had a large [haematemesis]; the sick bowl is full of fresh blood.
       - inNotes: Known oesophageal varices; bright red [haematemesis] twice today, for emergency endoscopy.
       - toColleague: A bleeding stomach ulcer caused her [haematemesis].
-    translations: { es: hematemesis, pt: hematêmese, fr: hématémèse, de: Bluterbrechen, ru: кровавая рвота, it: ematemesi, tr: hematemez, pl: krwawe wymioty, hi: खून की उल्टी, ko: 토혈, vi: nôn ra máu, id: muntah darah, ar: قيء دموي }
+    translations: { es: hematemesis, pt: hematêmese, fr: hématémèse, de: Hämatemesis, ru: кровавая рвота, it: ematemesi, tr: hematemez, pl: krwawe wymioty, hi: खून की उल्टी, ko: 토혈, vi: nôn ra máu, id: hematemesis, ar: قيء دموي }
     picture: scene haematemesis background=blue
 
   - id: retch
@@ -252,7 +252,7 @@ terms:
       - fromPatient: Fizzy drinks make me [burp] really loudly.
       - toPatient: We put air into your stomach during the test, so you may [burp] afterwards.
       - inNotes: Baby settled once he had [burped] over his mother's shoulder.
-    translations: { es: eructar, pt: arrotar, fr: roter, de: aufstoßen, ru: отрыгивать, it: ruttare, tr: geğirmek, pl: bekać, hi: डकार लेना, ko: 트림하다, vi: ợ hơi, id: bersendawa, ar: يتجشأ }
+    translations: { es: eructar, pt: arrotar, fr: roter, de: aufstoßen, ru: отрыгивать, it: ruttare, tr: geğirmek, pl: odbijać się, hi: डकार लेना, ko: 트림하다, vi: ợ hơi, id: bersendawa, ar: يتجشأ }
     picture: scene burp
 
   - id: coffee-ground-vomit
@@ -279,7 +279,7 @@ terms:
       - fromPatient: Sorry about the coughing; my tea [went down the wrong way].
       - toPatient: Do drinks ever [go down the wrong way]?
       - toPatient: Food that [goes down the wrong way] can reach your lungs and cause pneumonia.
-    translations: { es: irse por el otro lado, pt: descer pelo lugar errado, fr: passer de travers, de: in die falsche Kehle geraten, ru: попасть не в то горло, it: andare di traverso, tr: genzine kaçmak, pl: wpaść nie w tę dziurkę, hi: साँस की नली में चला जाना, ko: 사레들리다, vi: bị sặc, id: masuk ke saluran yang salah, ar: يدخل في مجرى النفس }
+    translations: { es: irse por el otro lado, pt: descer pelo lugar errado, fr: passer de travers, de: in die falsche Kehle geraten, ru: попасть не в то горло, it: andare di traverso, tr: genzine kaçmak, pl: wpaść nie w tę dziurkę, hi: साँस की नली में चला जाना, ko: 사레들리다, vi: bị sặc, id: tersedak, ar: يدخل في مجرى النفس }
     picture: scene go-down-the-wrong-way
 
   - id: hiccups
@@ -355,7 +355,7 @@ terms:
       - toPatient: The throat swab might make you [gag].
       - fromPatient: I [gag] whenever the toothbrush touches the back of my tongue.
       - toColleague: He's waking up and [gagging] on the oral airway, so let's take it out.
-    translations: { es: tener reflejo nauseoso, pt: ter reflexo de vômito, fr: avoir un réflexe nauséeux, de: würgen, ru: давиться, it: avere il riflesso del vomito, tr: öğürme refleksi göstermek, pl: mieć odruch wymiotny, hi: उबकाई आना, ko: 구역 반사가 일어나다, vi: bị ọe, id: refleks ingin muntah, ar: يصاب بمنعكس التقيؤ }
+    translations: { es: tener reflejo nauseoso, pt: ter reflexo de vômito, fr: avoir un réflexe nauséeux, de: würgen, ru: давиться, it: avere il riflesso del vomito, tr: öğürme refleksi göstermek, pl: mieć odruch wymiotny, hi: उबकाई आना, ko: 구역 반사가 일어나다, vi: bị ọe, id: mengalami refleks muntah, ar: يتهوع عند لمس الحلق }
     picture: scene gag
 
   - id: regurgitate
@@ -447,7 +447,7 @@ terms:
       - toColleague: Nothing sticks, but every swallow hurts, so it's [odynophagia] rather than dysphagia.
       - inNotes: Burning [odynophagia] with each mouthful; endoscopy shows oesophageal thrush.
       - toColleague: His [odynophagia] makes him wince with every sip.
-    translations: { es: odinofagia, pt: odinofagia, fr: odynophagie, de: Odynophagie, ru: одинофагия, it: odinofagia, tr: odinofaji, pl: odynofagia, hi: निगलते समय दर्द, ko: 연하통, vi: nuốt đau, id: nyeri menelan, ar: ألم البلع }
+    translations: { es: odinofagia, pt: odinofagia, fr: odynophagie, de: Odynophagie, ru: одинофагия, it: odinofagia, tr: odinofaji, pl: odynofagia, hi: निगलते समय दर्द, ko: 연하통, vi: nuốt đau, id: odinofagia, ar: ألم البلع }
     picture: scene odynophagia
 
   - id: rumbling

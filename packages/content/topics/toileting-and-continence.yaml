@@ -16,7 +16,7 @@ terms:
       - toPatient: Dark yellow [urine] often means you're dehydrated.
       - inNotes: Catheter draining clear, straw-coloured [urine] with no clots.
       - toColleague: I dipped her [urine], and it's positive for nitrites and leukocytes.
-    translations: { es: orina, pt: urina, fr: urine, de: Urin, ru: моча, it: urina, tr: idrar, pl: mocz, hi: मूत्र, ko: 소변, vi: nước tiểu, id: air seni, ar: بول }
+    translations: { es: orina, pt: urina, fr: urine, de: Urin, ru: моча, it: urina, tr: idrar, pl: mocz, hi: मूत्र, ko: 소변, vi: nước tiểu, id: urine, ar: بول }
     picture: urine-clear urinary-system
 
   - id: pass-urine
@@ -149,7 +149,7 @@ terms:
       - fromPatient: Nurse, I'm bursting for the [loo]!
       - toPatient: Pop to the [loo] and empty your bladder before we go down to theatre.
       - toColleague: Someone's pulled the emergency cord in the men's [loo], and the door's locked.
-    translations: { es: baño, pt: banheiro, fr: petit coin, de: Klo, ru: туалет, it: bagno, tr: tuvalet, pl: ubikacja, hi: शौचालय, ko: 화장실, vi: nhà vệ sinh, id: kamar kecil, ar: الحمام }
+    translations: { es: baño, pt: banheiro, fr: petit coin, de: Klo, ru: туалет, it: bagno, tr: tuvalet, pl: ubikacja, hi: टॉयलेट, ko: 화장실, vi: nhà vệ sinh, id: kamar kecil, ar: الحمام }
     picture: scene loo background=green
 
   - id: void
@@ -313,7 +313,7 @@ terms:
       - toPatient: Your [indwelling] catheter stays in day and night.
       - toColleague: Does she need an [indwelling] catheter, or just a quick in-and-out one?
       - inNotes: Long-term [indwelling] urethral catheter, changed every twelve weeks by the district nurse.
-    translations: { es: permanente, pt: de demora, fr: à demeure, de: dauerhaft liegend, ru: постоянный, it: a permanenza, tr: kalıcı, pl: założony na stałe, hi: अंदर लगा रहने वाला, ko: 유치된, vi: đặt lưu, id: menetap, ar: مستقرة داخل الجسم }
+    translations: { es: permanente, pt: de demora, fr: à demeure, de: dauerhaft liegend, ru: постоянный, it: a permanenza, tr: kalıcı, pl: założony na stałe, hi: अंदर लगा रहने वाला, ko: 유치된, vi: đặt lưu, id: menetap, ar: مستقر داخل الجسم }
     picture: scene indwelling background=amber
 
   - id: leg-bag

@@ -97,7 +97,7 @@ terms:
       - toPatient: We can't cure arthritis, but we can [manage] it.
       - fromPatient: So far I've [managed] my diabetes with diet alone.
       - toColleague: Her asthma is mild enough for the GP to [manage] without a specialist.
-    translations: { es: manejar, pt: manejar, fr: prendre en charge, de: unter Kontrolle halten, ru: вести заболевание, it: gestire, tr: yönetmek, pl: prowadzić leczenie, hi: नियंत्रण में रखना, ko: 관리하다, vi: kiểm soát, id: menatalaksana, ar: يدبّر الحالة }
+    translations: { es: manejar, pt: manejar, fr: prendre en charge, de: unter Kontrolle halten, ru: контролировать заболевание, it: gestire, tr: yönetmek, pl: prowadzić leczenie, hi: नियंत्रण में रखना, ko: 관리하다, vi: kiểm soát, id: menatalaksana, ar: يدبّر الحالة }
     picture: scene manage
 
   - id: recommend
@@ -422,7 +422,7 @@ terms:
       - toPatient: There's no [cure] for Parkinson's yet, but medicines can control the symptoms.
       - fromPatient: Is this operation a permanent [cure]?
       - toColleague: The cancer has spread, so we're aiming for comfort rather than [cure].
-    translations: { es: cura, pt: cura, fr: guérison, de: Heilung, ru: излечение, it: cura definitiva, tr: kesin tedavi, pl: wyleczenie, hi: पक्का इलाज, ko: 완치, vi: cách chữa khỏi, id: penyembuhan tuntas, ar: علاج شافٍ }
+    translations: { es: cura, pt: cura, fr: traitement curatif, de: Heilung, ru: излечение, it: cura definitiva, tr: kesin tedavi, pl: wyleczenie, hi: पक्का इलाज, ko: 완치, vi: cách chữa khỏi, id: penyembuhan tuntas, ar: علاج شافٍ }
     picture: scene cure
 
   - id: take-it-easy

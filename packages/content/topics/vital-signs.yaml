@@ -142,7 +142,7 @@ terms:
       - toColleague: Could you do a set of [observations] on bed six?
       - inNotes: Continue four-hourly [observations]; inform doctor if pulse or temperature rises.
       - toPatient: Sorry to wake you; I need to do your blood pressure and other [observations].
-    translations: { es: control de constantes, pt: controle de sinais vitais, fr: constantes, de: Vitalzeichenkontrolle, ru: контроль жизненных показателей, it: parametri vitali, tr: vital bulgu takibi, pl: pomiary parametrów życiowych, hi: वाइटल्स की जाँच, ko: 활력징후 측정, vi: theo dõi sinh hiệu, id: observasi tanda vital, ar: قياس العلامات الحيوية }
+    translations: { es: control de constantes, pt: controle de sinais vitais, fr: constantes, de: Vitalzeichenkontrolle, ru: контроль жизненных показателей, it: parametri vitali, tr: vital bulgu takibi, pl: pomiary parametrów życiowych, hi: वाइटल्स की जाँच, ko: 활력징후 측정, vi: theo dõi dấu hiệu sinh tồn, id: observasi tanda vital, ar: قياس العلامات الحيوية }
     picture: scene observations
 
   - id: hypertension
@@ -496,7 +496,7 @@ terms:
       - toPatient: I'll press your fingernail and watch the colour come back, to check your [capillary refill].
       - toColleague: The toddler has a [capillary refill] of four seconds.
       - inNotes: Toes warm below the cast, with [capillary refill] under two seconds.
-    translations: { es: llenado capilar, pt: enchimento capilar, fr: recoloration cutanée, de: Rekapillarisierung, ru: капиллярное наполнение, it: riempimento capillare, tr: kapiller dolum, pl: nawrót kapilarny, hi: कैपिलरी रिफ़िल, ko: 모세혈관 재충전, vi: đổ đầy mao mạch, id: pengisian kapiler, ar: عود الامتلاء الشعيري }
+    translations: { es: relleno capilar, pt: enchimento capilar, fr: recoloration cutanée, de: Rekapillarisierung, ru: капиллярное наполнение, it: riempimento capillare, tr: kapiller dolum, pl: nawrót kapilarny, hi: कैपिलरी रिफ़िल, ko: 모세혈관 재충전, vi: đổ đầy mao mạch, id: pengisian kapiler, ar: عود الامتلاء الشعيري }
     picture: scene capillary-refill
 
   - id: hypothermia

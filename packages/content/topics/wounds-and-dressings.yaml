@@ -231,7 +231,7 @@ terms:
       - toColleague: Tear me off a strip of sticky [tape].
       - toPatient: I'll stick the gauze down with paper [tape], which is gentler on your skin.
       - inNotes: Nasogastric tube secured to cheek with a length of hypoallergenic [tape].
-    translations: { es: esparadrapo, pt: esparadrapo, fr: sparadrap, de: Rollenpflaster, ru: лейкопластырь, it: nastro adesivo, tr: flaster, pl: przylepiec, hi: टेप, ko: 의료용 테이프, vi: băng dính, id: plester gulung, ar: شريط لاصق }
+    translations: { es: esparadrapo, pt: esparadrapo, fr: sparadrap, de: Rollenpflaster, ru: лейкопластырь, it: cerotto in rotolo, tr: flaster, pl: przylepiec, hi: टेप, ko: 의료용 테이프, vi: băng dính, id: plester gulung, ar: شريط لاصق }
     picture: tape
 
   - id: staples

@@ -79,7 +79,7 @@ class Schema(BaseModel):
 
 
 class Variant(Schema):
-    kind: Literal["us", "abbreviation", "fullForm"]
+    kind: Literal["us", "abbreviation", "fullForm", "medicalName"]
     text: Text
 
 

@@ -35,7 +35,12 @@ const termSchema = z.object({
     .optional(),
   definition: textSchema,
   variants: z
-    .array(z.object({ kind: z.enum(['us', 'abbreviation', 'fullForm']), text: textSchema }))
+    .array(
+      z.object({
+        kind: z.enum(['us', 'abbreviation', 'fullForm', 'medicalName']),
+        text: textSchema,
+      }),
+    )
     .optional(),
   layTerm: z.string().optional(),
   wordParts: z.array(z.object({ text: textSchema, meaning: textSchema })).optional(),

@@ -34,7 +34,9 @@ export const cardSchema = z.strictObject({
   ipa: textSchema,
   partOfSpeech: z.enum(['noun', 'verb', 'adjective', 'adverb', 'phrase', 'abbreviation']),
   definition: textSchema,
-  variants: z.array(createLabelledTextSchema(['us', 'abbreviation', 'fullForm'])).default([]),
+  variants: z
+    .array(createLabelledTextSchema(['us', 'abbreviation', 'fullForm', 'medicalName']))
+    .default([]),
   layTerm: textSchema.optional(),
   wordParts: z.array(textSchema).default([]),
   synonymIds: z.array(idSchema).default([]),

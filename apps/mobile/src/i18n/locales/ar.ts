@@ -156,7 +156,12 @@ export const ar: Messages<'zero' | 'one' | 'two' | 'few' | 'many' | 'other'> = {
     translationMissing: 'الترجمة غير متاحة بعد',
     patientsSay: 'يقول المرضى',
   },
-  variants: { us: 'أمريكي', abbreviation: 'الاختصار', fullForm: 'الصيغة الكاملة' },
+  variants: {
+    us: 'أمريكي',
+    abbreviation: 'الاختصار',
+    fullForm: 'الصيغة الكاملة',
+    medicalName: 'الاسم الطبي',
+  },
   partsOfSpeech: {
     noun: 'اسم',
     verb: 'فعل',

@@ -142,7 +142,12 @@ export const de: Messages<'one' | 'other'> = {
     translationMissing: 'Noch keine Übersetzung',
     patientsSay: 'In Laiensprache',
   },
-  variants: { us: 'US', abbreviation: 'Kurzform', fullForm: 'Langform' },
+  variants: {
+    us: 'US',
+    abbreviation: 'Kurzform',
+    fullForm: 'Langform',
+    medicalName: 'Fachbegriff',
+  },
   partsOfSpeech: {
     noun: 'Substantiv',
     verb: 'Verb',

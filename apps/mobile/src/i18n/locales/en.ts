@@ -129,7 +129,12 @@ export const en = {
     // Followed by an English expression in quotation marks.
     patientsSay: 'Patients say',
   },
-  variants: { us: 'US', abbreviation: 'Short form', fullForm: 'In full' },
+  variants: {
+    us: 'US',
+    abbreviation: 'Short form',
+    fullForm: 'In full',
+    medicalName: 'Medical name',
+  },
   partsOfSpeech: {
     noun: 'noun',
     verb: 'verb',

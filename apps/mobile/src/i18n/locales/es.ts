@@ -139,7 +139,12 @@ export const es: Messages<'one' | 'other'> = {
     translationMissing: 'Aún no hay traducción',
     patientsSay: 'Los pacientes dicen',
   },
-  variants: { us: 'EE. UU.', abbreviation: 'Abreviatura', fullForm: 'Forma completa' },
+  variants: {
+    us: 'EE. UU.',
+    abbreviation: 'Abreviatura',
+    fullForm: 'Forma completa',
+    medicalName: 'Nombre médico',
+  },
   partsOfSpeech: {
     noun: 'sustantivo',
     verb: 'verbo',

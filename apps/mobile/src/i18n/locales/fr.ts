@@ -138,7 +138,12 @@ export const fr: Messages<'one' | 'other'> = {
     translationMissing: 'Pas encore de traduction',
     patientsSay: 'Les patients disent',
   },
-  variants: { us: 'É.-U.', abbreviation: 'En abrégé', fullForm: 'En entier' },
+  variants: {
+    us: 'É.-U.',
+    abbreviation: 'En abrégé',
+    fullForm: 'En entier',
+    medicalName: 'Nom médical',
+  },
   partsOfSpeech: {
     noun: 'nom',
     verb: 'verbe',

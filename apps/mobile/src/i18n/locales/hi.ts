@@ -125,7 +125,12 @@ export const hi: Messages<'one' | 'other'> = {
     translationMissing: 'अनुवाद अभी उपलब्ध नहीं',
     patientsSay: 'मरीज़ कहते हैं',
   },
-  variants: { us: 'अमेरिकी', abbreviation: 'संक्षिप्त रूप', fullForm: 'पूरा रूप' },
+  variants: {
+    us: 'अमेरिकी',
+    abbreviation: 'संक्षिप्त रूप',
+    fullForm: 'पूरा रूप',
+    medicalName: 'चिकित्सीय नाम',
+  },
   partsOfSpeech: {
     noun: 'संज्ञा',
     verb: 'क्रिया',

@@ -127,7 +127,12 @@ export const id: Messages<'other'> = {
     translationMissing: 'Terjemahan belum tersedia',
     patientsSay: 'Kata pasien',
   },
-  variants: { us: 'AS', abbreviation: 'Singkatan', fullForm: 'Kepanjangan' },
+  variants: {
+    us: 'AS',
+    abbreviation: 'Singkatan',
+    fullForm: 'Kepanjangan',
+    medicalName: 'Nama medis',
+  },
   partsOfSpeech: {
     noun: 'kata benda',
     verb: 'kata kerja',

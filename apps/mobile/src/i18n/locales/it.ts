@@ -133,7 +133,12 @@ export const it: Messages<'one' | 'other'> = {
     translationMissing: 'Traduzione non ancora disponibile',
     patientsSay: 'I pazienti dicono',
   },
-  variants: { us: 'USA', abbreviation: 'Abbreviato', fullForm: 'Per esteso' },
+  variants: {
+    us: 'USA',
+    abbreviation: 'Abbreviato',
+    fullForm: 'Per esteso',
+    medicalName: 'Nome medico',
+  },
   partsOfSpeech: {
     noun: 'sostantivo',
     verb: 'verbo',

@@ -121,7 +121,7 @@ export const ko: Messages<'other'> = {
     translationMissing: '아직 번역이 없어요',
     patientsSay: '환자의 표현',
   },
-  variants: { us: '미국식', abbreviation: '약어', fullForm: '전체 표기' },
+  variants: { us: '미국식', abbreviation: '약어', fullForm: '전체 표기', medicalName: '의학 용어' },
   partsOfSpeech: {
     noun: '명사',
     verb: '동사',

@@ -148,7 +148,12 @@ export const pl: Messages<'one' | 'few' | 'many' | 'other'> = {
     translationMissing: 'Nie ma jeszcze tłumaczenia',
     patientsSay: 'Pacjenci mówią',
   },
-  variants: { us: 'USA', abbreviation: 'Skrót', fullForm: 'Pełna forma' },
+  variants: {
+    us: 'USA',
+    abbreviation: 'Skrót',
+    fullForm: 'Pełna forma',
+    medicalName: 'Nazwa medyczna',
+  },
   partsOfSpeech: {
     noun: 'rzeczownik',
     verb: 'czasownik',

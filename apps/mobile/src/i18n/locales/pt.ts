@@ -132,7 +132,12 @@ export const pt: Messages<'one' | 'other'> = {
     translationMissing: 'Tradução ainda indisponível',
     patientsSay: 'Os pacientes dizem',
   },
-  variants: { us: 'EUA', abbreviation: 'Abreviação', fullForm: 'Por extenso' },
+  variants: {
+    us: 'EUA',
+    abbreviation: 'Abreviação',
+    fullForm: 'Por extenso',
+    medicalName: 'Nome médico',
+  },
   partsOfSpeech: {
     noun: 'substantivo',
     verb: 'verbo',

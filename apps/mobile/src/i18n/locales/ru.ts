@@ -144,7 +144,12 @@ export const ru: Messages<'one' | 'few' | 'many' | 'other'> = {
     translationMissing: 'Перевода пока нет',
     patientsSay: 'Пациенты говорят',
   },
-  variants: { us: 'США', abbreviation: 'Сокращённо', fullForm: 'Полностью' },
+  variants: {
+    us: 'США',
+    abbreviation: 'Сокращённо',
+    fullForm: 'Полностью',
+    medicalName: 'Медицинское название',
+  },
   partsOfSpeech: {
     noun: 'сущ.',
     verb: 'глаг.',

@@ -130,7 +130,7 @@ export const tr: Messages<'one' | 'other'> = {
     translationMissing: 'Henüz çeviri yok',
     patientsSay: 'Hasta dilinde',
   },
-  variants: { us: 'ABD', abbreviation: 'Kısaltma', fullForm: 'Açılımı' },
+  variants: { us: 'ABD', abbreviation: 'Kısaltma', fullForm: 'Açılımı', medicalName: 'Tıbbi adı' },
   partsOfSpeech: {
     noun: 'isim',
     verb: 'fiil',

@@ -131,7 +131,7 @@ export const vi: Messages<'other'> = {
     translationMissing: 'Chưa có bản dịch',
     patientsSay: 'Người bệnh hay nói',
   },
-  variants: { us: 'Mỹ', abbreviation: 'Viết tắt', fullForm: 'Đầy đủ' },
+  variants: { us: 'Mỹ', abbreviation: 'Viết tắt', fullForm: 'Đầy đủ', medicalName: 'Tên y khoa' },
   partsOfSpeech: {
     noun: 'danh từ',
     verb: 'động từ',
