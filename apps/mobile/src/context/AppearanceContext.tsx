@@ -7,7 +7,7 @@ import {
   useMemo,
 } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import { type LanguageCode, LANGUAGES, type TextDirection } from '../constants/languages';
 import { DARK_THEME, LIGHT_THEME, type Theme } from '../constants/theme';
@@ -17,13 +17,15 @@ import { useSetting } from './storeHooks';
 
 const ThemeContext = createContext<Theme>(LIGHT_THEME);
 const LanguageContext = createContext<LanguageCode>('en');
+const FontScaleContext = createContext(1);
 
-/** Provides the theme and the interface language that the settings select. */
+/** Provides the theme and interface language of the settings, and the system's font scale. */
 export function AppearanceProvider({ children }: PropsWithChildren): ReactElement {
   const { device } = useServices();
   const language = useSetting('uiLanguage');
   const themePreference = useSetting('theme');
   const systemScheme = useColorScheme();
+  const { fontScale } = useWindowDimensions();
   const scheme = themePreference === 'system' ? systemScheme : themePreference;
   const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
   const i18n = useMemo(() => createI18nInstance(language), [language]);
@@ -36,7 +38,9 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactElemen
   return (
     <ThemeContext value={theme}>
       <LanguageContext value={language}>
-        <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+        <FontScaleContext value={fontScale}>
+          <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+        </FontScaleContext>
       </LanguageContext>
     </ThemeContext>
   );
@@ -48,6 +52,10 @@ export function useTheme(): Theme {
 
 export function useUiLanguage(): LanguageCode {
   return useContext(LanguageContext);
+}
+
+export function useFontScale(): number {
+  return useContext(FontScaleContext);
 }
 
 export function useLayoutDirection(): TextDirection {

@@ -10,7 +10,7 @@ import { getMeaning } from '../../domain/termText';
 import type { Term } from '../../types/catalog';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { MatchedText } from './MatchedText';
+import { renderMatchedText } from './renderMatchedText';
 import { ThumbnailRow } from './ThumbnailRow';
 
 /** In a narrower window, or beside a word this long, the badge goes below the text. */
@@ -38,7 +38,7 @@ function MatchedAlternative({ match }: { match: SearchMatch }): ReactElement | n
         {kind === 'layTerm' ? t('card.patientsSay') : t(`variants.${kind}`)}
       </AppText>
       <AppText variant="small" color="textSecondary" language="en" style={styles.text}>
-        <MatchedText match={match} />
+        {renderMatchedText(match)}
       </AppText>
     </View>
   );
@@ -66,7 +66,7 @@ export function TermRow({ term, badge, match, onOpen }: TermRowProps): ReactElem
       testID={`term-row-${term.id}`}
     >
       <AppText variant="label" language="en" style={styles.text}>
-        {match?.field.kind === 'term' ? <MatchedText match={match} /> : term.term}
+        {match?.field.kind === 'term' ? renderMatchedText(match) : term.term}
       </AppText>
       <AppText
         variant="small"
@@ -75,7 +75,7 @@ export function TermRow({ term, badge, match, onOpen }: TermRowProps): ReactElem
         numberOfLines={match?.field.kind === 'translation' ? undefined : 2}
         style={styles.text}
       >
-        {match?.field.kind === 'translation' ? <MatchedText match={match} /> : meaning.text}
+        {match?.field.kind === 'translation' ? renderMatchedText(match) : meaning.text}
       </AppText>
       {match && <MatchedAlternative match={match} />}
       {badge && !isBadgeInline && <View style={styles.badge}>{badge}</View>}

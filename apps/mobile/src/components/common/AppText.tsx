@@ -11,7 +11,8 @@ import {
   type Typeface,
   TYPEFACES_BY_LANGUAGE,
 } from '../../constants/typography';
-import { useTheme, useUiLanguage } from '../../context/AppearanceContext';
+import { useFontScale, useTheme, useUiLanguage } from '../../context/AppearanceContext';
+import { useWordFit } from '../../hooks/useWordFit';
 
 const HEADING_MINIMUM_FONT_SIZE = 22;
 export const MAXIMUM_FONT_SCALE = 2;
@@ -26,18 +27,24 @@ interface TextAppearance {
   fontSize?: number;
 }
 
-const ParentTextContext = createContext<TextAppearance>({});
+const ParentTextContext = createContext<TextAppearance & { sizeFactor?: number }>({});
 
-export interface AppTextProps extends TextProps, TextAppearance {
+export interface AppTextProps extends Omit<TextProps, 'onLayout'>, TextAppearance {
   /** `layout` is the start of the layout direction; `language` is the start of the text's own. */
   align?: 'layout' | 'language' | 'center';
+  /** Lets a long word shrink the text below its size at the default font scale. */
+  canShrinkBelowDefault?: boolean;
   ref?: Ref<Text>;
 }
 
-/** A nested AppText inherits the appearance properties that it does not set. */
+/**
+ * Grows with the system's font scale for as long as its longest word fits on one line.
+ * A nested AppText inherits the appearance properties that it does not set.
+ */
 export function AppText(props: AppTextProps): ReactElement {
   const uiLanguage = useUiLanguage();
   const { colors } = useTheme();
+  const systemFontScale = useFontScale();
   const parentAppearance = useContext(ParentTextContext);
   const {
     variant = parentAppearance.variant ?? 'body',
@@ -47,6 +54,8 @@ export function AppText(props: AppTextProps): ReactElement {
     fontSize = (props.variant ? undefined : parentAppearance.fontSize) ??
       TEXT_VARIANTS[variant].fontSize,
     align = 'layout',
+    canShrinkBelowDefault = false,
+    maxFontSizeMultiplier,
     'aria-live': ariaLive,
     style,
     ...textProps
@@ -58,10 +67,24 @@ export function AppText(props: AppTextProps): ReactElement {
   const lineHeightRatio = isHeading
     ? typeface.headingLineHeightRatio
     : typeface.bodyLineHeightRatio;
+
+  const fontScale = Math.min(systemFontScale, maxFontSizeMultiplier ?? MAXIMUM_FONT_SCALE);
+  const isNested = parentAppearance.sizeFactor !== undefined;
+  const minimumSizeFactor = canShrinkBelowDefault ? 0 : 1 / fontScale;
+  const wordFit = useWordFit({
+    content: props.children,
+    scaledFontSize: fontSize * fontScale,
+    lineHeightRatio,
+    minimumSizeFactor: isNested ? 1 : minimumSizeFactor,
+  });
+  // The limit goes into the style, because Android's `maxFontSizeMultiplier` ignores line height.
+  const sizeFactor =
+    parentAppearance.sizeFactor ?? (wordFit.sizeFactor * fontScale) / systemFontScale;
+
   const textStyle: TextStyle = {
     color: colors[color],
-    fontSize,
-    lineHeight: Math.round(fontSize * lineHeightRatio),
+    fontSize: fontSize * sizeFactor,
+    lineHeight: Math.round(fontSize * lineHeightRatio) * sizeFactor,
     writingDirection: direction,
     // Android falls back to the system font when a bundled family is combined with fontWeight.
     ...(typeface.families ? { fontFamily: typeface.families[weight] } : { fontWeight: weight }),
@@ -73,12 +96,12 @@ export function AppText(props: AppTextProps): ReactElement {
   };
 
   return (
-    <ParentTextContext value={{ variant, color, language, weight, fontSize }}>
+    <ParentTextContext value={{ variant, color, language, weight, fontSize, sizeFactor }}>
       <Text
         accessibilityLanguage={language}
         // Unlike View, Text ignores `aria-live`.
         accessibilityLiveRegion={ariaLive === 'off' ? 'none' : ariaLive}
-        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+        onLayout={wordFit.onLayout}
         style={[textStyle, style]}
         {...textProps}
       />

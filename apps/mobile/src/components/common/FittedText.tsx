@@ -1,44 +1,13 @@
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { TEXT_VARIANTS } from '../../constants/typography';
-import { AppText, type AppTextProps, MAXIMUM_FONT_SCALE } from './AppText';
-
-/** An upper estimate of a bold glyph's average width, as a share of the font size. */
-const GLYPH_WIDTH_RATIO = 0.61;
-
-export function getLongestWordLength(text: string): number {
-  return Math.max(...text.split(/[\s-]/).map((word) => word.length));
-}
-
-interface FittedTextProps extends Omit<AppTextProps, 'children' | 'fontSize'> {
-  children: string;
-}
+import { AppText, type AppTextProps } from './AppText';
 
 /** Fills its container's width and shrinks so that its longest word is not broken across lines. */
-export function FittedText({
-  variant = 'body',
-  children,
-  ...textProps
-}: FittedTextProps): ReactElement {
-  const [availableWidth, setAvailableWidth] = useState(0);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAXIMUM_FONT_SCALE);
-  const longestWordLength = getLongestWordLength(children);
-  const fittingSize = availableWidth / (longestWordLength * GLYPH_WIDTH_RATIO * fontScale);
-  const { fontSize } = TEXT_VARIANTS[variant];
-
+export function FittedText(textProps: AppTextProps): ReactElement {
   return (
-    <View
-      style={styles.container}
-      onLayout={(event) => setAvailableWidth(event.nativeEvent.layout.width)}
-    >
-      <AppText
-        variant={variant}
-        fontSize={availableWidth > 0 ? Math.min(fontSize, fittingSize) : fontSize}
-        {...textProps}
-      >
-        {children}
-      </AppText>
+    <View style={styles.container}>
+      <AppText canShrinkBelowDefault {...textProps} />
     </View>
   );
 }

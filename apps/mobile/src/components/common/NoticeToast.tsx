@@ -32,7 +32,11 @@ export function NoticeToast(): ReactElement | null {
 
   if (!notice) return null;
   return (
-    <Animated.View entering={FadeIn} style={[styles.toast, { top: insets.top + SPACING.md }]}>
+    <Animated.View
+      testID="notice"
+      entering={FadeIn}
+      style={[styles.toast, { top: insets.top + SPACING.md }]}
+    >
       <Banner icon={ICONS_BY_TONE[notice.tone]} tone={notice.tone} message={t(notice.messageKey)}>
         <IconButton
           icon="close"

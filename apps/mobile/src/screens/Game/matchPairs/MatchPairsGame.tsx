@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
-import { getLongestWordLength } from '../../../components/common/FittedText';
 import { SPACING } from '../../../constants/theme';
 import {
   type MatchPuzzle,
@@ -13,6 +12,7 @@ import {
   startMatchRound,
 } from '../../../domain/games/matchPairs';
 import type { Meaning } from '../../../domain/termText';
+import { estimateLongestWordEm } from '../../../domain/wordWidth';
 import type { Term } from '../../../types/catalog';
 import { AnswerTile } from '../components/AnswerTile';
 import { EntranceView } from '../components/EntranceView';
@@ -22,12 +22,12 @@ import type { GameProps } from '../gameProps';
 import { useAnswerFeedback } from '../hooks/useAnswerFeedback';
 import { useFeedbackDelay } from '../hooks/useFeedbackDelay';
 
-const MINIMUM_COLUMN_FLEX = 12;
-const DEFINITION_COLUMN_FLEX = 20;
+const MINIMUM_COLUMN_FLEX = 7;
+const DEFINITION_COLUMN_FLEX = 12;
 
 /** A column widens with the longest word of `texts`, so that FittedText shrinks that word less. */
 function getColumnFlex(texts: string[]): number {
-  return Math.max(MINIMUM_COLUMN_FLEX, ...texts.map(getLongestWordLength));
+  return Math.max(MINIMUM_COLUMN_FLEX, ...texts.map(estimateLongestWordEm));
 }
 
 function getTileStatus(state: MatchState, { column, termId }: MatchTile): TileStatus {

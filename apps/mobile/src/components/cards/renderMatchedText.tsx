@@ -4,12 +4,11 @@ import { splitMatchedText } from '../../domain/search/matchHighlight';
 import type { SearchMatch } from '../../domain/search/searchFields';
 import { AppText } from '../common/AppText';
 
-interface MatchedTextProps {
-  match: SearchMatch;
-}
-
-/** The text of the matched field with the match highlighted. Must be a child of an AppText. */
-export function MatchedText({ match }: MatchedTextProps): ReactElement {
+/**
+ * Returns the text of the matched field with the match highlighted, as children for an AppText.
+ * It is not a component, because AppText reads the words of its children to fit them.
+ */
+export function renderMatchedText(match: SearchMatch): ReactElement {
   const { before, highlighted, after } = splitMatchedText(match);
   return (
     <>
