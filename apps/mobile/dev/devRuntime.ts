@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
+import { emulateFontScale } from './browser/fontScale';
 import { applyPhoneFrame } from './browser/phoneFrame';
 import { consumeUrlOptions } from './browser/urlOptions';
 import { createDevServices, type DevServices, installTestLearner } from './devServices';
@@ -10,7 +11,14 @@ import { devSettingsStore } from './devSettings';
 export const devRuntimeStore = createStore<{ services?: DevServices }>(() => ({}));
 
 async function applyUrlOptions(services: DevServices): Promise<void> {
-  const { learner, language = 'en', cardStyle = 'standard', ...devSettings } = consumeUrlOptions();
+  const {
+    learner,
+    language = 'en',
+    cardStyle = 'standard',
+    fontScale = 1,
+    ...devSettings
+  } = consumeUrlOptions();
+  if (fontScale !== 1) emulateFontScale(fontScale);
   devSettingsStore.setState(devSettings);
   if (learner)
     await installTestLearner(services, learner, {

@@ -8,6 +8,8 @@ export function applyPhoneFrame(): void {
   styleElement.textContent = `
     * { scrollbar-width: none; }
     input { outline: none; }
+    /* iOS and Android break a word that is wider than its parent; CSS lets it overflow. */
+    div[dir='auto'] { overflow-wrap: anywhere; }
     /* iOS and Android align text by the layout direction; CSS uses the text's own direction. */
     [data-testid^='term-row-'] { text-align: start; }
     [data-testid^='term-row-'] div[dir] { text-align: -webkit-match-parent; }

@@ -9,6 +9,7 @@ const urlOptionsSchema = devSettingsSchema
     learner: z.enum(TEST_LEARNER_NAMES),
     language: settingsSchema.shape.uiLanguage,
     cardStyle: settingsSchema.shape.cardStyle,
+    fontScale: z.coerce.number().positive(),
   })
   .partial();
 
