@@ -50,5 +50,7 @@ export const TYPEFACES_BY_LANGUAGE: Partial<Record<LanguageCode, Typeface>> = {
   ko: { bodyLineHeightRatio: 1.45, headingLineHeightRatio: 1.35 },
 };
 
+export const MAXIMUM_FONT_SCALE = 2;
+
 /** A header or footer does not scroll, so above this font scale it leaves too little room. */
 export const MAXIMUM_FIXED_AREA_FONT_SCALE = 1.3;

@@ -12,10 +12,13 @@ import {
   TYPEFACES_BY_LANGUAGE,
 } from '../../constants/typography';
 import { useFontScale, useTheme, useUiLanguage } from '../../context/AppearanceContext';
+import { getTextScale } from '../../domain/textScale';
 import { useWordFit } from '../../hooks/useWordFit';
+import { MaximumFontScaleContext } from './FixedArea';
+
+export { MAXIMUM_FONT_SCALE } from '../../constants/typography';
 
 const HEADING_MINIMUM_FONT_SIZE = 22;
-export const MAXIMUM_FONT_SCALE = 2;
 
 interface TextAppearance {
   variant?: TextVariant;
@@ -45,6 +48,7 @@ export function AppText(props: AppTextProps): ReactElement {
   const uiLanguage = useUiLanguage();
   const { colors } = useTheme();
   const systemFontScale = useFontScale();
+  const maximumFontScale = useContext(MaximumFontScaleContext);
   const parentAppearance = useContext(ParentTextContext);
   const {
     variant = parentAppearance.variant ?? 'body',
@@ -68,18 +72,17 @@ export function AppText(props: AppTextProps): ReactElement {
     ? typeface.headingLineHeightRatio
     : typeface.bodyLineHeightRatio;
 
-  const fontScale = Math.min(systemFontScale, maxFontSizeMultiplier ?? MAXIMUM_FONT_SCALE);
+  const fontScale = Math.min(systemFontScale, maxFontSizeMultiplier ?? maximumFontScale);
+  const textScale = getTextScale(fontSize, fontScale);
   const isNested = parentAppearance.sizeFactor !== undefined;
-  const minimumSizeFactor = canShrinkBelowDefault ? 0 : 1 / fontScale;
+  const minimumSizeFactor = canShrinkBelowDefault ? 0 : 1 / textScale;
   const wordFit = useWordFit({
     content: props.children,
-    scaledFontSize: fontSize * fontScale,
+    scaledFontSize: fontSize * textScale,
     lineHeightRatio,
     minimumSizeFactor: isNested ? 1 : minimumSizeFactor,
   });
-  // The limit goes into the style, because Android's `maxFontSizeMultiplier` ignores line height.
-  const sizeFactor =
-    parentAppearance.sizeFactor ?? (wordFit.sizeFactor * fontScale) / systemFontScale;
+  const sizeFactor = parentAppearance.sizeFactor ?? wordFit.sizeFactor * textScale;
 
   const textStyle: TextStyle = {
     color: colors[color],
@@ -101,6 +104,9 @@ export function AppText(props: AppTextProps): ReactElement {
         accessibilityLanguage={language}
         // Unlike View, Text ignores `aria-live`.
         accessibilityLiveRegion={ariaLive === 'off' ? 'none' : ariaLive}
+        // `textStyle` includes the font scale. Android's own scaling does not limit line height, and
+        // from Android 14 on it scales font size and line height by different factors.
+        allowFontScaling={false}
         onLayout={wordFit.onLayout}
         style={[textStyle, style]}
         {...textProps}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING, type Tone } from '../../constants/theme';
 import { useTheme } from '../../context/AppearanceContext';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -16,9 +17,10 @@ interface BannerProps extends PropsWithChildren {
 /** An inline message. Its children, such as a link, follow the text. */
 export function Banner({ icon, tone, title, message, children }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <View style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
-      <Icon name={icon} color={tone} />
+      {!isNarrowWindow && <Icon name={icon} color={tone} />}
       <View style={styles.body}>
         <View
           accessible

@@ -52,7 +52,7 @@ export function Button({
       ]}
       testID={testID}
     >
-      {isLoading && <ActivityIndicator color={colors[foreground]} />}
+      {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !isLoading && <Icon name={icon} size={18} color={foreground} />}
       <AppText variant="label" color={foreground} align="center" style={styles.label}>
         {label}

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SHADOWS, SPACING } from '../../constants/theme';
 import { useNoticeStore } from '../../context/storeHooks';
 import { Banner } from './Banner';
+import { FixedArea } from './FixedArea';
 import { IconButton } from './IconButton';
 
 const DISPLAY_DURATION_MS = 6000;
@@ -37,14 +38,16 @@ export function NoticeToast(): ReactElement | null {
       entering={FadeIn}
       style={[styles.toast, { top: insets.top + SPACING.md }]}
     >
-      <Banner icon={ICONS_BY_TONE[notice.tone]} tone={notice.tone} message={t(notice.messageKey)}>
-        <IconButton
-          icon="close"
-          label={t('common.dismiss')}
-          onPress={dismissNotice}
-          style={styles.dismissButton}
-        />
-      </Banner>
+      <FixedArea>
+        <Banner icon={ICONS_BY_TONE[notice.tone]} tone={notice.tone} message={t(notice.messageKey)}>
+          <IconButton
+            icon="close"
+            label={t('common.dismiss')}
+            onPress={dismissNotice}
+            style={styles.dismissButton}
+          />
+        </Banner>
+      </FixedArea>
     </Animated.View>
   );
 }

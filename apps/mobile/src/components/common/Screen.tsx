@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme';
 import { createStyles } from '../../hooks/createStyles';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { FixedArea } from './FixedArea';
 
 interface ScreenProps extends PropsWithChildren {
   /** Fixed above the content. */
@@ -34,7 +35,7 @@ export function Screen({
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top + SPACING.md }]} testID={testID}>
-      {header && <View style={styles.header}>{header}</View>}
+      {header && <FixedArea style={styles.header}>{header}</FixedArea>}
       {isScrollable ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -49,7 +50,9 @@ export function Screen({
       ) : (
         <View style={[styles.fixedContent, contentStyle]}>{children}</View>
       )}
-      {footer && <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>}
+      {footer && (
+        <FixedArea style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</FixedArea>
+      )}
       {isInert && <View style={styles.touchShield} />}
     </View>
   );

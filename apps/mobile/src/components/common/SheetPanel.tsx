@@ -6,9 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '../../constants/theme';
 import { createStyles } from '../../hooks/createStyles';
-import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useMountProgress } from '../../hooks/useMountProgress';
 import { FittedText } from './FittedText';
+import { FixedArea } from './FixedArea';
 import { IconButton } from './IconButton';
 
 const SLIDE_DISTANCE = 160;
@@ -24,7 +24,6 @@ export interface SheetPanelProps extends PropsWithChildren {
 export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isNarrowWindow = useIsNarrowWindow();
   const insets = useSafeAreaInsets();
   const mountProgress = useMountProgress();
   const slideStyle = useAnimatedStyle(() => ({
@@ -42,9 +41,9 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
         onAccessibilityEscape={onClose}
         style={[styles.panel, { paddingBottom: insets.bottom + SPACING.lg }, slideStyle]}
       >
-        <View style={styles.header}>
+        <FixedArea style={styles.header}>
           <View style={styles.title}>
-            <FittedText role="heading" variant={isNarrowWindow ? 'subheading' : 'heading'}>
+            <FittedText role="heading" variant="heading">
               {title}
             </FittedText>
           </View>
@@ -54,11 +53,11 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
             onPress={onClose}
             testID="sheet-close"
           />
-        </View>
+        </FixedArea>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <FixedArea style={styles.footer}>{footer}</FixedArea>}
       </Animated.View>
     </KeyboardAvoidingView>
   );
