@@ -11,7 +11,7 @@ import { indexCatalog } from '../catalogIndex';
 import { getMeaning } from '../termText';
 import { checkSentence, INITIAL_SENTENCE_STATE, toggleTile } from './buildSentence';
 import { createGame, type Puzzle } from './createGame';
-import type { CrosswordPuzzle } from './crossword';
+import { type CrosswordPuzzle, MAXIMUM_ROW_COUNT } from './crossword';
 import { startCrossword, typeLetter } from './crosswordState';
 import { selectMatchTile, startMatchRound } from './matchPairs';
 import { selectCells, startWordSearch } from './wordSearchState';
@@ -151,6 +151,12 @@ test('every run of adjacent letters in a crossword is an entry', () => {
     expect(listLetterRuns(puzzle).sort()).toEqual(
       puzzle.entries.map(({ letters }) => letters).sort(),
     );
+  });
+});
+
+test('a crossword has at most MAXIMUM_ROW_COUNT rows', () => {
+  assertProperty('crossword', ({ rowCount }) => {
+    expect(rowCount).toBeLessThanOrEqual(MAXIMUM_ROW_COUNT);
   });
 });
 

@@ -33,6 +33,15 @@ test('words without a common letter become separate entries', () => {
   expect(solution.size).toBe('rashlimbcut'.length);
 });
 
+test('a separate entry that would exceed the row limit is omitted', () => {
+  const terms = createTerms(...[...'abcdef'].map((letter) => letter.repeat(12)));
+
+  const { entries, rowCount } = createCrosswordPuzzle(createSource(terms));
+
+  expect(entries).toHaveLength(5);
+  expect(rowCount).toBe(9);
+});
+
 test('selecting a cell selects its entry', () => {
   expect(selectCell(INITIAL_STATE, S_CELL_INDEX)).toMatchObject({
     entry: { letters: 'PULSE' },

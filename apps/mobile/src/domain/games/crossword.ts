@@ -22,8 +22,8 @@ const MAXIMUM_ENTRY_COUNT = 8;
 /** Below this count, words that cannot interlock are added as separate entries. */
 const MINIMUM_ENTRY_COUNT = 6;
 /** Fewer rows than columns leave room for the clue and the keyboard. */
-const ROW_LIMIT = 10;
-const MAXIMUM_ATTEMPT_COUNT = 8;
+export const MAXIMUM_ROW_COUNT = 10;
+const MAXIMUM_ATTEMPT_COUNT = 24;
 
 export interface CrosswordEntry extends PositionedWord {
   number: number;
@@ -52,6 +52,15 @@ function createConnectedLayout(words: readonly GridWord[], sizeLimit: GridSize):
     else if (!hasWord(layout, word)) addCrossingWord(layout, word);
   }
   return layout;
+}
+
+/** Fills `layout` up to `MINIMUM_ENTRY_COUNT`, with the words that fit within its size limit. */
+function addRemainingWords(layout: CrosswordLayout, words: readonly GridWord[]): void {
+  for (const word of words) {
+    if (layout.placements.length >= MINIMUM_ENTRY_COUNT) break;
+    if (!hasWord(layout, word)) addCrossingWord(layout, word);
+    if (!hasWord(layout, word)) addSeparateWord(layout, word);
+  }
 }
 
 function convertLayout({ bounds, placements }: CrosswordLayout): CrosswordPuzzle {
@@ -83,19 +92,23 @@ function convertLayout({ bounds, placements }: CrosswordLayout): CrosswordPuzzle
 export function createCrosswordPuzzle(source: PuzzleSource): CrosswordPuzzle {
   const words = listGridWords(source, CANDIDATE_WORD_COUNT);
   const columnCount = Math.max(MAXIMUM_LETTER_COUNT, ...words.map(({ letters }) => letters.length));
-  const sizeLimit = { columnCount, rowCount: ROW_LIMIT };
+  const sizeLimit = { columnCount, rowCount: MAXIMUM_ROW_COUNT };
   const targetEntryCount = Math.min(MAXIMUM_ENTRY_COUNT, words.length);
 
-  let layout = createConnectedLayout(words, sizeLimit);
-  for (let attemptCount = 1; attemptCount < MAXIMUM_ATTEMPT_COUNT; attemptCount += 1) {
-    if (layout.placements.length === targetEntryCount) break;
-    const otherLayout = createConnectedLayout(shuffleItems(words, source.random), sizeLimit);
-    if (otherLayout.placements.length > layout.placements.length) layout = otherLayout;
+  let bestLayout = createLayout(sizeLimit);
+  let bestScore = 0;
+  for (let attemptIndex = 0; attemptIndex < MAXIMUM_ATTEMPT_COUNT; attemptIndex += 1) {
+    const orderedWords = attemptIndex === 0 ? words : shuffleItems(words, source.random);
+    const layout = createConnectedLayout(orderedWords, sizeLimit);
+    const connectedCount = layout.placements.length;
+    if (connectedCount === targetEntryCount) return convertLayout(layout);
+    addRemainingWords(layout, orderedWords);
+    // One more entry outranks any difference in `connectedCount`.
+    const score = layout.placements.length * MAXIMUM_ENTRY_COUNT + connectedCount;
+    if (score > bestScore) {
+      bestLayout = layout;
+      bestScore = score;
+    }
   }
-  for (const word of words) {
-    if (layout.placements.length >= MINIMUM_ENTRY_COUNT) break;
-    if (!hasWord(layout, word)) addCrossingWord(layout, word);
-    if (!hasWord(layout, word)) addSeparateWord(layout, word);
-  }
-  return convertLayout(layout);
+  return convertLayout(bestLayout);
 }

@@ -57,6 +57,10 @@ function extendBounds(bounds: Bounds, placement: Placement): Bounds {
   };
 }
 
+function exceedsSize({ rowCount, columnCount }: GridSize, sizeLimit: GridSize): boolean {
+  return rowCount > sizeLimit.rowCount || columnCount > sizeLimit.columnCount;
+}
+
 /** Returns undefined when `placement` contradicts, overlaps or is adjacent to another entry. */
 function countCrossings({ cellsByKey }: CrosswordLayout, placement: Placement): number | undefined {
   const {
@@ -118,10 +122,9 @@ export function addCrossingWord(layout: CrosswordLayout, word: GridWord): void {
   for (const placement of listCrossingPlacements(layout, word)) {
     const crossingCount = countCrossings(layout, placement);
     if (crossingCount === undefined) continue;
-    const { rowCount, columnCount } = extendBounds(layout.bounds, placement);
-    if (rowCount > layout.sizeLimit.rowCount || columnCount > layout.sizeLimit.columnCount)
-      continue;
-    const score = crossingCount * CROSSING_SCORE - rowCount * columnCount;
+    const bounds = extendBounds(layout.bounds, placement);
+    if (exceedsSize(bounds, layout.sizeLimit)) continue;
+    const score = crossingCount * CROSSING_SCORE - bounds.rowCount * bounds.columnCount;
     if (score > bestScore) {
       bestPlacement = placement;
       bestScore = score;
@@ -130,14 +133,16 @@ export function addCrossingWord(layout: CrosswordLayout, word: GridWord): void {
   if (bestPlacement) addPlacement(layout, bestPlacement);
 }
 
-/** Adds `word` across at the first valid position, which can be below the row limit. */
+/** Adds `word` at the first valid position. Does nothing when it has none within the size limit. */
 export function addSeparateWord(layout: CrosswordLayout, word: GridWord): void {
   const { bounds, sizeLimit } = layout;
-  const lastColumn = bounds.column + Math.max(0, sizeLimit.columnCount - word.letters.length);
-  for (let { row } = bounds; ; row += 1) {
-    for (let { column } = bounds; column <= lastColumn; column += 1) {
-      const placement: Placement = { word, direction: 'across', row, column };
-      if (countCrossings(layout, placement) !== undefined) return addPlacement(layout, placement);
+  for (const direction of ['across', 'down'] as const) {
+    for (let { row } = bounds; row < bounds.row + sizeLimit.rowCount; row += 1) {
+      for (let { column } = bounds; column < bounds.column + sizeLimit.columnCount; column += 1) {
+        const placement = { word, direction, row, column };
+        if (exceedsSize(extendBounds(bounds, placement), sizeLimit)) continue;
+        if (countCrossings(layout, placement) !== undefined) return addPlacement(layout, placement);
+      }
     }
   }
 }
