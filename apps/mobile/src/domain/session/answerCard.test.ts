@@ -115,6 +115,24 @@ describe('adaptive intake', () => {
     },
   );
 
+  test.each([
+    { accuracy: 1, expectedMinutes: 10.3 },
+    { accuracy: 0.7, expectedMinutes: 7.7 },
+  ])(
+    'at accuracy $accuracy a slow learner is admitted $expectedMinutes minutes of cards',
+    ({ accuracy, expectedMinutes }) => {
+      const driver = createSessionDriver({
+        catalog: largeCatalog,
+        cards: createDueCards(300, largeCatalog),
+        timingEstimates: { gradeSeconds: 20, newTermSeconds: 60, accuracy },
+      });
+
+      driver.finishSession(20);
+
+      expect(driver.session.elapsedSeconds / 60).toBeCloseTo(expectedMinutes, 0);
+    },
+  );
+
   test('a fast premium learner gets 1.5 new terms per goal minute', () => {
     const driver = createSessionDriver({ catalog: largeCatalog, isPremium: true });
 

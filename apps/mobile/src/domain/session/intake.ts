@@ -1,10 +1,16 @@
+import type { LearnerData } from '../../types/learner';
 import type { Session, SessionItem, StudyContext } from '../../types/session';
 import { getNewTermAllowance } from '../dailyLimit';
 import { toLocalDate } from '../localDate';
-import { estimateDurationSeconds, estimateReviewSeconds } from './timingEstimates';
+import {
+  estimateDurationSeconds,
+  estimateOverrunSeconds,
+  estimateReviewSeconds,
+} from './timingEstimates';
 
 const QUEUE_TARGET_LENGTH = 5;
-const GOAL_OVERRUN_FACTOR = 1.05;
+const PLANNED_GOAL_FACTOR = 1.05;
+const MAXIMUM_GOAL_FACTOR = 1.15;
 const PREMIUM_NEW_TERMS_PER_GOAL_MINUTE = 1.5;
 
 /** Lists the queued introductions that are not yet counted in the daily log. */
@@ -29,6 +35,16 @@ function estimateQueueSeconds(session: Session, { learner }: StudyContext): numb
   );
 }
 
+/** Admitted cards are always finished, so the budget reserves time for an overrun of the last ones. */
+function getBudgetSeconds({ settings, timingEstimates }: LearnerData): number {
+  const goalSeconds = settings.dailyGoalMin * 60;
+  const reservedSeconds = estimateOverrunSeconds(timingEstimates, QUEUE_TARGET_LENGTH);
+  return Math.min(
+    PLANNED_GOAL_FACTOR * goalSeconds,
+    MAXIMUM_GOAL_FACTOR * goalSeconds - reservedSeconds,
+  );
+}
+
 interface Intake {
   reviewCount: number;
   newTermCount: number;
@@ -36,9 +52,9 @@ interface Intake {
 
 /** Counts the candidates that fit in the remaining time. New terms wait for all due reviews. */
 function planIntake(session: Session, context: StudyContext): Intake {
-  const { settings, timingEstimates } = context.learner;
+  const { timingEstimates } = context.learner;
   const reviewSeconds = estimateReviewSeconds(timingEstimates);
-  const budgetSeconds = GOAL_OVERRUN_FACTOR * settings.dailyGoalMin * 60;
+  const budgetSeconds = getBudgetSeconds(context.learner);
   const freeSeconds = Math.max(
     0,
     budgetSeconds - session.elapsedSeconds - estimateQueueSeconds(session, context),

@@ -12,9 +12,21 @@ export const INITIAL_TIMING_ESTIMATES: TimingEstimates = {
 
 const SMOOTHING_FACTOR = 0.2;
 const EXTRA_GRADES_PER_LAPSE = 2.5;
+const OVERRUN_STANDARD_DEVIATIONS = 3;
 
 export function estimateReviewSeconds({ gradeSeconds, accuracy }: TimingEstimates): number {
   return gradeSeconds * (1 + EXTRA_GRADES_PER_LAPSE * (1 - accuracy));
+}
+
+/** Estimates the extra time that `cardCount` cards take when unusually many of them are missed. */
+export function estimateOverrunSeconds(
+  { gradeSeconds, accuracy }: TimingEstimates,
+  cardCount: number,
+): number {
+  const lapseCountDeviation = Math.sqrt(cardCount * accuracy * (1 - accuracy));
+  // A missed card returns until it is recalled twice in a row.
+  const gradesPerLapse = 1 / accuracy + 1 / accuracy ** 2;
+  return OVERRUN_STANDARD_DEVIATIONS * lapseCountDeviation * gradesPerLapse * gradeSeconds;
 }
 
 /** Estimates the time until the card leaves the session. `card` is undefined for a new term. */
@@ -54,11 +66,11 @@ export function updateTimingEstimates(
   return {
     gradeSeconds: smoothEstimate(
       'gradeSeconds',
-      averageDuration(reviewAnswers, reviewAnswers.length),
+      calculateMeanSeconds(reviewAnswers, reviewAnswers.length),
     ),
     newTermSeconds: smoothEstimate(
       'newTermSeconds',
-      averageDuration(newTermAnswers, studiedIds.size),
+      calculateMeanSeconds(newTermAnswers, studiedIds.size),
     ),
     accuracy: smoothEstimate('accuracy', calculateAccuracy(answers)),
   };
@@ -68,7 +80,7 @@ function collectTermIds(answers: readonly SessionAnswer[]): Set<string> {
   return new Set(answers.map((answer) => answer.termId));
 }
 
-function averageDuration(
+function calculateMeanSeconds(
   answers: readonly SessionAnswer[],
   sampleCount: number,
 ): number | undefined {
