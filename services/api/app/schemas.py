@@ -18,6 +18,8 @@ from pydantic.alias_generators import to_camel
 from app.limits import MAX_ID_LENGTH, MAX_TEXT_LENGTH
 
 JAVASCRIPT_MAX_SAFE_INTEGER = 2**53 - 1
+# The ISO 8601 forms that JavaScript parses. Python accepts more.
+ISO_DATE_PATTERN = re.compile(r"\d{4}-\d\d-\d\d(T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)?)?")
 
 
 def normalize_text(text: str) -> str:
@@ -29,8 +31,8 @@ def normalize_text(text: str) -> str:
 
 
 def validate_iso_date(text: str) -> str:
-    if not re.fullmatch(r"\d{4}-\d{2}-\d{2}(T.+)?", text):
-        raise ValueError(f"must be an ISO 8601 date such as 2027-01-31, not {text!r}")
+    if not ISO_DATE_PATTERN.fullmatch(text):
+        raise ValueError(f"must be a date such as 2027-01-31 or 2027-01-31T08:00:00Z, not {text!r}")
     datetime.fromisoformat(text)
     return text
 

@@ -15,7 +15,7 @@ def create_temporary_schema(postgresql_url: str) -> Iterator[str]:
     with open_engine(Settings(database_url=postgresql_url)) as engine:
         with engine.begin() as connection:
             connection.execute(CreateSchema(schema_name))
-        query = {"options": f"-csearch_path={schema_name}", "application_name": schema_name}
+        query = {"options": f"-csearch_path={schema_name}"}
         yield engine.url.update_query_dict(query).render_as_string(hide_password=False)
         with engine.begin() as connection:
             connection.execute(DropSchema(schema_name, cascade=True))

@@ -18,7 +18,8 @@ CHUNK_BYTES = 256 * 1024
 
 # Two entries hold the live release's gzip and identity encodings.
 @lru_cache(maxsize=2)
-def read_catalog_file(path: Path) -> memoryview:
+def read_catalog_file(path: Path, _mtime_ns: int) -> memoryview:
+    """_mtime_ns is part of the cache key, so a file that publish has repaired is read again."""
     return memoryview(path.read_bytes())
 
 
@@ -73,7 +74,7 @@ async def get_catalog(
     if compressed:
         headers["Content-Encoding"] = "gzip"
     # Read on the event loop, once per release: threads would each load a copy on a cache miss.
-    content = read_catalog_file(path)
+    content = read_catalog_file(path, path.stat().st_mtime_ns)
     headers["Content-Length"] = str(len(content))
     return StreamingResponse(
         iterate_chunks(content), media_type="application/json", headers=headers

@@ -119,12 +119,30 @@ def test_oversized_media_total_is_refused(source, monkeypatch):
     assert fault.endswith("the limit is 100")
 
 
-def test_excess_terms_give_a_single_fault(source):
-    source.document["terms"] = [{}] * (limits.MAX_TERM_COUNT + 1)
+@pytest.mark.parametrize(
+    ("field", "limit"), [("terms", limits.MAX_TERM_COUNT), ("topics", limits.MAX_TOPIC_COUNT)]
+)
+def test_excess_items_give_a_single_fault(source, field, limit):
+    source.document[field] = [{}] * (limit + 1)
 
     [fault] = get_faults(source)
 
-    assert f"at most {limits.MAX_TERM_COUNT} items" in fault
+    assert f"at most {limit} items" in fault
+
+
+def test_overlong_id_is_refused(source):
+    source.minimal_term["id"] = "x" * (limits.MAX_ID_LENGTH + 1)
+
+    assert f"at most {limits.MAX_ID_LENGTH} characters" in get_faults(source)[0]
+
+
+@pytest.mark.parametrize("published_at", ["2027-01-09T10:00:00+01", "2027-01-09T100000Z"])
+def test_date_that_javascript_cannot_parse_is_refused(source, published_at):
+    source.document["publishedAt"] = published_at
+
+    [fault] = get_faults(source)
+
+    assert fault.startswith("catalog: publishedAt: must be a date such as")
 
 
 def test_oversized_catalog_file_is_refused(source):

@@ -1,3 +1,4 @@
+import os
 import re
 import shutil
 import threading
@@ -7,6 +8,8 @@ from unittest.mock import Mock
 
 import pytest
 
+from app import limits
+from app.publishing.faults import InvalidCatalogError
 from app.publishing.release import PublishResult
 from tests.catalog_source import CatalogSource
 
@@ -131,6 +134,36 @@ def test_unchanged_publish_restores_a_deleted_media_directory(client, source, se
     assert source.publish_document() == UNCHANGED
     assert client.get("/catalog").json() == expected_catalog
     assert client.get(expected_catalog["terms"][0]["audioPath"]).status_code == 200
+
+
+def test_unchanged_publish_repairs_the_catalog_of_a_running_server(client, source):
+    source.publish_document()
+    for path in source.media_store.catalogs_directory.iterdir():
+        os.truncate(path, 100)
+    client.head("/catalog")
+
+    source.publish_document()
+
+    assert client.get("/catalog").json()["version"] == 1
+
+
+@pytest.mark.parametrize(
+    "changes",
+    [
+        pytest.param({"imagePath": "../outside.png"}, id="path outside the directory"),
+        pytest.param({"definition": "x" * (limits.MAX_TEXT_LENGTH + 1)}, id="past a size limit"),
+    ],
+)
+def test_refused_catalog_leaves_the_live_release(client, source, tmp_path, changes):
+    (tmp_path / "outside.png").write_bytes(b"outside")
+    source.publish_document()
+    expected_catalog = client.get("/catalog").json()
+    source.full_term.update(changes)
+
+    with pytest.raises(InvalidCatalogError):
+        source.publish_document()
+
+    assert client.get("/catalog").json() == expected_catalog
 
 
 @pytest.mark.parametrize("error_type", [OSError, KeyboardInterrupt])
