@@ -12,6 +12,7 @@ import { LANGUAGE_CODES } from '../apps/mobile/src/constants/languages';
 import { REPOSITORY_DIRECTORY } from './serverEnvironment';
 
 const APP_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'apps/mobile');
+const ANDROID_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 
 const EXPECTED_ANDROID_PERMISSIONS = new Set([
   'android.permission.ACCESS_NETWORK_STATE',
@@ -154,7 +155,7 @@ describe('expo prebuild, in a temporary copy of the app', () => {
 
   test('declares only the Android permissions in use', async () => {
     const permissions = await readMergedPermissions([
-      path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml'),
+      path.join(projectDirectory, ANDROID_MANIFEST_PATH),
       ...listLibraryManifestPaths(),
     ]);
     assert.deepEqual(permissions, EXPECTED_ANDROID_PERMISSIONS);
@@ -185,6 +186,24 @@ describe('expo prebuild, in a temporary copy of the app', () => {
     const stringsXml = readProjectFile('android/app/src/main/res/values/strings.xml');
     assert.equal(infoPlist.ExpoLocalization_supportsRTL, false);
     assert.match(stringsXml, /"ExpoLocalization_supportsRTL"[^>]*>false</);
+  });
+
+  test('includes AsyncStorage in iOS backups', () => {
+    const infoPlist = plist.parse(readProjectFile('ios/Wardspeak/Info.plist'));
+    assert.equal(infoPlist.RCTAsyncStorageExcludeFromBackup, false);
+  });
+
+  for (const attribute of ['fullBackupContent', 'dataExtractionRules']) {
+    test(`excludes downloaded files from Android backups through ${attribute}`, () => {
+      const pattern = new RegExp(`android:${attribute}="@(xml/\\w+)"`);
+      const resourceName = pattern.exec(readProjectFile(ANDROID_MANIFEST_PATH))?.[1];
+      const rulesXml = readProjectFile(`android/app/src/main/res/${resourceName}.xml`);
+      assert.match(rulesXml, /<exclude domain="file" path="\."\/>/);
+    });
+  }
+
+  test('keeps the Android activity when the font scale changes', () => {
+    assert.match(readProjectFile(ANDROID_MANIFEST_PATH), /configChanges="[\w|]+\|fontScale"/);
   });
 
   test('raises the size limit of AsyncStorage on Android', () => {

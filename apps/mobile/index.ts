@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { I18nManager } from 'react-native';
 
 import { App } from './src/App';
 import { createDeviceServices } from './src/services/deviceServices';
@@ -14,5 +15,8 @@ const services: Services = {
   ...deviceServices,
   billing: createStoreBilling(createPlatformGateway(), deviceServices),
 };
+
+// Unlike iOS, Android otherwise swaps `left` and `right` under a `direction: 'rtl'` style.
+I18nManager.swapLeftAndRightInRTL(false);
 
 registerRootComponent(() => createElement(App, { services }));

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { NavigationBar } from 'expo-navigation-bar';
 import { Platform, StyleSheet } from 'react-native';
 
 import {
@@ -253,6 +254,12 @@ describe('native views', () => {
     const { services } = await renderApp({ settings: { theme: 'dark' } });
 
     expect(services.device.applyTheme).toHaveBeenLastCalledWith('dark', DARK_THEME.colors.page);
+  });
+
+  test('have light navigation buttons in the dark theme', async () => {
+    await renderApp({ settings: { theme: 'dark' } });
+
+    expect(NavigationBar).toHaveBeenLastCalledWith({ style: 'light' }, undefined);
   });
 
   test('receive an explicit text alignment on iOS', async () => {

@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import {
   type ComponentType,
@@ -25,7 +26,7 @@ import type { Services } from './types/services';
 /** Renders nothing, behind the splash screen, until the fonts and the stored data are read. */
 function AppContent(): ReactElement | null {
   const { device } = useServices();
-  const { isDark } = useTheme();
+  const systemIconStyle = useTheme().isDark ? 'light' : 'dark';
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const learnerStatus = useLearnerStore((state) => state.status);
   const isCacheRead = useCatalogStore((state) => state.status !== 'readingCache');
@@ -39,7 +40,8 @@ function AppContent(): ReactElement | null {
   if (!isLoaded) return null;
   return (
     <DirectionView style={styles.fill}>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <StatusBar style={systemIconStyle} />
+      <NavigationBar style={systemIconStyle} />
       <ErrorBoundary>
         {learnerStatus === 'ready' ? (
           <RootNavigator />
