@@ -81,13 +81,13 @@ export async function simulateFreshInstall({ fileStore, billing }: DevServices):
 
 /** Call only while the app is unmounted. */
 export async function installTestLearner(
-  { fileStore, billing, clock }: DevServices,
+  { fileStore, device, billing, clock }: DevServices,
   name: TestLearnerName,
   settings: Partial<Settings>,
 ): Promise<void> {
   const catalog = await createCatalogClient(getApiUrl(), fetch).fetchCatalog();
   const change = createTestLearner(name, indexCatalog(catalog), clock.getCurrentTime(), settings);
-  await writeCachedCatalog(fileStore, catalog);
+  await writeCachedCatalog({ fileStore, device }, catalog);
   await deleteLearnerRows();
   await writeLearnerChange(AsyncStorage, change);
   billing.setOwnedProduct(change.entitlement?.productType);

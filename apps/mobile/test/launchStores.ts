@@ -1,7 +1,10 @@
 import { createStores, type Stores } from '../src/stores/createStores';
 import { startStores } from '../src/stores/startStores';
+import type { Unsubscribe } from '../src/types/services';
 import type { SessionAction } from '../src/types/session';
 import type { TestDevice } from './testDevice';
+
+const stopFunctionsByDevice = new WeakMap<TestDevice, Unsubscribe>();
 
 export async function settlePromises(): Promise<void> {
   await jest.advanceTimersByTimeAsync(0);
@@ -9,8 +12,9 @@ export async function settlePromises(): Promise<void> {
 
 /** Launches the app's stores without rendering. A second call on the same device is a restart. */
 export async function launchStores(device: TestDevice): Promise<Stores> {
+  stopFunctionsByDevice.get(device)?.();
   const stores = createStores(device.services);
-  startStores(stores);
+  stopFunctionsByDevice.set(device, startStores(stores));
   await settlePromises();
   return stores;
 }

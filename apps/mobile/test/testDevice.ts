@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 import {
   type BillingOutcome,
   createFakeBilling,
@@ -132,6 +134,7 @@ export function createTestDevice(options: TestDeviceOptions = {}): TestDevice {
       device: {
         getLanguageCodes: () => languageCodes,
         createUuid: () => `uuid-${(uuidCount += 1)}`,
+        computeChecksum: async (text) => hash('sha256', text),
         keepScreenAwake: jest.fn(() => jest.fn()),
         openSystemSettings: jest.fn(async () => undefined),
         openUrl: jest.fn(async () => undefined),

@@ -79,8 +79,18 @@ function applyEntryChanges<Value>(
   return updatedCollection;
 }
 
-/** Returns the changes that restore the entries of `collection` that `changes` would overwrite. */
-export function invertEntryChanges<Value>(
+/** Returns the change that restores what `change` overwrites in `learner`. */
+export function invertChange(learner: LearnerData, change: LearnerChange): LearnerChange {
+  const { cards, logs, gameResults, ...records } = learner;
+  return {
+    ...Object.fromEntries(Object.entries(records).filter(([name]) => name in change)),
+    cards: invertEntryChanges(cards, change.cards),
+    logs: invertEntryChanges(logs, change.logs),
+    gameResults: invertEntryChanges(gameResults, change.gameResults),
+  };
+}
+
+function invertEntryChanges<Value>(
   collection: ReadonlyMap<string, Value>,
   changes: EntryChanges<Value> = [],
 ): EntryChanges<Value> {

@@ -14,6 +14,8 @@ import {
   streakSchema,
   timingEstimatesSchema,
 } from '../types/learner';
+import { listStudyDates } from './progress/studyCalendar';
+import { calculateStreak } from './streak';
 
 export type StorageRow = [key: string, json: string];
 
@@ -37,7 +39,7 @@ interface DecodedRows {
   invalidRows: StorageRow[];
 }
 
-/** A record whose row is missing or invalid takes its value from `defaults`. */
+/** A record whose row is missing or invalid takes its value from `defaults`; the streak from the logs. */
 export function decodeRows(
   jsonByKey: ReadonlyMap<string, string>,
   defaults: LearnerRecords,
@@ -69,11 +71,12 @@ export function decodeRows(
     return collection;
   }
 
+  const logs = decodeCollection('logs', dailyLogSchema);
   const learner: LearnerData = {
     cards: decodeCollection('cards', cardProgressSchema),
-    logs: decodeCollection('logs', dailyLogSchema),
+    logs,
     gameResults: decodeCollection('gameResults', gameResultSchema),
-    streak: decodeRow('streak', streakSchema) ?? defaults.streak,
+    streak: decodeRow('streak', streakSchema) ?? calculateStreak(listStudyDates(logs)),
     timingEstimates:
       decodeRow('timingEstimates', timingEstimatesSchema) ?? defaults.timingEstimates,
     settings: decodeRow('settings', settingsSchema) ?? defaults.settings,

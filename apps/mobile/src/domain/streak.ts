@@ -20,6 +20,10 @@ export function extendStreak(streak: Streak, today: LocalDate): Streak {
   return { current, longest: Math.max(streak.longest, current), lastActiveDate: today };
 }
 
+export function calculateStreak(studyDates: readonly LocalDate[]): Streak {
+  return [...studyDates].sort().reduce(extendStreak, EMPTY_STREAK);
+}
+
 /** Returns 0 once the last activity is before yesterday. */
 export function getStreakLength(streak: Streak, today: LocalDate): number {
   return countDaysSinceActivity(streak, today) > 1 ? 0 : streak.current;

@@ -61,5 +61,5 @@ test('a connection that closes during a media file rejects', async () => {
     sizeBytes: 10_000,
   });
 
-  await expect(download).rejects.toThrow();
+  await expect(download).rejects.toThrow('terminated');
 });

@@ -1,3 +1,4 @@
+import { digestStringAsync } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance } from 'react-native';
@@ -5,7 +6,11 @@ import { Appearance } from 'react-native';
 import { DARK_THEME } from '../constants/theme';
 import { createDevice } from './device';
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => 'uuid' }));
+jest.mock('expo-crypto', () => ({
+  randomUUID: () => 'uuid',
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  digestStringAsync: jest.fn(),
+}));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn() }));
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-keep-awake', () => ({
@@ -33,14 +38,22 @@ test('the screen lock is released with the tag that acquired it', async () => {
 test.each([
   ['dark', 'dark'],
   ['system', 'unspecified'],
-] as const)(
-  'the theme %s sets the colour scheme %s and the window background',
-  (preference, expected) => {
-    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+] as const)('the theme %s sets the colour scheme %s', (preference, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
 
-    createDevice().applyTheme(preference, DARK_THEME.colors.page);
+  createDevice().applyTheme(preference, DARK_THEME.colors.page);
 
-    expect(setColorScheme).toHaveBeenCalledWith(expected);
-    expect(setBackgroundColorAsync).toHaveBeenCalledWith(DARK_THEME.colors.page);
-  },
-);
+  expect(setColorScheme).toHaveBeenCalledWith(expected);
+});
+
+test('the theme sets the window background', () => {
+  createDevice().applyTheme('dark', DARK_THEME.colors.page);
+
+  expect(setBackgroundColorAsync).toHaveBeenLastCalledWith(DARK_THEME.colors.page);
+});
+
+test('the checksum uses SHA-256, as the stored catalog cache does', async () => {
+  await createDevice().computeChecksum('text');
+
+  expect(digestStringAsync).toHaveBeenCalledWith('SHA-256', 'text');
+});

@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
@@ -18,6 +18,7 @@ export function createDevice(): Device {
         languageCode === FORMER_INDONESIAN_CODE ? 'id' : (languageCode ?? []),
       ),
     createUuid: () => randomUUID(),
+    computeChecksum: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     keepScreenAwake() {
       const tag = randomUUID();
       // Both calls reject while Android has no current activity; the screen lock is optional.

@@ -25,6 +25,16 @@ test('a failed write leaves the earlier file intact', async () => {
   expect(await fileStore.readText('catalog/v1.jsonl')).toBe('first');
 });
 
+test('a failed write leaves no temporary file', async () => {
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+    throw new Error('ENOSPC');
+  });
+
+  await expect(fileStore.writeFile('catalog/v1.jsonl', 'text')).rejects.toThrow('ENOSPC');
+
+  expect(await fileStore.listFiles('catalog')).toEqual([]);
+});
+
 test('a missing file has no text and no URI', async () => {
   expect([await fileStore.readText('missing'), fileStore.findUri('missing')]).toEqual([
     undefined,

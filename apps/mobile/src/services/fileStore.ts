@@ -20,7 +20,13 @@ export function createFileStore(): FileStore {
     async writeFile(path, content) {
       const temporaryFile = new File(Paths.document, path + TEMPORARY_SUFFIX);
       temporaryFile.create({ intermediates: true, overwrite: true });
-      temporaryFile.write(content);
+      try {
+        temporaryFile.write(content);
+      } catch (error) {
+        // The partial file would otherwise hold the last free space.
+        temporaryFile.delete();
+        throw error;
+      }
       await temporaryFile.move(new File(Paths.document, path), { overwrite: true });
     },
     findUri(path) {

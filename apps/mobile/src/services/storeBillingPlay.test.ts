@@ -112,7 +112,7 @@ describe('purchase', () => {
     await expect(billing.purchase('unknown')).rejects.toThrow('productId "unknown"');
   });
 
-  test('passes the base offer token and replaces the current subscription', async () => {
+  test('requests a plan change as a replacement of the current subscription', async () => {
     ownedPurchases = [createPurchase('monthly', { isAcknowledged: true })];
     mockPurchase(createPurchase('yearly'));
 
@@ -138,12 +138,18 @@ describe('purchase', () => {
     );
   });
 
-  test('grants when the acknowledgement fails, and retries it on the next launch', async () => {
+  test('grants the purchase when the acknowledgement fails', async () => {
     mockPurchase(createPurchase('lifetime'));
     playBilling.acknowledgePurchase.mockRejectedValueOnce(new Error('responseCode 12'));
     expect(await billing.purchase(PRODUCT_IDS.lifetime)).toMatchObject({ status: 'purchased' });
+  });
 
+  test('retries a failed acknowledgement on the next launch', async () => {
+    mockPurchase(createPurchase('lifetime'));
+    playBilling.acknowledgePurchase.mockRejectedValueOnce(new Error('responseCode 12'));
+    await billing.purchase(PRODUCT_IDS.lifetime);
     ownedPurchases = [createPurchase('lifetime')];
+
     await createBilling().getEntitlement();
 
     expect(playBilling.acknowledgePurchase).toHaveBeenNthCalledWith(2, 'lifetime-purchase-token');

@@ -14,7 +14,7 @@ import { launchSession, launchStores, settlePromises } from '../../test/launchSt
 import { createTestDevice, type TestDevice, type TestDeviceOptions } from '../../test/testDevice';
 import { countDueReviews } from '../domain/cardQueries';
 import { STALL_TIMEOUT_MS } from '../services/httpDownload';
-import { CATALOG_CACHE_PATH } from './catalogCache';
+import { CATALOG_CACHE_PATH, readCachedCatalog } from './catalogCache';
 import { requireCatalog } from './catalogStore';
 
 const NEXT_CATALOG = createCatalog(
@@ -104,6 +104,7 @@ test.each<[string, NonNullable<FakeServer['interceptRequest']>]>([
 test.each([
   ['truncated', (text: string) => text.slice(0, 500)],
   ['missing a field', (text: string) => text.replace('"term":"pulse",', '')],
+  ['changed in one letter', (text: string) => text.replace('"term":"pulse"', '"term":"purse"')],
 ])('a cache that is %s is downloaded again', async (_, damageText) => {
   const device = await createDeviceWithCache();
   device.fileStore.files.set(
@@ -125,6 +126,40 @@ test('with full storage the downloaded catalog is used and the learner is told',
   expect(catalogStore.getState().catalog?.version).toBe(1);
   expect(noticeStore.getState().notice?.messageKey).toBe('errors.catalogNotSaved');
 });
+
+test('a catalog that could not be saved is saved by the next update', async () => {
+  const device = createTestDevice();
+  device.fileStore.writeFile.mockRejectedValueOnce(new Error('ENOSPC'));
+  const { catalogStore } = await launchStores(device);
+
+  await catalogStore.getState().updateCatalog();
+
+  expect(await readCachedCatalog(device.services)).toMatchObject({ version: 1 });
+});
+
+test('with full storage the cached version stays in use', async () => {
+  const device = await createDeviceWithCache();
+  device.server.catalog = NEXT_CATALOG;
+  device.fileStore.writeFile.mockRejectedValue(new Error('ENOSPC'));
+
+  const { catalogStore } = await launchStores(device);
+
+  expect(catalogStore.getState().catalog?.version).toBe(1);
+});
+
+test.each(['/catalog?version', '/catalog'])(
+  'a truncated response to %s leaves the cache file intact',
+  async (truncatedPath) => {
+    const device = await createDeviceWithCache();
+    device.server.catalog = NEXT_CATALOG;
+    device.server.interceptRequest = (requestPath) =>
+      requestPath === truncatedPath ? createResponse('{"version":2') : undefined;
+
+    await launchStores(device);
+
+    expect(await readCachedCatalog(device.services)).toMatchObject({ version: 1 });
+  },
+);
 
 test('a new version takes effect when the session closes', async () => {
   const device = createTestDevice();

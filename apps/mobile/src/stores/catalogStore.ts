@@ -19,19 +19,24 @@ export interface CatalogState {
 
 export type CatalogStore = StoreApi<CatalogState>;
 
-export function createCatalogStore(
-  { catalogClient, fileStore }: Services,
-  noticeStore: NoticeStore,
-): CatalogStore {
+export function createCatalogStore(services: Services, noticeStore: NoticeStore): CatalogStore {
+  const { catalogClient } = services;
+  let cachedVersion: number | undefined;
   let latestCatalog: CatalogIndex | undefined;
   let isCatalogLocked = false;
 
   async function downloadChangedCatalog(): Promise<void> {
-    if (latestCatalog && (await catalogClient.fetchVersion()) === latestCatalog.version) return;
+    const hasCache = cachedVersion !== undefined;
+    if (hasCache && (await catalogClient.fetchVersion()) === cachedVersion) return;
     const catalog = await catalogClient.fetchCatalog();
-    await writeCachedCatalog(fileStore, catalog).catch(() =>
-      noticeStore.getState().showNotice({ messageKey: 'errors.catalogNotSaved', tone: 'danger' }),
-    );
+    try {
+      await writeCachedCatalog(services, catalog);
+      cachedVersion = catalog.version;
+    } catch (error) {
+      noticeStore.getState().showNotice({ messageKey: 'errors.catalogNotSaved', tone: 'danger' });
+      // The next launch opens the cached version, so its media must not be pruned.
+      if (hasCache) throw error;
+    }
     latestCatalog = indexCatalog(catalog);
   }
 
@@ -39,7 +44,8 @@ export function createCatalogStore(
     status: 'readingCache',
 
     async loadCatalog() {
-      latestCatalog = await readCachedCatalog(fileStore);
+      latestCatalog = await readCachedCatalog(services);
+      cachedVersion = latestCatalog?.version;
       set({ catalog: latestCatalog, status: 'current' });
     },
 

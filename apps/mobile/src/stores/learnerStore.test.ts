@@ -1,4 +1,10 @@
-import { createDueCards, createReviewCard } from '../../test/factories';
+import {
+  createDueCards,
+  createLog,
+  createReviewCard,
+  TODAY,
+  YESTERDAY,
+} from '../../test/factories';
 import storedRows from '../../test/fixtures/device-storage-v1.json';
 import { launchStores } from '../../test/launchStores';
 import { createTestDevice } from '../../test/testDevice';
@@ -104,4 +110,58 @@ test('every row loads, in batches of at most READ_BATCH_SIZE keys', async () => 
   const batchSizes = device.storage.multiGet.mock.calls.map(([keys]) => keys.length);
   expect(Math.max(...batchSizes)).toBe(READ_BATCH_SIZE);
   expect(learnerStore.getState().learner.cards.size).toBe(cards.length);
+});
+
+test('a rejected change is not stored by the next write, although iOS retains its rows', async () => {
+  const device = createTestDevice({ cards: [createReviewCard('pulse')] });
+  const { saveChange, updateSettings } = (await launchStores(device)).learnerStore.getState();
+  async function retainRowsAndReject(rows: [string, string][]): Promise<void> {
+    rows.forEach(([key, json]) => device.storage.rows.set(key, json));
+    throw new Error('Failed to write manifest file.');
+  }
+  await device.storage.multiSet.withImplementation(retainRowsAndReject, () =>
+    saveChange(() => ({ cards: [['pulse', null]] })),
+  );
+
+  await updateSettings({ theme: 'dark' });
+
+  expect(device.readStoredLearner().cards.get('pulse')).toEqual(createReviewCard('pulse'));
+});
+
+test.each([`logs/${TODAY}`, 'streak', 'timingEstimates', 'settings', 'entitlement', 'searches'])(
+  'a corrupt "%s" row loses no card',
+  async (key) => {
+    const device = createTestDevice({ cards: createDueCards(3) });
+    device.storage.rows.set(key, '{"trunc');
+
+    const { learnerStore } = await launchStores(device);
+
+    expect([...learnerStore.getState().learner.cards.values()]).toEqual(createDueCards(3));
+  },
+);
+
+test('a corrupt streak row is recalculated from the daily logs', async () => {
+  const studyDates = [TODAY, YESTERDAY, '2027-01-01', '2027-01-02', '2027-01-03'];
+  const device = createTestDevice({
+    logs: studyDates.map((date) => createLog(date, { isStudyDay: true })),
+  });
+  device.storage.rows.set('streak', '{"trunc');
+
+  const { learnerStore } = await launchStores(device);
+
+  expect(learnerStore.getState().learner.streak).toEqual({
+    current: 2,
+    longest: 3,
+    lastActiveDate: TODAY,
+  });
+});
+
+test('with full storage a corrupt row stays under its key', async () => {
+  const device = createTestDevice();
+  device.storage.rows.set('cards/pulse', '{"trunc');
+  device.storage.multiSet.mockRejectedValue(new Error('SQLITE_FULL'));
+
+  await launchStores(device);
+
+  expect(device.storage.rows.get('cards/pulse')).toBe('{"trunc');
 });

@@ -1,6 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { applyChange, createLearnerData, selectLanguage } from '../domain/learnerData';
+import {
+  applyChange,
+  createLearnerData,
+  invertChange,
+  selectLanguage,
+} from '../domain/learnerData';
 import type { LearnerChange, LearnerData, Settings } from '../types/learner';
 import type { Services } from '../types/services';
 import { NewerStorageFormatError, readLearnerData, writeLearnerChange } from './learnerStorage';
@@ -60,7 +65,14 @@ export function createLearnerStore(
         const { status, learner } = get();
         if (status !== 'ready') throw new Error(`Cannot write learner data in status "${status}".`);
         const change = createChange(learner);
-        await writeLearnerChange(storage, change);
+        try {
+          await writeLearnerChange(storage, change);
+        } catch (error) {
+          // On iOS, AsyncStorage keeps rejected rows in memory and stores them with its next write.
+          // The inverse change replaces them there, even when it is rejected too.
+          await writeLearnerChange(storage, invertChange(learner, change)).catch(() => undefined);
+          throw error;
+        }
         set({ learner: applyChange(learner, change) });
       }),
 

@@ -6,7 +6,7 @@ import {
   LIMIT_REACHED_LOG,
 } from '../../test/factories';
 import { createResponse } from '../../test/fakes/fakeServer';
-import { launchSession, launchStores, settlePromises } from '../../test/launchStores';
+import { launchSession, launchStores, settlePromises, submitAction } from '../../test/launchStores';
 import { createTestDevice, type TestDevice } from '../../test/testDevice';
 import { getMediaReference } from '../domain/mediaReferences';
 
@@ -93,6 +93,49 @@ test('with full storage the learner is told that media was not saved', async () 
   const { noticeStore } = await launchSession(device);
 
   expect(noticeStore.getState().notice?.messageKey).toBe('errors.mediaNotSaved');
+});
+
+test('a dismissed notice of full storage does not return with the next file', async () => {
+  const device = createTestDevice();
+  await launchStores(device);
+  device.fileStore.writeFile.mockRejectedValue(new Error('ENOSPC'));
+  const { mediaStore, noticeStore } = await launchSession(device);
+  noticeStore.getState().dismissNotice();
+
+  mediaStore.getState().requestFiles([pulseClip], 'high');
+  await settlePromises();
+
+  expect(noticeStore.getState().notice).toBeUndefined();
+});
+
+describe('after a truncated list of a topic’s files', () => {
+  function createDevice(): TestDevice {
+    const device = createTestDevice();
+    device.server.interceptRequest = (path) =>
+      path.startsWith('/media/') ? createResponse('{"topicId":"vit') : undefined;
+    return device;
+  }
+
+  test('an answer does not retry the queued files', async () => {
+    const device = createDevice();
+    const stores = await launchSession(device);
+    device.server.requestedPaths = [];
+
+    await submitAction(stores, 'continue');
+
+    expect(device.server.requestedPaths).toEqual([]);
+  });
+
+  test('the next session downloads them', async () => {
+    const device = createDevice();
+    const { mediaStore, sessionStore } = await launchSession(device);
+    device.server.interceptRequest = undefined;
+
+    sessionStore.getState().startSession();
+    await settlePromises();
+
+    expect(mediaStore.getState().getEntry(pulseClip).status).toBe('cached');
+  });
 });
 
 test('a new catalog version deletes only the files that it no longer uses', async () => {

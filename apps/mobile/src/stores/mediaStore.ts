@@ -11,6 +11,7 @@ import { createDownloadQueue, type DownloadPriority } from './downloadQueue';
 import type { NoticeStore } from './noticeStore';
 
 const DOWNLOAD_CONCURRENCY = 6;
+const FAILURE_NOTICE_INTERVAL_MS = 5 * 60_000;
 
 export type MediaStatus = 'cached' | 'absent' | 'downloading' | 'failed';
 
@@ -37,13 +38,22 @@ export interface MediaState {
 export type MediaStore = StoreApi<MediaState>;
 
 export function createMediaStore(
-  { catalogClient, fileStore }: Services,
+  { catalogClient, clock, fileStore }: Services,
   noticeStore: NoticeStore,
 ): MediaStore {
   // Filled on demand, so that a launch does not list thousands of files.
   const entriesByPath = new Map<string, MediaEntry>();
   const failedReferences = new Map<string, MediaReference>();
   const manifestsByTopicId = new Map<string, Promise<MediaFile[]>>();
+  let failureNoticeTimeMs = -Infinity;
+
+  /** Full storage fails every write, and one notice covers them all. */
+  function reportWriteFailure(): void {
+    const timeMs = clock.getCurrentTime().getTime();
+    if (timeMs - failureNoticeTimeMs < FAILURE_NOTICE_INTERVAL_MS) return;
+    failureNoticeTimeMs = timeMs;
+    noticeStore.getState().showNotice({ messageKey: 'errors.mediaNotSaved', tone: 'danger' });
+  }
 
   return createStore<MediaState>((set, get) => {
     const queue = createDownloadQueue({
@@ -73,15 +83,7 @@ export function createMediaStore(
     async function downloadFile(reference: MediaReference): Promise<void> {
       const { cachePath } = reference;
       const bytes = await fetchBytes(reference).catch(() => undefined);
-      if (bytes) {
-        await fileStore
-          .writeFile(cachePath, bytes)
-          .catch(() =>
-            noticeStore
-              .getState()
-              .showNotice({ messageKey: 'errors.mediaNotSaved', tone: 'danger' }),
-          );
-      }
+      if (bytes) await fileStore.writeFile(cachePath, bytes).catch(reportWriteFailure);
       const uri = fileStore.findUri(cachePath);
       entriesByPath.set(cachePath, { status: uri ? 'cached' : 'failed', uri });
       if (!uri) failedReferences.set(cachePath, reference);

@@ -5,7 +5,7 @@ import type { MessageKey } from '../i18n/translator';
 export interface Notice {
   messageKey: MessageKey;
   tone: 'success' | 'danger' | 'neutral';
-  /** A persistent notice stays until the learner dismisses it. */
+  /** A persistent notice stays, or returns after another notice, until the learner dismisses it. */
   isPersistent?: boolean;
 }
 
@@ -18,8 +18,15 @@ export interface NoticeState {
 export type NoticeStore = StoreApi<NoticeState>;
 
 export function createNoticeStore(): NoticeStore {
-  return createStore<NoticeState>((set) => ({
-    showNotice: (notice) => set({ notice }),
-    dismissNotice: () => set({ notice: undefined }),
+  let persistentNotice: Notice | undefined;
+  return createStore<NoticeState>((set, get) => ({
+    showNotice(notice) {
+      if (notice.isPersistent) persistentNotice = notice;
+      set({ notice });
+    },
+    dismissNotice() {
+      if (get().notice === persistentNotice) persistentNotice = undefined;
+      set({ notice: persistentNotice });
+    },
   }));
 }

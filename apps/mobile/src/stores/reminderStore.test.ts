@@ -95,3 +95,13 @@ test('a permission granted in the system settings schedules reminders on foregro
 
   expect(device.reminders).toHaveLength(30);
 });
+
+test('a failed permission query at launch keeps the scheduled reminders', async () => {
+  const device = createTestDevice({ settings });
+  await launchStores(device);
+  device.services.notifications.getPermission = () => Promise.reject(new Error('No activity'));
+
+  await launchStores(device);
+
+  expect(device.reminders).toHaveLength(30);
+});

@@ -9,7 +9,8 @@ import type { NoticeStore } from './noticeStore';
 import { createTaskQueue } from './taskQueue';
 
 export interface ReminderState {
-  permission: NotificationPermission;
+  /** Undefined until the system has answered once. */
+  permission?: NotificationPermission;
   refreshPermission: () => Promise<void>;
   /** Resolves to true when notifications are permitted. */
   requestPermission: () => Promise<boolean>;
@@ -34,10 +35,10 @@ export function createReminderStore(
     noticeStore.getState().showNotice({ messageKey: 'errors.remindersFailed', tone: 'danger' });
   }
 
-  async function replaceReminders(permission: NotificationPermission): Promise<void> {
+  async function replaceReminders(permission?: NotificationPermission): Promise<void> {
     const { learner, status } = learnerStore.getState();
     const { catalog } = catalogStore.getState();
-    if (!catalog || status !== 'ready') return;
+    if (!permission || !catalog || status !== 'ready') return;
 
     const t = getTranslator(learner.settings.uiLanguage);
     const plan =
@@ -55,8 +56,6 @@ export function createReminderStore(
   }
 
   return createStore<ReminderState>((set, get) => ({
-    permission: 'undetermined',
-
     refreshPermission: () =>
       enqueueTask(() =>
         notifications.getPermission().then((permission) => set({ permission }), reportFailure),

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { invertChange } from '../domain/learnerData';
 import { answerCard, type AnswerResult } from '../domain/session/answerCard';
 import { createSession } from '../domain/session/createSession';
 import { refillQueue, removeExcessIntroductions } from '../domain/session/intake';
@@ -55,12 +56,11 @@ function includeTimingEstimates(
   result: AnswerResult,
   timingEstimates: TimingEstimates,
 ): AnswerResult {
-  const { session, change, undoChange } = result;
+  const { session, change } = result;
   if (session.queue.length > 0) return result;
   return {
     session,
     change: { ...change, timingEstimates: updateTimingEstimates(timingEstimates, session.answers) },
-    undoChange: { ...undoChange, timingEstimates },
   };
 }
 
@@ -130,8 +130,8 @@ export function createSessionStore(
         );
 
         if (get().session !== session) return;
-        if (isSaved)
-          showFirstCard(result.session, [...undoStack, { session, change: result.undoChange }]);
+        const undoEntry = { session, change: invertChange(context.learner, result.change) };
+        if (isSaved) showFirstCard(result.session, [...undoStack, undoEntry]);
         else set({ failedAction: action });
       },
 

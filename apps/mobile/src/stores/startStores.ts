@@ -74,9 +74,12 @@ function connectBilling({
   ];
 }
 
-/** Requests the media of the queued cards first, then the rest of their topics. */
+/**
+ * Requests the media of the queued cards first, then the rest of their topics. Only the start of a
+ * session retries the files that failed.
+ */
 function connectSessionMedia({ sessionStore, catalogStore, mediaStore }: Stores): Unsubscribe {
-  const { requestFiles } = mediaStore.getState();
+  const { getEntry, requestFiles } = mediaStore.getState();
   const requestedTopicIds = new Set<string>();
 
   return observeStore(
@@ -84,13 +87,17 @@ function connectSessionMedia({ sessionStore, catalogStore, mediaStore }: Stores)
     (state) => state.session?.queue,
     ({ session }) => {
       if (!session) return;
-      if (session.answers.length === 0) requestedTopicIds.clear();
+      const isSessionStart = session.answers.length === 0;
+      if (isSessionStart) requestedTopicIds.clear();
       const catalog = requireCatalog(catalogStore.getState());
       const terms = listTermsByIds(
         catalog,
         session.queue.map((item) => item.termId),
       );
-      requestFiles(listMediaReferences(terms), 'high');
+      const references = listMediaReferences(terms).filter(
+        (reference) => isSessionStart || getEntry(reference).status !== 'failed',
+      );
+      requestFiles(references, 'high');
       for (const { topicId } of terms) {
         if (requestedTopicIds.has(topicId)) continue;
         requestedTopicIds.add(topicId);

@@ -10,7 +10,7 @@ export interface Clock {
   getCurrentTime(): Date;
 }
 
-/** The subset of AsyncStorage in use. `multiSet` is atomic. */
+/** The subset of AsyncStorage in use. `multiSet` is atomic on disk. */
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
   multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
@@ -87,6 +87,8 @@ export interface Device {
   /** Preferred language codes, most preferred first. */
   getLanguageCodes(): string[];
   createUuid(): string;
+  /** Resolves to the SHA-256 digest of the UTF-8 bytes of `text`, in hexadecimal. */
+  computeChecksum(text: string): Promise<string>;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): () => void;
   openSystemSettings(): Promise<void>;

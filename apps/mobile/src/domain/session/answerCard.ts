@@ -6,7 +6,7 @@ import type {
   SessionItem,
   StudyContext,
 } from '../../types/session';
-import { applyChange, getDailyLog, invertEntryChanges } from '../learnerData';
+import { applyChange, getDailyLog } from '../learnerData';
 import { toLocalDate } from '../localDate';
 import { createKnownCard, createLearningCard, gradeCard } from '../scheduler';
 import { extendStreak } from '../streak';
@@ -21,8 +21,6 @@ const REPEAT_DISTANCE = 3;
 export interface AnswerResult {
   session: Session;
   change: LearnerChange;
-  /** Restores what `change` overwrites. */
-  undoChange: LearnerChange;
 }
 
 /** Applies `action` to the first item of the queue. */
@@ -40,7 +38,7 @@ export function answerCard(
 
   const permittedSession = removeExcessIntroductions(session, context);
   if (permittedSession.queue[0] !== item) {
-    return { session: refillQueue(permittedSession, context), change: {}, undoChange: {} };
+    return { session: refillQueue(permittedSession, context), change: {} };
   }
 
   const previousCard = learner.cards.get(item.termId);
@@ -59,11 +57,6 @@ export function answerCard(
     logs: [[today, logAnswer(getDailyLog(learner.logs, today), answer, previousCard)]],
     streak: action === 'continue' ? learner.streak : extendStreak(learner.streak, today),
   };
-  const undoChange: LearnerChange = {
-    cards: invertEntryChanges(learner.cards, change.cards),
-    logs: invertEntryChanges(learner.logs, change.logs),
-    streak: learner.streak,
-  };
 
   const nextContext = { ...context, learner: applyChange(learner, change) };
   const answeredSession: Session = {
@@ -78,7 +71,7 @@ export function answerCard(
     estimateRemainingSeconds(session, context),
     estimateRemainingSeconds(nextSession, nextContext),
   );
-  return { session: { ...nextSession, progress }, change, undoChange };
+  return { session: { ...nextSession, progress }, change };
 }
 
 function getNextCard(

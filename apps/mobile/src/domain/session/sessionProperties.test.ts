@@ -4,13 +4,12 @@ import { createDueCards, createLog, createNumberedCatalog, TODAY } from '../../.
 import { createSessionDriver, type SessionDriver } from '../../../test/sessionDriver';
 import { GRADES } from '../../constants/study';
 import type { SessionAction } from '../../types/session';
-import { applyChange, getDailyLog } from '../learnerData';
+import { applyChange, getDailyLog, invertChange } from '../learnerData';
 import { answerCard } from './answerCard';
 
 const catalog = createNumberedCatalog(150);
 
 const scenarioArbitrary = fc.record({
-  isPremium: fc.boolean(),
   dueCount: fc.nat(80),
   newLearned: fc.nat(5),
   steps: fc.array(
@@ -26,8 +25,9 @@ interface Step {
   submitAction: () => void;
 }
 
-function assertForAnyStep(assertStep: (step: Step) => void): void {
-  const property = fc.property(scenarioArbitrary, ({ isPremium, dueCount, newLearned, steps }) => {
+function assertForAnyStep(assertStep: (step: Step) => void, premiumArbitrary = fc.boolean()): void {
+  const property = fc.property(scenarioArbitrary, premiumArbitrary, (scenario, isPremium) => {
+    const { dueCount, newLearned, steps } = scenario;
     const driver = createSessionDriver({
       catalog,
       isPremium,
@@ -48,11 +48,8 @@ function assertForAnyStep(assertStep: (step: Step) => void): void {
 test('a free learner never exceeds five new terms a day', () => {
   assertForAnyStep(({ driver, submitAction }) => {
     submitAction();
-    const { entitlement, logs } = driver.context.learner;
-    expect(getDailyLog(logs, TODAY).newLearned).toBeLessThanOrEqual(
-      entitlement.premium ? Infinity : 5,
-    );
-  });
+    expect(getDailyLog(driver.context.learner.logs, TODAY).newLearned).toBeLessThanOrEqual(5);
+  }, fc.constant(false));
 });
 
 test('a term is never queued twice', () => {
@@ -82,11 +79,11 @@ test('progress never decreases', () => {
   });
 });
 
-test('the undo change restores the learner data', () => {
+test('the inverse of an answer’s change restores the learner data', () => {
   assertForAnyStep(({ driver, action, submitAction }) => {
     const { learner } = driver.context;
-    const { undoChange } = answerCard(driver.session, driver.context, action, 5);
+    const { change } = answerCard(driver.session, driver.context, action, 5);
     submitAction();
-    expect(applyChange(driver.context.learner, undoChange)).toEqual(learner);
+    expect(applyChange(driver.context.learner, invertChange(learner, change))).toEqual(learner);
   });
 });
