@@ -1,6 +1,7 @@
 import { createDistanceCalculator, MAXIMUM_PATTERN_LENGTH } from './editDistance';
 import { removeDuplicateTerms, type SearchMatch } from './searchFields';
-import { findEntriesByBigrams, type Vocabulary, type VocabularyEntry } from './vocabulary';
+import { findFields, type SearchIndex } from './searchIndex';
+import { findTextsByBigrams, type TextList } from './textList';
 
 /** In a shorter query, one edit usually gives an unrelated word. */
 const MINIMUM_QUERY_LENGTH = 4;
@@ -17,12 +18,13 @@ const COMPLETION_PENALTY = 0.5;
 const ERROR_RATE_TOLERANCE = 0.1;
 
 interface ScoredEntry {
-  entry: VocabularyEntry;
+  /** A word, or a whole field without its spaces. */
+  text: string;
   /** Edits per character. */
   errorRate: number;
 }
 
-function scoreCloseEntries(vocabulary: Vocabulary, query: string): ScoredEntry[] {
+function scoreCloseEntries(vocabulary: TextList, query: string): ScoredEntry[] {
   const editLimit = Math.min(MAXIMUM_EDIT_COUNT, Math.floor(query.length / CHARACTERS_PER_EDIT));
   const changedBigramLimit = Math.max(
     editLimit * BIGRAMS_CHANGED_BY_EDIT,
@@ -44,24 +46,33 @@ function scoreCloseEntries(vocabulary: Vocabulary, query: string): ScoredEntry[]
     );
   }
 
-  return findEntriesByBigrams(vocabulary, query, query.length - changedBigramLimit)
-    .map((entry) => ({ entry, errorRate: getErrorRate(entry.text) }))
+  return findTextsByBigrams(vocabulary, query, query.length - changedBigramLimit)
+    .map((text) => ({ text, errorRate: getErrorRate(text) }))
     .filter(({ errorRate }) => errorRate <= 1 / CHARACTERS_PER_EDIT)
-    .sort(
-      (first, second) => first.errorRate - second.errorRate || first.entry.id - second.entry.id,
-    );
+    .sort((first, second) => first.errorRate - second.errorRate);
+}
+
+/** Fields that equal `matchedText` precede fields that contain it as a word. */
+function listEntryMatches(index: SearchIndex, matchedText: string): SearchMatch[] {
+  const fields = findFields(index, matchedText);
+  return [
+    ...fields.filter(({ compactText }) => compactText === matchedText),
+    ...fields.filter(({ normalizedText }) => ` ${normalizedText} `.includes(` ${matchedText} `)),
+  ].map((field) => ({ field, matchedText }));
 }
 
 /** Lists the terms spelled most like `compactQuery`, closest first. */
-export function findNearSpellings(vocabulary: Vocabulary, compactQuery: string): SearchMatch[] {
+export function findNearSpellings(index: SearchIndex, compactQuery: string): SearchMatch[] {
   if (compactQuery.length < MINIMUM_QUERY_LENGTH) return [];
   const scoredEntries = scoreCloseEntries(
-    vocabulary,
+    index.vocabulary,
     compactQuery.slice(0, MAXIMUM_PATTERN_LENGTH),
   );
   const errorRateLimit = (scoredEntries[0]?.errorRate ?? 0) + ERROR_RATE_TOLERANCE;
-  const matches = scoredEntries
-    .filter(({ errorRate }) => errorRate <= errorRateLimit)
-    .flatMap(({ entry }) => entry.fields.map((field) => ({ field, matchedText: entry.text })));
-  return removeDuplicateTerms(matches).slice(0, MAXIMUM_SUGGESTION_COUNT);
+  let matches: SearchMatch[] = [];
+  for (const { text, errorRate } of scoredEntries) {
+    if (errorRate > errorRateLimit || matches.length >= MAXIMUM_SUGGESTION_COUNT) break;
+    matches = removeDuplicateTerms([...matches, ...listEntryMatches(index, text)]);
+  }
+  return matches.slice(0, MAXIMUM_SUGGESTION_COUNT);
 }

@@ -70,8 +70,19 @@ const REPLACEMENTS = new Map([
   ...HANGUL_REPLACEMENTS,
 ]);
 
-/** Matches each code point that folding can change, keeping surrogate pairs together. */
-const FOLDABLE_CHARACTER_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[^a-z0-9 ]/g;
+/** Characters that fold to themselves. Skipping them only saves time. */
+const UNCHANGED_CHARACTERS = [
+  'a-z0-9 ',
+  'а-ик-я',
+  '\\u0627\\u0628\\u062a-\\u063a\\u0641-\\u0648\\u064a', // Arabic
+  '\\u0902-\\u0928\\u092a-\\u0930\\u0932\\u0935-\\u0939\\u093e-\\u094d', // Devanagari
+].join('');
+
+/** Matches every other code point except a line break, keeping surrogate pairs together. */
+const FOLDABLE_CHARACTER_PATTERN = new RegExp(
+  `[^${UNCHANGED_CHARACTERS}\\n][\\udc00-\\udfff]?`,
+  'g',
+);
 
 // String.normalize is slow on Hermes, so it runs once per distinct character.
 const foldedCharacterCache = new Map<string, string>();
@@ -94,9 +105,23 @@ export function foldCharacter(character: string): string {
   return foldedText;
 }
 
+/** Applies `normalizeText` to each line of `lines`. */
+export function normalizeLines(lines: string): string {
+  return lines
+    .replace(FOLDABLE_CHARACTER_PATTERN, foldCharacter)
+    .replace(/ {2,}/g, ' ')
+    .replaceAll(' \n', '\n')
+    .replaceAll('\n ', '\n')
+    .trim();
+}
+
+export function replaceLineBreaks(text: string): string {
+  return text.includes('\n') ? text.replaceAll('\n', ' ') : text;
+}
+
 /** Returns the folded words of `text`, joined by single spaces. */
 export function normalizeText(text: string): string {
-  return text.replace(FOLDABLE_CHARACTER_PATTERN, foldCharacter).replace(/ {2,}/g, ' ').trim();
+  return normalizeLines(replaceLineBreaks(text));
 }
 
 export function removeSpaces(text: string): string {

@@ -1,7 +1,6 @@
 import type { LanguageCode } from '../../constants/languages';
 import type { Term } from '../../types/catalog';
 import { findTranslation } from '../termText';
-import { normalizeText, removeSpaces } from './normalizeText';
 
 type VariantKind = NonNullable<Term['variants']>[number]['kind'];
 
@@ -23,20 +22,23 @@ export interface SearchMatch {
   matchedText: string;
 }
 
-/** The order of the fields decides which one is shown when several match equally well. */
-export function listSearchFields(term: Term, language: LanguageCode): SearchField[] {
+/**
+ * The order of a term's fields decides which one is shown when several match equally well.
+ * `buildSearchIndex` sets their `normalizedText` and `compactText`.
+ */
+export function listSearchFields(terms: readonly Term[], language: LanguageCode): SearchField[] {
   const fields: SearchField[] = [];
 
-  function addField(kind: SearchFieldKind, text: string | undefined): void {
-    if (!text) return;
-    const normalizedText = normalizeText(text);
-    fields.push({ term, kind, text, normalizedText, compactText: removeSpaces(normalizedText) });
+  function addField(term: Term, kind: SearchFieldKind, text: string | undefined): void {
+    if (text) fields.push({ term, kind, text, normalizedText: '', compactText: '' });
   }
 
-  addField('term', term.term);
-  addField('translation', findTranslation(term, language));
-  term.variants?.forEach(({ kind, text }) => addField(kind, text));
-  addField('layTerm', term.layTerm);
+  terms.forEach((term) => {
+    addField(term, 'term', term.term);
+    addField(term, 'translation', findTranslation(term, language));
+    term.variants?.forEach(({ kind, text }) => addField(term, kind, text));
+    addField(term, 'layTerm', term.layTerm);
+  });
   return fields;
 }
 

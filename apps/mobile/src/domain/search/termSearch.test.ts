@@ -5,8 +5,9 @@ import { createCatalog, createTerm } from '../../../test/factories';
 import { LANGUAGE_CODES, type LanguageCode, LANGUAGES } from '../../constants/languages';
 import type { Term } from '../../types/catalog';
 import { splitMatchedText } from './matchHighlight';
-import { isSearchableQuery, normalizeText } from './normalizeText';
-import { buildSearchIndex, listExampleFields, type SearchResult, searchTerms } from './termSearch';
+import { foldCharacter, isSearchableQuery, normalizeText } from './normalizeText';
+import { buildSearchIndex } from './searchIndex';
+import { listExampleFields, type SearchResult, searchTerms } from './termSearch';
 
 const TERMS = createCatalog([
   createTerm('tachycardia', {
@@ -88,6 +89,19 @@ describe('matching', () => {
     (query) => expect(runSearch(query).status).toBe('noMatch'),
   );
 
+  test.each(['first\nsecond', '\n', '?!', '\r\n\u2028'])(
+    'the field text %j does not affect the fields after it',
+    (layTerm) => {
+      const { terms } = createCatalog([createTerm('ache', { layTerm }), createTerm('pulse')]);
+
+      expect(runSearch('pulse', terms).matches[0]?.field.text).toBe('pulse');
+    },
+  );
+
+  test('does not match across two fields', () => {
+    expect(searchTranslation('es', 'y', 'x\ny').status).toBe('noMatch');
+  });
+
   test('offers one example of each alternative field kind', () => {
     const fields = listExampleFields(buildSearchIndex(TERMS, 'es'));
 
@@ -155,6 +169,14 @@ describe('normalisation and highlights', () => {
     expect(status).toBe('matched');
     const { before, highlighted, after } = splitMatchedText(matches[0]!);
     expect(`${before}[${highlighted}]${after}`).toBe(expectedText);
+  });
+
+  test('normalizeText agrees with foldCharacter on each code point up to U+1200', () => {
+    const differingCharacters = Array.from({ length: 0x1200 }, (_, code) =>
+      String.fromCharCode(code),
+    ).filter((character) => normalizeText(character) !== foldCharacter(character).trim());
+
+    expect(differingCharacters).toEqual([]);
   });
 
   test('Hindi vowel signs are significant', () => {

@@ -1,38 +1,22 @@
-import type { LanguageCode } from '../../constants/languages';
-import type { Term } from '../../types/catalog';
 import { findNearSpellings } from './nearSpellings';
 import { isSearchableQuery, normalizeText, removeSpaces } from './normalizeText';
 import {
-  listSearchFields,
   removeDuplicateTerms,
   type SearchField,
   type SearchFieldKind,
   type SearchMatch,
 } from './searchFields';
-import { buildVocabulary, type Vocabulary } from './vocabulary';
+import { findFields, type SearchIndex } from './searchIndex';
 
 const EXAMPLE_FIELD_KINDS: SearchFieldKind[] = ['abbreviation', 'us', 'layTerm', 'translation'];
 const MAXIMUM_EXAMPLE_LENGTH = 18;
-
-export interface SearchIndex {
-  /** Sorted by the `frequencyRank` of their terms, so that results need no sorting. */
-  fields: readonly SearchField[];
-  vocabulary: Vocabulary;
-}
 
 export interface SearchResult {
   status: 'tooShort' | 'matched' | 'nearSpellings' | 'noMatch';
   matches: SearchMatch[];
 }
 
-export function buildSearchIndex(terms: readonly Term[], language: LanguageCode): SearchIndex {
-  const fields = [...terms]
-    .sort((first, second) => first.frequencyRank - second.frequencyRank)
-    .flatMap((term) => listSearchFields(term, language));
-  return { fields, vocabulary: buildVocabulary(fields) };
-}
-
-function findMatches(fields: readonly SearchField[], normalizedQuery: string): SearchMatch[] {
+function findMatches(index: SearchIndex, normalizedQuery: string): SearchMatch[] {
   const compactQuery = removeSpaces(normalizedQuery);
   const wordPrefix = ` ${normalizedQuery}`;
   const exactMatches: SearchMatch[] = [];
@@ -41,8 +25,7 @@ function findMatches(fields: readonly SearchField[], normalizedQuery: string): S
   const substringMatches: SearchMatch[] = [];
   const compactPrefixMatches: SearchMatch[] = [];
 
-  fields.forEach((field) => {
-    if (!field.compactText.includes(compactQuery)) return;
+  findFields(index, compactQuery).forEach((field) => {
     const { normalizedText, compactText } = field;
     const match = { field, matchedText: normalizedQuery };
     if (compactText === compactQuery) exactMatches.push(match);
@@ -57,12 +40,12 @@ function findMatches(fields: readonly SearchField[], normalizedQuery: string): S
   return removeDuplicateTerms(matches.length > 0 ? matches : compactPrefixMatches);
 }
 
-export function searchTerms({ fields, vocabulary }: SearchIndex, query: string): SearchResult {
+export function searchTerms(index: SearchIndex, query: string): SearchResult {
   if (!isSearchableQuery(query)) return { status: 'tooShort', matches: [] };
   const normalizedQuery = normalizeText(query);
-  const matches = findMatches(fields, normalizedQuery);
+  const matches = findMatches(index, normalizedQuery);
   if (matches.length > 0) return { status: 'matched', matches };
-  const suggestions = findNearSpellings(vocabulary, removeSpaces(normalizedQuery));
+  const suggestions = findNearSpellings(index, removeSpaces(normalizedQuery));
   return { status: suggestions.length > 0 ? 'nearSpellings' : 'noMatch', matches: suggestions };
 }
 

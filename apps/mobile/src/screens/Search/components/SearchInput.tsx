@@ -2,12 +2,12 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { MAXIMUM_FONT_SCALE } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
 import { RADII, SIZES, SPACING } from '../../../constants/theme';
 import {
   DEFAULT_TYPEFACE,
+  MAXIMUM_FONT_SCALE,
   TEXT_VARIANTS,
   TYPEFACES_BY_LANGUAGE,
 } from '../../../constants/typography';

@@ -6,7 +6,8 @@ import { Pill } from '../../../components/common/Pill';
 import { StateView } from '../../../components/common/StateView';
 import { SPACING } from '../../../constants/theme';
 import { getQueryLanguage } from '../../../domain/search/queryLanguage';
-import { listExampleFields, type SearchIndex } from '../../../domain/search/termSearch';
+import type { SearchIndex } from '../../../domain/search/searchIndex';
+import { listExampleFields } from '../../../domain/search/termSearch';
 
 interface SearchIntroductionProps {
   searchIndex: SearchIndex;
