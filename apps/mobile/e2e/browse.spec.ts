@@ -20,6 +20,17 @@ test('filters the topics, downloads one and studies it offline', async ({ page }
   await expect(page.getByRole('button', { name: 'Play pronunciation' })).toBeEnabled();
 });
 
+test('at font scale 2, a topic downloads from a button with a visible label', async ({ page }) => {
+  await openApp(page, { learner: '10-learned', fontScale: 2 });
+  await page.getByTestId('tab-topics').click();
+  await page.getByRole('radio', { name: 'Symptoms' }).click();
+  await page.getByTestId('topics-screen').getByTestId('topic-row-describing-pain').click();
+
+  await page.getByText('Download for offline use').click();
+
+  await expect(page.getByTestId(/^topic-download-(downloading|complete)$/)).toBeVisible();
+});
+
 test('finds a term, adds it to today and keeps the search after a reload', async ({ page }) => {
   await openApp(page, { learner: 'first-day' });
   await page.getByTestId('tab-search').click();

@@ -1,9 +1,13 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 
 import { openApp, test } from './appDriver';
 import { BACKUP_V1_TEXT, openFromProfile, pickBackupFile } from './profileDriver';
+
+function getBounds(locator: Locator): Promise<DOMRect> {
+  return locator.evaluate((element) => element.getBoundingClientRect().toJSON() as DOMRect);
+}
 
 test('settings persist after a reload', async ({ page }) => {
   await openApp(page, { learner: '3-learned' });
@@ -57,6 +61,23 @@ test('Progress opens from the streak and leads to a missed term', async ({ page 
   await expect(page.getByTestId('card-term')).toBeVisible();
 });
 
+for (const [language, expectedSide] of [
+  ['en', 'right'],
+  ['ar', 'left'],
+] as const) {
+  test(`${language}: the learned chart ends on the ${expectedSide}`, async ({ page }) => {
+    await openApp(page, { learner: 'six-months', language });
+    await page.getByTestId('streak-count').click();
+    const chart = page.getByTestId('progress-learned').getByRole('img');
+    await chart.hover();
+
+    const { left, width } = await getBounds(chart);
+    const endMarker = await getBounds(chart.locator('circle'));
+
+    expect(endMarker.left < left + width / 2 ? 'left' : 'right').toBe(expectedSide);
+  });
+}
+
 test('an exported backup restores the progress after a reset', async ({ page }) => {
   await openApp(page, { learner: 'premium' });
   await openFromProfile(page, 'open-backup');
@@ -88,4 +109,41 @@ test('a truncated backup is reported as damaged', async ({ page }) => {
   await pickBackupFile(page, BACKUP_V1_TEXT.slice(0, 500));
 
   await expect(page.getByRole('heading', { name: 'This backup is damaged' })).toBeVisible();
+});
+
+test.describe('at font scale 2 in a small window', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+  test.beforeEach(({ page }) => openApp(page, { learner: 'six-months', fontScale: 2 }));
+
+  test('a switch is below its label', async ({ page }) => {
+    await page.getByTestId('tab-profile').click();
+    const row = page.getByTestId('setting-autoplayAudio');
+
+    const label = await getBounds(row.getByText('Autoplay audio'));
+    const indicator = await getBounds(row.getByTestId('switch-indicator'));
+
+    expect(indicator.top).toBeGreaterThan(label.bottom);
+  });
+
+  test('the options of a setting precede its hint', async ({ page }) => {
+    await openFromProfile(page, 'setting-cardStyle');
+
+    await expect(page.getByRole('dialog')).toContainText(/Mixed.*Only the front of a card/);
+  });
+
+  test('the reset button is visible without scrolling', async ({ page }) => {
+    await openFromProfile(page, 'open-reset');
+
+    await expect(page.getByTestId('reset-confirm')).toBeInViewport();
+  });
+
+  test('the text of a Progress card takes its full width', async ({ page }) => {
+    await openFromProfile(page, 'open-progress');
+    const card = await getBounds(page.getByTestId('progress-streak'));
+
+    for (const text of ['182-day streak', 'Study calendar', /^720 of .+ terms learned$/]) {
+      const { width } = await getBounds(page.getByTestId('progress-screen').getByText(text));
+      expect(width).toBeGreaterThan(0.8 * card.width);
+    }
+  });
 });

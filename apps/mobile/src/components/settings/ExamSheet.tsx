@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLearnerStore, useSetting } from '../../context/storeHooks';
-import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { Sheet } from '../common/Sheet';
+import { SettingSheet } from './SettingSheet';
 import { ExamPicker } from './ExamPicker';
 
 interface ExamSheetProps {
@@ -17,15 +16,13 @@ export function ExamSheet({ onClose }: ExamSheetProps): ReactElement {
   const selectedExams = useSetting('exams');
   const updateSettings = useLearnerStore((state) => state.updateSettings);
   return (
-    <Sheet
+    <SettingSheet
       title={t('profile.exams')}
+      hint={t('profile.examsHint')}
       onClose={onClose}
       footer={<Button label={t('common.done')} onPress={onClose} />}
     >
-      <AppText variant="small" color="textSecondary">
-        {t('profile.examsHint')}
-      </AppText>
       <ExamPicker value={selectedExams} onChange={(exams) => void updateSettings({ exams })} />
-    </Sheet>
+    </SettingSheet>
   );
 }

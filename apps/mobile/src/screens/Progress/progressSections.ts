@@ -7,7 +7,7 @@ export const PROGRESS_SECTIONS = {
     previewKey: 'progressPreviews.calendar',
   },
   learned: {
-    icon: 'trending-up',
+    icon: 'albums',
     tone: 'primary',
     titleKey: 'progress.termsLearned',
     previewKey: 'progressPreviews.learned',

@@ -59,9 +59,11 @@ export function TotalsTable({ columns }: TotalsTableProps): ReactElement {
             style={[styles.row, styles.dataRow, isStacked && styles.stackedRow]}
           >
             <View style={[styles.label, isStacked ? styles.stackedLabel : styles.labelColumn]}>
-              <Icon name={icon} size={18} color={iconColor} />
+              {!isStacked && <Icon name={icon} size={18} color={iconColor} />}
               <View style={styles.cell}>
-                <FittedText variant="small">{t(labelKey)}</FittedText>
+                <FittedText variant="small" align={isStacked ? 'center' : 'layout'}>
+                  {t(labelKey)}
+                </FittedText>
               </View>
             </View>
             {totalsColumns.map(({ title, totals, color }) => (

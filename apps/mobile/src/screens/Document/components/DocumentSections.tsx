@@ -34,7 +34,7 @@ export function DocumentSections({ sections, titleLanguage }: DocumentSectionsPr
               {title}
             </AppText>
           </View>
-          <AppText fontSize={15} color="textSecondary">
+          <AppText fontSize={isNarrowWindow ? 14 : 15} color="textSecondary">
             {body}
           </AppText>
           {attribution !== undefined && (

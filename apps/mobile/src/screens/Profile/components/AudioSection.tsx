@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
-import { Sheet } from '../../../components/common/Sheet';
+import { SettingSheet } from '../../../components/settings/SettingSheet';
 import { OptionPicker } from '../../../components/settings/OptionPicker';
 import { SPEECH_ACCENTS } from '../../../constants/study';
 import { useLearnerStore, useSetting } from '../../../context/storeHooks';
@@ -43,17 +42,19 @@ function AccentSheet({ onClose }: AccentSheetProps): ReactElement {
   );
 
   return (
-    <Sheet title={t('profile.accent')} onClose={onClose} footer={footer}>
-      <AppText variant="small" color="textSecondary">
-        {t('profile.accentHint')}
-      </AppText>
+    <SettingSheet
+      title={t('profile.accent')}
+      hint={t('profile.accentHint')}
+      onClose={onClose}
+      footer={footer}
+    >
       <OptionPicker
         options={SPEECH_ACCENTS}
         describeOption={(accent) => ({ label: t(ACCENT_MESSAGE_KEYS[accent]) })}
         value={speechAccent}
         onChange={(accent) => void updateSettings({ speechAccent: accent })}
       />
-    </Sheet>
+    </SettingSheet>
   );
 }
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '../../../components/common/AppText';
-import { Sheet } from '../../../components/common/Sheet';
+import { SettingSheet } from '../../../components/settings/SettingSheet';
 import type { PickerProps } from '../../../components/settings/OptionPicker';
 import { useLearnerStore, useSetting } from '../../../context/storeHooks';
 import type { Settings } from '../../../types/learner';
@@ -29,14 +28,9 @@ export function ChoiceRow<Name extends keyof Settings>({
     }
 
     return (
-      <Sheet title={rowProps.label} onClose={closeSheet}>
-        {hint !== undefined && (
-          <AppText variant="small" color="textSecondary">
-            {hint}
-          </AppText>
-        )}
+      <SettingSheet title={rowProps.label} hint={hint} onClose={closeSheet}>
         {renderPicker({ value, onChange: (newValue) => void saveChoice(newValue) })}
-      </Sheet>
+      </SettingSheet>
     );
   }
 

@@ -10,6 +10,7 @@ import { HeroCard } from '../../../components/common/HeroCard';
 import { Icon } from '../../../components/common/Icon';
 import { TextLink } from '../../../components/common/TextLink';
 import { SPACING } from '../../../constants/theme';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useServices } from '../../../context/AppContext';
 import { useBillingStore, useLearnerStore, useNoticeStore } from '../../../context/storeHooks';
 import { isSubscription } from '../../../domain/billing/products';
@@ -20,6 +21,7 @@ import { createBillingNotice } from '../../../stores/billingStore';
 
 function PlanCard(): ReactElement {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const today = useToday();
@@ -50,7 +52,7 @@ function PlanCard(): ReactElement {
             {getDescription()}
           </AppText>
         </View>
-        <Icon name="sparkles" size={36} color="onHeroFaint" />
+        {!isNarrowWindow && <Icon name="sparkles" size={36} color="onHeroFaint" />}
       </View>
       {(!premium || isSubscription(productType)) && (
         <Button

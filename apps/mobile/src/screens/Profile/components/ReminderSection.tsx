@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
-import { Sheet } from '../../../components/common/Sheet';
+import { SettingSheet } from '../../../components/settings/SettingSheet';
 import { TimePicker } from '../../../components/settings/TimePicker';
 import { useLearnerStore, useSetting } from '../../../context/storeHooks';
 import { useReminderSwitch } from '../hooks/useReminderSwitch';
@@ -18,19 +17,17 @@ export function ReminderSection(): ReactElement {
 
   function renderTimeSheet(closeSheet: () => void): ReactElement {
     return (
-      <Sheet
+      <SettingSheet
         title={t('profile.reminderTime')}
+        hint={t('onboarding.reminderSubtitle')}
         onClose={closeSheet}
         footer={<Button label={t('common.done')} onPress={closeSheet} />}
       >
-        <AppText variant="small" color="textSecondary">
-          {t('onboarding.reminderSubtitle')}
-        </AppText>
         <TimePicker
           value={reminderTime}
           onChange={(time) => void updateSettings({ reminderTime: time })}
         />
-      </Sheet>
+      </SettingSheet>
     );
   }
 

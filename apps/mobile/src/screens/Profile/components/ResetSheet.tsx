@@ -3,13 +3,13 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { AppText, MAXIMUM_FONT_SCALE } from '../../../components/common/AppText';
+import { AppText } from '../../../components/common/AppText';
 import { Banner } from '../../../components/common/Banner';
 import { Button } from '../../../components/common/Button';
 import { Sheet } from '../../../components/common/Sheet';
 import { TextLink } from '../../../components/common/TextLink';
 import { RADII, SIZES, SPACING } from '../../../constants/theme';
-import { DEFAULT_TYPEFACE, TEXT_VARIANTS } from '../../../constants/typography';
+import { DEFAULT_TYPEFACE, MAXIMUM_FONT_SCALE, TEXT_VARIANTS } from '../../../constants/typography';
 import { useTheme } from '../../../context/AppearanceContext';
 import { useLearnerStore, useNoticeStore } from '../../../context/storeHooks';
 import {
@@ -28,8 +28,8 @@ interface ResetSheetProps {
 export function ResetSheet({ onClose, onOpenBackup }: ResetSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  // The footer stays above the keyboard, but at large text sizes it would hide the warning.
-  const isFormInFooter = !useIsNarrowWindow();
+  // The footer stays above the keyboard, but at large text sizes the field would hide the warning.
+  const isFieldInFooter = !useIsNarrowWindow();
   const { colors, isDark } = useTheme();
   const saveChange = useLearnerStore((state) => state.saveChange);
   const showNotice = useNoticeStore((state) => state.showNotice);
@@ -46,36 +46,39 @@ export function ResetSheet({ onClose, onOpenBackup }: ResetSheetProps): ReactEle
     onClose();
   });
 
-  const form = (
-    <>
-      <View style={styles.field}>
-        <AppText variant="small" weight="600">
-          {inputLabel}
+  const field = (
+    <View style={styles.field}>
+      <AppText aria-hidden variant="small" weight="600">
+        {inputLabel}
+      </AppText>
+      <TextInput
+        aria-label={inputLabel}
+        value={value}
+        cursorColor={colors.primary}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        keyboardType="ascii-capable"
+        enterKeyHint="done"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        onSubmitEditing={() => void submitForm()}
+        style={[styles.input, hasError && styles.invalidInput]}
+        testID="reset-input"
+      />
+      {hasError && (
+        <AppText role="alert" aria-live="polite" variant="small" color="danger">
+          {t('reset.mismatch', { word: RESET_CONFIRMATION_WORD })}
         </AppText>
-        <TextInput
-          aria-label={inputLabel}
-          value={value}
-          cursorColor={colors.primary}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          keyboardType="ascii-capable"
-          enterKeyHint="done"
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          spellCheck={false}
-          maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
-          onChangeText={onChange}
-          onBlur={onBlur}
-          onSubmitEditing={() => void submitForm()}
-          style={[styles.input, hasError && styles.invalidInput]}
-          testID="reset-input"
-        />
-        {hasError && (
-          <AppText role="alert" aria-live="polite" variant="small" color="danger">
-            {t('reset.mismatch', { word: RESET_CONFIRMATION_WORD })}
-          </AppText>
-        )}
-      </View>
+      )}
+    </View>
+  );
+  const footer = (
+    <>
+      {isFieldInFooter && field}
       <Button
         variant="danger"
         label={t('reset.confirm')}
@@ -88,7 +91,7 @@ export function ResetSheet({ onClose, onOpenBackup }: ResetSheetProps): ReactEle
   );
 
   return (
-    <Sheet title={t('reset.title')} onClose={onClose} footer={isFormInFooter && form}>
+    <Sheet title={t('reset.title')} onClose={onClose} footer={footer}>
       <Banner
         icon="warning"
         tone="danger"
@@ -96,7 +99,7 @@ export function ResetSheet({ onClose, onOpenBackup }: ResetSheetProps): ReactEle
         message={t('reset.warning')}
       />
       <TextLink label={t('reset.backUpFirst')} onPress={onOpenBackup} />
-      {!isFormInFooter && form}
+      {!isFieldInFooter && field}
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type PropsWithChildren, type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
@@ -29,13 +29,14 @@ function RowContent({
   value,
   valueLanguage,
   description,
-}: RowProps): ReactElement {
+  children,
+}: PropsWithChildren<RowProps>): ReactElement {
   const isNarrowWindow = useIsNarrowWindow();
   return (
     <>
       {!isNarrowWindow && <IconTile icon={icon} tone={tone} />}
       <View style={styles.content}>
-        <View style={styles.labelLine}>
+        <View style={isNarrowWindow ? styles.labelColumn : styles.labelLine}>
           <AppText variant="label" fontSize={15} color={labelColor} style={styles.text}>
             {label}
           </AppText>
@@ -55,6 +56,7 @@ function RowContent({
             {description}
           </AppText>
         )}
+        {children}
       </View>
     </>
   );
@@ -118,6 +120,8 @@ interface SwitchRowProps extends RowProps {
 
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactElement {
   const { haptics } = useServices();
+  const isNarrowWindow = useIsNarrowWindow();
+  const indicator = <SwitchIndicator isOn={isOn} />;
 
   function handlePress(): void {
     haptics.playFeedback('selection');
@@ -134,8 +138,10 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       style={styles.row}
       testID={rowProps.testID}
     >
-      <RowContent {...rowProps} />
-      <SwitchIndicator isOn={isOn} />
+      <RowContent {...rowProps}>
+        {isNarrowWindow && <View style={styles.stackedSwitch}>{indicator}</View>}
+      </RowContent>
+      {!isNarrowWindow && indicator}
     </Touchable>
   );
 }
@@ -157,5 +163,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  labelColumn: { alignItems: 'flex-start' },
+  stackedSwitch: { paddingVertical: SPACING.sm },
   text: { maxWidth: '100%' },
 });

@@ -30,7 +30,7 @@ export function SwitchIndicator({ isOn }: SwitchIndicatorProps): ReactElement {
   );
 
   return (
-    <View style={[styles.track, isOn && styles.activeTrack]}>
+    <View style={[styles.track, isOn && styles.activeTrack]} testID="switch-indicator">
       <Animated.View style={[styles.thumb, thumbStyle]}>
         {isOn && <Icon name="checkmark" size={16} color="primary" />}
       </Animated.View>

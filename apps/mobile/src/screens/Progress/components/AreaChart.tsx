@@ -2,9 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { DirectionView } from '../../../components/common/DirectionView';
 import { SPACING } from '../../../constants/theme';
-import { useTheme } from '../../../context/AppearanceContext';
+import { useLayoutDirection, useTheme } from '../../../context/AppearanceContext';
 import { getAxisTicks } from '../../../domain/progress/axisTicks';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { ChartLabel } from './ChartLabel';
@@ -23,7 +22,7 @@ interface AreaChartProps {
   description: string;
 }
 
-/** The horizontal axis runs left to right in every language. */
+/** The horizontal axis follows the layout direction, as the calendar and the forecast do. */
 export function AreaChart({
   values,
   startLabel,
@@ -31,6 +30,7 @@ export function AreaChart({
   description,
 }: AreaChartProps): ReactElement {
   const { colors } = useTheme();
+  const isRightToLeft = useLayoutDirection() === 'rtl';
   const { formatNumber } = useFormatters();
   const [width, setWidth] = useState(0);
   const ticks = getAxisTicks(Math.min(...values), Math.max(...values));
@@ -38,7 +38,8 @@ export function AreaChart({
   const lastIndex = values.length - 1;
 
   function getX(index: number): number {
-    return HORIZONTAL_INSET + (index / lastIndex) * (width - 2 * HORIZONTAL_INSET);
+    const ratio = (isRightToLeft ? lastIndex - index : index) / lastIndex;
+    return HORIZONTAL_INSET + ratio * (width - 2 * HORIZONTAL_INSET);
   }
 
   function getY(value: number): number {
@@ -49,13 +50,7 @@ export function AreaChart({
   const linePath = `M${values.map((value, index) => `${getX(index)} ${getY(value)}`).join('L')}`;
 
   return (
-    <DirectionView
-      direction="ltr"
-      accessible
-      role="img"
-      aria-label={description}
-      style={styles.chart}
-    >
+    <View accessible role="img" aria-label={description} style={styles.chart}>
       <View style={styles.valueAxis}>
         {ticks.map((tick) => (
           <ChartLabel key={tick} language="en">
@@ -64,7 +59,7 @@ export function AreaChart({
         ))}
       </View>
       <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-        <Svg width={width} height={CHART_HEIGHT}>
+        <Svg aria-hidden width={width} height={CHART_HEIGHT}>
           <Defs>
             <LinearGradient id="areaFill" x1={0} y1={0} x2={0} y2={1}>
               <Stop offset={0} stopColor={colors.primary} stopOpacity={0.3} />
@@ -105,7 +100,7 @@ export function AreaChart({
           <ChartLabel>{endLabel}</ChartLabel>
         </View>
       </View>
-    </DirectionView>
+    </View>
   );
 }
 

@@ -6,6 +6,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { ExamSheet } from '../../../components/settings/ExamSheet';
 import { SPACING } from '../../../constants/theme';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useLearnerStore, useSetting } from '../../../context/storeHooks';
 import { getExamProgress } from '../../../domain/progress/examProgress';
 import { useCatalog } from '../../../hooks/useStudyContext';
@@ -14,6 +15,7 @@ import { StatisticsCard } from './StatisticsCard';
 
 export function ExamsCard(): ReactElement {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const catalog = useCatalog();
   const cards = useLearnerStore((state) => state.learner.cards);
   const exams = useSetting('exams');
@@ -27,17 +29,23 @@ export function ExamsCard(): ReactElement {
     >
       {exams.map((exam) => {
         const { learnedCount, termCount, ratio } = getExamProgress(catalog, cards, exam);
+        const countText = (
+          <AppText variant="small" color="textSecondary">
+            {t('common.termsLearned', { learned: learnedCount, count: termCount })}
+          </AppText>
+        );
         return (
           <View key={exam} accessible style={styles.exam} testID={`exam-progress-${exam}`}>
-            <ProgressRing ratio={ratio} />
-            <View style={styles.text}>
-              <AppText variant="label" language="en">
-                {exam}
-              </AppText>
-              <AppText variant="small" color="textSecondary">
-                {t('common.termsLearned', { learned: learnedCount, count: termCount })}
-              </AppText>
+            <View style={styles.row}>
+              <ProgressRing ratio={ratio} />
+              <View style={styles.text}>
+                <AppText variant="label" language="en">
+                  {exam}
+                </AppText>
+                {!isNarrowWindow && countText}
+              </View>
             </View>
+            {isNarrowWindow && countText}
           </View>
         );
       })}
@@ -54,6 +62,7 @@ export function ExamsCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  exam: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  exam: { gap: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1, alignItems: 'flex-start' },
 });

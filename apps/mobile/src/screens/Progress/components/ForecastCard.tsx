@@ -27,7 +27,7 @@ function ForecastBar({ ratio, isToday }: ForecastBarProps): ReactElement {
   const { colors } = useTheme();
   const height = Math.max(MINIMUM_BAR_HEIGHT, ratio * TRACK_HEIGHT);
   return (
-    <Svg width={BAR_WIDTH} height={TRACK_HEIGHT}>
+    <Svg aria-hidden width={BAR_WIDTH} height={TRACK_HEIGHT}>
       <Rect width={BAR_WIDTH} height={TRACK_HEIGHT} rx={BAR_RADIUS} fill={colors.neutralTint} />
       {ratio > 0 && (
         <Rect

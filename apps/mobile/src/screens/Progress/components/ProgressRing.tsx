@@ -23,7 +23,7 @@ export function ProgressRing({ ratio }: ProgressRingProps): ReactElement {
   const { formatPercent } = useFormatters();
   return (
     <View style={styles.ring}>
-      <Svg width={DIAMETER} height={DIAMETER} style={StyleSheet.absoluteFill}>
+      <Svg aria-hidden width={DIAMETER} height={DIAMETER} style={StyleSheet.absoluteFill}>
         <Circle {...CIRCLE_PROPS} stroke={colors.border} />
         {ratio > 0 && (
           <Circle

@@ -7,6 +7,7 @@ import { Card } from '../../../components/common/Card';
 import { FittedText } from '../../../components/common/FittedText';
 import { IconTile } from '../../../components/common/IconTile';
 import { SPACING } from '../../../constants/theme';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { PROGRESS_SECTIONS } from '../progressSections';
 
 interface StatisticsCardProps extends PropsWithChildren {
@@ -16,11 +17,12 @@ interface StatisticsCardProps extends PropsWithChildren {
 
 export function StatisticsCard({ section, summary, children }: StatisticsCardProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const { icon, tone, titleKey } = PROGRESS_SECTIONS[section];
   return (
     <Card style={styles.card} testID={`progress-${section}`}>
       <View style={styles.header}>
-        <IconTile icon={icon} tone={tone} />
+        {!isNarrowWindow && <IconTile icon={icon} tone={tone} />}
         <View style={styles.titles}>
           <FittedText role="heading" variant="label" weight="700">
             {t(titleKey)}

@@ -8,6 +8,7 @@ import { HeroCard } from '../../../components/common/HeroCard';
 import { Icon } from '../../../components/common/Icon';
 import { StatisticRow } from '../../../components/common/StatisticRow';
 import { RADII, SPACING } from '../../../constants/theme';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useLearnerStore } from '../../../context/storeHooks';
 import type { ProgressTotals } from '../../../domain/progress/progressTotals';
 import { countDaysSinceActivity, getStreakLength } from '../../../domain/streak';
@@ -26,6 +27,8 @@ export function StreakCard({
 }: StreakCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isRow = !useIsNarrowWindow();
+  const align = isRow ? 'layout' : 'center';
   const { formatNumber } = useFormatters();
   const streak = useLearnerStore((state) => state.learner.streak);
   const today = useToday();
@@ -45,15 +48,15 @@ export function StreakCard({
 
   return (
     <HeroCard testID="progress-streak">
-      <View style={styles.header}>
+      <View style={[styles.header, isRow && styles.row]}>
         <View style={styles.iconCircle}>
           <Icon name={hasStreak ? 'flame' : 'flame-outline'} size={32} color="flame" />
         </View>
-        <View style={styles.titles}>
-          <FittedText role="heading" variant="heading" color="onHero">
+        <View style={isRow ? styles.rowTitles : styles.stackedTitles}>
+          <FittedText role="heading" variant="heading" color="onHero" align={align}>
             {hasStreak ? t('common.streak', { count: streakLength }) : t('progress.noStreak')}
           </FittedText>
-          <AppText variant="small" color="onHero">
+          <AppText variant="small" color="onHero" align={align}>
             {getMessage()}
           </AppText>
         </View>
@@ -73,7 +76,8 @@ export function StreakCard({
 }
 
 const useStyles = createStyles((colors) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  header: { alignItems: 'center', gap: SPACING.lg },
+  row: { flexDirection: 'row' },
   iconCircle: {
     width: 56,
     height: 56,
@@ -83,6 +87,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.onHero,
     boxShadow: `0 0 0 4px ${colors.onHeroFaint}`,
   },
-  titles: { flex: 1 },
+  rowTitles: { flex: 1 },
+  stackedTitles: { alignSelf: 'stretch' },
   statistics: { marginHorizontal: -SPACING.md },
 }));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
 import { Icon } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
 import { ProgressBar } from '../../../components/common/ProgressBar';
@@ -21,7 +22,7 @@ export function TopicDownloadRow({ topicId }: TopicDownloadRowProps): ReactEleme
   const styles = useStyles();
   const formatBytes = useFormatBytes();
   const { status, progress, size, startDownload } = useTopicDownload(topicId);
-  const isStacked = useIsNarrowWindow() && status === 'downloading';
+  const isStacked = useIsNarrowWindow();
   const title = t(`topicDownload.${status}Title`);
 
   function getMessage(): string {
@@ -31,6 +32,35 @@ export function TopicDownloadRow({ topicId }: TopicDownloadRowProps): ReactEleme
     return status === 'downloading'
       ? t('topicDownload.progress', { downloaded: formatBytes(size.cachedBytes), total })
       : t('topicDownload.sizeMessage', { size: total });
+  }
+
+  function renderControl(): ReactElement | null {
+    if (status === 'downloading') {
+      return <ProgressBar progress={progress} label={title} style={!isStacked && styles.bar} />;
+    }
+    if (status === 'available' || status === 'failed') {
+      const buttonProps = {
+        icon: status === 'failed' ? 'refresh' : 'download-outline',
+        label: status === 'failed' ? t('common.retry') : t('topicDownload.download'),
+        onPress: startDownload,
+        testID: 'download-topic',
+      } as const;
+      return isStacked ? (
+        <Button variant="secondary" {...buttonProps} />
+      ) : (
+        <IconButton color="primary" background="primaryTint" {...buttonProps} />
+      );
+    }
+    if (isStacked) return null;
+    return (
+      <View style={styles.icon}>
+        {status === 'complete' ? (
+          <Icon name="cloud-done" size={26} color="complete" />
+        ) : (
+          <Icon name="cloud-offline-outline" size={26} />
+        )}
+      </View>
+    );
   }
 
   return (
@@ -48,29 +78,7 @@ export function TopicDownloadRow({ topicId }: TopicDownloadRowProps): ReactEleme
           {getMessage()}
         </AppText>
       </View>
-      {(status === 'available' || status === 'failed') && (
-        <IconButton
-          icon={status === 'failed' ? 'refresh' : 'download-outline'}
-          label={status === 'failed' ? t('common.retry') : t('topicDownload.download')}
-          color="primary"
-          background="primaryTint"
-          onPress={startDownload}
-          testID="download-topic"
-        />
-      )}
-      {status === 'downloading' && (
-        <ProgressBar progress={progress} label={title} style={!isStacked && styles.bar} />
-      )}
-      {status === 'complete' && (
-        <View style={styles.icon}>
-          <Icon name="cloud-done" size={26} color="complete" />
-        </View>
-      )}
-      {status === 'offline' && (
-        <View style={styles.icon}>
-          <Icon name="cloud-offline-outline" size={26} />
-        </View>
-      )}
+      {renderControl()}
     </View>
   );
 }

@@ -67,13 +67,16 @@ export function TopicHeader({ progress }: TopicHeaderProps): ReactElement {
       )}
       <View style={styles.summary}>
         <Card style={styles.card}>
-          <View style={styles.progressRow}>
+          {/* The progress bar announces both values. */}
+          <View aria-hidden style={styles.progressRow}>
             <AppText variant="label" fontSize={15} style={styles.text}>
               {progressLabel}
             </AppText>
-            <AppText variant="label" weight="700" color={isFinished ? 'success' : 'primary'}>
-              {formatPercent(learnedRatio)}
-            </AppText>
+            {!isNarrowWindow && (
+              <AppText variant="label" weight="700" color={isFinished ? 'success' : 'primary'}>
+                {formatPercent(learnedRatio)}
+              </AppText>
+            )}
           </View>
           <ProgressBar progress={learnedRatio} label={progressLabel} style={styles.bar} />
           <TopicDownloadRow topicId={topic.id} />
