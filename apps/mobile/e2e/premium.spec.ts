@@ -47,6 +47,12 @@ test.describe('at 320 × 568', () => {
     }
   });
 
+  test('the renewal terms stay in the viewport at 200% text size', async ({ page }) => {
+    await openPaywallAtLimit(page, { fontScale: 2 });
+
+    await expect(page.getByText(/^Renews at \$29\.99 a year/)).toBeInViewport({ ratio: 1 });
+  });
+
   test('a purchase error scrolls into the viewport', async ({ page }) => {
     await openPaywallAtLimit(page);
     await page.getByTestId('plan-yearly').waitFor();

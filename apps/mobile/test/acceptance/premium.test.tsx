@@ -69,6 +69,12 @@ describe('the Paywall', () => {
     expect(screen.getByRole('button', { name: 'Restore purchases' })).toBeEnabled();
   });
 
+  test('loading: announces the purchase button as busy', async () => {
+    await renderPaywall('delay');
+
+    expect(screen.getByRole('button', { name: 'Loading prices…' })).toBeBusy();
+  });
+
   test('products unavailable: Retry loads the prices', async () => {
     const device = await renderPaywall('network-error');
     expect(screen.getByText('Prices are unavailable')).toBeOnTheScreen();

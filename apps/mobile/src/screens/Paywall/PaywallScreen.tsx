@@ -1,6 +1,6 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/common/Button';
 import { NavigationBar } from '../../components/common/NavigationBar';
@@ -10,10 +10,12 @@ import { TextLink } from '../../components/common/TextLink';
 import { PRODUCT_TYPES } from '../../constants/study';
 import { SPACING } from '../../constants/theme';
 import { MAXIMUM_FIXED_AREA_FONT_SCALE } from '../../constants/typography';
+import { useFontScale } from '../../context/AppearanceContext';
 import { useLearnerStore } from '../../context/storeHooks';
 import { getYearlySavingRatio } from '../../domain/billing/products';
 import type { ProductType } from '../../types/billing';
 import { BillingStatusBanner } from './components/BillingStatusBanner';
+import { DocumentLinks } from './components/DocumentLinks';
 import { PlanOption, PlanOptionSkeleton } from './components/PlanOption';
 import { PremiumBenefits } from './components/PremiumBenefits';
 import { PurchaseTerms } from './components/PurchaseTerms';
@@ -23,7 +25,7 @@ import { useProducts } from './hooks/useProducts';
 export function PaywallScreen(): ReactElement {
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
-  const areTermsInFooter = useWindowDimensions().fontScale <= MAXIMUM_FIXED_AREA_FONT_SCALE;
+  const areLinksInFooter = useFontScale() <= MAXIMUM_FIXED_AREA_FONT_SCALE;
   const { products, reloadProducts } = useProducts();
   const { activeOperation, bannerStatus, startPurchase, startRestore } = useCheckout();
   const entitlement = useLearnerStore((state) => state.learner.entitlement);
@@ -80,7 +82,10 @@ export function PaywallScreen(): ReactElement {
   const footer = (
     <>
       {renderMainButton()}
-      {areTermsInFooter && <PurchaseTerms product={selectedProduct} />}
+      <View style={areLinksInFooter && styles.termsWithLinks}>
+        {selectedProduct && <PurchaseTerms product={selectedProduct} />}
+        {areLinksInFooter && <DocumentLinks />}
+      </View>
     </>
   );
 
@@ -101,7 +106,7 @@ export function PaywallScreen(): ReactElement {
             </View>
           </>
         )}
-        {!areTermsInFooter && <PurchaseTerms product={selectedProduct} />}
+        {!areLinksInFooter && <DocumentLinks />}
         {bannerStatus && (
           <View onLayout={() => scrollViewRef.current?.scrollToEnd({ animated: false })}>
             <BillingStatusBanner status={bannerStatus} />
@@ -120,4 +125,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   plans: { gap: 10 },
+  // `minHeight` reserves the line of the renewal terms while the products load.
+  termsWithLinks: { minHeight: 64, justifyContent: 'flex-end', marginBottom: -SPACING.md },
 });

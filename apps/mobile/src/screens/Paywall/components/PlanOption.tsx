@@ -10,6 +10,7 @@ import { RADII, SPACING } from '../../../constants/theme';
 import { useServices } from '../../../context/AppContext';
 import { createStyles } from '../../../hooks/createStyles';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import type { Product } from '../../../types/billing';
 
@@ -35,6 +36,7 @@ export function PlanOption({
   const { haptics } = useServices();
   const { formatPercent } = useFormatters();
   const isShortWindow = useIsShortWindow();
+  const isNarrowWindow = useIsNarrowWindow();
 
   const name = t(`plans.${product.type}`);
   const billingPeriod = t(`planBilling.${product.type}`);
@@ -48,6 +50,28 @@ export function PlanOption({
     haptics.playFeedback('selection');
     onSelect();
   }
+
+  const icon = (
+    <Icon
+      name={isSelected ? 'checkmark-circle' : unselectedIcon}
+      size={isNarrowWindow ? 32 : 24}
+      color={isSelected ? 'primary' : 'outline'}
+    />
+  );
+  const nameText = (
+    <AppText variant="label" style={styles.name}>
+      {name}
+    </AppText>
+  );
+  const priceText = <AppText variant="subheading">{product.displayPrice}</AppText>;
+  const billingText = (
+    <AppText variant="small" color="textSecondary">
+      {billingPeriod}
+    </AppText>
+  );
+  const badge = badgeLabel !== undefined && (
+    <Badge label={badgeLabel} tone={isCurrentPlan ? 'success' : 'warning'} style={styles.badge} />
+  );
 
   return (
     <Touchable
@@ -67,29 +91,33 @@ export function PlanOption({
       ]}
       testID={`plan-${product.type}`}
     >
-      <Icon
-        name={isSelected ? 'checkmark-circle' : unselectedIcon}
-        size={24}
-        color={isSelected ? 'primary' : 'outline'}
-      />
-      <View style={styles.details}>
-        <View style={styles.text}>
-          <View style={styles.nameRow}>
-            <AppText variant="label">{name}</AppText>
-            {badgeLabel !== undefined && (
-              <Badge
-                label={badgeLabel}
-                tone={isCurrentPlan ? 'success' : 'warning'}
-                style={styles.badge}
-              />
-            )}
+      {isNarrowWindow ? (
+        <View style={styles.stack}>
+          <View style={styles.titleRow}>
+            {nameText}
+            {icon}
           </View>
-          <AppText variant="small" color="textSecondary">
-            {billingPeriod}
-          </AppText>
+          <View style={styles.badgeRow}>
+            {priceText}
+            {badge}
+          </View>
+          {billingText}
         </View>
-        <AppText variant="subheading">{product.displayPrice}</AppText>
-      </View>
+      ) : (
+        <>
+          {icon}
+          <View style={styles.details}>
+            <View style={styles.text}>
+              <View style={styles.badgeRow}>
+                {nameText}
+                {badge}
+              </View>
+              {billingText}
+            </View>
+            {priceText}
+          </View>
+        </>
+      )}
     </Touchable>
   );
 }
@@ -134,7 +162,10 @@ const useStyles = createStyles((colors) => ({
   },
   // With `flexShrink`, Yoga ignores the `flexBasis` of a row's only flexible child.
   text: { flexGrow: 1, flexBasis: '60%' },
-  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  stack: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  name: { flexShrink: 1 },
+  badgeRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   badge: { maxWidth: '100%', paddingHorizontal: SPACING.sm, paddingVertical: 2 },
   skeletonLine: {
     height: 13,
