@@ -13,6 +13,7 @@ import {
   type GameDriver,
   getCenter,
   openGame,
+  selectBlankChoice,
   startDrag,
   tapWords,
 } from './gamesDriver';
@@ -31,8 +32,9 @@ async function startGame(
   page: Page,
   gameType: GameType,
   language: LanguageCode,
+  fontScale = 1,
 ): Promise<GameDriver> {
-  await openApp(page, { learner: 'premium', language });
+  await openApp(page, { learner: 'premium', language, fontScale });
   await openGame(page, gameType);
   return createGameDriver(page, language);
 }
@@ -94,13 +96,71 @@ test.describe('in Arabic at 320 × 568', () => {
   });
 });
 
+test.describe('at 200% text size and 320 × 568', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('all match tiles have the same enlarged font size', async ({ page }) => {
+    await startGame(page, 'match', 'de', 2);
+
+    const fontSizes = await page
+      .getByTestId(/^match-/)
+      .getByText(/./)
+      .evaluateAll((elements) =>
+        elements.map((element) => parseFloat(getComputedStyle(element).fontSize)),
+      );
+
+    expect(new Set(fontSizes).size).toBe(1);
+    expect(fontSizes[0]).toBeGreaterThan(22);
+  });
+
+  test('the word bank starts in the viewport', async ({ page }) => {
+    await startGame(page, 'build', 'de', 2);
+
+    await expect(page.getByTestId('bank-tile').first()).toBeInViewport({ ratio: 1 });
+  });
+
+  test('a definition fits below the word search grid', async ({ page }) => {
+    await startGame(page, 'wordsearch', 'en', 2);
+    const definition = page.getByTestId('word-meaning').first();
+
+    await definition.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+
+    await expect(definition).toBeInViewport({ ratio: 1 });
+  });
+
+  test('the next question starts at scroll offset 0', async ({ page }) => {
+    await selectBlankChoice(await startGame(page, 'blank', 'de', 2));
+    await page.getByTestId('blank-choice').last().scrollIntoViewIfNeeded();
+
+    await page.getByTestId('game-continue').click();
+
+    await expect(page.getByTestId('game-content')).toHaveJSProperty('scrollTop', 0);
+  });
+
+  test('Start session is in the viewport of the locked Games tab', async ({ page }) => {
+    await openApp(page, { learner: '3-learned', language: 'de', fontScale: 2 });
+
+    await page.getByTestId('tab-games').click();
+
+    await expect(page.getByTestId('games-start-session')).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test('the crossword clue doubles at 200% text size on a large phone', async ({ page }) => {
+  await page.setViewportSize({ width: 430, height: 932 });
+
+  await startGame(page, 'crossword', 'en', 2);
+
+  await expect(page.getByTestId('crossword-clue')).toHaveCSS('font-size', '26px');
+});
+
 test('tapping the first and last letters finds a word', async ({ page }) => {
   const [firstCell, lastCell] = await findWordEnds(await startGame(page, 'wordsearch', 'en'));
 
   await firstCell.click();
   await lastCell.click();
 
-  await expect(page.getByTestId('word-clue-found')).toHaveCount(1);
+  await expect(page.getByTestId('word-clue-found').getByLabel('Correct!')).toHaveCount(1);
 });
 
 test('the other tiles move aside before a dragged tile is released', async ({ page }) => {

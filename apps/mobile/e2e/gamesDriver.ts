@@ -50,14 +50,14 @@ export async function getCenter(locator: Locator): Promise<{ x: number; y: numbe
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Leaves the mouse button pressed. */
-export async function startDrag(source: Locator, target: Locator): Promise<void> {
+/** Ends `offsetY` below the centre of `target`, and leaves the mouse button pressed. */
+export async function startDrag(source: Locator, target: Locator, offsetY = 0): Promise<void> {
   const { mouse } = source.page();
   const start = await getCenter(source);
   const end = await getCenter(target);
   await mouse.move(start.x, start.y);
   await mouse.down();
-  await mouse.move(end.x, end.y, { steps: DRAG_STEP_COUNT });
+  await mouse.move(end.x, end.y + offsetY, { steps: DRAG_STEP_COUNT });
 }
 
 function filterByText(locator: Locator, text: string): Locator {
@@ -201,6 +201,12 @@ export async function tapWords(page: Page, words: readonly string[]): Promise<vo
     await findBankTile(page, word).click();
     await expect(page.getByTestId(`sentence-tile-${wordIndex}`)).toHaveText(word);
   }
+}
+
+/** Holds `source` over the row below `target`. */
+export async function startDragBelow(source: Locator, target: Locator): Promise<void> {
+  const { height } = requireValue(await target.boundingBox(), `the box of ${target}`);
+  await startDrag(source, target, height);
 }
 
 /** Taps every word but the first, then drags the first in front of the others. */

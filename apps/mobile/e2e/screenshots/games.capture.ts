@@ -13,6 +13,7 @@ import {
   selectBlankChoice,
   solveCrosswordClue,
   startDrag,
+  startDragBelow,
   tapWords,
   typeLetters,
 } from '../gamesDriver';
@@ -107,8 +108,8 @@ captureFlow(
     await page.getByTestId('game-continue').click();
     const [firstWord = '', secondWord = '', thirdWord = '', ...otherWords] =
       await findSentenceWords(driver);
-    await tapWords(page, [firstWord, secondWord]);
-    await startDrag(findBankTile(page, thirdWord), page.getByTestId('sentence-tile-1'));
+    await tapWords(page, [firstWord, thirdWord]);
+    await startDragBelow(findBankTile(page, secondWord), page.getByTestId('sentence-tile-1'));
     await captureScreen('game-build');
     await page.mouse.up();
     for (const word of otherWords) await findBankTile(page, word).click();

@@ -180,6 +180,26 @@ test('an answered blank shows the completed sentence and the meaning', async () 
   expect(screen.getByText('fiebre')).toBeOnTheScreen();
 });
 
+test.each([
+  [
+    'next question',
+    createCatalog([
+      FEVER_TERM,
+      createTermWithExamples('rash', 'It is a [rash].'),
+      ...DISTRACTOR_TERMS,
+    ]),
+  ],
+  ['result', ONE_QUESTION_CATALOG],
+])('Continue moves the screen reader focus to the %s', async (_, catalog) => {
+  const { services } = await renderGame('blank', { catalog });
+  await pressButton(getLabels('blank-choice')[0] ?? '');
+  jest.mocked(services.device.moveScreenReaderFocus).mockClear();
+
+  await pressButton('Continue');
+
+  expect(services.device.moveScreenReaderFocus).toHaveBeenCalledTimes(1);
+});
+
 test('a crossword entry corrected with Check and Reveal scores 50', async () => {
   await renderGame('crossword');
   for (const name of ['F', 'E', 'V', 'E', 'X', 'Check']) await pressButton(name);

@@ -10,6 +10,7 @@ import { useLearnerStore } from '../../context/storeHooks';
 import { getGameAccess } from '../../domain/games/gameAccess';
 import { findBestScore } from '../../domain/games/gameResults';
 import { useGamesOverview } from '../../hooks/useGamesOverview';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useOpenGame } from '../../hooks/useOpenGame';
 import { GameCard } from './components/GameCard';
 import { GameOfDayHero } from './components/GameOfDayHero';
@@ -17,19 +18,20 @@ import { LearnMoreHero } from './components/LearnMoreHero';
 
 export function GamesScreen(): ReactElement {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const overview = useGamesOverview();
   const openGame = useOpenGame(overview);
   const gameResults = useLearnerStore((state) => state.learner.gameResults);
   const { gameOfDay, learnedTermCount, missingTermCount } = overview;
   const canPlay = missingTermCount === 0;
+  // In a narrow window, this subtitle would push the hero's button under the tab bar.
+  const lockedSubtitle = isNarrowWindow ? undefined : t('games.lockedSubtitle');
 
   return (
     <Screen testID="games-screen">
       <PageTitle
         title={t('tabs.games')}
-        subtitle={
-          canPlay ? t('games.subtitle', { count: learnedTermCount }) : t('games.lockedSubtitle')
-        }
+        subtitle={canPlay ? t('games.subtitle', { count: learnedTermCount }) : lockedSubtitle}
       />
       {canPlay ? (
         <GameOfDayHero

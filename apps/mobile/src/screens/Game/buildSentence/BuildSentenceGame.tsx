@@ -1,10 +1,12 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { ExampleText } from '../../../components/cards/ExampleText';
 import { Banner } from '../../../components/common/Banner';
 import { Button } from '../../../components/common/Button';
 import { useServices } from '../../../context/AppContext';
+import { getBoardFontScale } from '../../../domain/games/boardLayout';
 import {
   checkSentence,
   INITIAL_SENTENCE_STATE,
@@ -13,7 +15,6 @@ import {
   toggleTile,
 } from '../../../domain/games/buildSentence';
 import type { GameAnswer } from '../../../domain/games/scoring';
-import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { EntranceView } from '../components/EntranceView';
 import { FeedbackMotion } from '../components/FeedbackMotion';
 import { FeedbackPanel } from '../components/FeedbackPanel';
@@ -31,7 +32,7 @@ export function BuildSentenceGame({
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { signalCorrect, signalIncorrect } = useAnswerFeedback();
-  const isNarrowWindow = useIsNarrowWindow();
+  const windowMetrics = useWindowDimensions();
   const [questionIndex, setQuestionIndex] = useState(0);
   const [answers, setAnswers] = useState<GameAnswer[]>([]);
   const [state, setState] = useState(INITIAL_SENTENCE_STATE);
@@ -60,16 +61,15 @@ export function BuildSentenceGame({
     setState(INITIAL_SENTENCE_STATE);
   };
 
-  const retryBanner = isBankEmpty && state.incorrectTileIndexes.length > 0 && (
-    <Banner icon="swap-horizontal" tone="warning" message={t('buildSentence.tryAgain')} />
-  );
   const footer = state.outcome ? (
     <FeedbackPanel answers={answers} onContinue={() => runGuarded(showNextQuestion)}>
       <ExampleText example={{ ...question.example, speaker: undefined }} />
     </FeedbackPanel>
   ) : (
     <>
-      {!isNarrowWindow && retryBanner}
+      {isBankEmpty && state.incorrectTileIndexes.length > 0 && (
+        <Banner icon="swap-horizontal" tone="warning" message={t('buildSentence.tryAgain')} />
+      )}
       <Button
         label={t('game.check')}
         isDisabled={!isBankEmpty}
@@ -83,11 +83,13 @@ export function BuildSentenceGame({
     <GameFrame
       puzzle={puzzle}
       answers={answers}
+      questionIndex={questionIndex}
+      maximumFontScale={getBoardFontScale(question.tiles, windowMetrics)}
       hasPendingInput={tileIndexes.length > 0}
       footer={footer}
       isInert={isActive}
     >
-      <EntranceView key={questionIndex}>
+      <EntranceView>
         <SentenceTermCard question={question} />
         <FeedbackMotion shakeTrigger={state.failedCheckCount}>
           <SentenceBoard
@@ -100,7 +102,6 @@ export function BuildSentenceGame({
           />
         </FeedbackMotion>
       </EntranceView>
-      {isNarrowWindow && retryBanner}
     </GameFrame>
   );
 }

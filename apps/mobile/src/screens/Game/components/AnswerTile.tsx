@@ -8,14 +8,11 @@ import { SPACING } from '../../../constants/theme';
 import { FeedbackMotion } from './FeedbackMotion';
 import { TILE_TEXT_COLORS, type TileStatus, TileSurface } from './TileSurface';
 
-const LONG_TEXT_LENGTH = 32;
-
 interface AnswerTileProps {
   text: string;
   language: LanguageCode;
   status: TileStatus;
   isDisabled: boolean;
-  /** Selects the small type that long text gets by default. */
   isSmallText?: boolean;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
@@ -53,7 +50,7 @@ export function AnswerTile({
       >
         <TileSurface status={status} style={styles.surface}>
           <FittedText
-            variant={isSmallText || text.length > LONG_TEXT_LENGTH ? 'small' : 'label'}
+            variant={isSmallText ? 'small' : 'label'}
             color={TILE_TEXT_COLORS[status]}
             language={language}
             align="center"

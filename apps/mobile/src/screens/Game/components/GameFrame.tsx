@@ -1,22 +1,47 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  type Text,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
+import { MaximumFontScaleContext } from '../../../components/common/FixedArea';
 import { NavigationBar } from '../../../components/common/NavigationBar';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { Screen } from '../../../components/common/Screen';
 import { SPACING } from '../../../constants/theme';
-import { MAXIMUM_FIXED_AREA_FONT_SCALE } from '../../../constants/typography';
+import { MAXIMUM_FONT_SCALE } from '../../../constants/typography';
 import type { Puzzle } from '../../../domain/games/createGame';
 import type { GameAnswer } from '../../../domain/games/scoring';
+import { useBottomPadding } from '../../../hooks/useBottomPadding';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
+import { useScreenReaderFocus } from '../../../hooks/useScreenReaderFocus';
 import { LeaveConfirmation } from './LeaveConfirmation';
 import { ScoreCounter } from './ScoreCounter';
+
+/** Takes the screen reader's focus on mount. */
+function Instruction({ children }: PropsWithChildren): ReactElement {
+  const focusRef = useScreenReaderFocus<Text>();
+  const variant = useIsShortWindow() ? 'subheading' : 'heading';
+  return (
+    <AppText ref={focusRef} role="heading" variant={variant} style={styles.instruction}>
+      {children}
+    </AppText>
+  );
+}
 
 interface GameFrameProps extends PropsWithChildren {
   puzzle: Puzzle;
   answers: readonly GameAnswer[];
+  /** Each change resets the scroll offset and moves the screen reader's focus to the instruction. */
+  questionIndex?: number;
+  /** Applies to the text of `children`. */
+  maximumFontScale?: number;
   /** True when leaving would discard input that is not in `answers` yet. */
   hasPendingInput?: boolean;
   /** Controls beside the instruction. */
@@ -31,13 +56,20 @@ interface GameFrameProps extends PropsWithChildren {
 export function GameFrame({
   puzzle,
   answers,
+  questionIndex,
+  maximumFontScale = MAXIMUM_FONT_SCALE,
   hasPendingInput = false,
   actions,
+  footer,
+  isScrollable = true,
+  isInert,
+  contentStyle,
   children,
-  ...screenProps
 }: GameFrameProps): ReactElement {
   const { t } = useTranslation();
   const isShortWindow = useIsShortWindow();
+  const bottomPadding = useBottomPadding();
+  const paddingBottom = footer ? SPACING.lg : bottomPadding;
   const total = puzzle.terms.length;
 
   const header = (
@@ -54,7 +86,7 @@ export function GameFrame({
           weight="600"
           color="textSecondary"
           language="en"
-          maxFontSizeMultiplier={MAXIMUM_FIXED_AREA_FONT_SCALE}
+
           testID="game-progress"
         >
           {`${answers.length}/${total}`}
@@ -62,14 +94,7 @@ export function GameFrame({
         <ScoreCounter answers={answers} />
       </NavigationBar>
       <View style={[styles.instructionRow, !isShortWindow && styles.spaciousRow]}>
-        <AppText
-          role="heading"
-          variant={isShortWindow ? 'subheading' : 'heading'}
-          maxFontSizeMultiplier={MAXIMUM_FIXED_AREA_FONT_SCALE}
-          style={styles.fill}
-        >
-          {t(`gameInstructions.${puzzle.gameType}`)}
-        </AppText>
+        <Instruction key={questionIndex}>{t(`gameInstructions.${puzzle.gameType}`)}</Instruction>
         {actions}
       </View>
     </>
@@ -77,8 +102,26 @@ export function GameFrame({
 
   return (
     <>
-      <Screen header={header} testID={`game-${puzzle.gameType}`} {...screenProps}>
-        {children}
+      <Screen
+        header={header}
+        footer={footer}
+        isScrollable={false}
+        isInert={isInert}
+        testID={`game-${puzzle.gameType}`}
+      >
+        <MaximumFontScaleContext value={maximumFontScale}>
+          {isScrollable ? (
+            <ScrollView
+              key={questionIndex}
+              contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
+              testID="game-content"
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+        </MaximumFontScaleContext>
       </Screen>
       <LeaveConfirmation isEnabled={hasPendingInput || answers.length > 0} />
     </>
@@ -88,5 +131,7 @@ export function GameFrame({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   instructionRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  spaciousRow: { paddingVertical: SPACING.sm },
+  spaciousRow: { paddingVertical: 6 },
+  instruction: { flex: 1, marginVertical: 2 },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm },
 });

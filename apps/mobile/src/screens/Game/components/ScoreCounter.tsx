@@ -6,7 +6,6 @@ import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { RADII, SPACING } from '../../../constants/theme';
-import { MAXIMUM_FIXED_AREA_FONT_SCALE } from '../../../constants/typography';
 import { type GameAnswer, summarizeAnswers } from '../../../domain/games/scoring';
 import { createStyles } from '../../../hooks/createStyles';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -35,13 +34,7 @@ function ScoreIncrement({ points }: ScoreIncrementProps): ReactElement {
   }));
   return (
     <Animated.View aria-hidden style={[styles.increment, slideStyle]}>
-      <AppText
-        variant="small"
-        weight="700"
-        color="onPrimary"
-        language="en"
-        maxFontSizeMultiplier={MAXIMUM_FIXED_AREA_FONT_SCALE}
-      >{`+${points}`}</AppText>
+      <AppText variant="small" weight="700" color="onPrimary" language="en">{`+${points}`}</AppText>
     </Animated.View>
   );
 }
@@ -59,13 +52,7 @@ export function ScoreCounter({ answers }: ScoreCounterProps): ReactElement {
     <FeedbackMotion pulseTrigger={score} style={styles.container}>
       <View accessible role="img" aria-label={t('game.score', { score })} style={styles.counter}>
         <Icon name={comboLength > 1 ? 'flash' : 'star'} size={14} color="flame" />
-        <AppText
-          variant="small"
-          weight="700"
-          color="warning"
-          language="en"
-          maxFontSizeMultiplier={MAXIMUM_FIXED_AREA_FONT_SCALE}
-        >
+        <AppText variant="small" weight="700" color="warning" language="en">
           {formatNumber(score)}
         </AppText>
       </View>

@@ -3,14 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
+import { MaximumFontScaleContext } from '../../../components/common/FixedArea';
 import { IconButton } from '../../../components/common/IconButton';
 import { RADII, SPACING } from '../../../constants/theme';
+import { clampFontScale } from '../../../domain/games/boardLayout';
 import type { CrosswordEntry } from '../../../domain/games/crossword';
 import { formatWordPattern } from '../../../domain/games/gridWords';
 import { createStyles } from '../../../hooks/createStyles';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 
-const HEIGHT_SCALE_LIMIT = 1.5;
+/** The window height that the clue needs for each unit of font scale, to leave room for the grid. */
+const WINDOW_HEIGHT_PER_FONT_SCALE = 440;
+/** Enlarged text has more lines as well as taller ones. */
+const HEIGHT_SCALE_EXPONENT = 1.5;
 
 export interface ClueNotice {
   text: string;
@@ -29,8 +34,11 @@ export function ClueBar({ entry, notice, onStep }: ClueBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
-  const { fontScale } = useWindowDimensions();
-  const height = (isShortWindow ? 84 : 104) * Math.min(fontScale, HEIGHT_SCALE_LIMIT);
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const clueFontScale = clampFontScale(
+    Math.min(fontScale, windowHeight / WINDOW_HEIGHT_PER_FONT_SCALE),
+  );
+  const height = (isShortWindow ? 84 : 104) * clueFontScale ** HEIGHT_SCALE_EXPONENT;
 
   return (
     <View style={[styles.bar, { height }]}>
@@ -46,35 +54,37 @@ export function ClueBar({ entry, notice, onStep }: ClueBarProps): ReactElement {
         style={styles.scrollView}
         contentContainerStyle={styles.content}
       >
-        <View accessible aria-live="polite">
-          <View style={styles.header}>
+        <MaximumFontScaleContext value={clueFontScale}>
+          <View accessible aria-live="polite">
+            <View style={styles.header}>
+              <AppText
+                variant="caption"
+                weight="700"
+                color={notice?.tone ?? 'primary'}
+                testID="crossword-clue-title"
+              >
+                {notice?.text ?? t(`crossword.${entry.direction}`, { number: entry.number })}
+              </AppText>
+              <AppText
+                variant="caption"
+                weight="700"
+                language="en"
+                align="language"
+                testID="crossword-pattern"
+              >
+                {formatWordPattern(entry)}
+              </AppText>
+            </View>
             <AppText
-              variant="caption"
-              weight="700"
-              color={notice?.tone ?? 'primary'}
-              testID="crossword-clue-title"
-            >
-              {notice?.text ?? t(`crossword.${entry.direction}`, { number: entry.number })}
-            </AppText>
-            <AppText
-              variant="caption"
-              weight="700"
+              fontSize={isShortWindow ? 13 : 16}
               language="en"
               align="language"
-              testID="crossword-pattern"
+              testID="crossword-clue"
             >
-              {formatWordPattern(entry)}
+              {entry.term.definition}
             </AppText>
           </View>
-          <AppText
-            fontSize={isShortWindow ? 13 : 16}
-            language="en"
-            align="language"
-            testID="crossword-clue"
-          >
-            {entry.term.definition}
-          </AppText>
-        </View>
+        </MaximumFontScaleContext>
       </ScrollView>
       <IconButton
         icon="chevron-forward"

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, type PressableProps, View } from 'react-native';
+import { Pressable, type PressableProps, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
 import { DirectionView } from '../../../components/common/DirectionView';
 import { Icon } from '../../../components/common/Icon';
 import { RADII, SPACING } from '../../../constants/theme';
-import { MAXIMUM_FIXED_AREA_FONT_SCALE } from '../../../constants/typography';
 import { createStyles } from '../../../hooks/createStyles';
-import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 
 const KEY_ROWS = ['QWERTYUIOP', 'ASDFGHJKL', 'ZXCVBNM'];
+const MAXIMUM_KEY_HEIGHT = 52;
+/** Of the window's height. */
+const KEY_HEIGHT_RATIO = 0.067;
 
 interface KeyProps extends Pick<PressableProps, 'accessibilityLanguage' | 'testID'> {
   label: string;
@@ -45,7 +46,10 @@ interface LetterKeyboardProps {
 export function LetterKeyboard({ onTypeLetter, onDelete }: LetterKeyboardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const height = useIsShortWindow() ? 38 : 52;
+  const height = Math.min(
+    MAXIMUM_KEY_HEIGHT,
+    Math.round(useWindowDimensions().height * KEY_HEIGHT_RATIO),
+  );
   return (
     <DirectionView direction="ltr" style={styles.keyboard}>
       {KEY_ROWS.map((letters, rowIndex) => (
@@ -58,12 +62,7 @@ export function LetterKeyboard({ onTypeLetter, onDelete }: LetterKeyboardProps):
               onPress={() => onTypeLetter(letter)}
               testID={`key-${letter}`}
             >
-              <AppText
-                variant="subheading"
-                weight="600"
-                language="en"
-                maxFontSizeMultiplier={MAXIMUM_FIXED_AREA_FONT_SCALE}
-              >
+              <AppText variant="subheading" weight="600" language="en">
                 {letter}
               </AppText>
             </Key>

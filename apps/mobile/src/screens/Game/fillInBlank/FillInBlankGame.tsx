@@ -1,12 +1,14 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ExampleText } from '../../../components/cards/ExampleText';
 import { TermPicture } from '../../../components/cards/TermPicture';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
+import { MaximumFontScaleContext } from '../../../components/common/FixedArea';
 import { SPACING } from '../../../constants/theme';
 import { useSetting } from '../../../context/storeHooks';
+import { getBoardWidth, getTileFontScale } from '../../../domain/games/boardLayout';
 import { type BlankPuzzle, gradeChoice } from '../../../domain/games/fillInBlank';
 import type { GameAnswer } from '../../../domain/games/scoring';
 import { findTranslation } from '../../../domain/termText';
@@ -21,6 +23,8 @@ import type { TileStatus } from '../components/TileSurface';
 import type { GameProps } from '../gameProps';
 import { useAnswerFeedback } from '../hooks/useAnswerFeedback';
 
+const CHOICE_GAP = 10;
+
 export function FillInBlankGame({
   puzzle,
   tapGuard: { isActive, runGuarded },
@@ -30,6 +34,7 @@ export function FillInBlankGame({
   const language = useSetting('translationLanguage');
   const isShortWindow = useIsShortWindow();
   const isNarrowWindow = useIsNarrowWindow();
+  const boardWidth = getBoardWidth(useWindowDimensions().width);
   const isPictureInline = isShortWindow && !isNarrowWindow;
   const [questionIndex, setQuestionIndex] = useState(0);
   const [answers, setAnswers] = useState<GameAnswer[]>([]);
@@ -40,6 +45,10 @@ export function FillInBlankGame({
   const { term, example, prompt, choices } = question;
   const translation = findTranslation(term, language);
   const isAnswered = selectedChoice !== undefined;
+  const choiceFontScale = getTileFontScale(
+    choices.map((choice) => choice.term),
+    isNarrowWindow ? boardWidth : (boardWidth - CHOICE_GAP) / 2,
+  );
 
   const selectChoice = (choice: Term): void => {
     const answer = gradeChoice(question, choice);
@@ -81,8 +90,14 @@ export function FillInBlankGame({
   );
 
   return (
-    <GameFrame puzzle={puzzle} answers={answers} footer={footer} isInert={isActive}>
-      <EntranceView key={questionIndex} style={styles.question}>
+    <GameFrame
+      puzzle={puzzle}
+      answers={answers}
+      questionIndex={questionIndex}
+      footer={footer}
+      isInert={isActive}
+    >
+      <EntranceView style={styles.question}>
         <Card style={isPictureInline ? styles.compactCard : styles.card}>
           {/* The picture identifies the answer when a distractor also fits the grammar. */}
           <TermPicture
@@ -99,22 +114,24 @@ export function FillInBlankGame({
           </View>
         </Card>
         <View style={styles.choices}>
-          {choices.map((choice) => (
-            <AnswerTile
-              key={choice.id}
-              text={choice.term}
-              language="en"
-              status={getChoiceStatus(choice)}
-              isDisabled={isAnswered}
-              onPress={() => runGuarded(() => selectChoice(choice))}
-              style={[
-                styles.choice,
-                !isShortWindow && styles.tallChoice,
-                isNarrowWindow && styles.wideChoice,
-              ]}
-              testID="blank-choice"
-            />
-          ))}
+          <MaximumFontScaleContext value={choiceFontScale}>
+            {choices.map((choice) => (
+              <AnswerTile
+                key={choice.id}
+                text={choice.term}
+                language="en"
+                status={getChoiceStatus(choice)}
+                isDisabled={isAnswered}
+                onPress={() => runGuarded(() => selectChoice(choice))}
+                style={[
+                  styles.choice,
+                  !isShortWindow && styles.tallChoice,
+                  isNarrowWindow && styles.wideChoice,
+                ]}
+                testID="blank-choice"
+              />
+            ))}
+          </MaximumFontScaleContext>
         </View>
       </EntranceView>
     </GameFrame>
@@ -132,7 +149,7 @@ const styles = StyleSheet.create({
   },
   picture: { alignSelf: 'center' },
   compactSentence: { flex: 1 },
-  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: CHOICE_GAP },
   choice: { flexBasis: '40%', flexGrow: 1, minHeight: 56 },
   tallChoice: { minHeight: 72 },
   wideChoice: { flexBasis: '100%' },

@@ -1,9 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
 import { SPACING } from '../../../constants/theme';
+import { useTheme } from '../../../context/AppearanceContext';
+import { getMatchLayout, MATCH_COLUMN_GAP } from '../../../domain/games/boardLayout';
 import {
   type MatchPuzzle,
   type MatchState,
@@ -12,7 +14,6 @@ import {
   startMatchRound,
 } from '../../../domain/games/matchPairs';
 import type { Meaning } from '../../../domain/termText';
-import { estimateLongestWordEm } from '../../../domain/wordWidth';
 import type { Term } from '../../../types/catalog';
 import { AnswerTile } from '../components/AnswerTile';
 import { EntranceView } from '../components/EntranceView';
@@ -21,14 +22,6 @@ import type { TileStatus } from '../components/TileSurface';
 import type { GameProps } from '../gameProps';
 import { useAnswerFeedback } from '../hooks/useAnswerFeedback';
 import { useFeedbackDelay } from '../hooks/useFeedbackDelay';
-
-const MINIMUM_COLUMN_FLEX = 7;
-const DEFINITION_COLUMN_FLEX = 12;
-
-/** A column widens with the longest word of `texts`, so that FittedText shrinks that word less. */
-function getColumnFlex(texts: string[]): number {
-  return Math.max(MINIMUM_COLUMN_FLEX, ...texts.map(estimateLongestWordEm));
-}
 
 function getTileStatus(state: MatchState, { column, termId }: MatchTile): TileStatus {
   const isSameTile = (tile?: MatchTile): boolean =>
@@ -44,17 +37,21 @@ export function MatchPairsGame({
   onFinish,
 }: GameProps<MatchPuzzle>): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const windowMetrics = useWindowDimensions();
   const { signalSelection, signalCorrect, signalIncorrect } = useAnswerFeedback();
   const [state, setState] = useState(() => startMatchRound(0, []));
   const { roundIndex, answers } = state;
   const { terms = [], meanings = [] } = puzzle.rounds[roundIndex] ?? {};
   const hasDefinitions = meanings.some(({ meaning }) => meaning.language === 'en');
-  const flexByColumn = {
-    term: getColumnFlex(terms.map(({ term }) => term)),
-    meaning: hasDefinitions
-      ? DEFINITION_COLUMN_FLEX
-      : getColumnFlex(meanings.map(({ meaning }) => meaning.text)),
-  };
+  const { flexByColumn, maximumFontScale } = getMatchLayout(
+    {
+      termTexts: terms.map(({ term }) => term),
+      meaningTexts: meanings.map(({ meaning }) => meaning.text),
+      hasDefinitions,
+    },
+    windowMetrics,
+  );
 
   useFeedbackDelay(state.mismatchedTiles.length > 0, () =>
     setState({ ...state, mismatchedTiles: [] }),
@@ -77,32 +74,49 @@ export function MatchPairsGame({
     const status = getTileStatus(state, tile);
     return (
       <AnswerTile
+        key={`${column}-${term.id}`}
         {...content}
         status={status}
         isDisabled={status === 'correct'}
         isSmallText={column === 'meaning' && hasDefinitions}
         onPress={() => selectTile(tile, term)}
-        style={{ flex: flexByColumn[column] }}
+        style={flexByColumn ? { flex: flexByColumn[column] } : styles.wrappedTile}
         testID={`match-${column}`}
       />
     );
   }
 
+  const termTiles = terms.map((term) =>
+    renderTile('term', term, { text: term.term, language: 'en' }),
+  );
+  const meaningTiles = meanings.map(({ term, meaning }) => renderTile('meaning', term, meaning));
+
   return (
-    <GameFrame puzzle={puzzle} answers={answers} isInert={tapGuard.isActive}>
-      <EntranceView key={roundIndex} style={styles.board}>
-        <AppText aria-live="polite" variant="caption" color="textSecondary">
+    <GameFrame
+      puzzle={puzzle}
+      answers={answers}
+      questionIndex={roundIndex}
+      maximumFontScale={maximumFontScale}
+      isInert={tapGuard.isActive}
+    >
+      <EntranceView style={styles.board}>
+        <AppText variant="caption" color="textSecondary">
           {t('game.round', { current: roundIndex + 1, total: puzzle.rounds.length })}
         </AppText>
-        {terms.map((term, rowIndex) => {
-          const item = meanings[rowIndex];
-          return (
-            <View key={term.id} style={styles.row}>
-              {renderTile('term', term, { text: term.term, language: 'en' })}
-              {item && renderTile('meaning', item.term, item.meaning)}
+        {flexByColumn ? (
+          termTiles.map((termTile, rowIndex) => (
+            <View key={termTile.key} style={styles.row}>
+              {termTile}
+              {meaningTiles[rowIndex]}
             </View>
-          );
-        })}
+          ))
+        ) : (
+          <>
+            <View style={styles.group}>{termTiles}</View>
+            <View style={[styles.separator, { backgroundColor: colors.outline }]} />
+            <View style={styles.group}>{meaningTiles}</View>
+          </>
+        )}
         <View style={styles.spacer} />
       </EntranceView>
     </GameFrame>
@@ -111,6 +125,9 @@ export function MatchPairsGame({
 
 const styles = StyleSheet.create({
   board: { flexGrow: 1 },
-  row: { flexGrow: 1, flexDirection: 'row', gap: SPACING.md, marginTop: 10 },
+  row: { flexGrow: 1, flexDirection: 'row', gap: MATCH_COLUMN_GAP, marginTop: 10 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginVertical: SPACING.sm },
+  wrappedTile: { flexGrow: 1, maxWidth: '100%' },
+  separator: { height: 2, marginVertical: SPACING.xs },
   spacer: { flexGrow: 2 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type Text, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
 import { Badge } from '../../../components/common/Badge';
@@ -12,6 +12,7 @@ import { countStars } from '../../../domain/games/scoring';
 import { getStreakLength } from '../../../domain/streak';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
+import { useScreenReaderFocus } from '../../../hooks/useScreenReaderFocus';
 import type { GameCompletion } from '../hooks/useGame';
 import { Confetti } from './Confetti';
 import { StarRating } from './StarRating';
@@ -20,6 +21,7 @@ export function ScoreCard({ answers, result, previousBestScore }: GameCompletion
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const isShortWindow = useIsShortWindow();
+  const focusRef = useScreenReaderFocus<Text>();
   const streakLength = useLearnerStore((state) =>
     getStreakLength(state.learner.streak, result.date),
   );
@@ -33,7 +35,7 @@ export function ScoreCard({ answers, result, previousBestScore }: GameCompletion
         {t(`gameNames.${result.gameType}`)}
       </AppText>
       <StarRating starCount={starCount} size={isShortWindow ? 48 : 76} />
-      <FittedText role="heading" variant="heading" color="onHero" align="center">
+      <FittedText ref={focusRef} role="heading" variant="heading" color="onHero" align="center">
         {t(`gameResult.title${starCount}`)}
       </FittedText>
       <View accessible>

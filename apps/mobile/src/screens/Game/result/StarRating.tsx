@@ -34,7 +34,7 @@ function Star({ size, isFilled, delayMs }: StarProps): ReactElement {
   );
   return (
     <Animated.View style={scaleStyle}>
-      <Svg width={size} height={size} viewBox="0 0 48 48">
+      <Svg aria-hidden width={size} height={size} viewBox="0 0 48 48">
         <Path
           d={STAR_PATH}
           fill={isFilled ? STAR_COLOR : 'none'}

@@ -57,7 +57,9 @@ export function WordClueRow({ word, bandColor, isHinted, onHint }: WordClueRowPr
       </View>
       <View style={styles.trailing}>
         {isFound ? (
-          <Icon name="checkmark-circle" color="success" />
+          <View accessible role="img" aria-label={t('game.correct')}>
+            <Icon name="checkmark-circle" color="success" />
+          </View>
         ) : (
           <IconButton
             icon="bulb-outline"

@@ -1,10 +1,18 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
 import { Card, ListCard } from '../../../components/common/Card';
 import { SPACING } from '../../../constants/theme';
+import { MAXIMUM_FIXED_AREA_FONT_SCALE } from '../../../constants/typography';
+import { getFontScaleForHeight } from '../../../domain/games/boardLayout';
 import type { GridWord } from '../../../domain/games/gridWords';
 import { hasAnswer } from '../../../domain/games/scoring';
 import type { WordSearchPuzzle } from '../../../domain/games/wordSearch';
@@ -32,6 +40,7 @@ export function WordSearchGame({
   const { t } = useTranslation();
   const { signalCorrect, signalIncorrect } = useAnswerFeedback();
   const paddingBottom = useBottomPadding();
+  const maximumFontScale = getFontScaleForHeight(useWindowDimensions().height);
   const [state, setState] = useState(() => startWordSearch(puzzle));
   const [cellSize, setCellSize] = useState(INITIAL_CELL_SIZE);
   const { answers, foundWords, hintedTermIds, missCount } = state;
@@ -67,7 +76,13 @@ export function WordSearchGame({
   }
 
   return (
-    <GameFrame puzzle={puzzle} answers={answers} isScrollable={false} isInert={tapGuard.isActive}>
+    <GameFrame
+      puzzle={puzzle}
+      answers={answers}
+      maximumFontScale={maximumFontScale}
+      isScrollable={false}
+      isInert={tapGuard.isActive}
+    >
       <View style={styles.board} onLayout={handleLayout}>
         <FeedbackMotion shakeTrigger={missCount}>
           <Card style={styles.gridCard}>
@@ -81,6 +96,7 @@ export function WordSearchGame({
             weight="400"
             color="textSecondary"
             align="center"
+            maxFontSizeMultiplier={MAXIMUM_FIXED_AREA_FONT_SCALE}
           >
             {state.anchorIndex === undefined
               ? t('wordSearch.tapHint')

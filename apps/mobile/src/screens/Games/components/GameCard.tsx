@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
@@ -9,6 +9,8 @@ import { Icon, type IconName } from '../../../components/common/Icon';
 import { Touchable } from '../../../components/common/Touchable';
 import { GameArtwork } from '../../../components/games/GameArtwork';
 import { SPACING } from '../../../constants/theme';
+import { useFontScale } from '../../../context/AppearanceContext';
+import { clampFontScale } from '../../../domain/games/boardLayout';
 import type { GameAccess } from '../../../domain/games/gameAccess';
 import type { GameType } from '../../../types/learner';
 
@@ -20,9 +22,10 @@ interface StatusLineProps {
 }
 
 function StatusLine({ icon, text }: StatusLineProps): ReactElement {
+  const iconSize = 13 * clampFontScale(useFontScale());
   return (
     <View style={styles.statusLine}>
-      <Icon name={icon} size={13} />
+      <Icon name={icon} size={iconSize} />
       <AppText variant="caption" weight="400" color="textSecondary" style={styles.statusText}>
         {text}
       </AppText>
@@ -39,7 +42,7 @@ interface GameCardProps {
 
 export function GameCard({ gameType, access, bestScore, onPress }: GameCardProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isDisabled = access === 'tooFewTerms';
   return (
     <Touchable
