@@ -63,3 +63,13 @@ test('a swipe to the right grades the card', async ({ page }) => {
   await expect(page.getByTestId('reveal-answer')).toBeVisible();
   await expect(page.getByRole('heading', { name: gradedTerm, exact: true })).toBeHidden();
 });
+
+test('a double tap on a row opens its sheet without closing it again', async ({ page }) => {
+  await openApp(page, { learner: 'first-day' });
+  await page.getByTestId('tab-profile').click();
+
+  await page.getByTestId('setting-dailyGoalMin').dblclick();
+
+  await page.getByTestId('sheet-close').click({ trial: true });
+  await expect(page.getByRole('radiogroup')).toBeVisible();
+});

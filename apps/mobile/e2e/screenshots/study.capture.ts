@@ -107,7 +107,9 @@ captureFlow('failures', { learner: 'first-day' }, async ({ page, captureScreen }
   await page.getByTestId('start-session').click();
   await captureScreen('error-crash');
   await chooseDevOption(page, 'Storage', 'unreadable');
-  await page.reload();
+  // The app removes its options from the address, so a plain reload would lose `fontScale`.
+  const initialUrl = await page.evaluate(() => performance.getEntriesByType('navigation')[0]!.name);
+  await page.goto(`/?fontScale=${new URL(initialUrl).searchParams.get('fontScale')}`);
   await page.getByRole('heading').waitFor();
   await captureScreen('error-storage');
 });

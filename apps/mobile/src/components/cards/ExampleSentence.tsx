@@ -6,6 +6,7 @@ import { SPACING } from '../../constants/theme';
 import { useServices } from '../../context/AppContext';
 import type { Example } from '../../domain/termText';
 import { createStyles } from '../../hooks/createStyles';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useReadAloud } from '../../hooks/useReadAloud';
 import { IconButton } from '../common/IconButton';
 import { ExampleText } from './ExampleText';
@@ -20,6 +21,7 @@ export function ExampleSentence({ example }: ExampleSentenceProps): ReactElement
   const styles = useStyles();
   const { speech } = useServices();
   const readAloud = useReadAloud();
+  const isNarrowWindow = useIsNarrowWindow();
   const [isSpeaking, setIsSpeaking] = useState(false);
 
   async function readExample(): Promise<void> {
@@ -28,18 +30,22 @@ export function ExampleSentence({ example }: ExampleSentenceProps): ReactElement
     setIsSpeaking(false);
   }
 
+  const readButton = (
+    <IconButton
+      icon={isSpeaking ? 'stop-circle' : 'volume-medium-outline'}
+      label={isSpeaking ? t('card.stopReading') : t('card.readAloud')}
+      color="primary"
+      onPress={() => (isSpeaking ? speech.stopSpeaking() : void readExample())}
+      style={styles.button}
+    />
+  );
+
   return (
     <View style={styles.row}>
       <View style={styles.text}>
-        <ExampleText example={example} />
+        <ExampleText example={example} action={isNarrowWindow && readButton} />
       </View>
-      <IconButton
-        icon={isSpeaking ? 'stop-circle' : 'volume-medium-outline'}
-        label={isSpeaking ? t('card.stopReading') : t('card.readAloud')}
-        color="primary"
-        onPress={() => (isSpeaking ? speech.stopSpeaking() : void readExample())}
-        style={styles.button}
-      />
+      {!isNarrowWindow && readButton}
     </View>
   );
 }
@@ -53,5 +59,5 @@ const useStyles = createStyles((colors) => ({
     borderTopColor: colors.border,
   },
   text: { flex: 1 },
-  button: { marginEnd: -SPACING.sm },
+  button: { marginStart: 'auto', marginEnd: -SPACING.sm },
 }));

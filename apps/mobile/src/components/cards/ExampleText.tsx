@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import type { Example } from '../../domain/termText';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { Speaker } from '../../types/catalog';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
@@ -21,6 +22,8 @@ interface ExampleTextProps {
   example: Example;
   isTermHidden?: boolean;
   fontSize?: number;
+  /** Shown at the end of the speaker's row. */
+  action?: ReactNode;
 }
 
 /** An example sentence below its speaker, with the term highlighted or hidden. */
@@ -28,20 +31,23 @@ export function ExampleText({
   example: { text, speaker, parts },
   isTermHidden = false,
   fontSize,
+  action,
 }: ExampleTextProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   // The label is read with the English voice, so its placeholder word is English.
   const spokenText = isTermHidden && parts ? `${parts.before} blank ${parts.after}` : undefined;
   return (
     <View style={styles.example}>
-      {speaker && (
-        <View style={styles.speaker}>
-          <Icon name={SPEAKER_ICONS[speaker]} size={13} />
-          <AppText variant="caption" color="textSecondary">
+      <View style={styles.header}>
+        {speaker && !isNarrowWindow && <Icon name={SPEAKER_ICONS[speaker]} size={13} />}
+        {speaker && (
+          <AppText variant="caption" color="textSecondary" style={styles.speaker}>
             {t(`speakers.${speaker}`)}
           </AppText>
-        </View>
-      )}
+        )}
+        {action}
+      </View>
       <AppText aria-label={spokenText} language="en" align="language" fontSize={fontSize}>
         {parts ? (
           <>
@@ -61,5 +67,6 @@ export function ExampleText({
 
 const styles = StyleSheet.create({
   example: { gap: 2 },
-  speaker: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  speaker: { flexShrink: 1 },
 });

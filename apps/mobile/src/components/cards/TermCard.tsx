@@ -3,7 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { listExamples } from '../../domain/termText';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { Term } from '../../types/catalog';
+import { FixedArea } from '../common/FixedArea';
 import { ExampleSentence } from './ExampleSentence';
 import { AudioOfflineNote } from './PronunciationButtons';
 import { TermCardHeader } from './TermCardHeader';
@@ -12,7 +14,7 @@ import { TermNotes } from './TermNotes';
 import { TermPicture } from './TermPicture';
 
 /** The picture's maximum width as a share of the window height, which keeps the term in view. */
-const PICTURE_WIDTH_TO_WINDOW_HEIGHT = 0.42;
+const PICTURE_WIDTH_TO_WINDOW_HEIGHT = { regular: 0.42, narrow: 0.3 };
 
 interface TermCardProps {
   term: Term;
@@ -25,18 +27,25 @@ interface TermCardProps {
 /** The content of a term's card. The caller provides the surface. */
 export function TermCard({ term, layout = 'full', badge }: TermCardProps): ReactElement {
   const { height } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   const isCompact = layout === 'compact';
+  const maxWidth = height * PICTURE_WIDTH_TO_WINDOW_HEIGHT[isNarrowWindow ? 'narrow' : 'regular'];
+  // In enlarged text, the pronunciation would push a quiz card's answer below the fold.
+  const isMeaningInHeader = isCompact && isNarrowWindow;
+  const meaning = <TermMeaning term={term} />;
   return (
     <View style={styles.content}>
       {!isCompact && (
-        <View style={[styles.picture, { maxWidth: height * PICTURE_WIDTH_TO_WINDOW_HEIGHT }]}>
+        <View style={[styles.picture, { maxWidth }]}>
           <TermPicture term={term} />
-          <View style={styles.badge}>{badge}</View>
+          <FixedArea style={styles.badge}>{badge}</FixedArea>
         </View>
       )}
-      <TermCardHeader term={term} isCompact={isCompact} />
+      <TermCardHeader term={term} isCompact={isCompact}>
+        {isMeaningInHeader && meaning}
+      </TermCardHeader>
       <AudioOfflineNote term={term} />
-      <TermMeaning term={term} />
+      {!isMeaningInHeader && meaning}
       <TermNotes term={term} />
       <View>
         {listExamples(term).map((example, exampleIndex) => (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
@@ -20,19 +20,27 @@ const RESERVED_WIDTH =
 const MINIMUM_CHARACTER_WIDTH = 11;
 const MAXIMUM_LINE_COUNT = 2;
 
-interface TermCardHeaderProps {
+interface TermCardHeaderProps extends PropsWithChildren {
   term: Term;
   isCompact: boolean;
 }
 
-/** The term beside its audio buttons, or on a row of its own when it is too long for that. */
-export function TermCardHeader({ term, isCompact }: TermCardHeaderProps): ReactElement {
+/**
+ * The term beside its audio buttons, or on a row of its own when it is too long for that.
+ * Its children go directly below the term, at full width.
+ */
+export function TermCardHeader({ term, isCompact, children }: TermCardHeaderProps): ReactElement {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const wordLengths = term.term.split(/[ -]/).map((word) => word.length);
   const lineLength = Math.max(term.term.length / MAXIMUM_LINE_COUNT, ...wordLengths);
-  const hasOwnRow = lineLength * MINIMUM_CHARACTER_WIDTH * fontScale > width - RESERVED_WIDTH;
-  const heading = <TermHeading term={term} size={isCompact ? 'small' : 'medium'} />;
+  const isTermLong = lineLength * MINIMUM_CHARACTER_WIDTH * fontScale > width - RESERVED_WIDTH;
+  const hasOwnRow = isTermLong || Boolean(children);
+  const heading = (
+    <TermHeading term={term} size={isCompact ? 'small' : 'medium'}>
+      {children}
+    </TermHeading>
+  );
 
   return (
     <DirectionView direction="ltr" style={[styles.header, isCompact && styles.compactHeader]}>

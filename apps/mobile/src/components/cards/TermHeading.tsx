@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type Text, View } from 'react-native';
 
@@ -23,13 +23,14 @@ function formatIpa(ipa: string): string {
   return `/${ipa}/`.replace(/(\S)([ˈˌ])/g, '$1\u2060$2');
 }
 
-interface TermHeadingProps {
+interface TermHeadingProps extends PropsWithChildren {
   term: Term;
   /** `large` is centred. Only `medium` shows the part of speech. */
   size: keyof typeof VARIANTS_BY_SIZE;
 }
 
-export function TermHeading({ term, size }: TermHeadingProps): ReactElement {
+/** The term above its IPA transcription. Its children go between the two. */
+export function TermHeading({ term, size, children }: TermHeadingProps): ReactElement {
   const { t } = useTranslation();
   const focusRef = useScreenReaderFocus<Text>();
   const variant = VARIANTS_BY_SIZE[size][term.term.length > LONG_TERM_LENGTH ? 'long' : 'short'];
@@ -46,6 +47,7 @@ export function TermHeading({ term, size }: TermHeadingProps): ReactElement {
       >
         {term.term}
       </FittedText>
+      {children && <DirectionView style={styles.content}>{children}</DirectionView>}
       <View style={[styles.details, align === 'center' && styles.centeredDetails]}>
         {term.ipa !== undefined && (
           <AppText
@@ -71,6 +73,7 @@ export function TermHeading({ term, size }: TermHeadingProps): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { gap: 2 },
+  content: { marginVertical: SPACING.xs },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   centeredDetails: { justifyContent: 'center' },
   // Without letter spacing, Inter's stress marks collide with their neighbours.

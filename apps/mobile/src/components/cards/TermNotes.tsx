@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { RADII, SPACING } from '../../constants/theme';
 import { createStyles } from '../../hooks/createStyles';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { Term } from '../../types/catalog';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -18,11 +19,12 @@ export function TermNotes({
 }: TermNotesProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <>
       {layTerm !== undefined && (
         <View style={styles.layTerm}>
-          <Icon name="chatbubble-ellipses" size={16} color="success" />
+          {!isNarrowWindow && <Icon name="chatbubble-ellipses" size={16} color="success" />}
           <AppText variant="small" color="success">
             {t('card.patientsSay')}
           </AppText>

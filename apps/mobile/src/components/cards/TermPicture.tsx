@@ -6,9 +6,11 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { RADII, SIZES, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/AppearanceContext';
 import { createStyles } from '../../hooks/createStyles';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTermMedia } from '../../hooks/useTermMedia';
 import type { Term } from '../../types/catalog';
 import { AppText } from '../common/AppText';
+import { FixedArea } from '../common/FixedArea';
 import { Icon } from '../common/Icon';
 
 interface TermPictureProps {
@@ -23,7 +25,10 @@ export function TermPicture({ term, thumbnailWidth, style }: TermPictureProps): 
   const styles = useStyles();
   const { pictureOpacity } = useTheme();
   const { uri, isUnavailable } = useTermMedia(term, 'image');
+  const isNarrowWindow = useIsNarrowWindow();
   const isThumbnail = thumbnailWidth !== undefined;
+  const hasCaption = isUnavailable && !isThumbnail;
+  const hasIcon = !hasCaption || !isNarrowWindow;
 
   return (
     <View style={[styles.frame, { width: thumbnailWidth ?? '100%' }, style]}>
@@ -33,22 +38,28 @@ export function TermPicture({ term, thumbnailWidth, style }: TermPictureProps): 
           recyclingKey={term.id}
           cachePolicy="memory"
           accessible={false}
+          accessibilityLabel=""
           style={[styles.image, { opacity: pictureOpacity }]}
           testID="term-picture"
         />
       ) : (
-        <View style={styles.placeholder} testID="term-picture-placeholder">
-          <Icon
-            name={isUnavailable ? 'cloud-offline-outline' : 'image-outline'}
-            size={isThumbnail ? 20 : 44}
-            color="outline"
-          />
-          {isUnavailable && !isThumbnail && (
+        <FixedArea
+          style={[styles.placeholder, !hasIcon && styles.badgeInset]}
+          testID="term-picture-placeholder"
+        >
+          {hasIcon && (
+            <Icon
+              name={isUnavailable ? 'cloud-offline-outline' : 'image-outline'}
+              size={isThumbnail ? 20 : 44}
+              color="outline"
+            />
+          )}
+          {hasCaption && (
             <AppText variant="small" color="textSecondary" align="center">
               {t('card.pictureOffline')}
             </AppText>
           )}
-        </View>
+        </FixedArea>
       )}
     </View>
   );
@@ -62,5 +73,6 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.neutralTint,
   },
   image: { flex: 1 },
+  badgeInset: { paddingTop: SPACING.xxl + SPACING.sm },
   placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
 }));

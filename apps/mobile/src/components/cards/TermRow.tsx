@@ -7,6 +7,7 @@ import { SPACING } from '../../constants/theme';
 import { useSetting } from '../../context/storeHooks';
 import type { SearchMatch } from '../../domain/search/searchFields';
 import { getMeaning } from '../../domain/termText';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { Term } from '../../types/catalog';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -48,6 +49,7 @@ function MatchedAlternative({ match }: { match: SearchMatch }): ReactElement | n
 export function TermRow({ term, badge, match, onOpen }: TermRowProps): ReactElement {
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   const meaning = getMeaning(term, useSetting('translationLanguage'));
   const isBadgeInline =
     width / fontScale >= INLINE_BADGE_WINDOW_WIDTH &&
@@ -62,7 +64,11 @@ export function TermRow({ term, badge, match, onOpen }: TermRowProps): ReactElem
     <ThumbnailRow
       pictureTerm={term}
       onPress={openTerm}
-      trailing={badge ? isBadgeInline && badge : <Icon name="chevron-forward" size={18} />}
+      trailing={
+        badge
+          ? isBadgeInline && badge
+          : !isNarrowWindow && <Icon name="chevron-forward" size={18} />
+      }
       testID={`term-row-${term.id}`}
     >
       <AppText variant="label" language="en" style={styles.text}>

@@ -35,7 +35,7 @@ export function TopicRow({ topic, learnedCount, termCount, onPress }: TopicRowPr
       <AppText variant="label" fontSize={15} style={styles.title}>
         {title}
       </AppText>
-      <View style={styles.progress}>
+      <View aria-hidden style={styles.progress}>
         <ProgressBar
           progress={learnedCount / Math.max(1, termCount)}
           label={progressLabel}

@@ -16,8 +16,6 @@ import { getTextScale } from '../../domain/textScale';
 import { useWordFit } from '../../hooks/useWordFit';
 import { MaximumFontScaleContext } from './FixedArea';
 
-export { MAXIMUM_FONT_SCALE } from '../../constants/typography';
-
 const HEADING_MINIMUM_FONT_SIZE = 22;
 
 interface TextAppearance {

@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { RADII, SPACING, type Tone } from '../../constants/theme';
 import { useTheme } from '../../context/AppearanceContext';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -15,9 +16,10 @@ interface BadgeProps {
 
 export function Badge({ label, tone = 'primary', icon, style }: BadgeProps): ReactElement {
   const { colors } = useTheme();
+  const iconSize = useIsNarrowWindow() ? 20 : 13;
   return (
     <View style={[styles.badge, { backgroundColor: colors[`${tone}Tint`] }, style]}>
-      {icon && <Icon name={icon} size={13} color={tone} />}
+      {icon && <Icon name={icon} size={iconSize} color={tone} />}
       <AppText variant="caption" color={tone} style={styles.label}>
         {label}
       </AppText>

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { type ColorName, RADII, SIZES, SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/AppearanceContext';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -37,6 +38,7 @@ export function Button({
   testID,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
   const { background, foreground } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -53,7 +55,7 @@ export function Button({
       testID={testID}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isLoading && <Icon name={icon} size={18} color={foreground} />}
+      {icon && !isLoading && !isNarrowWindow && <Icon name={icon} size={18} color={foreground} />}
       <AppText variant="label" color={foreground} align="center" style={styles.label}>
         {label}
       </AppText>

@@ -6,7 +6,7 @@ import { MAXIMUM_FIXED_AREA_FONT_SCALE, MAXIMUM_FONT_SCALE } from '../../constan
 /** The default `maxFontSizeMultiplier` of each AppText in the subtree. */
 export const MaximumFontScaleContext = createContext(MAXIMUM_FONT_SCALE);
 
-/** A view that does not scroll. It limits its text to `MAXIMUM_FIXED_AREA_FONT_SCALE`. */
+/** A view that cannot scroll or grow much. It limits its text to `MAXIMUM_FIXED_AREA_FONT_SCALE`. */
 export function FixedArea(viewProps: ViewProps): ReactElement {
   return (
     <MaximumFontScaleContext value={MAXIMUM_FIXED_AREA_FONT_SCALE}>

@@ -31,6 +31,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  wrappingRow: { flexWrap: 'wrap' },
+  wrappingRow: { flexWrap: 'wrap', marginBottom: SPACING.sm },
   title: { flexShrink: 1 },
 });

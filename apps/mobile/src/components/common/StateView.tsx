@@ -28,7 +28,7 @@ export function StateView({
   return (
     <View style={[styles.container, isShortWindow && styles.compactContainer]}>
       <StateIllustration icon={icon} tone={tone} />
-      <View aria-live="polite" style={styles.text}>
+      <View aria-live="polite" style={[styles.text, !isShortWindow && styles.insetText]}>
         <FittedText role="heading" variant="heading" align="center">
           {title}
         </FittedText>
@@ -36,7 +36,7 @@ export function StateView({
           {message}
         </AppText>
       </View>
-      {isLoading && <ActivityIndicator aria-label={title} color={colors.primary} />}
+      {isLoading && <ActivityIndicator aria-hidden color={colors.primary} />}
       {children}
     </View>
   );
@@ -50,5 +50,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.lg,
   },
   compactContainer: { gap: SPACING.md, paddingVertical: SPACING.xs },
-  text: { gap: SPACING.sm, paddingHorizontal: SPACING.sm },
+  text: { gap: SPACING.sm },
+  insetText: { paddingHorizontal: SPACING.sm },
 });

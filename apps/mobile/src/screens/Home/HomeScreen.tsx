@@ -10,6 +10,7 @@ import { Screen } from '../../components/common/Screen';
 import { SectionTitle } from '../../components/common/SectionTitle';
 import { useEnvironmentStore } from '../../context/storeHooks';
 import { getHomeOverview } from '../../domain/homeOverview';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useStudyContext } from '../../hooks/useStudyContext';
 import { GameOfDayCard } from './components/GameOfDayCard';
 import { HomeHeader } from './components/HomeHeader';
@@ -21,10 +22,14 @@ export function HomeScreen(): ReactElement {
   const context = useStudyContext();
   const isOnline = useEnvironmentStore((environment) => environment.isOnline);
   const { state, plan, streakLength, topics } = useMemo(() => getHomeOverview(context), [context]);
+  const isShortWindow = useIsShortWindow();
+  const todayCard = <TodayCard state={state} plan={plan} />;
 
   return (
     <Screen>
       <HomeHeader now={context.now} streakLength={streakLength} />
+      {/* In a short window, a banner would push the main action below the fold. */}
+      {isShortWindow && todayCard}
       {state === 'brokenStreak' && (
         <Banner
           icon="flame-outline"
@@ -41,7 +46,7 @@ export function HomeScreen(): ReactElement {
           message={t('home.afterGapMessage')}
         />
       )}
-      <TodayCard state={state} plan={plan} />
+      {!isShortWindow && todayCard}
       {!isOnline && <Banner icon="cloud-offline" tone="neutral" message={t('home.offline')} />}
       {state === 'firstDay' && (
         <Banner icon="bulb" tone="primary" message={t('home.firstDayMessage')} />

@@ -29,13 +29,6 @@ export function OnboardingScreen(): ReactElement {
   const continueStep =
     step === 'reminder' ? () => onboarding.chooseReminders(true) : onboarding.goToNextStep;
 
-  const skipButton = step === 'reminder' && (
-    <Button
-      variant="text"
-      label={t('onboarding.noReminders')}
-      onPress={() => runGuarded(() => onboarding.chooseReminders(false))}
-    />
-  );
   const footer =
     step === 'disclaimer' ? (
       <Button
@@ -46,7 +39,13 @@ export function OnboardingScreen(): ReactElement {
       />
     ) : (
       <>
-        {!isNarrowWindow && skipButton}
+        {step === 'reminder' && (
+          <Button
+            variant={isNarrowWindow ? 'secondary' : 'text'}
+            label={t('onboarding.noReminders')}
+            onPress={() => runGuarded(() => onboarding.chooseReminders(false))}
+          />
+        )}
         <Button
           label={t('common.continue')}
           isDisabled={!onboarding.canContinue}
@@ -70,7 +69,6 @@ export function OnboardingScreen(): ReactElement {
         subtitle={t(`onboarding.${step}Subtitle`)}
       />
       <StepFields step={step} control={onboarding.control} />
-      {isNarrowWindow && skipButton}
     </Screen>
   );
 }

@@ -113,7 +113,10 @@ test('the screen reader focus moves to the introduction, the question and the an
 
 describe('a mixed card', () => {
   /** The first session finds no cached clip when its card appears. */
-  function renderFirstSession(kind: CardFront['kind']): Promise<TestDevice> {
+  function renderFirstSession(
+    kind: CardFront['kind'],
+    settings?: Partial<Settings>,
+  ): Promise<TestDevice> {
     const cards = [0, 1, 2]
       .map((reps) => createReviewCard(oedema.id, { reps }))
       .filter(
@@ -123,7 +126,7 @@ describe('a mixed card', () => {
     return renderSession({
       catalog: createCatalog([oedema]),
       cards,
-      settings: { cardStyle: 'mixed', autoplayAudio: true },
+      settings: { cardStyle: 'mixed', autoplayAudio: true, ...settings },
     });
   }
 
@@ -139,6 +142,12 @@ describe('a mixed card', () => {
 
     expect(screen.getByText('hinchazón')).toBeOnTheScreen();
     expect(screen.getByText('o_____')).toBeOnTheScreen();
+  });
+
+  test('the first-letter hint is read in the interface language', async () => {
+    await renderFirstSession('recall', { uiLanguage: 'de' });
+
+    expect(screen.getByText('o_____')).toHaveProp('accessibilityLanguage', 'de');
   });
 
   test('"In context" shows an example with a blank', async () => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import {
@@ -160,6 +161,14 @@ describe('a grade that cannot be saved', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
     expect(getCurrentTerm()).toBe('blood pressure');
     expect(listStoredIntervals(device)).toEqual([10, 10]);
+  });
+
+  test('is announced to a screen reader', async () => {
+    await failOneGrade();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringContaining('could not be saved'),
+    );
   });
 
   test('is recorded once by Retry', async () => {

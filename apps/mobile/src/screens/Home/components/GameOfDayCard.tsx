@@ -9,10 +9,12 @@ import { Touchable } from '../../../components/common/Touchable';
 import { GameArtwork } from '../../../components/games/GameArtwork';
 import { SPACING } from '../../../constants/theme';
 import { useGamesOverview } from '../../../hooks/useGamesOverview';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useOpenGame } from '../../../hooks/useOpenGame';
 
 export function GameOfDayCard(): ReactElement {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const overview = useGamesOverview();
   const openGame = useOpenGame(overview);
   const { gameOfDay, isGameOfDayPlayed, isPremium, missingTermCount } = overview;
@@ -20,7 +22,7 @@ export function GameOfDayCard(): ReactElement {
   return (
     <Touchable onPress={() => openGame(gameOfDay)} testID="home-game-of-day">
       <Card style={styles.card}>
-        <GameArtwork gameType={gameOfDay} style={styles.artwork} />
+        {!isNarrowWindow && <GameArtwork gameType={gameOfDay} style={styles.artwork} />}
         <View style={styles.details}>
           <View style={styles.titles}>
             <AppText variant="caption" color="textSecondary">

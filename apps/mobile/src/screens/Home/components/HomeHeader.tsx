@@ -11,6 +11,7 @@ import { RADII, SIZES, SPACING } from '../../../constants/theme';
 import { toLocalDate } from '../../../domain/localDate';
 import { createStyles } from '../../../hooks/createStyles';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 
 function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
   if (hour >= 4 && hour < 12) return 'morning';
@@ -27,45 +28,53 @@ export function HomeHeader({ now, streakLength }: HomeHeaderProps): ReactElement
   const styles = useStyles();
   const navigation = useNavigation();
   const { formatDate, formatNumber } = useFormatters();
+  const isNarrowWindow = useIsNarrowWindow();
   const hasStreak = streakLength > 0;
+  const nameStyle = isNarrowWindow ? 'short' : 'long';
+  const greeting = (
+    <FittedText role="heading" variant="title">
+      {t(`home.${getDayPeriod(now.getHours())}`)}
+    </FittedText>
+  );
 
   return (
-    <View style={styles.header}>
-      <View style={styles.greeting}>
-        <AppText variant="small" color="textSecondary">
-          {formatDate(toLocalDate(now), { weekday: 'long', day: 'numeric', month: 'long' })}
-        </AppText>
-        <FittedText role="heading" variant="title">
-          {t(`home.${getDayPeriod(now.getHours())}`)}
-        </FittedText>
-      </View>
-      <Touchable
-        aria-label={t('common.streak', { count: streakLength })}
-        accessibilityHint={t('home.streakHint')}
-        onPress={() => navigation.navigate('Progress')}
-        style={[styles.streak, hasStreak && styles.activeStreak]}
-      >
-        <Icon
-          name={hasStreak ? 'flame' : 'flame-outline'}
-          size={20}
-          color={hasStreak ? 'flame' : 'neutral'}
-        />
-        <AppText
-          variant="label"
-          weight="700"
-          color={hasStreak ? 'warning' : 'neutral'}
-          testID="streak-count"
+    <View>
+      <View style={styles.row}>
+        <View style={styles.titles}>
+          <AppText variant="small" color="textSecondary">
+            {formatDate(toLocalDate(now), { weekday: nameStyle, day: 'numeric', month: nameStyle })}
+          </AppText>
+          {!isNarrowWindow && greeting}
+        </View>
+        <Touchable
+          aria-label={t('common.streak', { count: streakLength })}
+          accessibilityHint={t('home.streakHint')}
+          onPress={() => navigation.navigate('Progress')}
+          style={[styles.streak, hasStreak && styles.activeStreak]}
         >
-          {formatNumber(streakLength)}
-        </AppText>
-      </Touchable>
+          <Icon
+            name={hasStreak ? 'flame' : 'flame-outline'}
+            size={20}
+            color={hasStreak ? 'flame' : 'neutral'}
+          />
+          <AppText
+            variant="label"
+            weight="700"
+            color={hasStreak ? 'warning' : 'neutral'}
+            testID="streak-count"
+          >
+            {formatNumber(streakLength)}
+          </AppText>
+        </Touchable>
+      </View>
+      {isNarrowWindow && greeting}
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  greeting: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  titles: { flex: 1 },
   streak: {
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',

@@ -16,14 +16,31 @@ import { getNewTermAllowance } from '../../../domain/dailyLimit';
 import type { HomeOverview } from '../../../domain/homeOverview';
 import { getDailyLog } from '../../../domain/learnerData';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useStartSession } from '../../../hooks/useStartSession';
 import { useToday } from '../../../hooks/useStudyContext';
+
+function PulseLine(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Svg aria-hidden width={84} height={44} viewBox="0 0 84 44">
+      <Path
+        d="M1 25h20l6-9 7 17 9-31 9 40 7-17h24"
+        fill="none"
+        stroke={colors.onHeroFaint}
+        strokeWidth={2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}
 
 type TodayCardProps = Pick<HomeOverview, 'state' | 'plan'>;
 
 export function TodayCard({ state, plan }: TodayCardProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
   const { formatNumber } = useFormatters();
   const startSession = useStartSession();
   const learner = useLearnerStore((store) => store.learner);
@@ -44,6 +61,7 @@ export function TodayCard({ state, plan }: TodayCardProps): ReactElement {
         }),
         label: t('home.newTermsLeft'),
       };
+  const statistics = <StatisticRow statistics={[reviewStatistic, newTermStatistic]} isOnHero />;
 
   function getTitle(): string {
     if (state === 'allDone' || state === 'firstDay' || state === 'inProgress')
@@ -64,22 +82,10 @@ export function TodayCard({ state, plan }: TodayCardProps): ReactElement {
               : t('home.aboutMinutes', { count: plan.estimatedMinutes })}
           </AppText>
         </View>
-        {isDone ? (
-          <Icon name="checkmark-circle" size={40} color="onHero" />
-        ) : (
-          <Svg aria-hidden width={84} height={44} viewBox="0 0 84 44">
-            <Path
-              d="M1 25h20l6-9 7 17 9-31 9 40 7-17h24"
-              fill="none"
-              stroke={colors.onHeroFaint}
-              strokeWidth={2}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
-          </Svg>
-        )}
+        {!isNarrowWindow &&
+          (isDone ? <Icon name="checkmark-circle" size={40} color="onHero" /> : <PulseLine />)}
       </View>
-      <StatisticRow statistics={[reviewStatistic, newTermStatistic]} isOnHero />
+      {!isNarrowWindow && statistics}
       {plan.hasCards || plan.isLimitReached ? (
         <Button
           variant="onHero"
@@ -93,6 +99,8 @@ export function TodayCard({ state, plan }: TodayCardProps): ReactElement {
           {t('home.everythingLearned')}
         </AppText>
       )}
+      {/* Stacked statistics would push the button below the fold. */}
+      {isNarrowWindow && statistics}
     </HeroCard>
   );
 }

@@ -48,7 +48,9 @@ export function GradeButton({ card, grade, onPress }: GradeButtonProps): ReactEl
   const { colors } = useTheme();
   const now = useEnvironmentStore((state) => state.now);
   const { width, fontScale } = useWindowDimensions();
-  const labelSize = Math.min(TEXT_VARIANTS.label.fontSize, width * LABEL_SIZE_RATIO);
+  const isHalfWidth = fontScale >= TWO_ROW_FONT_SCALE;
+  const { fontSize } = TEXT_VARIANTS.label;
+  const labelSize = isHalfWidth ? fontSize : Math.min(fontSize, width * LABEL_SIZE_RATIO);
   const tone = GRADE_TONES[grade];
   const label = t(`grades.${grade}`);
   const interval = formatInterval(gradeCard(card, grade, now), t);
@@ -59,7 +61,7 @@ export function GradeButton({ card, grade, onPress }: GradeButtonProps): ReactEl
       onPress={onPress}
       style={[
         styles.button,
-        fontScale >= TWO_ROW_FONT_SCALE && styles.halfWidth,
+        isHalfWidth && styles.halfWidth,
         { backgroundColor: colors[`${tone}Tint`] },
       ]}
       testID={`grade-${grade}`}
@@ -90,5 +92,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     borderRadius: RADII.card,
   },
-  halfWidth: { flexBasis: '40%' },
+  halfWidth: { flexBasis: '40%', paddingVertical: SPACING.xs },
 });

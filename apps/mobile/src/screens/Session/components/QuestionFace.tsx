@@ -15,6 +15,7 @@ import { Button } from '../../../components/common/Button';
 import { FittedText } from '../../../components/common/FittedText';
 import { StateIllustration } from '../../../components/common/StateIllustration';
 import { RADII, SPACING } from '../../../constants/theme';
+import { useUiLanguage } from '../../../context/AppearanceContext';
 import { useSetting } from '../../../context/storeHooks';
 import {
   type CardFront,
@@ -22,6 +23,7 @@ import {
   getRecallMeaning,
 } from '../../../domain/session/cardFront';
 import { createStyles } from '../../../hooks/createStyles';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useScreenReaderFocus } from '../../../hooks/useScreenReaderFocus';
 import type { Term } from '../../../types/catalog';
@@ -47,6 +49,7 @@ function QuestionPicture({ term }: TermProps): ReactElement {
 function RecallPrompt({ term }: TermProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const uiLanguage = useUiLanguage();
   const meaning = getRecallMeaning(term, useSetting('translationLanguage'));
   return (
     <>
@@ -60,6 +63,7 @@ function RecallPrompt({ term }: TermProps): ReactElement {
       </FittedText>
       <AppText
         aria-label={t('session.startsWith', { letter: term.term.charAt(0) })}
+        accessibilityLanguage={uiLanguage}
         variant="subheading"
         weight="600"
         color="textSecondary"
@@ -82,15 +86,20 @@ export function QuestionFace({ term, front, onDisableListening }: QuestionFacePr
   const { t } = useTranslation();
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
+  const isNarrowWindow = useIsNarrowWindow();
   const focusRef = useScreenReaderFocus<View>();
   const { kind } = front;
   const hasPicture = kind === 'standard' || kind === 'recall';
+  const audioButtons = <PronunciationButtons term={term} diameter={isShortWindow ? 48 : 60} />;
 
   return (
     <View style={styles.face} testID={`card-front-${kind}`}>
       {kind !== 'standard' && (
         <View ref={focusRef} accessible style={styles.centered}>
-          <Badge icon={FRONT_ICONS[kind]} label={t(`cardFronts.${kind}`)} />
+          <Badge
+            icon={isNarrowWindow ? undefined : FRONT_ICONS[kind]}
+            label={t(`cardFronts.${kind}`)}
+          />
         </View>
       )}
       {hasPicture && <QuestionPicture term={term} />}
@@ -98,8 +107,10 @@ export function QuestionFace({ term, front, onDisableListening }: QuestionFacePr
         {!hasPicture && !isShortWindow && <StateIllustration icon={FRONT_ICONS[kind]} />}
         {kind === 'standard' && (
           <>
-            <TermHeading term={term} size="large" />
-            <PronunciationButtons term={term} diameter={isShortWindow ? 48 : 60} />
+            <TermHeading term={term} size="large">
+              {isNarrowWindow && audioButtons}
+            </TermHeading>
+            {!isNarrowWindow && audioButtons}
             <AudioOfflineNote term={term} align="center" />
           </>
         )}
@@ -116,8 +127,12 @@ export function QuestionFace({ term, front, onDisableListening }: QuestionFacePr
           </>
         )}
         {front.kind === 'context' && (
-          <View style={styles.sentence}>
-            <ExampleText example={front.example} isTermHidden fontSize={20} />
+          <View style={!isNarrowWindow && styles.sentence}>
+            <ExampleText
+              example={front.example}
+              isTermHidden
+              fontSize={isNarrowWindow ? undefined : 20}
+            />
           </View>
         )}
       </View>

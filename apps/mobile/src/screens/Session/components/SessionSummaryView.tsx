@@ -18,6 +18,7 @@ import { useSessionStore } from '../../../context/storeHooks';
 import { listTermsByIds } from '../../../domain/catalogIndex';
 import { summarizeSession } from '../../../domain/session/sessionSummary';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useStudyContext } from '../../../hooks/useStudyContext';
 import type { TapGuard } from '../../../hooks/useTapGuard';
 import type { Session } from '../../../types/session';
@@ -38,6 +39,7 @@ export function SessionSummaryView({
   const navigation = useNavigation();
   const { haptics } = useServices();
   const { formatNumber, formatPercent } = useFormatters();
+  const isNarrowWindow = useIsNarrowWindow();
   const context = useStudyContext();
   const startSession = useSessionStore((state) => state.startSession);
   const undoAction = useSessionStore((state) => state.undoAction);
@@ -110,8 +112,8 @@ export function SessionSummaryView({
         </View>
       )}
       <View style={styles.forecast}>
-        <Icon name="calendar-outline" size={16} />
-        <AppText variant="small" color="textSecondary" style={styles.forecastText}>
+        {!isNarrowWindow && <Icon name="calendar-outline" size={16} />}
+        <AppText variant="small" color="textSecondary" align="center" style={styles.forecastText}>
           {t('common.reviewsTomorrow', { count: nextPlan.tomorrowReviewCount })}
         </AppText>
       </View>
