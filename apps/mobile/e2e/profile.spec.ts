@@ -137,6 +137,15 @@ test.describe('at font scale 2 in a small window', () => {
     await expect(page.getByTestId('reset-confirm')).toBeInViewport();
   });
 
+  test('the error for a wrong reset word is visible without scrolling', async ({ page }) => {
+    await openFromProfile(page, 'open-reset');
+
+    await page.getByTestId('reset-input').fill('REST');
+    await page.getByTestId('reset-input').press('Enter');
+
+    await expect(page.getByRole('alert').filter({ hasText: /RESET/ })).toBeInViewport({ ratio: 1 });
+  });
+
   test('the text of a Progress card takes its full width', async ({ page }) => {
     await openFromProfile(page, 'open-progress');
     const card = await getBounds(page.getByTestId('progress-streak'));

@@ -69,16 +69,22 @@ export function ResetSheet({ onClose, onOpenBackup }: ResetSheetProps): ReactEle
         style={[styles.input, hasError && styles.invalidInput]}
         testID="reset-input"
       />
-      {hasError && (
-        <AppText role="alert" aria-live="polite" variant="small" color="danger">
-          {t('reset.mismatch', { word: RESET_CONFIRMATION_WORD })}
-        </AppText>
-      )}
     </View>
   );
   const footer = (
     <>
       {isFieldInFooter && field}
+      {hasError && (
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="small"
+          color="danger"
+          style={styles.error}
+        >
+          {t('reset.mismatch', { word: RESET_CONFIRMATION_WORD })}
+        </AppText>
+      )}
       <Button
         variant="danger"
         label={t('reset.confirm')}
@@ -118,5 +124,6 @@ const useStyles = createStyles((colors) => ({
     textAlign: 'center',
     color: colors.text,
   },
+  error: { marginTop: -SPACING.sm, marginBottom: SPACING.sm },
   invalidInput: { borderColor: colors.danger },
 }));
