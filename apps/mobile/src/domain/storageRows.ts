@@ -63,9 +63,10 @@ export function decodeRows(
     schema: z.ZodType<Value>,
   ): Map<string, Value> {
     const prefix = `${name}/`;
+    const compiledSchema = z.compile(schema);
     const collection = new Map<string, Value>();
     for (const key of keys) {
-      const value = key.startsWith(prefix) ? decodeRow(key, schema) : undefined;
+      const value = key.startsWith(prefix) ? decodeRow(key, compiledSchema) : undefined;
       if (value) collection.set(key.slice(prefix.length), value);
     }
     return collection;

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { catalogSchema, catalogVersionSchema, topicMediaSchema } from '../types/catalogSchemas';
 import type { CatalogClient } from '../types/services';
 import { downloadBytes, type Fetch } from './httpDownload';
@@ -12,7 +14,7 @@ export function createCatalogClient(apiUrl: string, fetch: Fetch): CatalogClient
       return catalogVersionSchema.parse(await fetchJson('/catalog?version')).version;
     },
     async fetchCatalog() {
-      return catalogSchema.parse(await fetchJson('/catalog'));
+      return z.compile(catalogSchema).parse(await fetchJson('/catalog'));
     },
     async fetchTopicMedia(topicId) {
       return topicMediaSchema.parse(await fetchJson(`/media/${encodeURIComponent(topicId)}`)).files;

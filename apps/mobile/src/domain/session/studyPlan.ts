@@ -1,5 +1,5 @@
 import type { StudyContext } from '../../types/session';
-import { countDueReviews } from '../cardQueries';
+import { filterDueReviews, listActiveCards } from '../cardQueries';
 import { getNewTermAllowance } from '../dailyLimit';
 import { addDays, toLocalDate } from '../localDate';
 import { createSession } from './createSession';
@@ -25,14 +25,15 @@ export function toWholeMinutes(seconds: number): number {
 export function getStudyPlan(context: StudyContext, topicId?: string): StudyPlan {
   const { catalog, learner, now } = context;
   const today = toLocalDate(now);
+  const cards = listActiveCards(catalog, learner.cards);
   const session = createSession(context, topicId);
   const newTermCount = session.newTermCount + session.newCandidateIds.length;
   const allowance = getNewTermAllowance(learner, today);
   return {
     hasCards: session.queue.length > 0,
     estimatedMinutes: toWholeMinutes(estimateRemainingSeconds(session, context)),
-    dueReviewCount: countDueReviews(catalog, learner.cards, today),
-    tomorrowReviewCount: countDueReviews(catalog, learner.cards, addDays(today, 1)),
+    dueReviewCount: filterDueReviews(cards, today).length,
+    tomorrowReviewCount: filterDueReviews(cards, addDays(today, 1)).length,
     availableNewTermCount: session.newTermCount + countAdmissibleNewTerms(session, context),
     isLimitReached: newTermCount > 0 && allowance === 0,
   };
