@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { NavigationBar } from 'expo-navigation-bar';
-import { Platform, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
 import {
   createDueCards,
@@ -269,14 +269,26 @@ describe('native views', () => {
     expect(textAlign).toBe(Platform.OS === 'ios' ? 'left' : undefined);
   });
 
-  test('receive aria-live of a text as accessibilityLiveRegion', async () => {
+  test('announce a changed live region on iOS, which has none of its own', async () => {
     await renderApp({ isFreshInstall: true });
 
     await pressTestId('onboarding-continue');
     await pressTestId('role-option-nurse');
     await pressTestId('onboarding-continue');
     await pressTestId('onboarding-continue');
+    const announceText = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
 
-    expect(screen.getByText('19')).toHaveProp('accessibilityLiveRegion', 'polite');
+    await pressButton('One hour later');
+
+    expect(announceText.mock.calls).toEqual(Platform.OS === 'ios' ? [['20']] : []);
+  });
+
+  test('receive a tab role that the platform supports', async () => {
+    await renderApp();
+
+    expect(screen.getByTestId('tab-home')).toHaveProp(
+      'role',
+      Platform.OS === 'ios' ? 'button' : 'tab',
+    );
   });
 });

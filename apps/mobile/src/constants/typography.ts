@@ -20,6 +20,8 @@ export interface Typeface {
   families?: Record<FontWeight, string>;
   bodyLineHeightRatio: number;
   headingLineHeightRatio: number;
+  /** The ascent plus descent in the font file, where that exceeds the ratios above. */
+  naturalLineHeightRatio?: number;
 }
 
 export const DEFAULT_TYPEFACE = {
@@ -37,6 +39,7 @@ export const TYPEFACES_BY_LANGUAGE: Partial<Record<LanguageCode, Typeface>> = {
     },
     bodyLineHeightRatio: 1.7,
     headingLineHeightRatio: 1.65,
+    naturalLineHeightRatio: 2.112,
   },
   hi: {
     families: {

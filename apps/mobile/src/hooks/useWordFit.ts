@@ -1,9 +1,8 @@
-import { Children, isValidElement, type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
 import { estimateLongestWordEm } from '../domain/wordWidth';
-
-const ROUNDING_TOLERANCE = 3;
+import { listTextSegments } from './plainText';
 
 interface WordFitOptions {
   content: ReactNode;
@@ -20,14 +19,6 @@ interface WordFit {
   onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-function getPlainText(content: ReactNode): string {
-  return Children.toArray(content)
-    .map((child) =>
-      isValidElement<PropsWithChildren>(child) ? getPlainText(child.props.children) : child,
-    )
-    .join('');
-}
-
 /** Shrinks wrapped text until its longest word fits on one line. */
 export function useWordFit({
   content,
@@ -38,7 +29,7 @@ export function useWordFit({
   const [lineWidth, setLineWidth] = useState(Infinity);
   if (minimumSizeFactor >= 1) return { sizeFactor: 1 };
 
-  const wordWidth = estimateLongestWordEm(getPlainText(content)) * scaledFontSize;
+  const wordWidth = estimateLongestWordEm(listTextSegments(content).join('')) * scaledFontSize;
   const sizeFactor = Math.min(1, Math.max(minimumSizeFactor, lineWidth / wordWidth));
   const lineHeight = scaledFontSize * sizeFactor * lineHeightRatio;
 
@@ -46,7 +37,7 @@ export function useWordFit({
     sizeFactor,
     onLayout({ nativeEvent: { layout } }) {
       // Wrapped text takes all the available width. A single line takes only what it needs.
-      const isWrapped = layout.height > lineHeight + ROUNDING_TOLERANCE;
+      const isWrapped = Math.round(layout.height / lineHeight) > 1;
       if (isWrapped && layout.width >= 1) setLineWidth(Math.floor(layout.width));
     },
   };

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
@@ -55,7 +55,8 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            // iOS has no accessibility trait for a tab.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-label={t(`tabs.${id}`)}
             aria-selected={isSelected}
             onPress={handlePress}
@@ -73,11 +74,11 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
               variant="caption"
               weight={isSelected ? '600' : '400'}
               color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
+              canShrinkBelowDefault
               maxFontSizeMultiplier={1.2}
             >
-              {t(`tabs.${id}`)}
+              {/* As one word, a long label shrinks instead of wrapping. */}
+              {t(`tabs.${id}`).replaceAll(' ', '\u00a0')}
             </AppText>
           </Touchable>
         );

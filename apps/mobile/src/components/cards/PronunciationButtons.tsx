@@ -52,6 +52,7 @@ export function PronunciationButtons({
             weight="700"
             color="primary"
             language="en"
+            align="language"
             maxFontSizeMultiplier={1.2}
           >
             {SLOW_PLAYBACK_RATE}×

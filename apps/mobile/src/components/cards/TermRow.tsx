@@ -78,7 +78,7 @@ export function TermRow({ term, badge, match, onOpen }: TermRowProps): ReactElem
         variant="small"
         color="textSecondary"
         language={meaning.language}
-        numberOfLines={match?.field.kind === 'translation' ? undefined : 2}
+        numberOfLines={match?.field.kind === 'translation' || fontScale > 1 ? undefined : 2}
         style={styles.text}
       >
         {match?.field.kind === 'translation' ? renderMatchedText(match) : meaning.text}

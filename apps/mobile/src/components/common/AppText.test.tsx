@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
 
 import { renderComponent } from '../../../test/renderComponent';
 import { estimateLongestWordEm } from '../../domain/wordWidth';
@@ -80,4 +80,9 @@ test('a title grows less than body text', async () => {
     2,
   );
   expect(getWordStyle().fontSize).toBeCloseTo(40, 0);
+});
+
+test('only iOS moves Arabic text down into the middle of its line', async () => {
+  await renderComponent(<AppText language="ar">{LONG_WORD}</AppText>);
+  expect(getWordStyle().paddingTop ?? 0).toBeCloseTo(Platform.OS === 'ios' ? 3.3 : 0, 1);
 });

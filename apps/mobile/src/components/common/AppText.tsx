@@ -30,7 +30,7 @@ interface TextAppearance {
 
 const ParentTextContext = createContext<TextAppearance & { sizeFactor?: number }>({});
 
-export interface AppTextProps extends Omit<TextProps, 'onLayout'>, TextAppearance {
+export interface AppTextProps extends Omit<TextProps, 'aria-live' | 'onLayout'>, TextAppearance {
   /** `layout` is the start of the layout direction; `language` is the start of the text's own. */
   align?: 'layout' | 'language' | 'center';
   /** Lets a long word shrink the text below its size at the default font scale. */
@@ -58,7 +58,6 @@ export function AppText(props: AppTextProps): ReactElement {
     align = 'layout',
     canShrinkBelowDefault = false,
     maxFontSizeMultiplier,
-    'aria-live': ariaLive,
     style,
     ...textProps
   } = props;
@@ -81,6 +80,10 @@ export function AppText(props: AppTextProps): ReactElement {
     minimumSizeFactor: isNested ? 1 : minimumSizeFactor,
   });
   const sizeFactor = parentAppearance.sizeFactor ?? wordFit.sizeFactor * textScale;
+  // iOS takes all of a line's missing height from its top, which clips tall glyphs.
+  const missingHeightRatio = (typeface.naturalLineHeightRatio ?? lineHeightRatio) - lineHeightRatio;
+  const baselineOffset =
+    Platform.OS === 'ios' ? (missingHeightRatio * fontSize * sizeFactor) / 2 : 0;
 
   const textStyle: TextStyle = {
     color: colors[color],
@@ -92,6 +95,7 @@ export function AppText(props: AppTextProps): ReactElement {
     ...(isHeading && typeface === DEFAULT_TYPEFACE && { letterSpacing: -0.5 }),
     // Only an explicit `left` follows the `direction` style on iOS. Android's default follows it.
     ...(Platform.OS === 'ios' && { textAlign: 'left' }),
+    ...(baselineOffset > 0 && { paddingTop: baselineOffset, marginBottom: -baselineOffset }),
     ...(align === 'center' && { textAlign: 'center' }),
     ...(align === 'language' && { direction }),
   };
@@ -100,8 +104,6 @@ export function AppText(props: AppTextProps): ReactElement {
     <ParentTextContext value={{ variant, color, language, weight, fontSize, sizeFactor }}>
       <Text
         accessibilityLanguage={language}
-        // Unlike View, Text ignores `aria-live`.
-        accessibilityLiveRegion={ariaLive === 'off' ? 'none' : ariaLive}
         // `textStyle` includes the font scale. Android's own scaling does not limit line height, and
         // from Android 14 on it scales font size and line height by different factors.
         allowFontScaling={false}

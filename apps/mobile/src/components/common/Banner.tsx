@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING, type Tone } from '../../constants/theme';
 import { useTheme } from '../../context/AppearanceContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -12,22 +13,27 @@ interface BannerProps extends PropsWithChildren {
   tone: Tone;
   title?: string;
   message: string;
+  /** Has the screen reader speak the message when it appears. Defaults to true for an error. */
+  isAnnounced?: boolean;
 }
 
 /** An inline message. Its children, such as a link, follow the text. */
-export function Banner({ icon, tone, title, message, children }: BannerProps): ReactElement {
+export function Banner({
+  icon,
+  tone,
+  title,
+  message,
+  isAnnounced = tone === 'danger',
+  children,
+}: BannerProps): ReactElement {
   const { colors } = useTheme();
   const isNarrowWindow = useIsNarrowWindow();
+  useAnnouncement(isAnnounced ? message : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
       {!isNarrowWindow && <Icon name={icon} color={tone} />}
       <View style={styles.body}>
-        <View
-          accessible
-          role={tone === 'danger' ? 'alert' : undefined}
-          aria-live="polite"
-          style={styles.text}
-        >
+        <View accessible role={tone === 'danger' ? 'alert' : undefined} style={styles.text}>
           {title !== undefined && (
             <AppText variant="small" weight="700" color={tone}>
               {title}

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,12 +24,10 @@ export function NoticeToast(): ReactElement | null {
   const dismissNotice = useNoticeStore((state) => state.dismissNotice);
 
   useEffect(() => {
-    if (!notice) return undefined;
-    AccessibilityInfo.announceForAccessibility(t(notice.messageKey));
-    if (notice.isPersistent) return undefined;
+    if (!notice || notice.isPersistent) return undefined;
     const timer = setTimeout(dismissNotice, DISPLAY_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [notice, dismissNotice, t]);
+  }, [notice, dismissNotice]);
 
   if (!notice) return null;
   return (
@@ -39,7 +37,12 @@ export function NoticeToast(): ReactElement | null {
       style={[styles.toast, { top: insets.top + SPACING.md }]}
     >
       <FixedArea>
-        <Banner icon={ICONS_BY_TONE[notice.tone]} tone={notice.tone} message={t(notice.messageKey)}>
+        <Banner
+          isAnnounced
+          icon={ICONS_BY_TONE[notice.tone]}
+          tone={notice.tone}
+          message={t(notice.messageKey)}
+        >
           <IconButton
             icon="close"
             label={t('common.dismiss')}

@@ -28,7 +28,11 @@ export function StateView({
   return (
     <View style={[styles.container, isShortWindow && styles.compactContainer]}>
       <StateIllustration icon={icon} tone={tone} />
-      <View aria-live="polite" style={[styles.text, !isShortWindow && styles.insetText]}>
+      <View
+        aria-live="polite"
+        collapsable={false}
+        style={[styles.text, !isShortWindow && styles.insetText]}
+      >
         <FittedText role="heading" variant="heading" align="center">
           {title}
         </FittedText>

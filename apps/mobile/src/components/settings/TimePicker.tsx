@@ -8,6 +8,7 @@ import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { AppText } from '../common/AppText';
 import { DirectionView } from '../common/DirectionView';
 import { IconButton } from '../common/IconButton';
+import { LiveRegion } from '../common/LiveRegion';
 import { OptionTile } from '../common/OptionTile';
 
 const PRESETS = [
@@ -46,16 +47,17 @@ function TimeStepper({ unit, value, onChange }: TimeStepperProps): ReactElement 
         onPress={() => addOffset(step)}
       />
       <View style={styles.digits}>
-        <AppText
-          aria-live="polite"
-          variant="display"
-          language="en"
-          align="center"
-          color="primary"
-          style={styles.digitText}
-        >
-          {value}
-        </AppText>
+        <LiveRegion>
+          <AppText
+            variant="display"
+            language="en"
+            align="center"
+            color="primary"
+            style={styles.digitText}
+          >
+            {value}
+          </AppText>
+        </LiveRegion>
       </View>
       <IconButton
         icon="chevron-down"

@@ -9,6 +9,7 @@ import {
 } from './timingEstimates';
 
 const QUEUE_TARGET_LENGTH = 5;
+const MINIMUM_GOAL_FACTOR = 0.8;
 const PLANNED_GOAL_FACTOR = 1.05;
 const MAXIMUM_GOAL_FACTOR = 1.15;
 const PREMIUM_NEW_TERMS_PER_GOAL_MINUTE = 1.5;
@@ -38,11 +39,9 @@ function estimateQueueSeconds(session: Session, { learner }: StudyContext): numb
 /** Admitted cards are always finished, so the budget reserves time for an overrun of the last ones. */
 function getBudgetSeconds({ settings, timingEstimates }: LearnerData): number {
   const goalSeconds = settings.dailyGoalMin * 60;
-  const reservedSeconds = estimateOverrunSeconds(timingEstimates, QUEUE_TARGET_LENGTH);
-  return Math.min(
-    PLANNED_GOAL_FACTOR * goalSeconds,
-    MAXIMUM_GOAL_FACTOR * goalSeconds - reservedSeconds,
-  );
+  const reservedShare = estimateOverrunSeconds(timingEstimates, QUEUE_TARGET_LENGTH) / goalSeconds;
+  const goalFactor = Math.min(PLANNED_GOAL_FACTOR, MAXIMUM_GOAL_FACTOR - reservedShare);
+  return Math.max(MINIMUM_GOAL_FACTOR, goalFactor) * goalSeconds;
 }
 
 interface Intake {

@@ -170,12 +170,12 @@ export const en = {
   grades: { again: 'Again', hard: 'Hard', good: 'Good', easy: 'Easy' },
   intervals: {
     soon: 'Soon',
-    days_one: '{{count, number}} d',
-    days_other: '{{count, number}} d',
-    months_one: '{{count, number}} mo',
-    months_other: '{{count, number}} mo',
-    years_one: '{{count, number}} y',
-    years_other: '{{count, number}} y',
+    days_one: '{{count, number}} day',
+    days_other: '{{count, number}} days',
+    months_one: '{{count, number}} month',
+    months_other: '{{count, number}} months',
+    years_one: '{{count, number}} year',
+    years_other: '{{count, number}} years',
   },
   summary: {
     completeIn_one: 'Session complete in {{count, number}} minute',

@@ -180,8 +180,8 @@ export const es: Messages<'one' | 'other'> = {
   grades: { again: 'Otra vez', hard: 'Difícil', good: 'Bien', easy: 'Fácil' },
   intervals: {
     soon: 'Pronto',
-    days_one: '{{count, number}} d',
-    days_other: '{{count, number}} d',
+    days_one: '{{count, number}} día',
+    days_other: '{{count, number}} días',
     months_one: '{{count, number}} mes',
     months_other: '{{count, number}} meses',
     years_one: '{{count, number}} año',

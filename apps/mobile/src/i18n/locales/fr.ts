@@ -180,8 +180,8 @@ export const fr: Messages<'one' | 'other'> = {
   grades: { again: 'À revoir', hard: 'Dur', good: 'Bien', easy: 'Facile' },
   intervals: {
     soon: 'Bientôt',
-    days_one: '{{count, number}} j',
-    days_other: '{{count, number}} j',
+    days_one: '{{count, number}} jour',
+    days_other: '{{count, number}} jours',
     months_one: '{{count, number}} mois',
     months_other: '{{count, number}} mois',
     years_one: '{{count, number}} an',

@@ -172,9 +172,9 @@ export const id: Messages<'other'> = {
   grades: { again: 'Ulangi', hard: 'Sulit', good: 'Bisa', easy: 'Mudah' },
   intervals: {
     soon: 'Segera',
-    days_other: '{{count, number}} hr',
-    months_other: '{{count, number}} bln',
-    years_other: '{{count, number}} thn',
+    days_other: '{{count, number}} hari',
+    months_other: '{{count, number}} bulan',
+    years_other: '{{count, number}} tahun',
   },
   summary: {
     completeIn_other: 'Sesi selesai dalam {{count, number}} menit',

@@ -175,7 +175,7 @@ export const it: Messages<'one' | 'other'> = {
   intervals: {
     soon: 'A breve',
     days_one: '{{count, number}} giorno',
-    days_other: '{{count, number}} gg',
+    days_other: '{{count, number}} giorni',
     months_one: '{{count, number}} mese',
     months_other: '{{count, number}} mesi',
     years_one: '{{count, number}} anno',

@@ -173,8 +173,8 @@ export const pt: Messages<'one' | 'other'> = {
   grades: { again: 'De novo', hard: 'Difícil', good: 'Bom', easy: 'Fácil' },
   intervals: {
     soon: 'Em breve',
-    days_one: '{{count, number}} d',
-    days_other: '{{count, number}} d',
+    days_one: '{{count, number}} dia',
+    days_other: '{{count, number}} dias',
     months_one: '{{count, number}} mês',
     months_other: '{{count, number}} meses',
     years_one: '{{count, number}} ano',

@@ -34,7 +34,13 @@ function ScoreIncrement({ points }: ScoreIncrementProps): ReactElement {
   }));
   return (
     <Animated.View aria-hidden style={[styles.increment, slideStyle]}>
-      <AppText variant="small" weight="700" color="onPrimary" language="en">{`+${points}`}</AppText>
+      <AppText
+        variant="small"
+        weight="700"
+        color="onPrimary"
+        language="en"
+        align="language"
+      >{`+${points}`}</AppText>
     </Animated.View>
   );
 }

@@ -5,6 +5,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { MaximumFontScaleContext } from '../../../components/common/FixedArea';
 import { IconButton } from '../../../components/common/IconButton';
+import { LiveRegion } from '../../../components/common/LiveRegion';
 import { RADII, SPACING } from '../../../constants/theme';
 import { clampFontScale } from '../../../domain/games/boardLayout';
 import type { CrosswordEntry } from '../../../domain/games/crossword';
@@ -55,7 +56,7 @@ export function ClueBar({ entry, notice, onStep }: ClueBarProps): ReactElement {
         contentContainerStyle={styles.content}
       >
         <MaximumFontScaleContext value={clueFontScale}>
-          <View accessible aria-live="polite">
+          <LiveRegion accessible>
             <View style={styles.header}>
               <AppText
                 variant="caption"
@@ -83,7 +84,7 @@ export function ClueBar({ entry, notice, onStep }: ClueBarProps): ReactElement {
             >
               {entry.term.definition}
             </AppText>
-          </View>
+          </LiveRegion>
         </MaximumFontScaleContext>
       </ScrollView>
       <IconButton

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
+import { LiveRegion } from '../../../components/common/LiveRegion';
 import { RADII, SIZES, SPACING } from '../../../constants/theme';
 import { useTheme } from '../../../context/AppearanceContext';
 import { useSetting } from '../../../context/storeHooks';
@@ -33,7 +34,7 @@ export function WordClueRow({ word, bandColor, isHinted, onHint }: WordClueRowPr
   return (
     <View style={styles.row} testID={isFound ? 'word-clue-found' : 'word-clue'}>
       <View style={[styles.marker, { backgroundColor: bandColor ?? colors.border }]} />
-      <View accessible aria-live="polite" style={styles.texts}>
+      <LiveRegion accessible style={styles.texts}>
         <AppText
           variant="small"
           weight={meaning.language === 'en' ? '400' : '600'}
@@ -54,7 +55,7 @@ export function WordClueRow({ word, bandColor, isHinted, onHint }: WordClueRowPr
         >
           {isFound || isHinted ? formatSolvedWord(word) : formatWordPattern(word)}
         </AppText>
-      </View>
+      </LiveRegion>
       <View style={styles.trailing}>
         {isFound ? (
           <View accessible role="img" aria-label={t('game.correct')}>

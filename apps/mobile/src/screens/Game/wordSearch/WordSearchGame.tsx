@@ -10,6 +10,7 @@ import {
 
 import { AppText } from '../../../components/common/AppText';
 import { Card, ListCard } from '../../../components/common/Card';
+import { LiveRegion } from '../../../components/common/LiveRegion';
 import { SPACING } from '../../../constants/theme';
 import { MAXIMUM_FIXED_AREA_FONT_SCALE } from '../../../constants/typography';
 import { getFontScaleForHeight } from '../../../domain/games/boardLayout';
@@ -90,18 +91,19 @@ export function WordSearchGame({
           </Card>
         </FeedbackMotion>
         <ScrollView contentContainerStyle={[styles.clues, { paddingBottom }]}>
-          <AppText
-            aria-live="polite"
-            variant="caption"
-            weight="400"
-            color="textSecondary"
-            align="center"
-            maxFontSizeMultiplier={MAXIMUM_FIXED_AREA_FONT_SCALE}
-          >
-            {state.anchorIndex === undefined
-              ? t('wordSearch.tapHint')
-              : t('wordSearch.tapLastLetter')}
-          </AppText>
+          <LiveRegion>
+            <AppText
+              variant="caption"
+              weight="400"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={MAXIMUM_FIXED_AREA_FONT_SCALE}
+            >
+              {state.anchorIndex === undefined
+                ? t('wordSearch.tapHint')
+                : t('wordSearch.tapLastLetter')}
+            </AppText>
+          </LiveRegion>
           <ListCard>
             {puzzle.words
               .filter(({ term }) => !hasAnswer(answers, term.id))

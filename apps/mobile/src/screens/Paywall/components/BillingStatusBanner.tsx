@@ -1,6 +1,5 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { Banner } from '../../../components/common/Banner';
 import { createBillingNotice } from '../../../stores/billingStore';
@@ -15,10 +14,8 @@ export function BillingStatusBanner({ status }: BillingStatusBannerProps): React
   const { messageKey, tone } = createBillingNotice(status);
   const message = t(messageKey);
 
-  // iOS has no live regions.
-  useEffect(() => void AccessibilityInfo.announceForAccessibility(message), [message]);
-
-  if (status === 'pending') return <Banner icon="time" tone="warning" message={message} />;
+  if (status === 'pending')
+    return <Banner isAnnounced icon="time" tone="warning" message={message} />;
   const icon = tone === 'danger' ? 'alert-circle' : 'information-circle';
-  return <Banner icon={icon} tone={tone} message={message} />;
+  return <Banner isAnnounced icon={icon} tone={tone} message={message} />;
 }

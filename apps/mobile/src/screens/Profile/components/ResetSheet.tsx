@@ -18,6 +18,7 @@ import {
   RESET_CONFIRMATION_WORD,
 } from '../../../domain/progressReset';
 import { createStyles } from '../../../hooks/createStyles';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 
 interface ResetSheetProps {
@@ -38,6 +39,8 @@ export function ResetSheet({ onClose, onOpenBackup }: ResetSheetProps): ReactEle
     field: { value, onChange, onBlur },
     fieldState: { invalid: hasError },
   } = useController({ control, name: 'confirmation', rules: { validate: isResetConfirmation } });
+  const errorMessage = t('reset.mismatch', { word: RESET_CONFIRMATION_WORD });
+  useAnnouncement(hasError ? errorMessage : undefined);
   const inputLabel = t('reset.inputLabel', { word: RESET_CONFIRMATION_WORD });
 
   const submitForm = handleSubmit(async () => {
@@ -75,14 +78,8 @@ export function ResetSheet({ onClose, onOpenBackup }: ResetSheetProps): ReactEle
     <>
       {isFieldInFooter && field}
       {hasError && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="small"
-          color="danger"
-          style={styles.error}
-        >
-          {t('reset.mismatch', { word: RESET_CONFIRMATION_WORD })}
+        <AppText role="alert" variant="small" color="danger" style={styles.error}>
+          {errorMessage}
         </AppText>
       )}
       <Button

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
+import { LiveRegion } from '../../../components/common/LiveRegion';
 import { SPACING } from '../../../constants/theme';
 import { useLearnerStore } from '../../../context/storeHooks';
 import { listWeekDates } from '../../../domain/localDate';
@@ -40,9 +41,11 @@ export function CalendarCard(): ReactElement {
             onPress={() => setMonthOffset(monthOffset - 1)}
             testID="calendar-previous"
           />
-          <AppText aria-live="polite" variant="label" align="center" style={styles.cell}>
-            {formatDate(firstDate, { month: 'long', year: 'numeric' })}
-          </AppText>
+          <LiveRegion style={styles.cell}>
+            <AppText variant="label" align="center">
+              {formatDate(firstDate, { month: 'long', year: 'numeric' })}
+            </AppText>
+          </LiveRegion>
           <IconButton
             icon="chevron-forward"
             color="primary"

@@ -6,6 +6,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { FittedText } from '../../../components/common/FittedText';
 import { IconTile } from '../../../components/common/IconTile';
+import { LiveRegion } from '../../../components/common/LiveRegion';
 import { SPACING } from '../../../constants/theme';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { PROGRESS_SECTIONS } from '../progressSections';
@@ -27,9 +28,11 @@ export function StatisticsCard({ section, summary, children }: StatisticsCardPro
           <FittedText role="heading" variant="label" weight="700">
             {t(titleKey)}
           </FittedText>
-          <AppText aria-live="polite" variant="small" color="textSecondary">
-            {summary}
-          </AppText>
+          <LiveRegion>
+            <AppText variant="small" color="textSecondary">
+              {summary}
+            </AppText>
+          </LiveRegion>
         </View>
       </View>
       {children}

@@ -8,6 +8,7 @@ import { TermStatusBadge } from '../../../components/cards/TermStatusBadge';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { ListCardRow } from '../../../components/common/ListCardRow';
+import { LiveRegion } from '../../../components/common/LiveRegion';
 import { StateView } from '../../../components/common/StateView';
 import { SPACING } from '../../../constants/theme';
 import { useLearnerStore, useSetting } from '../../../context/storeHooks';
@@ -53,9 +54,11 @@ export function SearchResults({
   const header = (
     <View>
       {caption !== undefined && (
-        <AppText aria-live="polite" variant="small" color="textSecondary" style={styles.caption}>
-          {caption}
-        </AppText>
+        <LiveRegion>
+          <AppText variant="small" color="textSecondary" style={styles.caption}>
+            {caption}
+          </AppText>
+        </LiveRegion>
       )}
       {status === 'tooShort' && !hasRecentSearches && (
         <SearchIntroduction searchIndex={searchIndex} onSelect={onSelectQuery} />

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { AppText } from '../../../components/common/AppText';
 import { FittedText } from '../../../components/common/FittedText';
 import { Touchable } from '../../../components/common/Touchable';
 import { RADII, SPACING, type Tone } from '../../../constants/theme';
@@ -66,16 +65,9 @@ export function GradeButton({ card, grade, onPress }: GradeButtonProps): ReactEl
       ]}
       testID={`grade-${grade}`}
     >
-      <AppText
-        weight="700"
-        fontSize={labelSize}
-        color={tone}
-        align="center"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
+      <FittedText weight="700" fontSize={labelSize} color={tone} align="center">
         {label}
-      </AppText>
+      </FittedText>
       <FittedText variant="caption" weight="400" color={tone} align="center">
         {interval}
       </FittedText>

@@ -1,6 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { Banner } from '../../../components/common/Banner';
 import { Screen } from '../../../components/common/Screen';
@@ -40,10 +39,6 @@ export function StudyView({
 
   useEffect(() => device.keepScreenAwake(), [device]);
   useEffect(() => () => audioPlayer.stopPlayback(), [audioPlayer]);
-  // iOS has no live regions, so VoiceOver would not read the banner.
-  useEffect(() => {
-    if (failedAction) AccessibilityInfo.announceForAccessibility(t('session.saveFailed'));
-  }, [failedAction, t]);
 
   if (!term) throw new Error(`Queued term "${item.termId}" is not in the catalog.`);
 

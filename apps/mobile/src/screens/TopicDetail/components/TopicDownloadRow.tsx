@@ -6,6 +6,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Icon } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
+import { LiveRegion } from '../../../components/common/LiveRegion';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { SIZES, SPACING } from '../../../constants/theme';
 import { createStyles } from '../../../hooks/createStyles';
@@ -66,14 +67,11 @@ export function TopicDownloadRow({ topicId }: TopicDownloadRowProps): ReactEleme
   return (
     <View style={[styles.container, !isStacked && styles.row]} testID={`topic-download-${status}`}>
       <View style={!isStacked && styles.text}>
-        <AppText
-          aria-live="polite"
-          variant="label"
-          fontSize={15}
-          color={status === 'failed' ? 'danger' : 'text'}
-        >
-          {title}
-        </AppText>
+        <LiveRegion>
+          <AppText variant="label" fontSize={15} color={status === 'failed' ? 'danger' : 'text'}>
+            {title}
+          </AppText>
+        </LiveRegion>
         <AppText variant="small" color="textSecondary">
           {getMessage()}
         </AppText>
