@@ -58,7 +58,7 @@ function setStatus(
   return { ...state, inputs };
 }
 
-function countHint(state: CrosswordState, { term }: CrosswordEntry): CrosswordState {
+function incrementHintCount(state: CrosswordState, { term }: CrosswordEntry): CrosswordState {
   return {
     ...state,
     hintCounts: { ...state.hintCounts, [term.id]: (state.hintCounts[term.id] ?? 0) + 1 },
@@ -148,7 +148,7 @@ export function revealLetter(state: CrosswordState): CrosswordState {
   if (cellIndex === undefined) return state;
   const letter = letters.charAt(cellIndexes.indexOf(cellIndex));
   return completeInput(
-    setInput(countHint(state, state.entry), cellIndex, { letter, status: 'revealed' }),
+    setInput(incrementHintCount(state, state.entry), cellIndex, { letter, status: 'revealed' }),
     cellIndex,
   );
 }
@@ -176,5 +176,5 @@ export function checkLetters(state: CrosswordState): CrosswordState {
   return state.puzzle.entries
     .filter((entry) => entry === state.entry || isFilled(state, entry))
     .filter((entry) => entry.cellIndexes.some((index) => cellIndexes.includes(index)))
-    .reduce(countHint, setStatus(state, cellIndexes, 'incorrect'));
+    .reduce(incrementHintCount, setStatus(state, cellIndexes, 'incorrect'));
 }

@@ -43,7 +43,7 @@ function toLetters(word: string): string {
   return word.replace(/['’]/g, '').toUpperCase();
 }
 
-function convertText(term: Term, text: string, maximumLength: number): GridWord | undefined {
+function createGridWord(term: Term, text: string, maximumLength: number): GridWord | undefined {
   const plainText = text.normalize('NFD').replace(COMBINING_MARK_PATTERN, '');
   const words = (plainText.match(WORD_PATTERN) ?? []).map(toLetters);
   const isValid = (letters: string): boolean =>
@@ -67,11 +67,11 @@ export function findGridWord(
   term: Term,
   maximumLength = MAXIMUM_LETTER_COUNT,
 ): GridWord | undefined {
-  const termWord = convertText(term, term.term, maximumLength);
+  const termWord = createGridWord(term, term.term, maximumLength);
   if (termWord) return termWord;
   // The catalog lists a Latin full form before the English one.
   const fullForm = term.variants?.filter((variant) => variant.kind === 'fullForm').pop();
-  const word = fullForm && convertText(term, fullForm.text, maximumLength);
+  const word = fullForm && createGridWord(term, fullForm.text, maximumLength);
   return word && { ...word, phrase: `${term.term} = ${word.phrase ?? BLANK}` };
 }
 

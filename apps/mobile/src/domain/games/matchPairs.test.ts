@@ -1,4 +1,4 @@
-import { CATALOG } from '../../../test/factories';
+import { CATALOG, createTerm } from '../../../test/factories';
 import { createSource } from '../../../test/gameFactories';
 import {
   createMatchPuzzle,
@@ -56,4 +56,13 @@ test('another tile of the same column replaces the selection', () => {
 
 test('a matched pair scores once', () => {
   expect(selectTiles(PULSE_TERM, PULSE_MEANING, PULSE_TERM, PULSE_MEANING).answers).toHaveLength(1);
+});
+
+test('a synonym of every other learned term does not get a round of one pair', () => {
+  const otherTerms = CATALOG.terms.slice(0, 5);
+  const synonym = createTerm('observations', { synonymIds: otherTerms.map(({ id }) => id) });
+
+  const { rounds } = createMatchPuzzle(createSource([synonym, ...otherTerms], 'es'));
+
+  expect(rounds.map(({ terms }) => terms.length)).toEqual([5, 5]);
 });

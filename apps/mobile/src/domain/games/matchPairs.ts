@@ -32,7 +32,11 @@ export function createMatchPuzzle({ candidateTerms, language, random }: PuzzleSo
   while (rounds.length < roundCount) {
     const unusedTerms = candidateTerms.filter((term) => !usedTerms.includes(term));
     const orderedTerms = [...unusedTerms, ...shuffleItems(usedTerms, random)];
-    const terms = shuffleItems(takeDistinctTerms(orderedTerms, pairCount, language), random);
+    let distinctTerms = takeDistinctTerms(orderedTerms, pairCount, language);
+    // A first term that is interchangeable with all the others would be alone in its round.
+    if (distinctTerms.length === 1)
+      distinctTerms = takeDistinctTerms(orderedTerms.reverse(), pairCount, language);
+    const terms = shuffleItems(distinctTerms, random);
     const meanings = reorderItems(terms, random).map((term) => ({
       term,
       meaning: getMeaning(term, language),

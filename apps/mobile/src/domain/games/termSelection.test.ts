@@ -31,6 +31,7 @@ test.each<[Partial<Term>, boolean]>([
   [{ translations: { es: 'Fiebre' } }, true],
   [{ translations: { es: 'pirexia, fiebre' } }, true],
   [{ variants: [{ kind: 'fullForm', text: 'fever' }] }, true],
+  [{ layTerm: 'a fever' }, true],
   [{ translations: { es: 'pirexia', de: 'Fieber' } }, false],
 ])('in Spanish, a term with %j is interchangeable with "fever": %s', (overrides, expected) => {
   const fever = createTerm('fever', { translations: { es: 'fiebre', de: 'Fieber' } });

@@ -62,8 +62,9 @@ export function createPuzzleSource(
   };
 }
 
-function listSpellings(term: Term): string[] {
-  return [term.term, ...(term.variants ?? []).map((variant) => variant.text)];
+function listEnglishNames(term: Term): string[] {
+  const layTerms = term.layTerm ? [term.layTerm.replace(/^(an?|the) /, '')] : [];
+  return [term.term, ...layTerms, ...(term.variants ?? []).map((variant) => variant.text)];
 }
 
 /** A translation can list alternatives, separated by commas, semicolons or slashes. */
@@ -81,7 +82,7 @@ export function areInterchangeable(first: Term, second: Term, language: Language
   return (
     first.synonymIds?.includes(second.id) ||
     second.synonymIds?.includes(first.id) ||
-    hasCommonText(listSpellings(first), listSpellings(second)) ||
+    hasCommonText(listEnglishNames(first), listEnglishNames(second)) ||
     hasCommonText(listMeanings(first, language), listMeanings(second, language))
   );
 }
