@@ -107,12 +107,12 @@ export function foldCharacter(character: string): string {
 
 /** Applies `normalizeText` to each line of `lines`. */
 export function normalizeLines(lines: string): string {
-  return lines
+  return `\n${lines}\n`
     .replace(FOLDABLE_CHARACTER_PATTERN, foldCharacter)
     .replace(/ {2,}/g, ' ')
     .replaceAll(' \n', '\n')
     .replaceAll('\n ', '\n')
-    .trim();
+    .slice(1, -1);
 }
 
 export function replaceLineBreaks(text: string): string {

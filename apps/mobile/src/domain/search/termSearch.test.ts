@@ -264,3 +264,11 @@ describe('the built catalog', () => {
     expect(nonAsciiFields.map(({ text }) => text)).toEqual([]);
   });
 });
+
+test('a first term of punctuation alone does not shift the matches of later terms', () => {
+  const index = buildSearchIndex([createTerm('#'), createTerm('pulse')], 'en');
+
+  expect(searchTerms(index, 'pulse').matches.map(({ field }) => field.term.term)).toEqual([
+    'pulse',
+  ]);
+});
