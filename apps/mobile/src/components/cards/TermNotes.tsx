@@ -7,6 +7,7 @@ import { createStyles } from '../../hooks/createStyles';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { Term } from '../../types/catalog';
 import { AppText } from '../common/AppText';
+import { DirectionView } from '../common/DirectionView';
 import { Icon } from '../common/Icon';
 
 interface TermNotesProps {
@@ -51,19 +52,23 @@ export function TermNotes({
               </AppText>
             </View>
           ))}
-          {wordParts.map(({ text, meaning }) => (
-            <View key={text} style={styles.chip}>
-              <AppText
-                variant="caption"
-                weight="400"
-                color="primary"
-                language="en"
-                style={styles.shrinkingText}
-              >
-                <AppText weight="700">{text}</AppText> {meaning}
-              </AppText>
-            </View>
-          ))}
+          {wordParts.length > 0 && (
+            <DirectionView direction="ltr" style={styles.chips}>
+              {wordParts.map(({ text, meaning }) => (
+                <View key={text} style={styles.chip}>
+                  <AppText
+                    variant="caption"
+                    weight="400"
+                    color="primary"
+                    language="en"
+                    style={styles.shrinkingText}
+                  >
+                    <AppText weight="700">{text}</AppText> {meaning}
+                  </AppText>
+                </View>
+              ))}
+            </DirectionView>
+          )}
         </View>
       )}
     </>
@@ -82,7 +87,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.successTint,
   },
   shrinkingText: { flexShrink: 1 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  chips: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   chip: {
     maxWidth: '100%',
     flexDirection: 'row',
