@@ -31,8 +31,9 @@ export async function readCachedCatalog({
     const text = (await fileStore.readText(CATALOG_CACHE_PATH)) ?? '';
     const newlineIndex = text.indexOf('\n');
     const json = text.slice(newlineIndex + 1);
-    if (text.slice(0, newlineIndex) !== (await device.computeChecksum(json))) return undefined;
-    return indexCatalog(JSON.parse(json) as Catalog);
+    // The checksum is computed on a native thread while this thread parses.
+    const [checksum, catalog] = await Promise.all([device.computeChecksum(json), JSON.parse(json)]);
+    return checksum === text.slice(0, newlineIndex) ? indexCatalog(catalog as Catalog) : undefined;
   } catch {
     return undefined;
   }
