@@ -137,12 +137,13 @@ test.describe('at font scale 2 in a small window', () => {
     await expect(page.getByTestId('reset-confirm')).toBeInViewport();
   });
 
-  test('the error for a wrong reset word is visible without scrolling', async ({ page }) => {
+  test('a wrong reset word and its error are visible without scrolling', async ({ page }) => {
     await openFromProfile(page, 'open-reset');
 
     await page.getByTestId('reset-input').fill('REST');
     await page.getByTestId('reset-input').press('Enter');
 
+    await expect(page.getByTestId('reset-input')).toBeInViewport({ ratio: 1 });
     await expect(page.getByRole('alert').filter({ hasText: /RESET/ })).toBeInViewport({ ratio: 1 });
   });
 

@@ -107,6 +107,7 @@ export function AppText(props: AppTextProps): ReactElement {
         // `textStyle` includes the font scale. Android's own scaling does not limit line height, and
         // from Android 14 on it scales font size and line height by different factors.
         allowFontScaling={false}
+        lineBreakStrategyIOS={language === 'ko' ? 'hangul-word' : 'none'}
         onLayout={wordFit.onLayout}
         style={[textStyle, style]}
         {...textProps}

@@ -21,7 +21,7 @@ export function TextLink({ label, onPress, isDisabled, testID }: TextLinkProps):
       style={styles.link}
       testID={testID}
     >
-      <AppText variant="small" weight="600" color="primary">
+      <AppText variant="small" weight="600" color="primary" align="center">
         {label}
       </AppText>
     </Touchable>

@@ -9,7 +9,11 @@ import { Button } from '../../../components/common/Button';
 import { Sheet } from '../../../components/common/Sheet';
 import { TextLink } from '../../../components/common/TextLink';
 import { RADII, SIZES, SPACING } from '../../../constants/theme';
-import { DEFAULT_TYPEFACE, MAXIMUM_FONT_SCALE, TEXT_VARIANTS } from '../../../constants/typography';
+import {
+  DEFAULT_TYPEFACE,
+  MAXIMUM_FIXED_AREA_FONT_SCALE,
+  TEXT_VARIANTS,
+} from '../../../constants/typography';
 import { useTheme } from '../../../context/AppearanceContext';
 import { useLearnerStore, useNoticeStore } from '../../../context/storeHooks';
 import {
@@ -19,7 +23,6 @@ import {
 } from '../../../domain/progressReset';
 import { createStyles } from '../../../hooks/createStyles';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 
 interface ResetSheetProps {
   onClose: () => void;
@@ -29,8 +32,6 @@ interface ResetSheetProps {
 export function ResetSheet({ onClose, onOpenBackup }: ResetSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  // The footer stays above the keyboard, but at large text sizes the field would hide the warning.
-  const isFieldInFooter = !useIsNarrowWindow();
   const { colors, isDark } = useTheme();
   const saveChange = useLearnerStore((state) => state.saveChange);
   const showNotice = useNoticeStore((state) => state.showNotice);
@@ -49,34 +50,32 @@ export function ResetSheet({ onClose, onOpenBackup }: ResetSheetProps): ReactEle
     onClose();
   });
 
-  const field = (
-    <View style={styles.field}>
-      <AppText aria-hidden variant="small" weight="600">
-        {inputLabel}
-      </AppText>
-      <TextInput
-        aria-label={inputLabel}
-        value={value}
-        cursorColor={colors.primary}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        keyboardType="ascii-capable"
-        enterKeyHint="done"
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        spellCheck={false}
-        maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
-        onChangeText={onChange}
-        onBlur={onBlur}
-        onSubmitEditing={() => void submitForm()}
-        style={[styles.input, hasError && styles.invalidInput]}
-        testID="reset-input"
-      />
-    </View>
-  );
+  // The footer stays above the keyboard.
   const footer = (
     <>
-      {isFieldInFooter && field}
+      <View style={styles.field}>
+        <AppText aria-hidden variant="small" weight="600">
+          {inputLabel}
+        </AppText>
+        <TextInput
+          aria-label={inputLabel}
+          value={value}
+          cursorColor={colors.primary}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          keyboardType="ascii-capable"
+          enterKeyHint="done"
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          maxFontSizeMultiplier={MAXIMUM_FIXED_AREA_FONT_SCALE}
+          onChangeText={onChange}
+          onBlur={onBlur}
+          onSubmitEditing={() => void submitForm()}
+          style={[styles.input, hasError && styles.invalidInput]}
+          testID="reset-input"
+        />
+      </View>
       {hasError && (
         <AppText role="alert" variant="small" color="danger" style={styles.error}>
           {errorMessage}
@@ -102,7 +101,6 @@ export function ResetSheet({ onClose, onOpenBackup }: ResetSheetProps): ReactEle
         message={t('reset.warning')}
       />
       <TextLink label={t('reset.backUpFirst')} onPress={onOpenBackup} />
-      {!isFieldInFooter && field}
     </Sheet>
   );
 }
