@@ -24,10 +24,6 @@ export function filterDueReviews(cards: readonly CardProgress[], date: LocalDate
   return cards.filter((card) => card.state === 'review' && card.dueAt < endOfDate);
 }
 
-export function countDueReviews(catalog: CatalogIndex, cards: Cards, date: LocalDate): number {
-  return filterDueReviews(listActiveCards(catalog, cards), date).length;
-}
-
 export function filterLearnedTerms(terms: readonly Term[], cards: Cards): Term[] {
   return terms.filter((term) => cards.get(term.id)?.learnedOn !== undefined);
 }

@@ -12,7 +12,7 @@ import {
 import { createResponse, type FakeServer } from '../../test/fakes/fakeServer';
 import { launchSession, launchStores, settlePromises } from '../../test/launchStores';
 import { createTestDevice, type TestDevice, type TestDeviceOptions } from '../../test/testDevice';
-import { countDueReviews } from '../domain/cardQueries';
+import { filterDueReviews, listActiveCards } from '../domain/cardQueries';
 import { STALL_TIMEOUT_MS } from '../services/httpDownload';
 import { CATALOG_CACHE_PATH, readCachedCatalog } from './catalogCache';
 import { requireCatalog } from './catalogStore';
@@ -137,6 +137,21 @@ test('a catalog that could not be saved is saved by the next update', async () =
   expect(await readCachedCatalog(device.services)).toMatchObject({ version: 1 });
 });
 
+test('with full storage a new version is downloaded only once', async () => {
+  const device = await createDeviceWithCache();
+  device.server.catalog = NEXT_CATALOG;
+  device.fileStore.writeFile.mockRejectedValue(new Error('ENOSPC'));
+  const { catalogStore } = await launchStores(device);
+
+  await catalogStore.getState().updateCatalog();
+
+  expect(device.server.requestedPaths).toEqual([
+    '/catalog?version',
+    '/catalog',
+    '/catalog?version',
+  ]);
+});
+
 test('with full storage the cached version stays in use', async () => {
   const device = await createDeviceWithCache();
   device.server.catalog = NEXT_CATALOG;
@@ -180,13 +195,11 @@ test('a removed term is hidden, and returns with its progress', async () => {
   for (const catalog of [NEXT_CATALOG, { ...CATALOG, version: 3 }]) {
     device.server.catalog = catalog;
     const { catalogStore, learnerStore } = await launchStores(device);
-    dueCounts.push(
-      countDueReviews(
-        requireCatalog(catalogStore.getState()),
-        learnerStore.getState().learner.cards,
-        TODAY,
-      ),
+    const cards = listActiveCards(
+      requireCatalog(catalogStore.getState()),
+      learnerStore.getState().learner.cards,
     );
+    dueCounts.push(filterDueReviews(cards, TODAY).length);
   }
 
   expect(dueCounts).toEqual([0, 1]);

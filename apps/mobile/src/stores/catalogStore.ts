@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { indexCatalog } from '../domain/catalogIndex';
-import type { CatalogIndex } from '../types/catalog';
+import type { Catalog, CatalogIndex } from '../types/catalog';
 import type { Services } from '../types/services';
 import { readCachedCatalog, writeCachedCatalog } from './catalogCache';
 import type { NoticeStore } from './noticeStore';
@@ -22,22 +22,33 @@ export type CatalogStore = StoreApi<CatalogState>;
 export function createCatalogStore(services: Services, noticeStore: NoticeStore): CatalogStore {
   const { catalogClient } = services;
   let cachedVersion: number | undefined;
+  let unsavedCatalog: Catalog | undefined;
   let latestCatalog: CatalogIndex | undefined;
   let isCatalogLocked = false;
 
   async function downloadChangedCatalog(): Promise<void> {
-    const hasCache = cachedVersion !== undefined;
-    if (hasCache && (await catalogClient.fetchVersion()) === cachedVersion) return;
-    const catalog = await catalogClient.fetchCatalog();
+    const version = latestCatalog && (await catalogClient.fetchVersion());
+    if (latestCatalog && version === cachedVersion) return;
+    const catalog =
+      unsavedCatalog && unsavedCatalog.version === version
+        ? unsavedCatalog
+        : await catalogClient.fetchCatalog();
+    await saveCatalog(catalog);
+    // The next launch opens the cached version, so an unsaved one must not replace it and its media.
+    if (!unsavedCatalog || cachedVersion === undefined) latestCatalog = indexCatalog(catalog);
+  }
+
+  /** After a failure, the next update repeats the write without a download or a second notice. */
+  async function saveCatalog(catalog: Catalog): Promise<void> {
     try {
       await writeCachedCatalog(services, catalog);
       cachedVersion = catalog.version;
-    } catch (error) {
+      unsavedCatalog = undefined;
+    } catch {
+      if (unsavedCatalog === catalog) return;
+      unsavedCatalog = catalog;
       noticeStore.getState().showNotice({ messageKey: 'errors.catalogNotSaved', tone: 'danger' });
-      // The next launch opens the cached version, so its media must not be pruned.
-      if (hasCache) throw error;
     }
-    latestCatalog = indexCatalog(catalog);
   }
 
   return createStore<CatalogState>((set, get) => ({
