@@ -16,7 +16,7 @@ const services: Services = {
   billing: createStoreBilling(createPlatformGateway(), deviceServices),
 };
 
-// Unlike iOS, Android otherwise swaps `left` and `right` under a `direction: 'rtl'` style.
+// With swapping on, Android clones every view under a `direction: 'rtl'` style at each layout.
 I18nManager.swapLeftAndRightInRTL(false);
 
 registerRootComponent(() => createElement(App, { services }));

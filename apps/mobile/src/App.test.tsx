@@ -276,11 +276,13 @@ describe('native views', () => {
     await pressTestId('role-option-nurse');
     await pressTestId('onboarding-continue');
     await pressTestId('onboarding-continue');
-    const announceText = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+    const announceText = jest
+      .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
+      .mockClear();
 
     await pressButton('One hour later');
 
-    expect(announceText.mock.calls).toEqual(Platform.OS === 'ios' ? [['20']] : []);
+    expect(announceText.mock.calls).toEqual(Platform.OS === 'ios' ? [['20', { queue: true }]] : []);
   });
 
   test('receive a tab role that the platform supports', async () => {

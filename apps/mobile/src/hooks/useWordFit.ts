@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
 import { estimateLongestWordEm } from '../domain/wordWidth';
-import { listTextSegments } from './plainText';
+import { listTextSegments } from './textSegments';
 
 interface WordFitOptions {
   content: ReactNode;
@@ -38,7 +38,8 @@ export function useWordFit({
     onLayout({ nativeEvent: { layout } }) {
       // Wrapped text takes all the available width. A single line takes only what it needs.
       const isWrapped = Math.round(layout.height / lineHeight) > 1;
-      if (isWrapped && layout.width >= 1) setLineWidth(Math.floor(layout.width));
+      const hasWidened = layout.width > lineWidth;
+      if ((isWrapped || hasWidened) && layout.width >= 1) setLineWidth(Math.floor(layout.width));
     },
   };
 }

@@ -86,3 +86,14 @@ test('only iOS moves Arabic text down into the middle of its line', async () => 
   await renderComponent(<AppText language="ar">{LONG_WORD}</AppText>);
   expect(getWordStyle().paddingTop ?? 0).toBeCloseTo(Platform.OS === 'ios' ? 3.3 : 0, 1);
 });
+
+test('shrunk text grows again when its container widens', async () => {
+  await renderComponent(
+    <AppText testID="text" canShrinkBelowDefault>
+      {LONG_WORD}
+    </AppText>,
+  );
+  reportLayout(140, 44);
+  reportLayout(280, 16);
+  expect(getWordStyle().fontSize).toBe(BODY_FONT_SIZE);
+});

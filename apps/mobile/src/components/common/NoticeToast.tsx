@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,10 +24,13 @@ export function NoticeToast(): ReactElement | null {
   const dismissNotice = useNoticeStore((state) => state.dismissNotice);
 
   useEffect(() => {
-    if (!notice || notice.isPersistent) return undefined;
+    if (!notice) return undefined;
+    // A repeated notice has the same text, which Banner would not announce again.
+    AccessibilityInfo.announceForAccessibility(t(notice.messageKey));
+    if (notice.isPersistent) return undefined;
     const timer = setTimeout(dismissNotice, DISPLAY_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [notice, dismissNotice]);
+  }, [notice, dismissNotice, t]);
 
   if (!notice) return null;
   return (
@@ -38,7 +41,7 @@ export function NoticeToast(): ReactElement | null {
     >
       <FixedArea>
         <Banner
-          isAnnounced
+          isAnnounced={false}
           icon={ICONS_BY_TONE[notice.tone]}
           tone={notice.tone}
           message={t(notice.messageKey)}

@@ -48,6 +48,7 @@ export function BackupErrorSheet({
           <Banner
             icon="alert-circle"
             tone="danger"
+            isAnnounced={false}
             title={t('backup.damagedPart')}
             message={t(`backupParts.${damagedPart}`)}
           />

@@ -86,7 +86,6 @@ export function GameFrame({
           weight="600"
           color="textSecondary"
           language="en"
-
           testID="game-progress"
         >
           {`${answers.length}/${total}`}
@@ -132,6 +131,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   instructionRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   spaciousRow: { paddingVertical: 6 },
-  instruction: { flex: 1, marginVertical: 2 },
+  instruction: { flex: 1, marginTop: 2, marginBottom: 2 },
   content: { flexGrow: 1, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm },
 });

@@ -97,6 +97,7 @@ export function ResetSheet({ onClose, onOpenBackup }: ResetSheetProps): ReactEle
       <Banner
         icon="warning"
         tone="danger"
+        isAnnounced={false}
         title={t('reset.warningTitle')}
         message={t('reset.warning')}
       />

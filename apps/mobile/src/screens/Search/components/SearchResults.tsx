@@ -54,8 +54,8 @@ export function SearchResults({
   const header = (
     <View>
       {caption !== undefined && (
-        <LiveRegion>
-          <AppText variant="small" color="textSecondary" style={styles.caption}>
+        <LiveRegion style={styles.caption}>
+          <AppText variant="small" color="textSecondary">
             {caption}
           </AppText>
         </LiveRegion>
